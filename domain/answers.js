@@ -1,0 +1,51 @@
+import { v5 as createUuidV5 } from 'uuid';
+
+import { MAX_COMMENT_LENGTH } from './limits.js';
+import { createTextSchema } from './text.js';
+
+export const ANSWER_VALUES = ['compliant', 'noncompliant', 'na'];
+
+export const EMPTY_ANSWER = { value: null, comment: '', answeredAt: null };
+
+export const commentSchema = createTextSchema({ maxLength: MAX_COMMENT_LENGTH, isMultiline: true });
+
+/** Returns a deterministic id, so that two phones answering one item write the same record. */
+export function getAnswerId(inspectionId, itemId) {
+  return createUuidV5(itemId, inspectionId);
+}
+
+/**
+ * Returns `answer` with `value` (one of ANSWER_VALUES, or null to clear) chosen at `timestamp`.
+ * Choosing the current value again keeps `answeredAt`.
+ */
+export function applyAnswerValue(answer, value, timestamp) {
+  if (answer.value === value) {
+    return answer;
+  }
+  return { ...answer, value, answeredAt: value === null ? null : timestamp };
+}
+
+/** Counts `items` by `item.answer.value`. */
+export function countAnswers(items) {
+  const countValue = (value) => items.filter((item) => item.answer.value === value).length;
+  return {
+    itemCount: items.length,
+    answeredCount: items.length - countValue(null),
+    compliantCount: countValue('compliant'),
+    noncompliantCount: countValue('noncompliant'),
+    notApplicableCount: countValue('na'),
+  };
+}
+
+/**
+ * Returns the compliant share as a whole percentage, or null if both counts are 0.
+ * The result is 100 only if `noncompliantCount` is 0.
+ */
+export function computeScore({ compliantCount, noncompliantCount }) {
+  const scoredCount = compliantCount + noncompliantCount;
+  if (scoredCount === 0) {
+    return null;
+  }
+  const score = Math.round((compliantCount * 100) / scoredCount);
+  return noncompliantCount > 0 ? Math.min(score, 99) : score;
+}

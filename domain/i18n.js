@@ -1,0 +1,22 @@
+import { createInstance } from 'i18next';
+
+import en from './locales/en/index.js';
+
+export const DEFAULT_LANGUAGE = 'en';
+
+const resources = { en: { translation: en } };
+
+export const LANGUAGES = Object.keys(resources);
+
+/** Returns an initialized i18next instance. Its output is plain text, with no HTML escaping. */
+export function createI18n(language) {
+  const i18n = createInstance();
+  i18n.init({
+    resources,
+    lng: language,
+    fallbackLng: DEFAULT_LANGUAGE,
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return i18n;
+}

@@ -1,0 +1,12 @@
+export default {
+  required: 'Fill in this field.',
+  tooShort: 'Write at least {{minLength}} characters.',
+  tooLong: 'Shorten this to {{maxLength}} characters or fewer.',
+  emailInvalid: 'Enter an email address, such as name@company.com.',
+  codeInvalid: 'Enter the 6 digits from the email.',
+  severityRequired: 'Choose a severity.',
+  immediateActionRequired: {
+    high: 'A High finding needs an immediate action.',
+    critical: 'A Critical finding needs an immediate action.',
+  },
+};

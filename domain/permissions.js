@@ -1,0 +1,22 @@
+export function isSupervisor(user) {
+  return user.role === 'supervisor';
+}
+
+export function canEditInspection(user, inspection) {
+  return (
+    inspection.status === 'draft' &&
+    inspection.deletedAt === null &&
+    inspection.inspectorId === user.id
+  );
+}
+
+export function canEditFinding(finding) {
+  return finding.status !== 'closed' && finding.deletedAt === null;
+}
+
+/** `isSigned` is true if a completed inspection's signed content names `finding`. */
+export function canDeleteFinding(user, finding, isSigned) {
+  return (
+    finding.status === 'open' && !isSigned && (finding.reporterId === user.id || isSupervisor(user))
+  );
+}

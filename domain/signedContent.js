@@ -1,0 +1,91 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { sortFindingsBySeverity } from './findings.js';
+import { getReportNumber } from './inspections.js';
+
+export const SIGNED_CONTENT_FORMAT_VERSION = 1;
+
+function toSignedPhoto({ id, sha256, width, height, takenAt, captureSource }) {
+  return { id, sha256, width, height, takenAt, captureSource };
+}
+
+function toSignedItem(item) {
+  const { id, section, order, text, required, photoRequired } = item;
+  const { value, comment, answeredAt } = item.answer;
+  return {
+    id,
+    section,
+    order,
+    text,
+    required,
+    photoRequired,
+    answer: { value, comment, answeredAt },
+    photos: item.photos.map(toSignedPhoto),
+  };
+}
+
+function toSignedFinding(finding) {
+  const { id, itemId, description, severity, immediateAction, createdAt } = finding;
+  return {
+    id,
+    itemId,
+    description,
+    severity,
+    immediateAction,
+    createdAt,
+    photos: finding.photos.map(toSignedPhoto),
+  };
+}
+
+/**
+ * Returns everything that the signer reviews. Each of `items` has `answer` and `photos`, and each
+ * of `findings` has `photos`. Names are copied, so a later rename does not change a report.
+ */
+export function buildSignedContent({
+  inspection,
+  team,
+  site,
+  zone,
+  inspector,
+  items,
+  findings,
+  language,
+}) {
+  return {
+    formatVersion: SIGNED_CONTENT_FORMAT_VERSION,
+    inspectionId: inspection.id,
+    reportNumber: getReportNumber(inspection),
+    language,
+    type: inspection.type,
+    team: { id: team.id, name: team.name },
+    site: { id: site.id, name: site.name },
+    zone: { id: zone.id, name: zone.name },
+    template: {
+      id: inspection.templateId,
+      name: inspection.templateName,
+      version: inspection.templateVersion,
+    },
+    inspector: { id: inspector.id, displayName: inspector.displayName },
+    equipmentId: inspection.equipmentId,
+    remarks: inspection.remarks,
+    startedAt: inspection.startedAt,
+    items: items.map(toSignedItem),
+    findings: sortFindingsBySeverity(findings).map(toSignedFinding),
+  };
+}
+
+/** Returns the reviewed `content` with the signature, `completedAt` and the IANA `timeZone`. */
+export function addSignature(content, { signerName, strokes, completedAt, timeZone }) {
+  return { ...content, completedAt, timeZone, signature: { signerName, strokes } };
+}
+
+/** Returns the hexadecimal SHA-256 of the `signedContent` JSON string. */
+export function hashSignedContent(signedContent) {
+  return bytesToHex(sha256(utf8ToBytes(signedContent)));
+}
+
+/** Returns every photo that `content` names: those of its findings, then those of its items. */
+export function listSignedPhotos(content) {
+  return [...content.findings, ...content.items].flatMap((owner) => owner.photos);
+}

@@ -1,0 +1,64 @@
+import removeAccents from 'remove-accents';
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH } from './limits.js';
+
+const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
+// Matches exactly one UTF-16 unit, so a complete surrogate pair does not match.
+const FORBIDDEN_CHARACTER_PATTERN = /^[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF]$/;
+// Zero-width spaces and direction marks, which arrive unseen in pasted text.
+const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+/** Converts line breaks to `\n` and removes lone surrogates and control characters except tab. */
+export function sanitizeText(text) {
+  return Array.from(text.replace(LINE_BREAK_PATTERN, '\n'))
+    .filter((character) => !FORBIDDEN_CHARACTER_PATTERN.test(character))
+    .join('');
+}
+
+/** Returns the stored form of multi-line `text`: sanitized, NFC and trimmed. */
+export function normalizeText(text) {
+  return sanitizeText(text).normalize('NFC').trim();
+}
+
+/** Returns the stored form of single-line `text`, with each whitespace run as one space. */
+export function normalizeLine(text) {
+  return normalizeText(text.replace(INVISIBLE_CHARACTER_PATTERN, '')).replace(/\s+/g, ' ');
+}
+
+/** Returns the number of Unicode code points in `text`. */
+export function countCharacters(text) {
+  return Array.from(text).length;
+}
+
+/** Returns `text` in lower case and without accents, for searching and sorting. */
+export function toSearchText(text) {
+  return removeAccents(normalizeLine(text)).toLowerCase();
+}
+
+/** Returns the search-text words of `query`; a match must contain all of them. */
+export function splitSearchTerms(query) {
+  return toSearchText(query).split(' ').filter(Boolean);
+}
+
+/**
+ * Returns a zod schema that normalizes a string and then checks its length in code points.
+ * Issue messages are translation keys.
+ */
+export function createTextSchema({ minLength = 0, maxLength, isMultiline = false }) {
+  return z
+    .string()
+    .overwrite(isMultiline ? normalizeText : normalizeLine)
+    .refine(
+      (text) => countCharacters(text) >= minLength,
+      minLength > 1 ? 'validation.tooShort' : 'validation.required',
+    )
+    .refine((text) => countCharacters(text) <= maxLength, 'validation.tooLong');
+}
+
+export const nameSchema = createTextSchema({ minLength: 1, maxLength: MAX_NAME_LENGTH });
+
+/** Returns true if the two names differ at most in letter case and whitespace. */
+export function isSameName(firstName, secondName) {
+  return normalizeLine(firstName).toLowerCase() === normalizeLine(secondName).toLowerCase();
+}

@@ -1,0 +1,49 @@
+// A local timestamp is ISO 8601 with milliseconds and the UTC offset that the phone had at that
+// instant: 2027-01-07T09:20:00.000+01:00. Formatting slices the string, so the result depends on
+// neither the current time zone nor the locale.
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Returns the local timestamp of `epochMs` at `utcOffsetMinutes` (positive east of UTC). */
+export function toLocalTimestamp(epochMs, utcOffsetMinutes) {
+  const wallClockTime = new Date(epochMs + utcOffsetMinutes * MILLISECONDS_PER_MINUTE);
+  const sign = utcOffsetMinutes < 0 ? '-' : '+';
+  const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0');
+  const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0');
+  return wallClockTime.toISOString().replace('Z', `${sign}${hours}:${minutes}`);
+}
+
+/** Returns the YYYY-MM-DD part of `localTimestamp`. */
+export function getLocalDate(localTimestamp) {
+  return localTimestamp.slice(0, 10);
+}
+
+/** Returns the HH:mm part of `localTimestamp`. */
+export function getLocalTime(localTimestamp) {
+  return localTimestamp.slice(11, 16);
+}
+
+/** Returns the ±HH:mm part of `localTimestamp`. */
+export function getUtcOffset(localTimestamp) {
+  return localTimestamp.slice(-6);
+}
+
+/** Returns `localTimestamp` as YYYY-MM-DD HH:mm. */
+export function formatTimestamp(localTimestamp) {
+  return `${getLocalDate(localTimestamp)} ${getLocalTime(localTimestamp)}`;
+}
+
+/** Returns the date `dayCount` days after `date`; both dates are YYYY-MM-DD. */
+export function addDays(date, dayCount) {
+  return getLocalDate(new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString());
+}
+
+/**
+ * Returns the UTC `updatedAt` of an edit made at `timestamp`. It is later than `previousUpdatedAt`
+ * (undefined for a new record) even if the clock has moved backwards.
+ */
+export function getNextUpdatedAt(previousUpdatedAt, timestamp) {
+  const earliestMs = previousUpdatedAt ? Date.parse(previousUpdatedAt) + 1 : 0;
+  return new Date(Math.max(Date.parse(timestamp), earliestMs)).toISOString();
+}
