@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { groupRecordsBy } from './collections.js';
 import { MAX_ITEM_TEXT_LENGTH, MAX_ITEMS_PER_TEMPLATE, MAX_LONG_TEXT_LENGTH } from './limits.js';
 import { createTextSchema, nameSchema } from './text.js';
 
@@ -29,14 +30,10 @@ export const templateSchema = z.object({
 
 /** Returns `[{ name, items }]`, with sections in order of their first appearance in `items`. */
 export function groupItemsBySection(items) {
-  const sectionsByName = new Map();
-  for (const item of items) {
-    if (!sectionsByName.has(item.section)) {
-      sectionsByName.set(item.section, { name: item.section, items: [] });
-    }
-    sectionsByName.get(item.section).items.push(item);
-  }
-  return Array.from(sectionsByName.values());
+  return Array.from(groupRecordsBy(items, 'section'), ([name, sectionItems]) => ({
+    name,
+    items: sectionItems,
+  }));
 }
 
 /**

@@ -1,0 +1,11 @@
+/** Returns a Map from each value of the field `fieldName` to the `records` that have it. */
+export function groupRecordsBy(records, fieldName) {
+  const groups = new Map();
+  for (const record of records) {
+    if (!groups.has(record[fieldName])) {
+      groups.set(record[fieldName], []);
+    }
+    groups.get(record[fieldName]).push(record);
+  }
+  return groups;
+}

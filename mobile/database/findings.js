@@ -1,0 +1,59 @@
+import { isSupervisor } from '@rondalog/domain/permissions.js';
+
+import { upsertRows } from './rows.js';
+
+/** A supervisor tracks all findings; an inspector, those they reported or are responsible for. */
+function buildTrackedCondition(user) {
+  if (isSupervisor(user)) {
+    return { whereClause: 'findings.deletedAt IS NULL', parameters: [] };
+  }
+  return {
+    whereClause: `findings.deletedAt IS NULL AND (reporterId = ?
+      OR findings.id IN (SELECT id FROM actionPlans WHERE responsibleUserId = ?))`,
+    parameters: [user.id, user.id],
+  };
+}
+
+export function getFinding(database, findingId) {
+  return database.queryOne('SELECT * FROM findings WHERE id = ?', [findingId]);
+}
+
+export function listInspectionFindings(database, inspectionId) {
+  return database.queryAll(
+    'SELECT * FROM findings WHERE inspectionId = ? AND deletedAt IS NULL ORDER BY createdAt, rowid',
+    [inspectionId],
+  );
+}
+
+/** Returns one page of the findings that `user` tracks, newest first. */
+export function listTrackedFindings(database, user, { limit, offset }) {
+  const { whereClause, parameters } = buildTrackedCondition(user);
+  return database.queryAll(
+    `SELECT findings.*, dueDate, sites.name AS siteName, zones.name AS zoneName
+     FROM findings
+     LEFT JOIN actionPlans ON actionPlans.id = findings.id
+     LEFT JOIN sites ON sites.id = findings.siteId
+     LEFT JOIN zones ON zones.id = zoneId
+     WHERE ${whereClause}
+     ORDER BY createdAt DESC, findings.rowid DESC
+     LIMIT ? OFFSET ?`,
+    [...parameters, limit, offset],
+  );
+}
+
+/** Returns `{ openCount, overdueCount }` of the findings that `user` tracks, on the date `today`. */
+export function countTrackedFindings(database, user, today) {
+  const { whereClause, parameters } = buildTrackedCondition(user);
+  return database.queryOne(
+    `SELECT count(*) AS openCount,
+            count(*) FILTER (WHERE status != 'done' AND dueDate < ?) AS overdueCount
+     FROM findings
+     LEFT JOIN actionPlans ON actionPlans.id = findings.id
+     WHERE status IN ('open', 'in_progress', 'done') AND ${whereClause}`,
+    [today, ...parameters],
+  );
+}
+
+export function upsertFindings(database, findings) {
+  return upsertRows(database, 'findings', findings);
+}

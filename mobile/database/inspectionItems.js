@@ -1,0 +1,31 @@
+import { upsertRows } from './rows.js';
+
+function toItem({ inspectionId, ...row }) {
+  return { ...row, required: row.required === 1, photoRequired: row.photoRequired === 1 };
+}
+
+/** Returns the item, or null once the inspection is completed or deleted. */
+export async function getInspectionItem(database, inspectionId, itemId) {
+  const row = await database.queryOne(
+    'SELECT * FROM inspectionItems WHERE inspectionId = ? AND id = ?',
+    [inspectionId, itemId],
+  );
+  return row && toItem(row);
+}
+
+export async function listInspectionItems(database, inspectionId) {
+  const rows = await database.queryAll(
+    'SELECT * FROM inspectionItems WHERE inspectionId = ? ORDER BY "order"',
+    [inspectionId],
+  );
+  return rows.map(toItem);
+}
+
+export function upsertInspectionItems(database, inspectionId, items) {
+  const rows = items.map((item) => ({ ...item, inspectionId }));
+  return upsertRows(database, 'inspectionItems', rows);
+}
+
+export function deleteInspectionItems(database, inspectionId) {
+  return database.run('DELETE FROM inspectionItems WHERE inspectionId = ?', [inspectionId]);
+}

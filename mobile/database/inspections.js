@@ -1,0 +1,99 @@
+import { getReportNumber } from '@rondalog/domain/inspections.js';
+import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
+import { addDays } from '@rondalog/domain/time.js';
+
+import { upsertRows } from './rows.js';
+
+// Must equal the expression in the table's indexes.
+const LIST_TIME = 'coalesce(completedAt, startedAt)';
+
+function toRow(inspection) {
+  const { templateName, equipmentId, signerName, noncompliantItemIds } = inspection;
+  const searchableValues = [getReportNumber(inspection), templateName, equipmentId, signerName];
+  return {
+    ...inspection,
+    searchText: toSearchText(searchableValues.join(' ')),
+    noncompliantItemIds: noncompliantItemIds ? JSON.stringify(noncompliantItemIds) : null,
+  };
+}
+
+export async function getInspection(database, inspectionId) {
+  const row = await database.queryOne('SELECT * FROM inspections WHERE id = ?', [inspectionId]);
+  return row && { ...row, noncompliantItemIds: JSON.parse(row.noncompliantItemIds) };
+}
+
+function buildListConditions({ status, siteId, fromDate, toDate, searchQuery = '' }) {
+  const conditions = ['inspections.deletedAt IS NULL'];
+  const parameters = [];
+  if (status) {
+    conditions.push('status = ?');
+    parameters.push(status);
+  }
+  if (siteId) {
+    conditions.push('inspections.siteId = ?');
+    parameters.push(siteId);
+  }
+  if (fromDate) {
+    conditions.push(`${LIST_TIME} >= ?`);
+    parameters.push(fromDate);
+  }
+  if (toDate) {
+    conditions.push(`${LIST_TIME} < ?`);
+    parameters.push(addDays(toDate, 1));
+  }
+  for (const term of splitSearchTerms(searchQuery)) {
+    conditions.push(
+      `(instr(inspections.searchText, ?)
+        OR inspections.siteId IN (SELECT id FROM sites WHERE instr(searchText, ?))
+        OR zoneId IN (SELECT id FROM zones WHERE instr(searchText, ?)))`,
+    );
+    parameters.push(term, term, term);
+  }
+  return { whereClause: conditions.join(' AND '), parameters };
+}
+
+/**
+ * Returns one page of list rows, newest first. Every key of `filter` is optional: `status`,
+ * `siteId`, `searchQuery`, and the inclusive YYYY-MM-DD dates `fromDate` and `toDate`.
+ */
+export function listInspections(database, filter, { limit, offset }) {
+  const { whereClause, parameters } = buildListConditions(filter);
+  return database.queryAll(
+    `SELECT inspections.id, type, status, templateName, inspectorId, startedAt, completedAt,
+            equipmentId, itemCount, compliantCount, noncompliantCount,
+            sites.name AS siteName, zones.name AS zoneName,
+            coalesce(
+              compliantCount + noncompliantCount + notApplicableCount,
+              (SELECT count(value) FROM answers WHERE inspectionId = inspections.id)
+            ) AS answeredCount,
+            (SELECT count(*) FROM findings
+             WHERE inspectionId = inspections.id AND deletedAt IS NULL) AS findingCount
+     FROM inspections
+     LEFT JOIN sites ON sites.id = inspections.siteId
+     LEFT JOIN zones ON zones.id = zoneId
+     WHERE ${whereClause}
+     ORDER BY ${LIST_TIME} DESC, inspections.rowid DESC
+     LIMIT ? OFFSET ?`,
+    [...parameters, limit, offset],
+  );
+}
+
+export function upsertInspections(database, inspections) {
+  return upsertRows(database, 'inspections', inspections.map(toRow));
+}
+
+// The columns below belong to this phone, so changing them is not an edit to sync or audit.
+
+export function setCurrentSectionIndex(database, inspectionId, sectionIndex) {
+  return database.run('UPDATE inspections SET currentSectionIndex = ? WHERE id = ?', [
+    sectionIndex,
+    inspectionId,
+  ]);
+}
+
+export function setReportPath(database, inspectionId, reportPath) {
+  return database.run('UPDATE inspections SET reportPath = ? WHERE id = ?', [
+    reportPath,
+    inspectionId,
+  ]);
+}

@@ -1,0 +1,26 @@
+// Keeps the widest table far below SQLite's limit of 32,766 parameters in one statement.
+const MAX_ROWS_PER_STATEMENT = 500;
+
+/**
+ * Inserts `rows` into `tableName`, or updates them if their primary key exists. The first row's
+ * keys are the column names; other columns keep their values.
+ */
+export async function upsertRows(database, tableName, rows) {
+  if (rows.length === 0) {
+    return;
+  }
+  const columnNames = Object.keys(rows[0]);
+  const columnList = columnNames.map((name) => `"${name}"`).join(', ');
+  const assignments = columnNames.map((name) => `"${name}" = excluded."${name}"`).join(', ');
+  const rowPlaceholder = `(${columnNames.map(() => '?').join(', ')})`;
+
+  for (let index = 0; index < rows.length; index += MAX_ROWS_PER_STATEMENT) {
+    const batch = rows.slice(index, index + MAX_ROWS_PER_STATEMENT);
+    await database.run(
+      `INSERT INTO ${tableName} (${columnList})
+       VALUES ${batch.map(() => rowPlaceholder).join(', ')}
+       ON CONFLICT DO UPDATE SET ${assignments}`,
+      batch.flatMap((row) => columnNames.map((name) => row[name])),
+    );
+  }
+}
