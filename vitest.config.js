@@ -26,6 +26,7 @@ export default defineConfig({
       'dev/**/*.test.js',
       'test/{browser,bundles,report}/**/*.test.js',
     ],
+    setupFiles: ['test/setupVitest.js'],
     testTimeout: 30_000,
     hookTimeout: 60_000,
   },

@@ -1,0 +1,70 @@
+import { canEditInspection } from '@rondalog/domain/permissions.js';
+import { snapshotItems } from '@rondalog/domain/templates.js';
+
+import { deleteAnswers } from '../database/answers.js';
+import { listInspectionFindings } from '../database/findings.js';
+import { deleteInspectionItems, upsertInspectionItems } from '../database/inspectionItems.js';
+import { getInspection } from '../database/inspections.js';
+import { setSetting } from '../database/settings.js';
+import { getTemplate } from '../database/templates.js';
+import { deleteTextDrafts } from '../database/textDrafts.js';
+import { AppError } from '../errors.js';
+import { createRecord, runEdit, updateRecords } from './edits.js';
+
+export const LAST_SITE_SETTING = 'lastSiteId';
+
+/** Returns the inspection; throws unless it is a draft of the editing user. */
+export async function getEditableDraft(edit, inspectionId) {
+  const inspection = await getInspection(edit, inspectionId);
+  if (!inspection || !canEditInspection({ id: edit.userId }, inspection)) {
+    throw new AppError(
+      'inspection_locked',
+      `Inspection ${inspectionId} is not a draft of user ${edit.userId}`,
+    );
+  }
+  return inspection;
+}
+
+/** Creates a draft. The caller supplies `inspectionId`, so a repeated call creates nothing. */
+export function startInspection(context, { inspectionId, siteId, zoneId, templateId }) {
+  return runEdit(context, async (edit) => {
+    if (await getInspection(edit, inspectionId)) {
+      return;
+    }
+    const template = await getTemplate(edit, templateId);
+    await createRecord(edit, 'inspections', {
+      id: inspectionId,
+      type: template.type,
+      siteId,
+      zoneId,
+      templateId,
+      templateName: template.name,
+      templateVersion: template.version,
+      inspectorId: edit.userId,
+      status: 'draft',
+      startedAt: edit.timestamp,
+      equipmentId: '',
+      remarks: '',
+      itemCount: template.items.length,
+    });
+    await upsertInspectionItems(edit, inspectionId, snapshotItems(template.items));
+    await setSetting(edit, LAST_SITE_SETTING, siteId);
+  });
+}
+
+/** Moves a draft and its findings to another zone of the same site. */
+export function changeDraftZone(context, { inspectionId, zoneId }) {
+  return runEdit(context, async (edit) => {
+    const inspection = await getEditableDraft(edit, inspectionId);
+    const findings = await listInspectionFindings(edit, inspectionId);
+    await updateRecords(edit, 'inspections', [inspection], { zoneId });
+    await updateRecords(edit, 'findings', findings, { zoneId });
+  });
+}
+
+/** Deletes the rows that exist only while an inspection is a draft. */
+export async function deleteDraftRows(database, inspectionId) {
+  await deleteAnswers(database, inspectionId);
+  await deleteInspectionItems(database, inspectionId);
+  await deleteTextDrafts(database, inspectionId);
+}

@@ -1,0 +1,104 @@
+// The Finding Editor writes each change to a finding draft, and only Save changes the finding.
+// `target` is `{ findingId, inspectionId, itemId }`; `itemId` is null for a finding with no item.
+import { canDeleteFinding } from '@rondalog/domain/permissions.js';
+
+import {
+  deleteFindingDraft,
+  getFindingDraft,
+  upsertFindingDraft,
+} from '../database/findingDrafts.js';
+import { getFinding } from '../database/findings.js';
+import { getInspectionItem } from '../database/inspectionItems.js';
+import { listOwnerPhotos } from '../database/photos.js';
+import { getSignedContent } from '../database/signedContents.js';
+import { getUser } from '../database/users.js';
+import { runEdit } from './edits.js';
+
+const EMPTY_FIELDS = { description: '', severity: null, immediateAction: '' };
+
+function pickFields({ description, severity, immediateAction }) {
+  return { description, severity, immediateAction };
+}
+
+function hasChanges(draft, finding) {
+  const savedFields = finding ?? EMPTY_FIELDS;
+  return (
+    Object.keys(EMPTY_FIELDS).some((fieldName) => draft[fieldName] !== savedFields[fieldName]) ||
+    draft.addedPhotos.length > 0 ||
+    draft.removedPhotoIds.length > 0
+  );
+}
+
+/** Returns the stored `finding` (null if new) and its `draft`, which equals it if never edited. */
+export async function loadFindingWithDraft(database, { findingId, inspectionId, itemId }) {
+  const finding = await getFinding(database, findingId);
+  const draft = (await getFindingDraft(database, findingId)) ?? {
+    id: findingId,
+    inspectionId,
+    itemId,
+    ...pickFields(finding ?? EMPTY_FIELDS),
+    addedPhotos: [],
+    removedPhotoIds: [],
+  };
+  return { finding, draft };
+}
+
+/** Returns the photos that the finding will have once `draft` is saved. */
+export async function listDraftPhotos(database, draft) {
+  const savedPhotos = await listOwnerPhotos(database, 'finding', draft.id);
+  return savedPhotos
+    .filter((photo) => !draft.removedPhotoIds.includes(photo.id))
+    .concat(draft.addedPhotos);
+}
+
+/** Returns what the Finding Editor shows. A photo with `isSigned` cannot be removed. */
+export async function loadFindingForm(database, userId, target) {
+  const { finding, draft } = await loadFindingWithDraft(database, target);
+  const user = await getUser(database, userId);
+  const content = await getSignedContent(database, target.inspectionId);
+  const signedFinding = content?.findings.find(({ id }) => id === target.findingId);
+  const signedPhotoIds = signedFinding?.photos.map((photo) => photo.id) ?? [];
+  const photos = await listDraftPhotos(database, draft);
+  return {
+    item:
+      content?.items.find(({ id }) => id === target.itemId) ??
+      (await getInspectionItem(database, target.inspectionId, target.itemId)),
+    fields: pickFields(draft),
+    photos: photos.map((photo) => ({ ...photo, isSigned: signedPhotoIds.includes(photo.id) })),
+    isNew: finding === null,
+    isSigned: signedFinding !== undefined,
+    hasChanges: hasChanges(draft, finding),
+    canDelete: finding !== null && canDeleteFinding(user, finding, signedFinding !== undefined),
+  };
+}
+
+/** Stores `getNextDraft(draft)`. A draft without changes is not kept, so it blocks nothing. */
+export async function updateFindingDraft(edit, target, getNextDraft) {
+  const { finding, draft } = await loadFindingWithDraft(edit, target);
+  const nextDraft = getNextDraft(draft);
+  if (hasChanges(nextDraft, finding)) {
+    await upsertFindingDraft(edit, nextDraft);
+  } else {
+    await deleteFindingDraft(edit, target.findingId);
+  }
+}
+
+/** Deletes the finding's draft, if any, and the files of the photos that it added. */
+export async function discardFindingDraft(edit, findingId) {
+  const draft = await getFindingDraft(edit, findingId);
+  if (draft) {
+    edit.unusedFilePaths.push(...draft.addedPhotos.map((photo) => photo.localUri));
+    await deleteFindingDraft(edit, findingId);
+  }
+}
+
+/** Stores the typed `fields`, valid or not. */
+export function saveFindingDraftFields(context, { target, fields }) {
+  return runEdit(context, (edit) =>
+    updateFindingDraft(edit, target, (draft) => ({ ...draft, ...pickFields(fields) })),
+  );
+}
+
+export function discardFindingChanges(context, { findingId }) {
+  return runEdit(context, (edit) => discardFindingDraft(edit, findingId));
+}

@@ -1,0 +1,48 @@
+import { EMPTY_ANSWER } from '@rondalog/domain/answers.js';
+import { groupRecordsBy } from '@rondalog/domain/collections.js';
+
+import { getAnswersByItemId } from '../database/answers.js';
+import { listFindingDrafts } from '../database/findingDrafts.js';
+import { listInspectionFindings } from '../database/findings.js';
+import { listInspectionItems } from '../database/inspectionItems.js';
+import { getInspection } from '../database/inspections.js';
+import { getLocation } from '../database/locations.js';
+import { listInspectionPhotos } from '../database/photos.js';
+import { listTextDrafts } from '../database/textDrafts.js';
+
+/**
+ * Returns all that a draft inspection holds: `{ inspection, site, zone, items, findings,
+ * findingDrafts, textDrafts }`. Each finding has its `photos`. Each item has its `answer`,
+ * `photos`, `findings`, `findingDrafts` and `commentDraft` (null if it has none).
+ */
+export async function loadDraft(database, inspectionId) {
+  const inspection = await getInspection(database, inspectionId);
+  const site = await getLocation(database, 'sites', inspection.siteId);
+  const zone = await getLocation(database, 'zones', inspection.zoneId);
+  const answersByItemId = await getAnswersByItemId(database, inspectionId);
+  const photos = await listInspectionPhotos(database, inspectionId);
+  const findingDrafts = await listFindingDrafts(database, inspectionId);
+  const textDrafts = await listTextDrafts(database, inspectionId);
+
+  const photosByOwnerId = groupRecordsBy(photos, 'ownerId');
+  const findings = (await listInspectionFindings(database, inspectionId)).map((finding) => ({
+    ...finding,
+    photos: photosByOwnerId.get(finding.id) ?? [],
+  }));
+
+  const findingsByItemId = groupRecordsBy(findings, 'itemId');
+  const findingDraftsByItemId = groupRecordsBy(findingDrafts, 'itemId');
+  const items = (await listInspectionItems(database, inspectionId)).map((item) => {
+    const answer = answersByItemId.get(item.id) ?? EMPTY_ANSWER;
+    return {
+      ...item,
+      answer,
+      photos: photosByOwnerId.get(answer.id) ?? [],
+      findings: findingsByItemId.get(item.id) ?? [],
+      findingDrafts: findingDraftsByItemId.get(item.id) ?? [],
+      commentDraft: textDrafts.find((draft) => draft.itemId === item.id)?.text ?? null,
+    };
+  });
+
+  return { inspection, site, zone, items, findings, findingDrafts, textDrafts };
+}

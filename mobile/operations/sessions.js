@@ -1,0 +1,56 @@
+import { verifySignInCode } from '../api/auth.js';
+import { createApiClient } from '../api/client.js';
+import { openUserDatabase } from '../database/connection.js';
+import { getUser, upsertUsers } from '../database/users.js';
+
+/**
+ * Returns the functions that open and end sessions. A session is the `context` that every
+ * operation takes: `services` with the signed-in user's `userId`, `database` and `api`.
+ */
+export function createSessionManager(services) {
+  // A database stays open after its session ends, so a photo that is being saved still completes.
+  const databasesByUserId = new Map();
+
+  async function openSession(tokens) {
+    const { userId } = tokens;
+    if (!databasesByUserId.has(userId)) {
+      databasesByUserId.set(userId, await openUserDatabase(services, userId));
+    }
+    const database = databasesByUserId.get(userId);
+    return { ...services, userId, database, api: createApiClient(services, tokens) };
+  }
+
+  /** Returns the cached session without using the network, or null if there is none. */
+  async function restoreSession() {
+    const tokens = await services.tokenStorage.readTokens();
+    if (!tokens) {
+      return null;
+    }
+    const session = await openSession(tokens);
+    // The iOS keychain keeps tokens through a reinstall, which deletes the database.
+    if (!(await getUser(session.database, session.userId))) {
+      await endSession(session);
+      return null;
+    }
+    return session;
+  }
+
+  async function startSession({ email, code }) {
+    const { accessToken, refreshToken, user } = await verifySignInCode(services, { email, code });
+    const tokens = { userId: user.id, accessToken, refreshToken };
+    const session = await openSession(tokens);
+    await upsertUsers(session.database, [{ ...user, active: true }]);
+    await services.tokenStorage.writeTokens(tokens);
+    return session;
+  }
+
+  /** Signs out without waiting for the network. The user's database and files stay. */
+  async function endSession(session) {
+    session.api
+      .close()
+      .catch((error) => services.logger.warn('Failed to revoke the refresh token', error));
+    await services.tokenStorage.deleteTokens();
+  }
+
+  return { restoreSession, startSession, endSession };
+}

@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+
+import { createPng } from '../images.js';
+import { createFakeClock } from './clock.js';
+import { createFakeDisk } from './disk.js';
+import { createFakeFileStorage } from './fileStorage.js';
+import { createFakeImageResizer } from './imageResizer.js';
+import { createFakeNetworkStatus } from './networkStatus.js';
+import { createFakePhotoPicker } from './photoPicker.js';
+import { createFakePrinter } from './printer.js';
+import { createSqliteOpener } from './sqlite.js';
+
+const cleanupCallbacks = [];
+
+function createFakeTokenStorage() {
+  let storedTokens = null;
+  return {
+    readTokens: async () => storedTokens,
+    async writeTokens(tokens) {
+      storedTokens = tokens;
+    },
+    async deleteTokens() {
+      storedTokens = null;
+    },
+  };
+}
+
+function createFakeSharing() {
+  const sharedFiles = [];
+  const openedUris = [];
+  return {
+    sharedFiles,
+    openedUris,
+    async shareFile(uri, options) {
+      sharedFiles.push({ uri, ...options });
+    },
+    async openFile(uri) {
+      openedUris.push(uri);
+    },
+  };
+}
+
+function createFakeLogger() {
+  const warnings = [];
+  return { warnings, warn: (message, error) => warnings.push({ message, error }) };
+}
+
+/**
+ * Returns the services of one simulated phone (see docs/services.md), plus its `disk`.
+ * `httpAdapter` answers its requests while `networkStatus.isConnected` is true.
+ */
+export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } = {}) {
+  const disk = createFakeDisk();
+  const { openDatabase, closeDatabases } = createSqliteOpener(disk);
+  const networkStatus = createFakeNetworkStatus();
+  cleanupCallbacks.push(closeDatabases, disk.delete);
+
+  return {
+    disk,
+    apiUrl,
+    appVersion: '0.0.0',
+    async httpAdapter(config) {
+      if (!httpAdapter || !networkStatus.isConnected) {
+        throw new Error('Network Error');
+      }
+      return httpAdapter(config);
+    },
+    openDatabase,
+    tokenStorage: createFakeTokenStorage(),
+    fileStorage: createFakeFileStorage(disk),
+    photoPicker: createFakePhotoPicker(disk),
+    imageResizer: createFakeImageResizer(disk),
+    captureView: async () => disk.writeTemporaryFile(await createPng(), 'png'),
+    printer: createFakePrinter(disk),
+    sharing: createFakeSharing(),
+    networkStatus,
+    clock: createFakeClock(),
+    locale: { getRegionCode: () => 'ES' },
+    createId: () => randomUUID(),
+    haptics: { signalSelection: async () => {} },
+    splashScreen: { hide: () => {} },
+    logger: createFakeLogger(),
+    // A host component, so that tests can read its props.
+    ReportPreview: 'ReportPreview',
+  };
+}
+
+/** Deletes the databases and files of every phone created so far. */
+export function disposeTestServices() {
+  cleanupCallbacks.splice(0).forEach((cleanUp) => cleanUp());
+}

@@ -1,0 +1,103 @@
+// Sets up a phone's state through the app's own operations.
+import { openUserDatabase } from '../mobile/database/connection.js';
+import { upsertTeams } from '../mobile/database/teams.js';
+import { upsertTemplates } from '../mobile/database/templates.js';
+import { upsertUsers } from '../mobile/database/users.js';
+import { setAnswerValue } from '../mobile/operations/answers.js';
+import { completeInspection, loadReview } from '../mobile/operations/completeInspection.js';
+import { startInspection } from '../mobile/operations/drafts.js';
+import { saveFinding } from '../mobile/operations/findings.js';
+import { createLocation } from '../mobile/operations/locations.js';
+import { pickAndAttachPhotos } from '../mobile/operations/pickPhotos.js';
+import { buildItems, buildTeam, buildTemplate, buildUser, SIGNATURE_STROKES } from './builders.js';
+import { createTestServices } from './fakes/services.js';
+
+/** Returns the operations' `context` for a signed-in `user` of `team`. */
+export async function createTestContext({
+  services = createTestServices(),
+  team = buildTeam(),
+  user = buildUser({ teamId: team.id }),
+} = {}) {
+  const database = await openUserDatabase(services, user.id);
+  await upsertTeams(database, [team]);
+  await upsertUsers(database, [user]);
+  return { ...services, userId: user.id, database };
+}
+
+export async function addSiteWithZone(context, names = {}) {
+  const { siteName = 'Plant North', zoneName = 'Boiler Room' } = names;
+  const siteId = await createLocation(context, { entityType: 'sites', name: siteName });
+  const zoneId = await createLocation(context, { entityType: 'zones', siteId, name: zoneName });
+  return { siteId, zoneId };
+}
+
+export async function addTemplate(context, overrides) {
+  const template = buildTemplate(overrides);
+  await upsertTemplates(context.database, [{ ...template, syncState: 'synced' }]);
+  return template;
+}
+
+/**
+ * Starts a draft with `items` at `location` (`{ siteId, zoneId }`; by default a new Plant North and
+ * Boiler Room). Returns `{ inspectionId, siteId, zoneId, template, items }`.
+ */
+export async function startDraft(context, { items = buildItems([2]), location } = {}) {
+  const { siteId, zoneId } = location ?? (await addSiteWithZone(context));
+  const template = await addTemplate(context, { items });
+  const inspectionId = context.createId();
+  await startInspection(context, { inspectionId, siteId, zoneId, templateId: template.id });
+  return { inspectionId, siteId, zoneId, template, items };
+}
+
+/** Answers the first items of `draft` with `values`; by default all of them, as compliant. */
+export async function answerItems(context, draft, values = draft.items.map(() => 'compliant')) {
+  for (const [index, value] of values.entries()) {
+    const itemId = draft.items[index].id;
+    await setAnswerValue(context, { inspectionId: draft.inspectionId, itemId, value });
+  }
+}
+
+export function getAnswerOwner({ inspectionId, items }, itemIndex = 0) {
+  return { ownerType: 'answer', inspectionId, itemId: items[itemIndex].id };
+}
+
+/** Returns a new finding's target, which is also a photo owner. `itemIndex` null means no item. */
+export function createFindingTarget(context, { inspectionId, items }, itemIndex = 0) {
+  const itemId = itemIndex === null ? null : items[itemIndex].id;
+  return { ownerType: 'finding', findingId: context.createId(), inspectionId, itemId };
+}
+
+/** Attaches `count` photos to `owner`. `image` is passed to the fake picker's `queueImage`. */
+export async function addPhotos(context, owner, options = {}) {
+  const { count = 1, captureSource = 'camera', ...image } = options;
+  for (let index = 0; index < count; index += 1) {
+    await context.photoPicker.queueImage(image);
+    await pickAndAttachPhotos(context, { owner, captureSource });
+  }
+}
+
+export const FINDING_FIELDS = {
+  description: 'Pallets block the east exit',
+  severity: 'medium',
+  immediateAction: '',
+};
+
+/** Saves a finding on `draft` and returns its target. */
+export async function addFinding(context, draft, options = {}) {
+  const { itemIndex = 0, photoCount = 0, ...fields } = options;
+  const target = createFindingTarget(context, draft, itemIndex);
+  await addPhotos(context, target, { count: photoCount });
+  await saveFinding(context, { target, fields: { ...FINDING_FIELDS, ...fields } });
+  return target;
+}
+
+/** Signs `draft` as it stands. */
+export async function signDraft(context, { inspectionId }, overrides) {
+  const { content } = await loadReview(context, { inspectionId, language: 'en' });
+  await completeInspection(context, {
+    reviewedContent: content,
+    signerName: 'Ana Ruiz',
+    strokes: SIGNATURE_STROKES,
+    ...overrides,
+  });
+}

@@ -1,0 +1,5 @@
+import { afterAll } from 'vitest';
+
+import { disposeTestServices } from './fakes/services.js';
+
+afterAll(disposeTestServices);
