@@ -1,0 +1,5 @@
+export const logger = {
+  warn(message, error) {
+    console.warn(message, error);
+  },
+};

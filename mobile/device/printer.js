@@ -1,0 +1,25 @@
+import { MAX_REPORT_HTML_BYTES } from '@rondalog/domain/limits.js';
+import { printToFileAsync } from 'expo-print';
+import { Platform } from 'react-native';
+
+export const printer = {
+  // Android ignores the `margins` option.
+  usesCssMargins: Platform.OS === 'android',
+
+  async printToFile({ html, paper: { width, height, margin } }) {
+    const byteCount = new TextEncoder().encode(html).length;
+    if (byteCount > MAX_REPORT_HTML_BYTES) {
+      throw new RangeError(`html has ${byteCount} bytes; the limit is ${MAX_REPORT_HTML_BYTES}.`);
+    }
+    const { uri } = await printToFileAsync({
+      html,
+      // Android takes integers only.
+      width: Math.round(width),
+      height: Math.round(height),
+      margins: { top: margin, right: margin, bottom: margin, left: margin },
+      // Android would otherwise apply the system font scale.
+      textZoom: 100,
+    });
+    return uri;
+  },
+};

@@ -1,0 +1,44 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { selectionAsync } from 'expo-haptics';
+
+import { captureView } from './captureView.js';
+import { clock } from './clock.js';
+import { openDatabase } from './database.js';
+import { fileStorage } from './fileStorage.js';
+import { imageResizer } from './imageResizer.js';
+import { locale } from './locale.js';
+import { logger } from './logger.js';
+import { createNetworkStatus } from './networkStatus.js';
+import { photoPicker } from './photoPicker.js';
+import { printer } from './printer.js';
+import { ReportPreview } from './ReportPreview.js';
+import { createSharing } from './sharing.js';
+import { createSplashScreen } from './splashScreen.js';
+import { tokenStorage } from './tokenStorage.js';
+
+/** Returns the phone's implementation of docs/services.md. Call it once, before the first render. */
+export function createDeviceServices() {
+  return {
+    apiUrl: Constants.expoConfig.extra?.apiUrl,
+    appVersion: Constants.expoConfig.version,
+    // Expo's fetch rejects the `{ uri, name, type }` parts of a multipart upload.
+    httpAdapter: 'xhr',
+    openDatabase,
+    tokenStorage,
+    fileStorage,
+    photoPicker,
+    imageResizer,
+    captureView,
+    printer,
+    sharing: createSharing(),
+    networkStatus: createNetworkStatus(),
+    clock,
+    locale,
+    createId: randomUUID,
+    haptics: { signalSelection: selectionAsync },
+    splashScreen: createSplashScreen(),
+    logger,
+    ReportPreview,
+  };
+}
