@@ -1,0 +1,81 @@
+import { createRequire } from 'node:module';
+
+const { version } = createRequire(import.meta.url)('./package.json');
+
+const BRAND_COLOR = '#1976D2';
+const BUNDLE_ID = 'com.rondalog.app';
+
+// Libraries declare these for features that the app does not use. WRITE_EXTERNAL_STORAGE stays,
+// because the camera needs it on Android 7 to 9.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+];
+
+/** Returns the Expo config. `assetsDirectory` is mobile/assets, relative to the Expo project. */
+export function buildAppConfig(assetsDirectory) {
+  return {
+    name: 'Rondalog',
+    slug: 'rondalog',
+    version,
+    platforms: ['android', 'ios'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'light',
+    primaryColor: BRAND_COLOR,
+    icon: `${assetsDirectory}/icon.png`,
+    ios: {
+      bundleIdentifier: BUNDLE_ID,
+      infoPlist: {
+        NSLocalNetworkUsageDescription:
+          'Rondalog connects to your team’s server when it is on the plant network.',
+      },
+    },
+    android: {
+      package: BUNDLE_ID,
+      adaptiveIcon: {
+        foregroundImage: `${assetsDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetsDirectory}/monochrome-icon.png`,
+        backgroundColor: BRAND_COLOR,
+      },
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
+    },
+    plugins: [
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: 'Rondalog uses the camera to photograph checklist items and findings.',
+          photosPermission:
+            'Rondalog attaches the photos you choose to checklist items and findings.',
+          microphonePermission: false,
+        },
+      ],
+      // The app has no right-to-left translation, so its layout is never mirrored.
+      ['expo-localization', { supportsRTL: false }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        { image: `${assetsDirectory}/splash.png`, imageWidth: 180, backgroundColor: BRAND_COLOR },
+      ],
+    ],
+  };
+}
+
+/** Returns EXPO_PUBLIC_API_URL. Expo sets NODE_ENV to production for every release build. */
+function readApiUrl() {
+  const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+  const isHttpsUrl = /^https:\/\/\S+$/.test(apiUrl) && URL.canParse(apiUrl);
+  if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
+    throw new Error(
+      `EXPO_PUBLIC_API_URL must be the server's https:// URL in a release build, got "${apiUrl ?? ''}".`,
+    );
+  }
+  return apiUrl;
+}
+
+export default function getAppConfig() {
+  // Metro caches the environment variables that it inlines, so the URL is passed through `extra`.
+  return { ...buildAppConfig('./assets'), extra: { apiUrl: readApiUrl() } };
+}
