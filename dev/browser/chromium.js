@@ -29,7 +29,14 @@ function findExecutablePath() {
 
 /** Returns a headless Playwright browser. The executable is CHROMIUM_PATH, or is found on PATH. */
 export async function launchChromium() {
-  return chromium.launch({ executablePath: findExecutablePath(), args: LAUNCH_FLAGS });
+  return chromium.launch({
+    executablePath: findExecutablePath(),
+    args: LAUNCH_FLAGS,
+    // Playwright's signal handlers would exit the process before the caller has shut down.
+    handleSIGINT: false,
+    handleSIGTERM: false,
+    handleSIGHUP: false,
+  });
 }
 
 /**
