@@ -1,0 +1,58 @@
+import { computeScore, countAnswers } from '../answers.js';
+import { groupRecordsBy } from '../collections.js';
+import { getItemNumber, groupItemsBySection } from '../templates.js';
+import { prependHeading, renderNote } from './blocks.js';
+import { html } from './markup.js';
+import { listNumberedFindings } from './numbering.js';
+import { renderPhotoRows } from './photoRows.js';
+
+function renderSectionHeading({ t }, { name, items }) {
+  const counts = countAnswers(items);
+  const score = computeScore(counts);
+  const scoreText = score === null ? t('pdf.noScore') : t('pdf.score', { score });
+  return html`<div class="columns heading section-heading">
+    <h3><bdi>${name}</bdi></h3>
+    <p class="secondary"><b>${scoreText}</b> · ${t('pdf.answeredCount', counts)}</p>
+  </div>`;
+}
+
+function renderFindingReference({ t }, { findingNumber, severity }) {
+  const label = t('pdf.findingReference', {
+    findingNumber,
+    severity: t(`terms.severity.${severity}`),
+  });
+  return html`<span class="badge finding-reference ${severity}">${label}</span> `;
+}
+
+/** Returns the item's blocks: its row with the first row of photos, then each further row. */
+function renderItem(formatter, item, findings) {
+  const { t, formatTime } = formatter;
+  const { value, answeredAt, comment } = item.answer;
+  const answerKey = value ?? 'unanswered';
+  const itemNumber = getItemNumber(item);
+  const label = t('pdf.itemNumber', { itemNumber });
+  const [firstRow = '', ...otherRows] = renderPhotoRows(formatter, item.photos, label);
+  const firstBlock = html`<div class="item">
+    <div class="columns">
+      <p class="item-number">${itemNumber}</p>
+      <p class="main-column user-text">${item.text}</p>
+      <p class="answer ${answerKey}">${t(`terms.answer.${answerKey}`)}</p>
+      <p class="answer-time">${answeredAt ? formatTime(answeredAt) : ''}</p>
+    </div>
+    ${renderNote(t('pdf.comment'), comment)}
+    <p>${findings.map((finding) => renderFindingReference(formatter, finding))}</p>
+    ${firstRow}
+  </div>`;
+  return [firstBlock, ...otherRows.map((row) => html`<div class="item continuation">${row}</div>`)];
+}
+
+export function renderChecklistSection(formatter, content) {
+  const findingsByItemId = groupRecordsBy(listNumberedFindings(content), 'itemId');
+  const blocks = groupItemsBySection(content.items).flatMap((section) => {
+    const itemBlocks = section.items.flatMap((item) =>
+      renderItem(formatter, item, findingsByItemId.get(item.id) ?? []),
+    );
+    return prependHeading(renderSectionHeading(formatter, section), itemBlocks);
+  });
+  return prependHeading(html`<h2>${formatter.t('pdf.checklist')}</h2>`, blocks);
+}

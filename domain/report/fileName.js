@@ -1,0 +1,35 @@
+import removeAccents from 'remove-accents';
+
+import { getLocalDate } from '../time.js';
+import { countUtf8Bytes } from './utf8.js';
+
+// Two names, the date and the extension total at most 100 characters and 255 bytes.
+const MAX_SLUG_LENGTH = 42;
+const MAX_SLUG_BYTES = 119;
+
+const LATIN_TEXT_PATTERN = /\p{Script=Latin}+/gu;
+// Scripts such as Devanagari and Thai write vowels as combining marks.
+const WORD_PATTERN = /[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}]*/gu;
+
+function isSlugTooLong(slug) {
+  // iOS decomposes a file name, which triples the size of a Korean syllable.
+  return slug.length > MAX_SLUG_LENGTH || countUtf8Bytes(slug.normalize('NFD')) > MAX_SLUG_BYTES;
+}
+
+function createSlug(name) {
+  const unaccentedName = name
+    .normalize('NFKC')
+    .replace(LATIN_TEXT_PATTERN, (latinText) => removeAccents(latinText));
+  const words = unaccentedName.match(WORD_PATTERN) ?? [];
+  const characters = Array.from(words.join('-'));
+  while (isSlugTooLong(characters.join(''))) {
+    characters.pop();
+  }
+  return characters.join('').replace(/-$/, '');
+}
+
+/** Returns a name such as Plant-North-Boiler-Room-2027-01-07.pdf, with the date of signing. */
+export function getReportFileName({ site, zone, completedAt }) {
+  const segments = [createSlug(site.name), createSlug(zone.name), getLocalDate(completedAt)];
+  return `${segments.filter(Boolean).join('-')}.pdf`;
+}

@@ -1,0 +1,72 @@
+import { html } from './markup.js';
+
+const PHOTOS_PER_ROW = 3;
+// The rest of the row is the gaps between the photos.
+const PHOTOS_WIDTH_PERCENT = 96.9;
+// Limits the height of a row that has few photos or only portrait ones.
+const MIN_ROW_ASPECT_RATIO = 3;
+// A photo outside this range is letterboxed, so that every caption has room.
+const MIN_FRAME_ASPECT_RATIO = 3 / 4;
+const MAX_FRAME_ASPECT_RATIO = 16 / 9;
+
+// Escaped text contains no quotation mark, so only an attribute can match.
+const PHOTO_PLACEHOLDER_PATTERN = /(src="data:image\/jpeg;base64,)([^"]+)/g;
+
+function getFrameAspectRatio({ width, height }) {
+  return Math.min(Math.max(width / height, MIN_FRAME_ASPECT_RATIO), MAX_FRAME_ASPECT_RATIO);
+}
+
+function getRowAspectRatio(row) {
+  return row.reduce((sum, photo) => sum + getFrameAspectRatio(photo), 0);
+}
+
+function splitIntoRows(photos) {
+  const rows = [];
+  for (let index = 0; index < photos.length; index += PHOTOS_PER_ROW) {
+    rows.push(photos.slice(index, index + PHOTOS_PER_ROW));
+  }
+  return rows;
+}
+
+function formatPhotoOrigin({ t, formatTime }, { captureSource, takenAt }) {
+  return takenAt === null
+    ? t('terms.photoOrigin.galleryUndated')
+    : t(`terms.photoOrigin.${captureSource}`, { time: formatTime(takenAt) });
+}
+
+/**
+ * Returns one block for each row of `photos`, all of the same height. Each caption starts with
+ * `ownerLabel`, because a row can be on a later page than its item or finding.
+ */
+export function renderPhotoRows(formatter, photos, ownerLabel) {
+  const rows = splitIntoRows(photos);
+  const rowAspectRatio = Math.max(MIN_ROW_ASPECT_RATIO, ...rows.map(getRowAspectRatio));
+
+  function renderPhoto(photo) {
+    const aspectRatio = getFrameAspectRatio(photo);
+    const widthPercent = (aspectRatio / rowAspectRatio) * PHOTOS_WIDTH_PERCENT;
+    const style = `--width: ${widthPercent.toFixed(2)}%; --aspect-ratio: ${aspectRatio.toFixed(3)}`;
+    const label = formatter.t('pdf.photoNumber', {
+      owner: ownerLabel,
+      photoNumber: photos.indexOf(photo) + 1,
+      photoCount: photos.length,
+    });
+    return html`<figure style="${style}">
+      <img src="data:image/jpeg;base64,${photo.id}" alt="${label}" />
+      <figcaption><b>${label}</b> ${formatPhotoOrigin(formatter, photo)}</figcaption>
+    </figure>`;
+  }
+
+  return rows.map((row) => html`<div class="photo-row">${row.map(renderPhoto)}</div>`);
+}
+
+/**
+ * Returns `layoutHtml` with each image's placeholder, its photo id, replaced by the photo's data.
+ * Inserting the data last copies its megabytes once, not once for each level of markup.
+ */
+export function embedPhotos(layoutHtml, base64ByPhotoId) {
+  return layoutHtml.replace(
+    PHOTO_PLACEHOLDER_PATTERN,
+    (match, prefix, photoId) => prefix + base64ByPhotoId.get(photoId),
+  );
+}

@@ -1,0 +1,33 @@
+import {
+  SIGNATURE_HEIGHT,
+  SIGNATURE_STROKE_WIDTH,
+  SIGNATURE_WIDTH,
+  toSvgPath,
+} from '../signature.js';
+import { renderDetailList } from './blocks.js';
+import { html } from './markup.js';
+
+export function renderSignatureSection({ t, formatTime }, content, contentHash) {
+  const { signature, completedAt, reportNumber } = content;
+  const details = [
+    [t('pdf.signedBy'), signature.signerName],
+    [t('pdf.signingTime'), formatTime(completedAt)],
+  ];
+  return html`<div class="unbreakable">
+    <h2>${t('terms.signature')}</h2>
+    <div class="columns signature">
+      <svg
+        viewBox="0 0 ${SIGNATURE_WIDTH} ${SIGNATURE_HEIGHT}"
+        role="img"
+        aria-label="${t('terms.signature')}"
+      >
+        <path d="${toSvgPath(signature.strokes)}" stroke-width="${SIGNATURE_STROKE_WIDTH}" />
+      </svg>
+      ${renderDetailList(details)}
+    </div>
+    <footer>
+      <p>${t('pdf.reportNumber', { reportNumber })} · ${t('pdf.producer')}</p>
+      <p>${t('pdf.contentHash', { contentHash })}</p>
+    </footer>
+  </div>`;
+}

@@ -1,0 +1,73 @@
+import { computeScore, countAnswers } from '../answers.js';
+import { getUtcOffset } from '../time.js';
+import { renderDetailList } from './blocks.js';
+import { html } from './markup.js';
+
+function renderScore({ t }, counts) {
+  const score = computeScore(counts);
+  if (score === null) {
+    return html`<b>${t('pdf.noScore')}</b>`;
+  }
+  return html`<b class="score-value">${t('pdf.score', { score })}</b> ${t('pdf.scoreCaption')}`;
+}
+
+function renderHeader(formatter, { team, reportNumber }, counts) {
+  const { t } = formatter;
+  return html`<header class="columns">
+    <div class="main-column">
+      <p class="team-name"><bdi>${team.name}</bdi></p>
+      <h1>${t('pdf.title')}</h1>
+      <p class="secondary">${t('pdf.reportNumber', { reportNumber })}</p>
+    </div>
+    <div class="score">
+      <p>${renderScore(formatter, counts)}</p>
+      <p class="secondary">${t('pdf.answeredCount', counts)}</p>
+    </div>
+  </header>`;
+}
+
+function listInspectionDetails({ t, formatTime }, content) {
+  const { template, timeZone, completedAt } = content;
+  return [
+    [t('terms.site'), content.site.name],
+    [t('terms.zone'), content.zone.name],
+    [t('terms.type'), t(`terms.inspectionType.${content.type}`)],
+    [t('terms.template'), t('terms.templateVersion', { replace: template })],
+    [t('terms.started'), formatTime(content.startedAt)],
+    [t('terms.signed'), formatTime(completedAt)],
+    [t('terms.inspector'), content.inspector.displayName],
+    [t('terms.timeZone'), t('pdf.timeZone', { timeZone, utcOffset: getUtcOffset(completedAt) })],
+    [t('terms.equipmentId'), content.equipmentId],
+  ];
+}
+
+function renderCount(label, count, className) {
+  return html`<li class="${count > 0 ? className : ''}"><b>${count}</b> ${label}</li>`;
+}
+
+function renderCounts({ t }, counts, findingCount) {
+  const unansweredCount = counts.itemCount - counts.answeredCount;
+  return html`<ul class="counts">
+    ${renderCount(t('terms.answer.compliant'), counts.compliantCount, 'compliant')}
+    ${renderCount(t('terms.answer.noncompliant'), counts.noncompliantCount, 'noncompliant')}
+    ${renderCount(t('terms.answer.na'), counts.notApplicableCount, 'na')}
+    ${renderCount(t('terms.answer.unanswered'), unansweredCount, 'unanswered')}
+    ${renderCount(t('terms.findings'), findingCount, 'findings')}
+  </ul>`;
+}
+
+// The remarks always start in the upper part of the first page, so they can break anywhere.
+function renderRemarks({ t }, remarks) {
+  return html`<h2>${t('terms.remarks')}</h2>
+    <p class="user-text">${remarks}</p>`;
+}
+
+export function renderSummarySection(formatter, content) {
+  const counts = countAnswers(content.items);
+  return [
+    renderHeader(formatter, content, counts),
+    renderDetailList(listInspectionDetails(formatter, content)),
+    renderCounts(formatter, counts, content.findings.length),
+    content.remarks && renderRemarks(formatter, content.remarks),
+  ];
+}
