@@ -1,0 +1,35 @@
+import { captureRef } from 'react-native-view-shot';
+
+import { captureView } from './captureView.js';
+
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+
+const viewRef = { current: {} };
+
+test('captures the view to a temporary PNG file', async () => {
+  captureRef.mockResolvedValue('file:///cache/snapshot.png');
+
+  await captureView(viewRef);
+
+  expect(captureRef).toHaveBeenLastCalledWith(viewRef, { format: 'png', result: 'tmpfile' });
+});
+
+test('keeps the URI that Android returns', async () => {
+  captureRef.mockResolvedValue('file:///data/user/0/app/cache/%40team/snapshot.png');
+
+  expect(await captureView(viewRef)).toBe('file:///data/user/0/app/cache/%40team/snapshot.png');
+});
+
+test('converts the path that iOS returns to a URI', async () => {
+  captureRef.mockResolvedValue('/private/App Data/tmp/ReactNative/1.png');
+
+  expect(await captureView(viewRef)).toBe('file:///private/App%20Data/tmp/ReactNative/1.png');
+});
+
+test('rejects if the library throws synchronously', async () => {
+  captureRef.mockImplementation(() => {
+    throw new Error('NativeModules.RNViewShot is undefined');
+  });
+
+  await expect(captureView(viewRef)).rejects.toThrow('RNViewShot');
+});

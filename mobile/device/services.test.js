@@ -1,0 +1,37 @@
+import { createDeviceServices } from './services.js';
+
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn() }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { version: '2.3.4', extra: { apiUrl: 'https://rondalog.example.com' } },
+}));
+jest.mock('expo-sqlite', () => ({}));
+jest.mock('react-native-view-shot', () => ({}));
+jest.mock('react-native-webview', () => ({}));
+
+test('takes the API URL and the version from the build', () => {
+  expect(createDeviceServices()).toMatchObject({
+    apiUrl: 'https://rondalog.example.com',
+    appVersion: '2.3.4',
+  });
+});
+
+test.each([
+  'openDatabase',
+  'tokenStorage.readTokens',
+  'fileStorage.importFile',
+  'photoPicker.takePhoto',
+  'imageResizer.resizeToFile',
+  'captureView',
+  'printer.printToFile',
+  'sharing.shareFile',
+  'networkStatus.subscribe',
+  'clock.getTimestamp',
+  'locale.getRegionCode',
+  'createId',
+  'haptics.signalSelection',
+  'splashScreen.hide',
+  'logger.warn',
+  'ReportPreview',
+])('provides %s', (propertyPath) => {
+  expect(createDeviceServices()).toHaveProperty(propertyPath, expect.any(Function));
+});
