@@ -1,0 +1,40 @@
+import { createDeviceServices } from '@rondalog/mobile/device/services.js';
+import { captureRef } from 'react-native-view-shot';
+
+import { openFileStorage } from './fileStorage.js';
+import { imageResizer } from './imageResizer.js';
+import { photoPicker } from './photoPicker.js';
+import { createPrinter } from './printer.js';
+import { ReportPreview } from './ReportPreview.js';
+import { createSharing } from './sharing.js';
+import { tokenStorage } from './tokenStorage.js';
+
+const DEFAULT_PREVIEW_PORT = 3001;
+
+/** Under `expo start` the preview server has its own port; an export is served by it. */
+function getPreviewServerUrl() {
+  const port = process.env.EXPO_PUBLIC_DEV_PREVIEW_PORT;
+  if (!port && !__DEV__) {
+    return window.location.origin;
+  }
+  return `http://127.0.0.1:${port ?? DEFAULT_PREVIEW_PORT}`;
+}
+
+/** Returns the device's services, with a fake in place of each one that a browser lacks. */
+export async function createBrowserServices() {
+  const previewServerUrl = getPreviewServerUrl();
+  const { fileStorage, getFileName } = await openFileStorage();
+
+  return {
+    ...createDeviceServices(),
+    apiUrl: `${previewServerUrl}/api`,
+    tokenStorage,
+    fileStorage,
+    photoPicker,
+    imageResizer,
+    captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'data-uri' }),
+    printer: createPrinter(previewServerUrl),
+    sharing: createSharing(getFileName),
+    ReportPreview,
+  };
+}
