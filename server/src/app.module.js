@@ -1,0 +1,21 @@
+import { Module } from '@nestjs/common';
+import { ConfigModule } from '@nestjs/config';
+
+import { AuthModule } from './auth/auth.module.js';
+import { DatabaseModule } from './database/database.module.js';
+import { HealthModule } from './health/health.module.js';
+import { SyncModule } from './sync/sync.module.js';
+
+@Module({ imports: [DatabaseModule, AuthModule, SyncModule, HealthModule] })
+export class AppModule {
+  /** Returns the root module, whose ConfigService holds the validated `config` and nothing else. */
+  static forRoot(config) {
+    const configModule = ConfigModule.forRoot({
+      isGlobal: true,
+      ignoreEnvFile: true,
+      skipProcessEnv: true,
+      load: [() => config],
+    });
+    return { module: AppModule, imports: [configModule] };
+  }
+}

@@ -1,0 +1,49 @@
+import { DataSource } from 'typeorm';
+
+import { RefreshToken, Session } from '../auth/session.entities.js';
+import { SignInCode, SignInFailure } from '../auth/signInCode.entities.js';
+import { Team, User } from '../team/team.entities.js';
+import { Template } from '../templates/template.entities.js';
+import { CreateTeamsAndSessions1799370910596 } from './migrations/1799370910596-CreateTeamsAndSessions.js';
+
+export const CONNECTION_TIMEOUT_MS = 5000;
+
+export function getDataSourceOptions(databaseUrl) {
+  return {
+    type: 'postgres',
+    url: databaseUrl,
+    connectTimeoutMS: CONNECTION_TIMEOUT_MS,
+    installExtensions: false,
+    entities: [Team, User, Template, SignInCode, SignInFailure, Session, RefreshToken],
+    migrations: [CreateTeamsAndSessions1799370910596],
+  };
+}
+
+/** Returns an error that names DATABASE_URL, its address without credentials, and the `cause`. */
+export function createDatabaseError(databaseUrl, cause) {
+  const { host, pathname } = new URL(databaseUrl);
+  // A host name with several addresses fails with an AggregateError, whose message is empty.
+  const reason = cause.message || cause.code;
+  return new Error(`Cannot use PostgreSQL at DATABASE_URL (${host}${pathname}): ${reason}`, {
+    cause,
+  });
+}
+
+/** Returns a connected DataSource with pending migrations applied, in one transaction. */
+export async function openDataSource(options) {
+  try {
+    return await new DataSource({ ...options, migrationsRun: true }).initialize();
+  } catch (error) {
+    throw createDatabaseError(options.url, error);
+  }
+}
+
+/** Returns the result of `callback(manager)` on a migrated database, and then disconnects. */
+export async function runWithDatabase(databaseUrl, callback) {
+  const dataSource = await openDataSource(getDataSourceOptions(databaseUrl));
+  try {
+    return await callback(dataSource.manager);
+  } finally {
+    await dataSource.destroy();
+  }
+}

@@ -1,0 +1,53 @@
+import { mkdir, mkdtemp, rmdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import { Dependencies, Injectable, ServiceUnavailableException } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import {
+  HealthCheckService,
+  HealthIndicatorService,
+  TypeOrmHealthIndicator,
+} from '@nestjs/terminus';
+
+const CHECK_TIMEOUT_MS = 5000;
+
+async function assertWritable(directory) {
+  await rmdir(await mkdtemp(path.join(directory, '.health-')));
+}
+
+@Injectable()
+@Dependencies(HealthCheckService, HealthIndicatorService, TypeOrmHealthIndicator, ConfigService)
+export class HealthService {
+  constructor(healthCheckService, indicatorService, databaseIndicator, configService) {
+    this.healthCheckService = healthCheckService;
+    this.indicatorService = indicatorService;
+    this.databaseIndicator = databaseIndicator;
+    this.mediaDirectory = configService.get('MEDIA_DIRECTORY');
+  }
+
+  async onModuleInit() {
+    await mkdir(this.mediaDirectory, { recursive: true }).catch((error) => {
+      throw new Error(`Cannot create MEDIA_DIRECTORY: ${error.message}`, { cause: error });
+    });
+  }
+
+  /**
+   * Throws a 503 that names each failed check. The causes hold paths and addresses, so only the log
+   * gets them.
+   */
+  async assertHealthy() {
+    try {
+      await this.healthCheckService.check([
+        () => this.databaseIndicator.pingCheck('database', { timeout: CHECK_TIMEOUT_MS }),
+        () =>
+          this.indicatorService
+            .check('mediaDirectory')
+            .attempt(() => assertWritable(this.mediaDirectory))
+            .withTimeout(CHECK_TIMEOUT_MS),
+      ]);
+    } catch (error) {
+      const checkNames = Object.keys(error.getResponse().error);
+      throw new ServiceUnavailableException(`Failed health checks: ${checkNames.join(', ')}`);
+    }
+  }
+}
