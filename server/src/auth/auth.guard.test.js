@@ -1,0 +1,94 @@
+import { JwtService } from '@nestjs/jwt';
+import { beforeAll, expect, test } from 'vitest';
+
+import { advanceClock } from '../../../test/server/clock.js';
+import { startTestServer } from '../../../test/server/testServer.js';
+
+const INVALID_TOKEN_BODY = {
+  statusCode: 401,
+  errorCode: 'invalid_token',
+  message: expect.stringMatching(/^Authorization: /),
+};
+
+const jwtService = new JwtService();
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.close;
+});
+
+test('accepts an access token after 14 minutes', async () => {
+  const { accessToken } = await server.signInToNewTeam();
+  advanceClock({ minutes: 14 });
+
+  const response = await server.getSync(accessToken);
+
+  expect(response.status).toBe(200);
+});
+
+test('refuses an access token after 15 minutes', async () => {
+  const { accessToken } = await server.signInToNewTeam();
+  advanceClock({ minutes: 15 });
+
+  const response = await server.getSync(accessToken).expect(401);
+
+  expect(response.body).toEqual(INVALID_TOKEN_BODY);
+});
+
+test('refuses a request without an Authorization header', async () => {
+  const response = await server.api.get('/sync');
+
+  expect(response.body).toEqual(INVALID_TOKEN_BODY);
+});
+
+test('refuses a refresh token as the bearer token', async () => {
+  const { refreshToken } = await server.signInToNewTeam();
+
+  const response = await server.getSync(refreshToken);
+
+  expect(response.body).toEqual(INVALID_TOKEN_BODY);
+});
+
+test.each([
+  ['signed with another secret', { secret: 'another secret' }],
+  ['with no signature', { algorithm: 'none' }],
+])('refuses a token %s', async (description, signOptions) => {
+  const { accessToken } = await server.signInToNewTeam();
+
+  const response = await server.getSync(
+    jwtService.sign(jwtService.decode(accessToken), signOptions),
+  );
+
+  expect(response.body).toEqual(INVALID_TOKEN_BODY);
+});
+
+test('refuses a token whose team differs from the user row', async () => {
+  const { accessToken } = await server.signInToNewTeam();
+  const { team: otherTeam } = await server.createTeam();
+  const claims = { ...jwtService.decode(accessToken), teamId: otherTeam.id };
+
+  const response = await server.getSync(
+    jwtService.sign(claims, { secret: server.config.JWT_SECRET }),
+  );
+
+  expect(response.body).toEqual(INVALID_TOKEN_BODY);
+});
+
+test('refuses a token whose role differs from the user row', async () => {
+  const { accessToken, user } = await server.signInToNewTeam();
+  await server.updateUser(user, { role: 'inspector' });
+
+  const response = await server.getSync(accessToken);
+
+  expect(response.body).toEqual(INVALID_TOKEN_BODY);
+});
+
+test('refuses the token of a deactivated user', async () => {
+  const { accessToken, user } = await server.signInToNewTeam();
+  await server.updateUser(user, { active: false });
+
+  const response = await server.getSync(accessToken);
+
+  expect(response.body).toEqual(INVALID_TOKEN_BODY);
+});

@@ -1,0 +1,13 @@
+/** Starts `count` calls of `sendRequest` at once and returns their responses. */
+export function sendConcurrently(count, sendRequest) {
+  return Promise.all(Array.from({ length: count }, () => sendRequest()));
+}
+
+/** Returns `{ [status]: count }` for `responses`. */
+export function countStatuses(responses) {
+  const countsByStatus = {};
+  for (const { status } of responses) {
+    countsByStatus[status] = (countsByStatus[status] ?? 0) + 1;
+  }
+  return countsByStatus;
+}

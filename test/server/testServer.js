@@ -1,0 +1,65 @@
+import supertest from 'supertest';
+import { EntityManager } from 'typeorm';
+
+import { createApplication } from '../../server/src/application.js';
+import { parseServerConfig } from '../../server/src/config/config.js';
+// eslint-disable-next-line import/namespace -- The parser of this directory rejects decorators.
+import { MailService } from '../../server/src/mail/mail.service.js';
+import { User } from '../../server/src/team/team.entities.js';
+import { createTeam } from '../../server/src/team/teams.js';
+import { buildTeamFields } from './builders.js';
+import { createServerResources } from './serverResources.js';
+
+/**
+ * Starts the application inside the test's process, where it follows Vitest's clock, on a scratch
+ * database and an SMTP sink. `environmentOverrides` replace its environment variables.
+ */
+export async function startTestServer(environmentOverrides) {
+  const resources = await createServerResources();
+  const config = parseServerConfig({ ...resources.environment, ...environmentOverrides });
+  const application = await createApplication(config);
+  await application.listen(0, config.HOST);
+  const api = supertest(await application.getUrl());
+  const manager = application.get(EntityManager);
+
+  const postCode = (email) => api.post('/auth/code').send({ email });
+  const postVerify = (email, code) => api.post('/auth/verify').send({ email, code });
+  const createTestTeam = (overrides) => createTeam(manager, buildTeamFields(overrides));
+
+  /** Requests a sign-in code for `email` and returns it from the mail. */
+  async function fetchCode(email) {
+    await postCode(email).expect(204);
+    return resources.smtpSink.waitForCode(email);
+  }
+
+  /** Returns `{ accessToken, refreshToken, user }` for a new session of `email`. */
+  async function signIn(email) {
+    const response = await postVerify(email, await fetchCode(email)).expect(200);
+    return response.body;
+  }
+
+  return {
+    api,
+    config,
+    manager,
+    database: resources.database,
+    smtpSink: resources.smtpSink,
+    postCode,
+    postVerify,
+    postRefresh: (refreshToken) => api.post('/auth/refresh').send({ refreshToken }),
+    postSignOut: (refreshToken) => api.post('/auth/sign-out').send({ refreshToken }),
+    getSync: (accessToken, since) =>
+      api.get('/sync').query({ since }).auth(accessToken, { type: 'bearer' }),
+    createTeam: createTestTeam,
+    createSupervisor: async (overrides) => (await createTestTeam(overrides)).supervisor,
+    updateUser: ({ teamId, id }, changes) => manager.update(User, { teamId, id }, changes),
+    fetchCode,
+    signIn,
+    signInToNewTeam: async () => signIn((await createTestTeam()).supervisor.email),
+    waitForDeliveries: () => application.get(MailService).waitForDeliveries(),
+    async close() {
+      await application.close();
+      await resources.close();
+    },
+  };
+}
