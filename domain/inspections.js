@@ -1,8 +1,18 @@
+import { z } from 'zod';
+
 import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from './limits.js';
+import { INSPECTION_TYPES } from './templates.js';
 import { createTextSchema } from './text.js';
 import { getLocalDate } from './time.js';
 
 export const INSPECTION_STATUSES = ['draft', 'completed'];
+
+export const newInspectionSchema = z.object({
+  type: z.enum(INSPECTION_TYPES, 'validation.typeRequired'),
+  siteId: z.uuid('validation.siteRequired'),
+  zoneId: z.uuid('validation.zoneRequired'),
+  templateId: z.uuid('validation.templateRequired'),
+});
 
 export const equipmentIdSchema = createTextSchema({ maxLength: MAX_NAME_LENGTH });
 

@@ -1,4 +1,5 @@
 import { MAX_PHOTOS_PER_INSPECTION, MAX_PHOTOS_PER_OWNER } from './limits.js';
+import { formatTimestamp } from './time.js';
 
 /** Returns how many more photos fit on an answer or finding that has `ownerPhotoCount` photos. */
 export function countFreePhotoSlots({ ownerPhotoCount, inspectionPhotoCount }) {
@@ -7,4 +8,12 @@ export function countFreePhotoSlots({ ownerPhotoCount, inspectionPhotoCount }) {
     MAX_PHOTOS_PER_INSPECTION - inspectionPhotoCount,
   );
   return Math.max(freeSlotCount, 0);
+}
+
+/** Returns a photo's caption: when it was taken, and whether it came from the gallery. */
+export function formatPhotoOrigin(t, { captureSource, takenAt }, formatTime = formatTimestamp) {
+  if (takenAt === null) {
+    return t('terms.photoOrigin.galleryUndated');
+  }
+  return t(`terms.photoOrigin.${captureSource}`, { time: formatTime(takenAt) });
 }

@@ -41,6 +41,10 @@ export function splitSearchTerms(query) {
   return toSearchText(query).split(' ').filter(Boolean);
 }
 
+export function matchesSearchQuery(text, query) {
+  return splitSearchTerms(query).every((term) => toSearchText(text).includes(term));
+}
+
 /**
  * Returns a zod schema that normalizes a string and then checks its length in code points.
  * Issue messages are translation keys.

@@ -26,10 +26,11 @@ export function listInspectionFindings(database, inspectionId) {
 }
 
 /** Returns one page of the findings that `user` tracks, newest first. */
-export function listTrackedFindings(database, user, { limit, offset }) {
+export async function listTrackedFindings(database, user, { limit, offset }) {
   const { whereClause, parameters } = buildTrackedCondition(user);
-  return database.queryAll(
-    `SELECT findings.*, dueDate, sites.name AS siteName, zones.name AS zoneName
+  const rows = await database.queryAll(
+    `SELECT findings.*, dueDate, sites.name AS siteName, zones.name AS zoneName,
+            findings.id IN (SELECT id FROM findingDrafts) AS hasDraft
      FROM findings
      LEFT JOIN actionPlans ON actionPlans.id = findings.id
      LEFT JOIN sites ON sites.id = findings.siteId
@@ -39,6 +40,7 @@ export function listTrackedFindings(database, user, { limit, offset }) {
      LIMIT ? OFFSET ?`,
     [...parameters, limit, offset],
   );
+  return rows.map((row) => ({ ...row, hasDraft: row.hasDraft === 1 }));
 }
 
 /** Returns `{ openCount, overdueCount }` of the findings that `user` tracks, on the date `today`. */

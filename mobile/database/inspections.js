@@ -78,6 +78,15 @@ export function listInspections(database, filter, { limit, offset }) {
   );
 }
 
+/** Returns the local timestamp of the oldest list row, or null if there is none. */
+export async function getOldestInspectionTime(database) {
+  const row = await database.queryOne(
+    `SELECT ${LIST_TIME} AS listTime FROM inspections WHERE deletedAt IS NULL
+     ORDER BY ${LIST_TIME} LIMIT 1`,
+  );
+  return row && row.listTime;
+}
+
 export function upsertInspections(database, inspections) {
   return upsertRows(database, 'inspections', inspections.map(toRow));
 }

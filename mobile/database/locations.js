@@ -26,6 +26,13 @@ export async function listLocations(database, entityType) {
   return rows.map(toLocation);
 }
 
+export async function hasActiveSites(database) {
+  const row = await database.queryOne(
+    'SELECT id FROM sites WHERE deletedAt IS NULL AND NOT archived LIMIT 1',
+  );
+  return row !== null;
+}
+
 export async function listSiteZones(database, siteId) {
   const rows = await database.queryAll(
     'SELECT * FROM zones WHERE siteId = ? AND deletedAt IS NULL ORDER BY searchText',

@@ -1,3 +1,8 @@
+import { canEditFinding, canEditInspection } from '@rondalog/domain/permissions.js';
+
+import { getFinding } from '../database/findings.js';
+import { getInspectionItem } from '../database/inspectionItems.js';
+import { getInspection } from '../database/inspections.js';
 import { deleteSetting, getSetting, setSetting } from '../database/settings.js';
 import { AppError } from '../errors.js';
 import { attachPhoto, requireFreePhotoSlots } from './photos.js';
@@ -48,41 +53,48 @@ export async function attachPhotos(context, { owner, images }) {
  * Returns the picker's status: 'picked', 'cancelled' or 'denied'.
  */
 export async function pickAndAttachPhotos(context, { owner, captureSource }) {
-  const { database, photoPicker, clock } = context;
+  const { database, photoPicker, clock, logger } = context;
   const freeSlotCount = await requireFreePhotoSlots(database, owner);
   const launchedAt = clock.getTimestamp();
   await setSetting(database, PENDING_PICK_SETTING, { owner, captureSource, launchedAt });
-
-  const { status, images } =
-    captureSource === 'camera'
-      ? await photoPicker.takePhoto()
-      : await photoPicker.pickPhotos(freeSlotCount);
-  // If this throws, the setting stays, so the next start tries the unattached images again.
-  await attachPhotos(context, {
-    owner,
-    images: addCaptureSource(images, captureSource, clock.getTimestamp()),
-  });
-  await deleteSetting(database, PENDING_PICK_SETTING);
-  return status;
-}
-
-/** Attaches the `failedImages` of an earlier pick. */
-export async function retryAttachPhotos(context, { owner, failedImages }) {
-  await attachPhotos(context, { owner, images: failedImages });
-  await deleteSetting(context.database, PENDING_PICK_SETTING);
+  try {
+    const { status, images } =
+      captureSource === 'camera'
+        ? await photoPicker.takePhoto()
+        : await photoPicker.pickPhotos(freeSlotCount);
+    await attachPhotos(context, {
+      owner,
+      images: addCaptureSource(images, captureSource, clock.getTimestamp()),
+    });
+    return status;
+  } finally {
+    // A failure here must not replace the error that carries `failedImages`.
+    await deleteSetting(database, PENDING_PICK_SETTING).catch((error) =>
+      logger.warn(`Failed to delete setting ${PENDING_PICK_SETTING}`, error),
+    );
+  }
 }
 
 /**
- * Returns `{ owner, images }` of a pick that a killed process interrupted, and forgets it.
- * Returns null if there was none.
+ * Returns `{ owner, images, isDraft, itemIndex }` of a pick that a killed process interrupted, and
+ * forgets it. Returns null if there was none, or if its owner can no longer take photos.
  */
-export async function takeInterruptedPick({ database, photoPicker }) {
+export async function takeInterruptedPick({ database, photoPicker, userId }) {
   const pendingPick = await getSetting(database, PENDING_PICK_SETTING);
   if (!pendingPick) {
     return null;
   }
-  const { owner, captureSource, launchedAt } = pendingPick;
-  const images = await photoPicker.recoverPhotos(launchedAt);
   await deleteSetting(database, PENDING_PICK_SETTING);
-  return { owner, images: addCaptureSource(images, captureSource, launchedAt) };
+
+  const { owner, captureSource, launchedAt } = pendingPick;
+  const inspection = await getInspection(database, owner.inspectionId);
+  const isDraft = inspection !== null && canEditInspection({ id: userId }, inspection);
+  const finding = owner.findingId ? await getFinding(database, owner.findingId) : null;
+  if (!(finding ? canEditFinding(finding) : isDraft)) {
+    return null;
+  }
+  const item = await getInspectionItem(database, owner.inspectionId, owner.itemId);
+  const recoveredImages = await photoPicker.recoverPhotos(launchedAt);
+  const images = addCaptureSource(recoveredImages, captureSource, launchedAt);
+  return { owner, images, isDraft, itemIndex: item?.order };
 }
