@@ -1,6 +1,35 @@
+import account from './account.js';
+import checklist from './checklist.js';
+import common from './common.js';
+import errors from './errors.js';
+import findings from './findings.js';
+import home from './home.js';
+import inspections from './inspections.js';
+import locations from './locations.js';
 import mail from './mail.js';
 import pdf from './pdf.js';
+import photos from './photos.js';
+import report from './report.js';
+import review from './review.js';
+import signIn from './signIn.js';
 import terms from './terms.js';
 import validation from './validation.js';
 
-export default { mail, pdf, terms, validation };
+export default {
+  account,
+  checklist,
+  common,
+  errors,
+  findings,
+  home,
+  inspections,
+  locations,
+  mail,
+  pdf,
+  photos,
+  report,
+  review,
+  signIn,
+  terms,
+  validation,
+};

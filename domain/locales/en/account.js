@@ -1,0 +1,13 @@
+export default {
+  title: 'Account',
+  email: 'Email',
+  thisPhone: 'This phone',
+  reportTimeZone: 'Time zone for reports',
+  server: 'Server',
+  appVersion: 'App version',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'You will need a network to sign in again.',
+  signOutWithUnsentWork:
+    'You have work that is only on this phone. It stays here for you, and nobody else who signs in will see it. You will need a network to sign in again.',
+};

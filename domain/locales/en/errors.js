@@ -1,0 +1,36 @@
+// Keys in snake case are the `code` values of AppError.
+export default {
+  unexpected: 'That did not work. Check that the phone has free storage, then try again.',
+  storageFull: 'The phone’s storage is full, so this was not saved. Free some space and try again.',
+  loadFailed: 'This screen could not be loaded.',
+  startupFailed: 'Rondalog could not open. Your work is still on this phone.',
+  textNotSaved: 'This text is not saved yet.',
+  photoUnreadable: 'The file may not be a picture, or the phone’s storage may be full.',
+
+  network_unreachable: 'The server cannot be reached. Check your connection.',
+  request_timeout: 'The server took too long to answer.',
+  server_unavailable: 'The server is not available right now. Try again in a few minutes.',
+  unexpected_response:
+    'The network did not reach Rondalog. If this Wi-Fi has a login page, open it first.',
+  invalid_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+  invalid_token: 'Your sign-in has expired.',
+  too_many_codes: 'Too many codes were requested. Use the latest one, or wait 10 minutes.',
+  too_many_attempts: 'Too many wrong codes were entered for this address. Try again tomorrow.',
+
+  app_outdated: 'It was saved by a newer version of Rondalog. Update the app to continue.',
+  duplicate_name: '“{{name}}” already exists. Choose another name.',
+  duplicate_archived_name: '“{{name}}” is archived. Restore it on Sites, or choose another name.',
+  location_referenced: 'Inspections or findings use this, so it cannot be deleted.',
+  inspection_locked: 'This inspection is completed or deleted, so it cannot be changed.',
+  review_outdated: 'The inspection changed while you were signing. Check it and sign again.',
+  signature_missing: 'Sign in the box to complete.',
+  finding_limit: 'An inspection can have {{limit}} findings. Record this one in a new inspection.',
+  finding_locked: 'This finding is closed or deleted, so it cannot be changed.',
+  finding_not_deletable: 'Only an open finding that is not in a signed report can be deleted.',
+  owner_photo_limit: '{{limit}} photos is the limit. Remove one to add another.',
+  inspection_photo_limit: 'An inspection can have {{limit}} photos. Remove one to add another.',
+  photo_signed: 'This photo is in a signed report, so it cannot be removed.',
+  photos_not_saved_one: 'The photo was not added. {{reason}}',
+  photos_not_saved_other: '{{count}} photos were not added. {{reason}}',
+  pdf_viewer_missing: 'No app on this phone could open the PDF. Use Share instead.',
+};

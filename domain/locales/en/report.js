@@ -1,0 +1,18 @@
+export default {
+  title: 'Report',
+  preview: 'Report preview',
+  previewFailed: 'The preview cannot be shown. The PDF is ready to open or share.',
+  creating: 'Creating the PDF…',
+  addingPhoto: 'Adding photo {{number}} of {{total}}',
+  open: 'Open PDF',
+  regenerate: 'Regenerate',
+  share: 'Share',
+  shareTitle: 'Share inspection report',
+  failed: 'Report could not be created',
+  inspectionKept: 'The inspection is still signed and saved.',
+  earlierReportKept: 'You can still open and share the earlier PDF.',
+  photosMissing_one: 'A photo is not on this phone: {{owners}}.',
+  photosMissing_other: '{{count}} photos are not on this phone: {{owners}}.',
+  itemReference: 'item {{number}}',
+  findingReference: 'finding F{{number}}',
+};

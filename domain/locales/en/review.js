@@ -1,0 +1,21 @@
+export default {
+  title: 'Review & Sign',
+  missing: 'Missing',
+  details: 'Details',
+  blockers: 'Before you can complete',
+  blocker: {
+    unanswered: 'Required item not answered',
+    photoMissing: 'Non-compliant item needs a photo',
+    textTooLong: 'Text is too long',
+    findingUnsaved: 'Finding not saved: save it or cancel it',
+  },
+  signaturePad: 'Signature pad',
+  clearSignature: 'Clear signature',
+  signerName: 'Signer’s name',
+  signedBy: 'Signed by {{name}}',
+  resolveBlockers_one: 'Fix the item listed above first.',
+  resolveBlockers_other: 'Fix the {{count}} items listed above first.',
+  nameMissing: 'Check the signer’s name.',
+  lockWarning: 'Completing locks the answers.',
+  complete: 'Complete',
+};

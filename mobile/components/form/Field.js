@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../../styles/layout.js';
+import { sizes, spacing } from '../../styles/theme.js';
+import { AppText } from '../ui/AppText.js';
+import { Icon } from '../ui/Icon.js';
+
+/** Puts a `label` above a control, and its `errorMessage` and `counterText` below it. */
+export function Field({ label, errorMessage, counterText, children }) {
+  return (
+    <View style={styles.field}>
+      <AppText variant="label" aria-hidden>
+        {label}
+      </AppText>
+      {children}
+      {(errorMessage || counterText) && (
+        <View style={styles.messages}>
+          {errorMessage && (
+            <View accessible role="alert" aria-live="polite" style={[layout.row, layout.fill]}>
+              <Icon name="alert-circle" size={sizes.smallIcon} tone="danger" />
+              <AppText variant="secondary" tone="danger">
+                {errorMessage}
+              </AppText>
+            </View>
+          )}
+          {counterText && <AppText variant="secondary">{counterText}</AppText>}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: spacing.xs },
+  messages: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
+});

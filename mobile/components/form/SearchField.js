@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { layout } from '../../styles/layout.js';
+import { colors, MAX_FONT_SCALE, sizes, typography } from '../../styles/theme.js';
+import { Icon } from '../ui/Icon.js';
+import { IconButton } from '../ui/IconButton.js';
+
+export const MAX_ENTRIES_WITHOUT_SEARCH = 8;
+
+export function SearchField({ label, value, onChangeText }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[layout.control, layout.row, styles.container]}>
+      <Icon name="search" tone="neutral" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.placeholderText}
+        value={value}
+        onChangeText={onChangeText}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[typography.body, styles.input]}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close-circle"
+          tone="neutral"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { paddingVertical: 0, paddingRight: 0 },
+  input: { flex: 1, minWidth: 0, minHeight: sizes.touchTarget },
+});

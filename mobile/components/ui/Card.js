@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../../styles/layout.js';
+import { colors, radii, sizes, spacing, tones } from '../../styles/theme.js';
+import { Icon } from './Icon.js';
+import { Touchable } from './Touchable.js';
+
+function getTintStyle(tone) {
+  return tone && { backgroundColor: tones[tone].tint, borderColor: tones[tone].border };
+}
+
+/** A white card, or one tinted with `tone`. */
+export function Card({ tone, style, ...viewProps }) {
+  return <View style={[styles.card, getTintStyle(tone), style]} {...viewProps} />;
+}
+
+/** A card that opens another screen. Its children are laid out in a row, before a chevron. */
+export function LinkCard({ tone, style, children, ...touchableProps }) {
+  return (
+    <Touchable style={[styles.card, layout.row, getTintStyle(tone), style]} {...touchableProps}>
+      {children}
+      <Icon name="chevron-forward" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: sizes.touchTarget,
+    padding: spacing.md,
+    gap: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+});

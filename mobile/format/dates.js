@@ -1,0 +1,25 @@
+import { addDays, getLocalDate, getLocalTime } from '@rondalog/domain/time.js';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+/** Returns "today", "yesterday", "4 Jan" or "4 Jan 2026". `date` and `today` are YYYY-MM-DD. */
+export function formatDate(t, date, today) {
+  if (date === today) {
+    return t('common.today');
+  }
+  if (date === addDays(today, -1)) {
+    return t('common.yesterday');
+  }
+  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+  return format(parseISO(date), isThisYear ? 'd MMM' : 'd MMM yyyy');
+}
+
+/** Returns the formatDate text of `localTimestamp`, followed by its time. */
+export function formatDateAndTime(t, localTimestamp, today) {
+  return `${formatDate(t, getLocalDate(localTimestamp), today)} ${getLocalTime(localTimestamp)}`;
+}
+
+/** Returns "January 2027" for the `month` 2027-01. */
+export function formatMonth(month) {
+  return format(parseISO(month), 'LLLL yyyy');
+}
