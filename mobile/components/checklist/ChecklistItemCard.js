@@ -1,0 +1,121 @@
+import { ANSWER_VALUES, commentSchema } from '@rondalog/domain/answers.js';
+import { MAX_COMMENT_LENGTH, MAX_PHOTOS_PER_OWNER } from '@rondalog/domain/limits.js';
+import { getItemNumber } from '@rondalog/domain/templates.js';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { joinParts } from '../../format/text.js';
+import { useChooseAnswer } from '../../hooks/answers.js';
+import { useOpenFindingEditor } from '../../hooks/navigation.js';
+import { usePhotoPicker } from '../../hooks/photos.js';
+import { layout } from '../../styles/layout.js';
+import { answerTones } from '../../styles/theme.js';
+import { FindingLinks } from '../finding/FindingLinks.js';
+import { AutosavedTextField } from '../form/AutosavedTextField.js';
+import { ChoiceGroup } from '../form/ChoiceGroup.js';
+import { PhotoGrid } from '../photo/PhotoGrid.js';
+import { PhotoPickerStatus } from '../photo/PhotoPickerStatus.js';
+import { AppText } from '../ui/AppText.js';
+import { Card } from '../ui/Card.js';
+import { ClearAnswerButton } from './ClearAnswerButton.js';
+import { ItemActions } from './ItemActions.js';
+import { ItemTitle } from './ItemTitle.js';
+
+const ANSWER_ICONS = { compliant: 'checkmark', noncompliant: 'close', na: 'remove' };
+
+function ItemHints({ item }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {Boolean(item.guidance) && <AppText variant="secondary">{item.guidance}</AppText>}
+      <AppText variant="label" tone="neutral">
+        {joinParts(
+          item.required ? t('checklist.required') : t('checklist.optional'),
+          item.photoRequired && t('checklist.photoRequired'),
+        )}
+      </AppText>
+    </>
+  );
+}
+
+function AnswerChoices({ item, onChoose }) {
+  const { t } = useTranslation();
+  const options = ANSWER_VALUES.map((value) => ({
+    value,
+    label: t(`terms.answer.${value}`),
+    tone: answerTones[value],
+    icon: ANSWER_ICONS[value],
+  }));
+  return (
+    <ChoiceGroup
+      label={t('checklist.answer')}
+      options={options}
+      value={item.answer.value}
+      onChange={onChoose}
+    />
+  );
+}
+
+/** `item` is an item of loadDraft. */
+export function ChecklistItemCard({ inspectionId, item }) {
+  const { t } = useTranslation();
+  const owner = { ownerType: 'answer', inspectionId, itemId: item.id };
+  const picker = usePhotoPicker(owner);
+  const chooseAnswer = useChooseAnswer(inspectionId, item);
+  const openFindingEditor = useOpenFindingEditor();
+  const [isEditingComment, setIsEditingComment] = useState(false);
+  const commentInputRef = useRef(null);
+
+  const comment = item.commentDraft ?? item.answer.comment;
+  const isAtPhotoLimit = item.photos.length >= MAX_PHOTOS_PER_OWNER;
+
+  function editComment() {
+    setIsEditingComment(true);
+    commentInputRef.current?.focus();
+  }
+
+  return (
+    <Card
+      role="group"
+      aria-label={t('checklist.item', { number: getItemNumber(item) })}
+      tone={answerTones[item.answer.value]}
+    >
+      <View style={[layout.wrappingRow, styles.header]}>
+        <ItemTitle item={item} style={styles.title} />
+        <ClearAnswerButton answeredAt={item.answer.answeredAt} onPress={() => chooseAnswer(null)} />
+      </View>
+      <ItemHints item={item} />
+      <AnswerChoices item={item} onChoose={chooseAnswer} />
+      {(isEditingComment || comment !== '') && (
+        <AutosavedTextField
+          field={{ inspectionId, itemId: item.id, fieldName: 'comment' }}
+          storedText={comment}
+          schema={commentSchema}
+          label={t('checklist.comment')}
+          maxLength={MAX_COMMENT_LENGTH}
+          ref={commentInputRef}
+          autoFocus={isEditingComment}
+          onFocus={() => setIsEditingComment(true)}
+          multiline
+        />
+      )}
+      <PhotoGrid photos={item.photos} owner={owner} isCompact />
+      <PhotoPickerStatus picker={picker} isAtLimit={isAtPhotoLimit} />
+      <FindingLinks findings={item.findings} findingDrafts={item.findingDrafts} />
+      <ItemActions
+        picker={picker}
+        isAtPhotoLimit={isAtPhotoLimit}
+        onComment={editComment}
+        onFinding={() =>
+          openFindingEditor({ id: item.findingDrafts[0]?.id, inspectionId, itemId: item.id })
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { justifyContent: 'flex-end', rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '75%' },
+});

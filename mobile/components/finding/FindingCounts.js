@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/theme.js';
+import { AppText } from '../ui/AppText.js';
+import { Card } from '../ui/Card.js';
+import { Touchable } from '../ui/Touchable.js';
+
+function CountCard({ count, label, tone, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      aria-label={t('common.labeledValue', { label, value: count })}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      <Card tone={tone}>
+        <AppText variant="figure" tone={tone}>
+          {count}
+        </AppText>
+        <AppText variant="secondary">{label}</AppText>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function FindingCounts({ openCount, overdueCount, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <CountCard count={openCount} label={t('home.openFindings')} onPress={onPress} />
+      <CountCard
+        count={overdueCount}
+        label={t('home.overduePlans')}
+        tone={overdueCount > 0 ? 'danger' : undefined}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
+});

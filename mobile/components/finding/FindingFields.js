@@ -1,0 +1,77 @@
+import { SEVERITIES } from '@rondalog/domain/findings.js';
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_IMMEDIATE_ACTION_LENGTH,
+  MIN_DESCRIPTION_LENGTH,
+} from '@rondalog/domain/limits.js';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { severityTones } from '../../styles/theme.js';
+import { ChoiceGroup } from '../form/ChoiceGroup.js';
+import { Field } from '../form/Field.js';
+import { FormTextField } from '../form/FormTextField.js';
+import { Card } from '../ui/Card.js';
+
+function SeverityField({ control, onChange }) {
+  const { t } = useTranslation();
+  // The severity decides whether the immediate action is required.
+  const { field, fieldState } = useController({
+    control,
+    name: 'severity',
+    rules: { deps: 'immediateAction' },
+  });
+  const options = SEVERITIES.map((severity) => ({
+    value: severity,
+    label: t(`terms.severity.${severity}`),
+    tone: severityTones[severity],
+  }));
+
+  function changeSeverity(severity) {
+    field.onChange(severity);
+    onChange();
+  }
+
+  return (
+    <Field
+      label={t('findings.severity')}
+      errorMessage={fieldState.error && t(fieldState.error.message)}
+    >
+      <ChoiceGroup
+        label={t('findings.severity')}
+        options={options}
+        value={field.value}
+        onChange={changeSeverity}
+      />
+    </Field>
+  );
+}
+
+/** The fields of findingFieldsSchema on a react-hook-form `control`. Each edit calls `onChange`. */
+export function FindingFields({ control, onChange }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <FormTextField
+        control={control}
+        name="description"
+        label={t('findings.description')}
+        placeholder={t('findings.descriptionPlaceholder')}
+        minLength={MIN_DESCRIPTION_LENGTH}
+        maxLength={MAX_DESCRIPTION_LENGTH}
+        onChangeText={onChange}
+        multiline
+      />
+      <SeverityField control={control} onChange={onChange} />
+      <FormTextField
+        control={control}
+        name="immediateAction"
+        label={t('terms.immediateAction')}
+        placeholder={t('findings.immediateActionPlaceholder')}
+        maxLength={MAX_IMMEDIATE_ACTION_LENGTH}
+        onChangeText={onChange}
+        multiline
+      />
+    </Card>
+  );
+}

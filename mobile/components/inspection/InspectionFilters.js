@@ -1,0 +1,76 @@
+import { INSPECTION_STATUSES } from '@rondalog/domain/inspections.js';
+import { listMonths, RECENT_PERIODS } from '@rondalog/domain/periods.js';
+import { getLocalDate } from '@rondalog/domain/time.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatMonth } from '../../format/dates.js';
+import { useOldestInspectionTime } from '../../hooks/inspections.js';
+import { useSites } from '../../hooks/locations.js';
+import { layout } from '../../styles/layout.js';
+import { FilterButton } from '../form/FilterButton.js';
+import { SearchField } from '../form/SearchField.js';
+
+export const EMPTY_FILTER = { searchQuery: '', siteId: null, status: null, period: null };
+
+function PeriodFilter({ today, value, onChange }) {
+  const { t } = useTranslation();
+  const oldestTime = useOldestInspectionTime().data;
+  const options = [
+    ...RECENT_PERIODS.map((period) => ({ value: period, label: t(`inspections.${period}`) })),
+    ...listMonths(today, oldestTime ? getLocalDate(oldestTime) : today).map((month) => ({
+      value: month,
+      label: formatMonth(month),
+    })),
+  ];
+  return (
+    <FilterButton
+      label={t('inspections.date')}
+      allLabel={t('inspections.anyDate')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
+/** `filter` has the keys of EMPTY_FILTER. */
+export function InspectionFilters({ filter, today, onChange }) {
+  const { t } = useTranslation();
+  const sites = useSites().data ?? [];
+  const updateFilter = (changes) => onChange({ ...filter, ...changes });
+
+  return (
+    <View style={layout.column}>
+      <SearchField
+        label={t('inspections.search')}
+        value={filter.searchQuery}
+        onChangeText={(searchQuery) => updateFilter({ searchQuery })}
+      />
+      <View style={layout.wrappingRow}>
+        <FilterButton
+          label={t('terms.site')}
+          allLabel={t('inspections.allSites')}
+          options={sites.map((site) => ({ value: site.id, label: site.name }))}
+          value={filter.siteId}
+          onChange={(siteId) => updateFilter({ siteId })}
+        />
+        <FilterButton
+          label={t('inspections.status')}
+          allLabel={t('inspections.anyStatus')}
+          options={INSPECTION_STATUSES.map((status) => ({
+            value: status,
+            label: t(`terms.inspectionStatus.${status}`),
+          }))}
+          value={filter.status}
+          onChange={(status) => updateFilter({ status })}
+        />
+        <PeriodFilter
+          today={today}
+          value={filter.period}
+          onChange={(period) => updateFilter({ period })}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { computeScore } from '@rondalog/domain/answers.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../ui/AppText.js';
+import { Chip } from '../ui/Chip.js';
+
+const MIN_SUCCESS_SCORE = 90;
+const MIN_WARNING_SCORE = 70;
+
+function getScoreTone(score) {
+  if (score === null) {
+    return 'neutral';
+  }
+  if (score >= MIN_SUCCESS_SCORE) {
+    return 'success';
+  }
+  return score >= MIN_WARNING_SCORE ? 'warning' : 'danger';
+}
+
+/** The score with answered/total. `counts` has the fields of countAnswers. */
+export function Score({ counts }) {
+  const { t } = useTranslation();
+  const score = computeScore(counts);
+  const { answeredCount, itemCount } = counts;
+  const scoreText = score === null ? t('inspections.noScore') : t('inspections.score', { score });
+
+  return (
+    <View
+      accessible
+      aria-label={`${scoreText}, ${t('checklist.answeredCount', { answeredCount, itemCount })}`}
+      style={styles.score}
+    >
+      <Chip label={scoreText} tone={getScoreTone(score)} />
+      <AppText variant="secondary">
+        {t('common.fraction', { part: answeredCount, total: itemCount })}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  score: { alignItems: 'center' },
+});

@@ -1,0 +1,85 @@
+import { groupItemsBySection } from '@rondalog/domain/templates.js';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../styles/theme.js';
+import { SignedItemCard } from '../checklist/SignedItemCard.js';
+import { SignedFindingCard } from '../finding/SignedFindingCard.js';
+import { SignatureCard } from '../signature/SignatureCard.js';
+import { SectionHeading } from '../ui/SectionHeading.js';
+import { AnswerSummary } from './AnswerSummary.js';
+import { BlockerCard } from './BlockerCard.js';
+import { InspectionFacts } from './InspectionFacts.js';
+
+function RowSeparator() {
+  return <View style={styles.separator} />;
+}
+
+/**
+ * Shows all of signed `content`: before signing, with its `blockers` and `onEditFinding`, and
+ * afterwards with its signature.
+ */
+export function SignedContentList({ content, blockers = [], onEditFinding }) {
+  const { t } = useTranslation();
+  const sections = [
+    {
+      key: 'blockers',
+      title: t('review.blockers'),
+      data: blockers,
+      renderItem: ({ item: blocker }) => (
+        <BlockerCard inspectionId={content.inspectionId} blocker={blocker} />
+      ),
+    },
+    {
+      key: 'findings',
+      title: t('terms.findings'),
+      data: content.findings,
+      renderItem: ({ item: finding }) => (
+        <SignedFindingCard
+          finding={finding}
+          item={content.items.find((item) => item.id === finding.itemId)}
+          onEdit={onEditFinding && (() => onEditFinding(finding))}
+        />
+      ),
+    },
+    {
+      key: 'facts',
+      title: t('review.details'),
+      data: [content],
+      renderItem: () => <InspectionFacts content={content} />,
+    },
+    {
+      key: 'signature',
+      title: t('terms.signature'),
+      data: content.signature ? [content.signature] : [],
+      renderItem: () => <SignatureCard signature={content.signature} />,
+    },
+    ...groupItemsBySection(content.items).map(({ name, items }) => ({
+      key: `section/${name}`,
+      title: name,
+      data: items,
+      renderItem: ({ item }) => <SignedItemCard item={item} />,
+    })),
+  ];
+
+  return (
+    <SectionList
+      sections={sections.filter((section) => section.data.length > 0)}
+      ListHeaderComponent={<AnswerSummary items={content.items} />}
+      renderSectionHeader={({ section }) => (
+        <View style={styles.sectionHeader}>
+          <SectionHeading title={section.title} />
+        </View>
+      )}
+      ItemSeparatorComponent={RowSeparator}
+      stickySectionHeadersEnabled={false}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: spacing.md },
+  sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  separator: { height: spacing.sm },
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { useSyncStatus } from '../../hooks/sync.js';
+import { Field } from '../form/Field.js';
+import { PickerButton } from '../form/PickerButton.js';
+import { Button } from '../ui/Button.js';
+import { Notice } from '../ui/Notice.js';
+
+function MissingTemplatesNotice() {
+  const { t } = useTranslation();
+  const { isFetching, refetch } = useSyncStatus();
+  return (
+    <Notice icon="cloud-download-outline" message={t('inspections.templatesMissing')}>
+      <Button
+        variant="text"
+        label={t('common.retry')}
+        isBusy={isFetching}
+        onPress={() => refetch()}
+      />
+    </Notice>
+  );
+}
+
+/** Picks one of the `templates` of the inspection `type`, which is null until it is chosen. */
+export function TemplateField({ templates, type, value, errorMessage, onChange }) {
+  const { t } = useTranslation();
+  const options = templates
+    .filter((template) => template.type === type)
+    .map((template) => ({
+      value: template.id,
+      label: template.name,
+      description: t('inspections.itemCount', { count: template.itemCount }),
+    }));
+  const placeholder =
+    options.length > 0 ? t('inspections.chooseTemplate') : t('inspections.noTemplatesOfType');
+
+  return (
+    <Field label={t('terms.template')} errorMessage={errorMessage}>
+      {templates.length === 0 ? (
+        <MissingTemplatesNotice />
+      ) : (
+        <PickerButton
+          label={t('terms.template')}
+          placeholder={type === null ? t('inspections.chooseTypeFirst') : placeholder}
+          options={options}
+          value={value}
+          onChange={onChange}
+          disabled={options.length === 0}
+        />
+      )}
+    </Field>
+  );
+}

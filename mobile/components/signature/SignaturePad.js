@@ -1,0 +1,53 @@
+import { toSignaturePoint } from '@rondalog/domain/signature.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+
+import { colors, radii, sizes } from '../../styles/theme.js';
+import { SignatureDrawing } from './SignatureDrawing.js';
+
+/** `signature` comes from useSignatureStrokes; `padRef` receives the view to capture. */
+export function SignaturePad({ signature, padRef, disabled }) {
+  const { t } = useTranslation();
+  const [padWidth, setPadWidth] = useState(0);
+  const startStroke = (touch) => signature.startStroke(toSignaturePoint(touch, padWidth));
+  const extendStroke = (touch) => signature.extendStroke(toSignaturePoint(touch, padWidth));
+
+  const panGesture = usePanGesture({
+    testID: 'signaturePad',
+    enabled: !disabled,
+    runOnJS: true,
+    minDistance: 0,
+    maxPointers: 1,
+    onBegin: startStroke,
+    onActivate: extendStroke,
+    onUpdate: extendStroke,
+  });
+
+  return (
+    <View style={styles.frame}>
+      <GestureDetector gesture={panGesture}>
+        <View collapsable={false}>
+          <SignatureDrawing
+            ref={padRef}
+            strokes={signature.strokes}
+            aria-label={t('review.signaturePad')}
+            onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
+          />
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: sizes.maxPanelWidth,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.control,
+  },
+});

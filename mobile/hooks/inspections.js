@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '../context/FeedbackContext.js';
+import { useSession } from '../context/SessionContext.js';
+import { countTrackedFindings } from '../database/findings.js';
+import { getOldestInspectionTime, listInspections } from '../database/inspections.js';
+import { hasActiveSites, listSitesWithZones } from '../database/locations.js';
+import { getSetting } from '../database/settings.js';
+import { getSignedContent } from '../database/signedContents.js';
+import { listActiveTemplates } from '../database/templates.js';
+import { getUser } from '../database/users.js';
+import { completeInspection, loadReview } from '../operations/completeInspection.js';
+import { deleteDraft } from '../operations/deleteDraft.js';
+import { changeDraftZone, LAST_SITE_SETTING, startInspection } from '../operations/drafts.js';
+import { useOperation } from './mutations.js';
+import { DATABASE_KEY, useDatabaseQuery, usePagedQuery } from './queries.js';
+
+const RECENT_INSPECTIONS_PAGE = { limit: 5, offset: 0 };
+
+/** See listInspections for `filter`. */
+export function useInspections(filter) {
+  return usePagedQuery(['inspections', filter], (database, page) =>
+    listInspections(database, filter, page),
+  );
+}
+
+export function useOldestInspectionTime() {
+  return useDatabaseQuery(['oldestInspectionTime'], getOldestInspectionTime);
+}
+
+/** `data` is `{ openCount, overdueCount, hasSites, recentInspections }`. */
+export function useHomeSummary(today) {
+  const { userId } = useSession();
+  return useDatabaseQuery(['homeSummary', today], async (database) => ({
+    ...(await countTrackedFindings(database, await getUser(database, userId), today)),
+    hasSites: await hasActiveSites(database),
+    recentInspections: await listInspections(
+      database,
+      { status: 'completed' },
+      RECENT_INSPECTIONS_PAGE,
+    ),
+  }));
+}
+
+/** `data` is `{ sites, templates, lastSiteId }`. */
+export function useNewInspectionOptions() {
+  return useDatabaseQuery(['newInspectionOptions'], async (database) => ({
+    sites: await listSitesWithZones(database),
+    templates: await listActiveTemplates(database),
+    lastSiteId: await getSetting(database, LAST_SITE_SETTING),
+  }));
+}
+
+/** `data` is the result of loadReview. */
+export function useReview(inspectionId) {
+  const session = useSession();
+  const { language } = useTranslation().i18n;
+  return useQuery({
+    queryKey: [DATABASE_KEY, 'review', inspectionId, language],
+    queryFn: () => loadReview(session, { inspectionId, language }),
+    enabled: useIsFocused(),
+  });
+}
+
+export function useSignedContent(inspectionId) {
+  return useDatabaseQuery(['signedContent', inspectionId], (database) =>
+    getSignedContent(database, inspectionId),
+  );
+}
+
+export function useStartInspection() {
+  return useOperation(startInspection);
+}
+
+export function useChangeDraftZone() {
+  return useOperation(changeDraftZone);
+}
+
+/** `onSuccess` runs even if the user has left the screen meanwhile. */
+export function useCompleteInspection({ onSuccess }) {
+  return useOperation(completeInspection, { onSuccess });
+}
+
+/** Takes a row of useInspections, and asks first. */
+export function useDeleteDraft() {
+  const { t } = useTranslation();
+  const { requestConfirmation } = useFeedback();
+  return useOperation(async (session, { id, zoneName, findingCount }) => {
+    const isConfirmed = await requestConfirmation({
+      title: t('inspections.deleteDraftTitle'),
+      message: t('inspections.deleteDraftMessage', { zoneName, count: findingCount }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await deleteDraft(session, { inspectionId: id });
+    }
+  });
+}

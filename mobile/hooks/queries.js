@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+
+import { useSession } from '../context/SessionContext.js';
+
+/** The first element of the key of every query that reads SQLite. */
+export const DATABASE_KEY = 'database';
+
+export const PAGE_SIZE = 30;
+
+/** Reloads the queries of the focused screen. Other screens reload when they regain focus. */
+export function invalidateDatabaseQueries(queryClient) {
+  queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
+}
+
+/** Runs `loadData(database)` in one read transaction, while the screen is focused. */
+export function useDatabaseQuery(key, loadData) {
+  const { database } = useSession();
+  return useQuery({
+    queryKey: [DATABASE_KEY, ...key],
+    queryFn: () => database.transact(loadData),
+    enabled: useIsFocused(),
+  });
+}
+
+function flattenPages(data) {
+  return data.pages.flat();
+}
+
+/** Like useDatabaseQuery for `loadPage(database, { limit, offset })`. `data` is all loaded rows. */
+export function usePagedQuery(key, loadPage) {
+  const { database } = useSession();
+  return useInfiniteQuery({
+    queryKey: [DATABASE_KEY, ...key],
+    queryFn: ({ pageParam }) => loadPage(database, { limit: PAGE_SIZE, offset: pageParam }),
+    initialPageParam: 0,
+    getNextPageParam: (rows, _pages, offset) =>
+      rows.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
+    select: flattenPages,
+    placeholderData: keepPreviousData,
+    enabled: useIsFocused(),
+  });
+}

@@ -1,0 +1,65 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+
+import { deleteSetting, getSetting, setSetting } from '../database/settings.js';
+import { commitText, saveTextDraft } from '../operations/textFields.js';
+import { useAutosave } from './mutations.js';
+import { invalidateDatabaseQueries, useDatabaseQuery } from './queries.js';
+
+/**
+ * Holds the text of a draft inspection's `field` (see operations/textFields.js). Each change is
+ * saved at once, and committed when the field, its card or its screen is left.
+ */
+export function useAutosavedText(field, storedText) {
+  const queryClient = useQueryClient();
+  const [typedText, setTypedText] = useState(null);
+  const uncommittedChangeRef = useRef(null);
+  const { mutate: saveChange, isError: hasSaveError } = useAutosave(
+    async (session, { isCommit, ...change }) => {
+      if (isCommit) {
+        await commitText(session, change);
+        invalidateDatabaseQueries(queryClient);
+      } else {
+        await saveTextDraft(session, change);
+      }
+    },
+  );
+
+  function changeText(text) {
+    setTypedText(text);
+    uncommittedChangeRef.current = { field, text };
+    saveChange({ field, text, isCommit: false });
+  }
+
+  const commitChanges = useCallback(() => {
+    if (uncommittedChangeRef.current) {
+      saveChange({ ...uncommittedChangeRef.current, isCommit: true });
+      uncommittedChangeRef.current = null;
+    }
+  }, [saveChange]);
+
+  useFocusEffect(useCallback(() => commitChanges, [commitChanges]));
+
+  return { text: typedText ?? storedText, hasSaveError, changeText, commitChanges };
+}
+
+/**
+ * Keeps the text of a field that has no record yet, under `key`, so that it survives Back and a
+ * killed process. `text` is undefined while loading, and null if nothing was typed.
+ */
+export function useUnsubmittedText(key) {
+  const settingKey = `unsubmittedText/${key}`;
+  const query = useDatabaseQuery([settingKey], (database) => getSetting(database, settingKey));
+  // A failure is only logged: submitting the field reports the same error.
+  const { mutate } = useAutosave(
+    ({ database }, text) =>
+      text === null ? deleteSetting(database, settingKey) : setSetting(database, settingKey, text),
+    { onError: undefined },
+  );
+  return {
+    text: query.isError ? null : query.data,
+    saveText: (text) => mutate(text),
+    discardText: () => mutate(null),
+  };
+}

@@ -1,0 +1,76 @@
+import { DrawerContentScrollView } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ProfileHeader } from '../components/account/ProfileHeader.js';
+import { AppText } from '../components/ui/AppText.js';
+import { Icon } from '../components/ui/Icon.js';
+import { Touchable } from '../components/ui/Touchable.js';
+import { useProfile, useSignOut } from '../hooks/account.js';
+import { layout } from '../styles/layout.js';
+import { colors, radii, sizes, spacing, tones } from '../styles/theme.js';
+
+function DrawerEntry({ label, icon, isSelected = false, onPress }) {
+  const tone = isSelected ? 'primary' : undefined;
+  return (
+    <Touchable
+      role="menuitem"
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[layout.row, styles.entry, isSelected && styles.selectedEntry]}
+    >
+      <Icon name={icon} size={sizes.largeIcon} tone={tone} />
+      <AppText variant={isSelected ? 'heading' : 'body'} tone={tone}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** Lists the drawer's screens by their `title` and `icon` options. */
+export function DrawerContent({ state, descriptors, navigation }) {
+  const { t } = useTranslation();
+  const profile = useProfile().data;
+  const signOut = useSignOut();
+
+  function openScreen(routeName) {
+    navigation.navigate(routeName);
+    navigation.closeDrawer();
+  }
+
+  return (
+    <DrawerContentScrollView contentContainerStyle={styles.content}>
+      <View style={styles.profile}>{profile && <ProfileHeader {...profile} />}</View>
+      <View role="menu" style={styles.entries}>
+        {state.routes.map((route, index) => (
+          <DrawerEntry
+            key={route.key}
+            label={descriptors[route.key].options.title}
+            icon={descriptors[route.key].options.icon}
+            isSelected={index === state.index}
+            onPress={() => openScreen(route.name)}
+          />
+        ))}
+      </View>
+      <DrawerEntry
+        label={t('account.signOut')}
+        icon="log-out-outline"
+        onPress={() => signOut.mutate()}
+      />
+    </DrawerContentScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.sm },
+  profile: { paddingVertical: spacing.lg, borderBottomWidth: 1, borderColor: colors.border },
+  entries: { flexGrow: 1, gap: spacing.xs },
+  entry: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    gap: spacing.lg,
+    borderRadius: radii.pill,
+  },
+  selectedEntry: { backgroundColor: tones.primary.tint },
+});

@@ -1,0 +1,51 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
+
+import { AccountScreen } from '../screens/AccountScreen.js';
+import { FindingsScreen } from '../screens/FindingsScreen.js';
+import { HomeScreen } from '../screens/HomeScreen.js';
+import { InspectionsScreen } from '../screens/InspectionsScreen.js';
+import { SitesScreen } from '../screens/SitesScreen.js';
+import { DrawerContent } from './DrawerContent.js';
+
+const Drawer = createDrawerNavigator();
+
+export function MainDrawer() {
+  const { t } = useTranslation();
+  return (
+    <Drawer.Navigator
+      drawerContent={(drawerProps) => <DrawerContent {...drawerProps} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: 'slide',
+        overlayAccessibilityLabel: t('common.closeMenu'),
+      }}
+    >
+      <Drawer.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ title: t('home.title'), icon: 'home' }}
+      />
+      <Drawer.Screen
+        name="Inspections"
+        component={InspectionsScreen}
+        options={{ title: t('inspections.title'), icon: 'clipboard' }}
+      />
+      <Drawer.Screen
+        name="Findings"
+        component={FindingsScreen}
+        options={{ title: t('terms.findings'), icon: 'warning' }}
+      />
+      <Drawer.Screen
+        name="Sites"
+        component={SitesScreen}
+        options={{ title: t('locations.title'), icon: 'business' }}
+      />
+      <Drawer.Screen
+        name="Account"
+        component={AccountScreen}
+        options={{ title: t('account.title'), icon: 'person' }}
+      />
+    </Drawer.Navigator>
+  );
+}

@@ -1,0 +1,56 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useRecoverInterruptedWork } from '../hooks/recovery.js';
+import { useAutomaticSync } from '../hooks/sync.js';
+import { ChecklistRunnerScreen } from '../screens/ChecklistRunnerScreen.js';
+import { CompletedInspectionScreen } from '../screens/CompletedInspectionScreen.js';
+import { DraftDetailsScreen } from '../screens/DraftDetailsScreen.js';
+import { FindingEditorScreen } from '../screens/FindingEditorScreen.js';
+import { NewInspectionScreen } from '../screens/NewInspectionScreen.js';
+import { PhotoViewerScreen } from '../screens/PhotoViewerScreen.js';
+import { ReportScreen } from '../screens/ReportScreen.js';
+import { ReviewScreen } from '../screens/ReviewScreen.js';
+import { MainDrawer } from './MainDrawer.js';
+
+const Stack = createNativeStackNavigator();
+
+// iOS swipes back from anywhere on the screen, which would take over a stroke or a drag.
+const NO_BACK_SWIPE = { gestureEnabled: false };
+
+export function SignedInNavigator() {
+  const navigationRef = useNavigationContainerRef();
+  useAutomaticSync();
+
+  function openPhotoOwner({ owner, isDraft, itemIndex }) {
+    const { ownerType, inspectionId, itemId, findingId } = owner;
+    if (isDraft) {
+      navigationRef.navigate('ChecklistRunner', { inspectionId, targetItemIndex: itemIndex });
+    }
+    if (ownerType === 'finding') {
+      navigationRef.navigate('FindingEditor', { findingId, inspectionId, itemId });
+    }
+  }
+
+  const recoverInterruptedWork = useRecoverInterruptedWork(openPhotoOwner);
+
+  return (
+    <NavigationContainer ref={navigationRef} onReady={recoverInterruptedWork}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Main" component={MainDrawer} />
+        <Stack.Screen name="NewInspection" component={NewInspectionScreen} />
+        <Stack.Screen name="ChecklistRunner" component={ChecklistRunnerScreen} />
+        <Stack.Screen name="DraftDetails" component={DraftDetailsScreen} />
+        <Stack.Screen name="FindingEditor" component={FindingEditorScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} options={NO_BACK_SWIPE} />
+        <Stack.Screen name="CompletedInspection" component={CompletedInspectionScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen
+          name="PhotoViewer"
+          component={PhotoViewerScreen}
+          options={{ ...NO_BACK_SWIPE, animation: 'fade' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,109 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { newInspectionSchema } from '@rondalog/domain/inspections.js';
+import { INSPECTION_TYPES } from '@rondalog/domain/templates.js';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceGroup } from '../components/form/ChoiceGroup.js';
+import { Field } from '../components/form/Field.js';
+import { FormScrollView } from '../components/form/FormScrollView.js';
+import { TemplateField } from '../components/inspection/TemplateField.js';
+import { LocationField } from '../components/site/LocationField.js';
+import { Button } from '../components/ui/Button.js';
+import { Card } from '../components/ui/Card.js';
+import { PendingScreen } from '../components/ui/PendingScreen.js';
+import { Screen } from '../components/ui/Screen.js';
+import { useServices } from '../context/ServicesContext.js';
+import { useNewInspectionOptions, useStartInspection } from '../hooks/inspections.js';
+import { layout } from '../styles/layout.js';
+
+function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
+  const { t } = useTranslation();
+  const { createId } = useServices();
+  const [inspectionId] = useState(() => createId());
+  const startInspection = useStartInspection();
+  const lastSite = sites.find((site) => site.id === lastSiteId && !site.archived);
+  const { control, formState, setValue, handleSubmit } = useForm({
+    resolver: zodResolver(newInspectionSchema),
+    defaultValues: { type: null, siteId: lastSite?.id ?? null, zoneId: null, templateId: null },
+  });
+  const values = useWatch({ control });
+  const { errors, isSubmitted } = formState;
+  const getErrorMessage = (fieldName) => errors[fieldName] && t(errors[fieldName].message);
+
+  /** Sets `fieldName`; a different value also clears the optional `dependentFieldName`. */
+  function selectValue(fieldName, value, dependentFieldName) {
+    if (dependentFieldName && value !== values[fieldName]) {
+      setValue(dependentFieldName, null);
+    }
+    setValue(fieldName, value, { shouldValidate: isSubmitted });
+  }
+
+  const submitForm = handleSubmit((fields) =>
+    startInspection.mutate(
+      { ...fields, inspectionId },
+      { onSuccess: () => navigation.replace('ChecklistRunner', { inspectionId }) },
+    ),
+  );
+
+  return (
+    <Screen
+      title={t('inspections.new')}
+      footer={
+        <Button
+          label={t('inspections.start')}
+          isBusy={startInspection.isPending || startInspection.isSuccess}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormScrollView>
+        <Card style={layout.column}>
+          <Field label={t('terms.type')} errorMessage={getErrorMessage('type')}>
+            <ChoiceGroup
+              label={t('terms.type')}
+              options={INSPECTION_TYPES.map((type) => ({
+                value: type,
+                label: t(`terms.inspectionType.${type}`),
+              }))}
+              value={values.type}
+              onChange={(type) => selectValue('type', type, 'templateId')}
+            />
+          </Field>
+          <LocationField
+            entityType="sites"
+            locations={sites}
+            value={values.siteId}
+            errorMessage={getErrorMessage('siteId')}
+            onChange={(siteId) => selectValue('siteId', siteId, 'zoneId')}
+          />
+          <LocationField
+            entityType="zones"
+            siteId={values.siteId}
+            locations={sites.find((site) => site.id === values.siteId)?.zones ?? []}
+            value={values.zoneId}
+            errorMessage={getErrorMessage('zoneId')}
+            onChange={(zoneId) => selectValue('zoneId', zoneId)}
+          />
+          <TemplateField
+            templates={templates}
+            type={values.type}
+            value={values.templateId}
+            errorMessage={getErrorMessage('templateId')}
+            onChange={(templateId) => selectValue('templateId', templateId)}
+          />
+        </Card>
+      </FormScrollView>
+    </Screen>
+  );
+}
+
+export function NewInspectionScreen({ navigation }) {
+  const { t } = useTranslation();
+  const options = useNewInspectionOptions();
+  if (!options.data) {
+    return <PendingScreen title={t('inspections.new')} query={options} />;
+  }
+  return <NewInspectionForm navigation={navigation} {...options.data} />;
+}
