@@ -18,13 +18,21 @@ const templateItemSchema = z.object({
   photoRequired: z.boolean(),
 });
 
+function hasUniqueIds(items) {
+  return new Set(items.map((item) => item.id)).size === items.length;
+}
+
 export const templateSchema = z.object({
   id: z.uuid(),
   name: nameSchema,
   type: z.enum(INSPECTION_TYPES),
   version: z.int().positive(),
   active: z.boolean(),
-  items: z.array(templateItemSchema).min(1).max(MAX_ITEMS_PER_TEMPLATE),
+  items: z
+    .array(templateItemSchema)
+    .min(1)
+    .max(MAX_ITEMS_PER_TEMPLATE)
+    .refine(hasUniqueIds, 'Each item id must be unique'),
   updatedAt: z.iso.datetime(),
 });
 

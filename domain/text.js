@@ -8,6 +8,8 @@ const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const FORBIDDEN_CHARACTER_PATTERN = /^[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF]$/;
 // Zero-width spaces and direction marks, which arrive unseen in pasted text.
 const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+// Joiners and soft hyphens belong inside words and emoji, but show nothing on their own.
+const BLANK_TEXT_PATTERN = /^[\s\u00AD\u200C\u200D]*$/;
 
 /** Converts line breaks to `\n` and removes lone surrogates and control characters except tab. */
 export function sanitizeText(text) {
@@ -16,9 +18,14 @@ export function sanitizeText(text) {
     .join('');
 }
 
-/** Returns the stored form of multi-line `text`: sanitized, NFC and trimmed. */
+function isBlank(text) {
+  return BLANK_TEXT_PATTERN.test(text.replace(INVISIBLE_CHARACTER_PATTERN, ''));
+}
+
+/** Returns the stored form of multi-line `text`: sanitized, NFC, trimmed, and empty if blank. */
 export function normalizeText(text) {
-  return sanitizeText(text).normalize('NFC').trim();
+  const normalizedText = sanitizeText(text).normalize('NFC').trim();
+  return isBlank(normalizedText) ? '' : normalizedText;
 }
 
 /** Returns the stored form of single-line `text`, with each whitespace run as one space. */
