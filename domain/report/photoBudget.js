@@ -20,6 +20,9 @@ const RETRY_EDGE_FACTOR = 0.9;
 /** Returns the budget of `photoCount` photos in `layoutHtml`, the report without photo data. */
 export function createPhotoBudget(layoutHtml, photoCount) {
   const remainingBytes = MAX_REPORT_HTML_BYTES - countUtf8Bytes(layoutHtml);
+  if (remainingBytes < 0) {
+    throw new RangeError(`layoutHtml exceeds ${MAX_REPORT_HTML_BYTES} bytes`);
+  }
   return {
     remainingBytes,
     remainingPhotoCount: photoCount,

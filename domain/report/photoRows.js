@@ -1,10 +1,9 @@
 import { html } from './markup.js';
 
-const PHOTOS_PER_ROW = 3;
-// The rest of the row is the gaps between the photos.
-const PHOTOS_WIDTH_PERCENT = 96.9;
-// Limits the height of a row that has few photos or only portrait ones.
+// The minimum limits the height of a short row; the maximum fits three landscape or five portrait
+// photos.
 const MIN_ROW_ASPECT_RATIO = 3;
+const MAX_ROW_ASPECT_RATIO = 4.2;
 // A photo outside this range is letterboxed, so that every caption has room.
 const MIN_FRAME_ASPECT_RATIO = 3 / 4;
 const MAX_FRAME_ASPECT_RATIO = 16 / 9;
@@ -22,16 +21,25 @@ function getRowAspectRatio(row) {
 
 function splitIntoRows(photos) {
   const rows = [];
-  for (let index = 0; index < photos.length; index += PHOTOS_PER_ROW) {
-    rows.push(photos.slice(index, index + PHOTOS_PER_ROW));
+  for (const photo of photos) {
+    const lastRow = rows.at(-1);
+    if (lastRow && getRowAspectRatio([...lastRow, photo]) <= MAX_ROW_ASPECT_RATIO) {
+      lastRow.push(photo);
+    } else {
+      rows.push([photo]);
+    }
   }
   return rows;
 }
 
-function formatPhotoOrigin({ t, formatTime }, { captureSource, takenAt }) {
-  return takenAt === null
-    ? t('terms.photoOrigin.galleryUndated')
-    : t(`terms.photoOrigin.${captureSource}`, { time: formatTime(takenAt) });
+function renderPhotoOrigin({ t, formatTime }, { captureSource, takenAt }) {
+  if (takenAt === null) {
+    return t('terms.photoOrigin.galleryUndated');
+  }
+  // The time has a box of its own, so that a narrow caption does not wrap at a date's hyphen.
+  const time = formatTime(takenAt);
+  const [prefix, suffix] = t(`terms.photoOrigin.${captureSource}`, { time }).split(time);
+  return html`${prefix}<span class="photo-time">${time}</span>${suffix}`;
 }
 
 /**
@@ -44,7 +52,7 @@ export function renderPhotoRows(formatter, photos, ownerLabel) {
 
   function renderPhoto(photo) {
     const aspectRatio = getFrameAspectRatio(photo);
-    const widthPercent = (aspectRatio / rowAspectRatio) * PHOTOS_WIDTH_PERCENT;
+    const widthPercent = (aspectRatio / rowAspectRatio) * 100;
     const style = `--width: ${widthPercent.toFixed(2)}%; --aspect-ratio: ${aspectRatio.toFixed(3)}`;
     const label = formatter.t('pdf.photoNumber', {
       owner: ownerLabel,
@@ -53,7 +61,7 @@ export function renderPhotoRows(formatter, photos, ownerLabel) {
     });
     return html`<figure style="${style}">
       <img src="data:image/jpeg;base64,${photo.id}" alt="${label}" />
-      <figcaption><b>${label}</b> ${formatPhotoOrigin(formatter, photo)}</figcaption>
+      <figcaption><b>${label}</b> ${renderPhotoOrigin(formatter, photo)}</figcaption>
     </figure>`;
   }
 

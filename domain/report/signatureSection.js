@@ -7,11 +7,14 @@ import {
 import { renderDetailList } from './blocks.js';
 import { html } from './markup.js';
 
+/** The section repeats what identifies the inspection, because it can be alone on its page. */
 export function renderSignatureSection({ t, formatTime }, content, contentHash) {
-  const { signature, completedAt, reportNumber } = content;
+  const { signature, completedAt, reportNumber, site, zone } = content;
   const details = [
     [t('pdf.signedBy'), signature.signerName],
     [t('pdf.signingTime'), formatTime(completedAt)],
+    [t('terms.site'), site.name],
+    [t('terms.zone'), zone.name],
   ];
   return html`<div class="unbreakable">
     <h2>${t('terms.signature')}</h2>

@@ -1,6 +1,6 @@
-// WebKit honours `break-inside` on a block but not on a table row or a flex item, so each flex
-// container is a single row inside an unbreakable block. Widths are relative, because WebKit
-// prints a CSS pixel larger than Chromium does.
+// WebKit honours `break-inside` on a block but not on a table row or a flex item, so each row of
+// the report is a block of its own. Widths are relative, because WebKit prints a CSS pixel larger
+// than Chromium does.
 export const REPORT_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html {
@@ -36,7 +36,7 @@ header.columns { align-items: flex-end; margin-bottom: 12px; padding-bottom: 10p
 
 dl { display: flex; flex-wrap: wrap; }
 .detail { display: flex; align-items: baseline; width: 50%; padding: 2px 12px 2px 0; }
-dt { flex: none; width: 6.8rem; padding-right: 6px; }
+dt { flex: none; width: 7rem; padding-right: 6px; }
 dd { min-width: 0; font-weight: 500; }
 
 .counts { display: flex; gap: 8px; margin-top: 14px; list-style: none; }
@@ -48,26 +48,27 @@ dd { min-width: 0; font-weight: 500; }
 .note { margin-top: 5px; }
 .note-label { color: var(--secondary); font-size: 0.85rem; font-weight: 700; }
 
-.finding { margin-top: 14px; padding-left: 12px; border-left: 4px solid var(--accent); }
+.finding { margin-top: 18px; padding-left: 12px; border-left: 4px solid var(--accent); }
 .heading + .finding { margin-top: 2px; }
 .description { margin-top: 5px; font-size: 1.08rem; font-weight: 500; }
 
 .section-heading { margin-top: 10px; padding: 6px 8px; background: #e8f4ff; }
-h2 + .section-heading { margin-top: 0; }
+h2 + .unbreakable .section-heading { margin-top: 0; }
 .item { padding: 6px 8px 6px 3rem; border-top: 1px solid var(--border); }
 .section-heading + .item { border-top: 0; }
-.item-number { flex: none; width: 3rem; margin-left: -3rem; padding-left: 8px; color: var(--secondary); font-size: 0.92rem; }
-.answer { flex: none; width: 8.5rem; padding-left: 12px; color: var(--accent); font-weight: 700; }
-.answer-time { flex: none; width: 8.5rem; text-align: right; }
+.item-number { flex: none; width: 3rem; margin-left: -3rem; padding-left: 8px; color: var(--secondary); font-size: 0.92rem; white-space: nowrap; }
+.answer { flex: none; width: 9rem; padding-left: 12px; color: var(--accent); font-weight: 700; }
+.answer-time { flex: none; width: 9rem; text-align: right; }
 .finding-reference { margin-top: 5px; font-size: 0.85rem; }
 .finding.continuation { margin-top: 0; }
 .item.continuation { margin-top: -6px; padding-top: 0; border-top: 0; }
 
-.photo-row { display: flex; column-gap: 1.5%; padding-top: 8px; }
-figure { flex: none; width: var(--width); }
+.photo-row { display: flex; column-gap: 8px; padding-top: 8px; }
+figure { width: var(--width); min-width: 0; }
 img { display: block; width: 100%; aspect-ratio: var(--aspect-ratio); object-fit: contain; background: #f4f6f9; }
 figcaption { padding-top: 3px; color: var(--secondary); font-size: 0.77rem; line-height: 1.3; }
 figcaption b { display: block; }
+.photo-time { display: inline-block; }
 
 .signature { align-items: flex-end; column-gap: 28px; }
 .signature svg { flex: none; width: 260px; height: 105px; overflow: visible; border-bottom: 1px solid var(--text); }
@@ -95,6 +96,10 @@ export const PREVIEW_STYLES = `
   .item .main-column { flex-basis: 100%; }
   .answer { flex: auto; width: auto; padding: 2px 8px 0 0; }
   .answer-time { width: auto; }
+  .photo-row { flex-direction: column; row-gap: 8px; }
+  figure { display: flex; align-items: flex-start; column-gap: 10px; width: 100%; }
+  img { flex: none; width: 50%; }
+  figcaption { min-width: 0; font-size: 0.86rem; }
   .signature svg { max-width: 100%; }
 }
 `;

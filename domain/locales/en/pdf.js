@@ -16,7 +16,7 @@ export default {
   checklist: 'Checklist',
   itemNumber: 'Item {{itemNumber}}',
   comment: 'Comment',
-  photoNumber: '{{owner}}, photo {{photoNumber}} of {{photoCount}}',
+  photoNumber: '{{owner}}, photo {{photoNumber}}/{{photoCount}}',
   signedBy: 'Signed by',
   signingTime: 'Date and time',
   contentHash: 'Fingerprint of the signed content (SHA-256): {{contentHash}}',
