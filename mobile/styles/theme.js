@@ -48,7 +48,9 @@ export const sizes = {
   progressBar: 8,
   thumbnail: 72,
   multilineInput: 96,
+  countCardWidth: 130,
   narrowScreenWidth: 360,
+  shortScreenHeight: 640,
   maxPanelWidth: 440,
   // The height of a footer plus the message line under a field, at normal text size.
   keyboardClearance: 112,
@@ -57,6 +59,8 @@ export const sizes = {
 export const opacities = { pressed: 0.6, disabled: 0.45 };
 
 export const MAX_FONT_SCALE = 2;
+// Bars that do not scroll grow less, as the systems' own do, to leave room for the content.
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 export const typography = {
   figure: { fontSize: 28, fontWeight: '700', color: colors.text },

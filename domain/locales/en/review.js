@@ -9,6 +9,8 @@ export default {
     textTooLong: 'Text is too long',
     findingUnsaved: 'Finding not saved: save it or cancel it',
   },
+  sign: 'Sign',
+  hidePad: 'Hide',
   signaturePad: 'Signature pad',
   clearSignature: 'Clear signature',
   signerName: 'Signer’s name',

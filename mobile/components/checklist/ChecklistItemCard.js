@@ -3,14 +3,14 @@ import { MAX_COMMENT_LENGTH, MAX_PHOTOS_PER_OWNER } from '@rondalog/domain/limit
 import { getItemNumber } from '@rondalog/domain/templates.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { joinParts } from '../../format/text.js';
 import { useChooseAnswer } from '../../hooks/answers.js';
 import { useOpenFindingEditor } from '../../hooks/navigation.js';
 import { usePhotoPicker } from '../../hooks/photos.js';
 import { layout } from '../../styles/layout.js';
-import { answerTones } from '../../styles/theme.js';
+import { answerTones, MAX_BAR_FONT_SCALE } from '../../styles/theme.js';
 import { FindingLinks } from '../finding/FindingLinks.js';
 import { AutosavedTextField } from '../form/AutosavedTextField.js';
 import { ChoiceGroup } from '../form/ChoiceGroup.js';
@@ -66,9 +66,13 @@ export function ChecklistItemCard({ inspectionId, item }) {
   const openFindingEditor = useOpenFindingEditor();
   const [isEditingComment, setIsEditingComment] = useState(false);
   const commentInputRef = useRef(null);
+  const isLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
 
   const comment = item.commentDraft ?? item.answer.comment;
   const isAtPhotoLimit = item.photos.length >= MAX_PHOTOS_PER_OWNER;
+  const clearButton = (
+    <ClearAnswerButton answeredAt={item.answer.answeredAt} onPress={() => chooseAnswer(null)} />
+  );
 
   function editComment() {
     setIsEditingComment(true);
@@ -81,12 +85,13 @@ export function ChecklistItemCard({ inspectionId, item }) {
       aria-label={t('checklist.item', { number: getItemNumber(item) })}
       tone={answerTones[item.answer.value]}
     >
-      <View style={[layout.wrappingRow, styles.header]}>
-        <ItemTitle item={item} style={styles.title} />
-        <ClearAnswerButton answeredAt={item.answer.answeredAt} onPress={() => chooseAnswer(null)} />
+      <View style={layout.row}>
+        <ItemTitle item={item} style={layout.fill} />
+        {!isLargeText && clearButton}
       </View>
       <ItemHints item={item} />
       <AnswerChoices item={item} onChoose={chooseAnswer} />
+      {isLargeText && item.answer.value !== null && clearButton}
       {(isEditingComment || comment !== '') && (
         <AutosavedTextField
           field={{ inspectionId, itemId: item.id, fieldName: 'comment' }}
@@ -114,8 +119,3 @@ export function ChecklistItemCard({ inspectionId, item }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { justifyContent: 'flex-end', rowGap: 0 },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: '75%' },
-});

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { joinParts } from '../../format/text.js';
 import { useAnsweredCount, useSectionProgress } from '../../hooks/drafts.js';
 import { layout } from '../../styles/layout.js';
-import { sizes, spacing } from '../../styles/theme.js';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 import { PickerModal } from '../modal/PickerModal.js';
 import { AppText } from '../ui/AppText.js';
 import { Icon } from '../ui/Icon.js';
@@ -54,7 +54,12 @@ export function ChecklistProgress({ inspection, sections, sectionIndex, onSelect
         onPress={() => setIsPickerOpen(true)}
         style={[layout.row, styles.sectionButton]}
       >
-        <AppText variant="heading" tone="primary" numberOfLines={2}>
+        <AppText
+          variant="heading"
+          tone="primary"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </AppText>
         <Icon name="chevron-down" tone="primary" />

@@ -1,20 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '../../styles/theme.js';
+import { sizes, spacing } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { Touchable } from '../ui/Touchable.js';
 
 function CountCard({ count, label, tone, onPress }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       aria-label={t('common.labeledValue', { label, value: count })}
       onPress={onPress}
-      style={styles.cell}
+      style={[styles.growing, { flexBasis: sizes.countCardWidth * fontScale }]}
     >
-      <Card tone={tone}>
+      <Card tone={tone} style={styles.growing}>
         <AppText variant="figure" tone={tone}>
           {count}
         </AppText>
@@ -41,5 +42,5 @@ export function FindingCounts({ openCount, overdueCount, onPress }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
+  growing: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -7,6 +7,7 @@ import {
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { layout } from '../../styles/layout.js';
 import { severityTones } from '../../styles/theme.js';
 import { ChoiceGroup } from '../form/ChoiceGroup.js';
 import { Field } from '../form/Field.js';
@@ -51,7 +52,7 @@ function SeverityField({ control, onChange }) {
 export function FindingFields({ control, onChange }) {
   const { t } = useTranslation();
   return (
-    <Card>
+    <Card style={layout.column}>
       <FormTextField
         control={control}
         name="description"

@@ -1,8 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '../../styles/layout.js';
-import { colors, MAX_FONT_SCALE, sizes, typography } from '../../styles/theme.js';
+import {
+  colors,
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
+  sizes,
+  typography,
+} from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
 
@@ -10,13 +16,14 @@ export const MAX_ENTRIES_WITHOUT_SEARCH = 8;
 
 export function SearchField({ label, value, onChangeText }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[layout.control, layout.row, styles.container]}>
       <Icon name="search" tone="neutral" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={fontScale > MAX_BAR_FONT_SCALE ? t('common.search') : label}
         placeholderTextColor={colors.placeholderText}
         value={value}
         onChangeText={onChangeText}

@@ -3,23 +3,29 @@ import { isSignatureDrawn } from '@rondalog/domain/signature.js';
 import { nameSchema } from '@rondalog/domain/text.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCompleteInspection } from '../../hooks/inspections.js';
 import { useIsSavingPhotos } from '../../hooks/photos.js';
 import { useSignatureStrokes } from '../../hooks/signature.js';
 import { useUnsubmittedText } from '../../hooks/textFields.js';
 import { layout } from '../../styles/layout.js';
-import { spacing } from '../../styles/theme.js';
+import { sizes, spacing } from '../../styles/theme.js';
 import { TextField } from '../form/TextField.js';
 import { Button } from '../ui/Button.js';
 import { DisabledReason } from '../ui/DisabledReason.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
 import { SignaturePad } from './SignaturePad.js';
 
-/** The pad, the signer's name and Complete, for the reviewed `content`. */
+/**
+ * The pad, the signer's name and Complete, for the reviewed `content`. On a short screen or with
+ * large text it would cover the summary, so there it opens on request.
+ */
 export function SignaturePanel({ content, blockerCount, onCompleted }) {
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const isCollapsible = height / fontScale < sizes.shortScreenHeight;
+  const [isExpanded, setIsExpanded] = useState(false);
   const padRef = useRef(null);
   const signature = useSignatureStrokes(content);
   const isSavingPhotos = useIsSavingPhotos();
@@ -53,16 +59,36 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
     storedName.saveText(text);
   }
 
+  function collapsePanel() {
+    // Complete appears where Sign was, so with strokes kept a double tap would complete.
+    signature.clearStrokes();
+    setIsExpanded(false);
+  }
+
   function completeInspection() {
     const strokes = signature.getStrokes();
     completion.mutate({ reviewedContent: content, signerName, strokes, padRef });
   }
 
   const disabledReason = getDisabledReason();
+  if (isCollapsible && !isExpanded) {
+    return (
+      <Button icon="create-outline" label={t('review.sign')} onPress={() => setIsExpanded(true)} />
+    );
+  }
   return (
     <>
       <View style={[layout.row, layout.spaceBetween, styles.header]}>
-        <SectionHeading title={t('terms.signature')} />
+        {isCollapsible ? (
+          <Button
+            variant="text"
+            icon="chevron-down"
+            label={t('review.hidePad')}
+            onPress={collapsePanel}
+          />
+        ) : (
+          <SectionHeading title={t('terms.signature')} />
+        )}
         <Button
           variant="text"
           label={t('common.clear')}

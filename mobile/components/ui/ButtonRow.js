@@ -13,5 +13,5 @@ export function ButtonRow({ children }) {
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: '44%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });

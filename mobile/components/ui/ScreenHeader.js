@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCloseScreen } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
-import { colors, sizes, spacing } from '../../styles/theme.js';
+import { colors, MAX_BAR_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 
@@ -28,11 +28,20 @@ export function ScreenHeader({ title, subtitle, accessory }) {
           <IconButton icon="arrow-back" label={t('common.back')} onPress={closeScreen} />
         )}
         <View style={layout.fill}>
-          <AppText role="heading" variant="title" numberOfLines={2}>
+          <AppText
+            role="heading"
+            variant="title"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
           {subtitle && (
-            <AppText variant="secondary" numberOfLines={1}>
+            <AppText
+              variant="secondary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            >
               {subtitle}
             </AppText>
           )}
