@@ -9,6 +9,7 @@ import { startInspection } from '../mobile/operations/drafts.js';
 import { saveFinding } from '../mobile/operations/findings.js';
 import { createLocation } from '../mobile/operations/locations.js';
 import { pickAndAttachPhotos } from '../mobile/operations/pickPhotos.js';
+import { createSessionManager } from '../mobile/operations/sessions.js';
 import { buildItems, buildTeam, buildTemplate, buildUser, SIGNATURE_STROKES } from './builders.js';
 import { createTestServices } from './fakes/services.js';
 
@@ -22,6 +23,13 @@ export async function createTestContext({
   await upsertTeams(database, [team]);
   await upsertUsers(database, [user]);
   return { ...services, userId: user.id, database };
+}
+
+/** Returns the context that the same user has after the app restarts. */
+export async function restartSession(context) {
+  const tokens = { userId: context.userId, accessToken: 'access', refreshToken: 'refresh' };
+  await context.tokenStorage.writeTokens(tokens);
+  return createSessionManager(context).restoreSession();
 }
 
 export async function addSiteWithZone(context, names = {}) {
@@ -59,6 +67,11 @@ export async function answerItems(context, draft, values = draft.items.map(() =>
 
 export function getAnswerOwner({ inspectionId, items }, itemIndex = 0) {
   return { ownerType: 'answer', inspectionId, itemId: items[itemIndex].id };
+}
+
+/** Returns the autosaved field `fieldName` of a draft; a comment is that of its first item. */
+export function getTextField({ inspectionId, items }, fieldName = 'comment') {
+  return { inspectionId, itemId: fieldName === 'comment' ? items[0].id : null, fieldName };
 }
 
 /** Returns a new finding's target, which is also a photo owner. `itemIndex` null means no item. */

@@ -4,12 +4,14 @@ import { AppError } from '../errors.js';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 
-function toResponseError({ method, url }, { status, data }) {
+const CAPTIVE_PORTAL_STATUSES = [401, 403, 407, 511];
+
+function getErrorCode({ status, data }) {
   // Only Rondalog's server sends an errorCode. Any other reply is from a proxy or a Wi-Fi portal.
-  const code = typeof data?.errorCode === 'string' && status < 500 ? data.errorCode : null;
-  return new AppError(code ?? 'server_unavailable', `${method} ${url} returned status ${status}`, {
-    details: { statusCode: status },
-  });
+  if (typeof data?.errorCode === 'string' && status < 500) {
+    return data.errorCode;
+  }
+  return CAPTIVE_PORTAL_STATUSES.includes(status) ? 'unexpected_response' : 'server_unavailable';
 }
 
 async function sendWithTimeout({ apiUrl, httpAdapter }, config) {
@@ -39,7 +41,11 @@ async function sendWithTimeout({ apiUrl, httpAdapter }, config) {
 export async function sendRequest(services, { responseSchema, ...config }) {
   const response = await sendWithTimeout(services, config);
   if (response.status >= 400) {
-    throw toResponseError(config, response);
+    throw new AppError(
+      getErrorCode(response),
+      `${config.method} ${config.url} returned status ${response.status}`,
+      { details: { statusCode: response.status } },
+    );
   }
   const result = responseSchema?.safeParse(response.data) ?? { success: response.status === 204 };
   if (!result.success) {

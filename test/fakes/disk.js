@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { pathToFileURL } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 
 /**
  * Returns a phone's storage, backed by a temporary directory that `delete()` removes.
@@ -38,6 +38,8 @@ export function createFakeDisk() {
 
     readDocument: (relativePath) =>
       fs.readFileSync(path.join(disk.documentDirectory, relativePath)),
+
+    hasTemporaryFile: (uri) => fs.existsSync(fileURLToPath(uri)),
 
     listTemporaryFiles: () => fs.readdirSync(cacheDirectory),
 

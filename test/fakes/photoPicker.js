@@ -2,16 +2,19 @@ import { createJpeg } from '../images.js';
 
 /**
  * Returns a picker that gives the images queued with `queueImage`, and is cancelled when there are
- * none. `recoverPhotos` gives them too, as Android does after it has ended the process.
+ * none. `recoverPhotos` gives them too, as Android does after it has ended the process, along with
+ * those of the last pick that are still in the cache.
  */
 export function createFakePhotoPicker(disk) {
   const queuedImages = [];
+  let lastPickedImages = [];
 
   function pickQueuedImages(isDenied, maxCount) {
     if (isDenied) {
       return { status: 'denied', images: [] };
     }
     const images = queuedImages.splice(0, maxCount);
+    lastPickedImages = images;
     return { status: images.length > 0 ? 'picked' : 'cancelled', images };
   }
 
@@ -28,7 +31,10 @@ export function createFakePhotoPicker(disk) {
     takePhoto: async () => pickQueuedImages(picker.permissions.camera === 'denied', 1),
     pickPhotos: async (maxCount) =>
       pickQueuedImages(picker.permissions.gallery === 'denied', maxCount),
-    recoverPhotos: async () => queuedImages.splice(0),
+    recoverPhotos: async () => [
+      ...lastPickedImages.filter(({ uri }) => disk.hasTemporaryFile(uri)),
+      ...queuedImages.splice(0),
+    ],
     isGalleryDenied: async () => picker.permissions.gallery === 'denied',
     async openSettings() {
       picker.settingsOpenCount += 1;
