@@ -1,4 +1,4 @@
-// Runs the fakes in Chromium. Vite bundles them without the app, which takes about a second.
+// Runs the fakes in Chromium. Vite bundles them on their own, without the app.
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -13,6 +13,7 @@ import { startPreviewServer } from './previewServer.js';
 const MODULE_NAMES = [
   'fileStorage',
   'imageResizer',
+  'networkStatus',
   'photoPicker',
   'printer',
   'sharing',
@@ -146,6 +147,18 @@ describe('tokenStorage', () => {
 
     expect(await callFake('tokenStorage.readTokens')).toBeNull();
   });
+});
+
+test('networkStatus starts connected and follows the events of the browser', async () => {
+  const states = await fakes.evaluate(({ createNetworkStatus }) => {
+    const receivedStates = [];
+    createNetworkStatus().subscribe((isConnected) => receivedStates.push(isConnected));
+    window.dispatchEvent(new Event('offline'));
+    window.dispatchEvent(new Event('online'));
+    return receivedStates;
+  });
+
+  expect(states).toEqual([true, false, true]);
 });
 
 describe('photoPicker', () => {

@@ -3,6 +3,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { openFileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
+import { createNetworkStatus } from './networkStatus.js';
 import { photoPicker } from './photoPicker.js';
 import { createPrinter } from './printer.js';
 import { ReportPreview } from './ReportPreview.js';
@@ -35,6 +36,7 @@ export async function createBrowserServices() {
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'data-uri' }),
     printer: createPrinter(previewServerUrl),
     sharing: createSharing(getFileName),
+    networkStatus: createNetworkStatus(),
     ReportPreview,
   };
 }
