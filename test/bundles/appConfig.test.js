@@ -1,0 +1,40 @@
+import { afterEach, describe, expect, test, vi } from 'vitest';
+
+import getAppConfig from '../../mobile/app.config.js';
+
+function setBuildEnvironment({ mode, apiUrl }) {
+  vi.stubEnv('NODE_ENV', mode);
+  vi.stubEnv('EXPO_PUBLIC_API_URL', apiUrl);
+}
+
+afterEach(() => vi.unstubAllEnvs());
+
+describe('a release build', () => {
+  test('embeds an HTTPS API URL', () => {
+    setBuildEnvironment({ mode: 'production', apiUrl: 'https://rondalog.example.com:8443/api' });
+
+    expect(getAppConfig().extra.apiUrl).toBe('https://rondalog.example.com:8443/api');
+  });
+
+  test.each([
+    undefined,
+    '',
+    'http://rondalog.example.com',
+    'rondalog.example.com',
+    'https://',
+    'https://rondalog.example.com ',
+    'https://rondalog.example.com:port',
+  ])('fails and names the variable if the API URL is %j', (apiUrl) => {
+    setBuildEnvironment({ mode: 'production', apiUrl });
+
+    expect(getAppConfig).toThrow('EXPO_PUBLIC_API_URL');
+  });
+});
+
+describe('a development build', () => {
+  test.each([undefined, 'http://192.168.1.20:3000'])('accepts the API URL %j', (apiUrl) => {
+    setBuildEnvironment({ mode: 'development', apiUrl });
+
+    expect(getAppConfig().extra.apiUrl).toBe(apiUrl);
+  });
+});
