@@ -19,6 +19,7 @@ html {
 .low, .findings { --accent: #1565c0; --tint: #e8f4ff; }
 
 .unbreakable, .item, .finding, .photo-row { page-break-inside: avoid; break-inside: avoid; }
+h2, .heading { break-after: avoid; }
 .columns { display: flex; align-items: baseline; }
 .main-column { flex: 1; min-width: 0; }
 .user-text { white-space: pre-wrap; unicode-bidi: plaintext; tab-size: 4; }

@@ -129,7 +129,7 @@ describe('page breaks', () => {
     const items = indexes.map((index) =>
       buildAnsweredItem({
         order: index,
-        section: `Section ${Math.floor(index / 2)}.`,
+        section: `Section ${index}.`,
         text: `Item start ${index}.`,
         comment: buildLines(index, `Item end ${index}.`),
         photos: buildPhotos(index),
@@ -151,8 +151,8 @@ describe('page breaks', () => {
   });
 
   test('keeps each section heading with its first row', () => {
-    expect(listPageIndexes((index) => `Section ${Math.floor(index / 2)}.`)).toEqual(
-      listPageIndexes((index) => `Item start ${index - (index % 2)}.`),
+    expect(listPageIndexes((index) => `Section ${index}.`)).toEqual(
+      listPageIndexes((index) => `Item start ${index}.`),
     );
   });
 
@@ -169,6 +169,14 @@ describe('page breaks', () => {
       expect(pageText).toContain(`${index + 1} / ${pageTexts.length}`);
     });
   });
+});
+
+test('keeps headings with a first row that is taller than a page', async () => {
+  const item = buildAnsweredItem({ comment: `${'a\n'.repeat(100)}b` });
+
+  const pageTexts = readPageTexts(await printContent({ items: [item] }));
+
+  expect(pageTexts).toContainEqual(expect.stringMatching(/Checklist.*Section A.*Item 1/s));
 });
 
 describe('300 photos, offline', () => {
