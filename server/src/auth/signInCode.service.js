@@ -19,6 +19,15 @@ function generateCode() {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 }
 
+/** Returns the active user with `email`, with its `team`, or null. */
+function findActiveUser(manager, email) {
+  return manager
+    .createQueryBuilder(User, 'user')
+    .innerJoinAndMapOne('user.team', 'Team', 'team', 'team.id = user.teamId')
+    .where({ email, active: true })
+    .getOne();
+}
+
 /** Until it replies, each method runs the same statements for known and unknown addresses. */
 @Injectable()
 @Dependencies(EntityManager, MailService, ConfigService)
@@ -41,7 +50,7 @@ export class SignInCodeService {
         expiresAt: getExpiresAt(CODE_LIMIT),
       }),
     );
-    const user = await this.#findActiveUser(email);
+    const user = await findActiveUser(this.manager, email);
     if (user) {
       this.mailService.sendInBackground(() => buildSignInCodeMessage(user, code));
     }
@@ -49,34 +58,19 @@ export class SignInCodeService {
 
   /** Consumes `code` and returns the active user with `email`, or records a failure and throws. */
   async verifyCode(email, code) {
-    const user = await this.#findActiveUser(email);
-    const isValid = await runWithinLimit(
-      this.manager,
-      FAILURE_LIMIT,
-      email,
-      async (transaction) => {
-        const isMatch = await this.#consumeAttempt(transaction, email, code);
-        if (isMatch && user) {
-          return true;
-        }
+    const user = await runWithinLimit(this.manager, FAILURE_LIMIT, email, async (transaction) => {
+      const isMatch = await this.#consumeAttempt(transaction, email, code);
+      const activeUser = isMatch ? await findActiveUser(transaction, email) : null;
+      if (!activeUser) {
         await transaction.insert(SignInFailure, { email, expiresAt: getExpiresAt(FAILURE_LIMIT) });
-        return false;
-      },
-    );
+      }
+      return activeUser;
+    });
     // Thrown after the commit, because a rollback would erase the failed attempt.
-    if (!isValid) {
+    if (!user) {
       throw new InvalidCodeException();
     }
     return user;
-  }
-
-  /** Returns the active user with `email`, with its `team`, or null. */
-  #findActiveUser(email) {
-    return this.manager
-      .createQueryBuilder(User, 'user')
-      .innerJoinAndMapOne('user.team', 'Team', 'team', 'team.id = user.teamId')
-      .where({ email, active: true })
-      .getOne();
   }
 
   /** Consumes an attempt of the newest code of `email`. Returns true if it is valid and is `code`. */

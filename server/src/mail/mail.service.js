@@ -24,7 +24,7 @@ export class MailService {
   }
 
   /**
-   * Sends the `{ to, subject, text }` that `buildMessage()` resolves to, after the current reply.
+   * Sends the `{ to, subject, text }` that `buildMessage()` returns, after the current reply.
    * A failure is logged, so neither the reply nor its duration depends on the mail.
    */
   sendInBackground(buildMessage) {
