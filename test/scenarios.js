@@ -1,5 +1,4 @@
 // Sets up a phone's state through the app's own operations.
-import { openUserDatabase } from '../mobile/database/connection.js';
 import { upsertTeams } from '../mobile/database/teams.js';
 import { upsertTemplates } from '../mobile/database/templates.js';
 import { upsertUsers } from '../mobile/database/users.js';
@@ -9,7 +8,7 @@ import { startInspection } from '../mobile/operations/drafts.js';
 import { saveFinding } from '../mobile/operations/findings.js';
 import { createLocation } from '../mobile/operations/locations.js';
 import { pickAndAttachPhotos } from '../mobile/operations/pickPhotos.js';
-import { createSessionManager } from '../mobile/operations/sessions.js';
+import { createSessionManager, openUserStorage } from '../mobile/operations/sessions.js';
 import { buildItems, buildTeam, buildTemplate, buildUser, SIGNATURE_STROKES } from './builders.js';
 import { createTestServices } from './fakes/services.js';
 
@@ -19,10 +18,10 @@ export async function createTestContext({
   team = buildTeam(),
   user = buildUser({ teamId: team.id }),
 } = {}) {
-  const database = await openUserDatabase(services, user.id);
-  await upsertTeams(database, [team]);
-  await upsertUsers(database, [user]);
-  return { ...services, userId: user.id, database };
+  const storage = await openUserStorage(services, user.id);
+  await upsertTeams(storage.database, [team]);
+  await upsertUsers(storage.database, [user]);
+  return { ...services, ...storage, userId: user.id };
 }
 
 /** Returns the context that the same user has after the app restarts. */

@@ -1,4 +1,6 @@
 // Reads and alters a test phone's database without the app's operations.
+import { upsertPhotos } from '../mobile/database/photos.js';
+import { buildPhoto } from './builders.js';
 
 /** Returns all rows of `tableName`, tombstones included, in insertion order. */
 export function listRows({ database }, tableName) {
@@ -29,6 +31,21 @@ export async function captureAuditEvents(context, action) {
 
 export function setFindingStatus({ database }, { findingId }, status) {
   return database.run('UPDATE findings SET status = ? WHERE id = ?', [status, findingId]);
+}
+
+/** Adds `count` answer photos to an inspection, as rows with no files. */
+export function insertPhotoRows({ database, createId }, { inspectionId }, count) {
+  const photos = Array.from({ length: count }, () =>
+    buildPhoto({
+      ownerType: 'answer',
+      ownerId: createId(),
+      inspectionId,
+      uploadState: 'uploaded',
+      updatedAt: '2027-01-01T00:00:00.000Z',
+      syncState: 'synced',
+    }),
+  );
+  return upsertPhotos(database, photos);
 }
 
 /** Makes SQLite itself report SQLITE_FULL for each write that needs another page. */

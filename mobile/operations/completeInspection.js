@@ -15,7 +15,12 @@ import { AppError } from '../errors.js';
 import { deleteDraftRows, getEditableDraft } from './drafts.js';
 import { runEdit, updateRecords } from './edits.js';
 import { loadDraft } from './loadDraft.js';
-import { deleteUnusedFiles, getSignaturePath } from './mediaFiles.js';
+import {
+  deleteUnusedFiles,
+  getSignaturePath,
+  importUnusedFile,
+  markFileUsed,
+} from './mediaFiles.js';
 import { commitTextDrafts } from './textFields.js';
 
 /** Typed text and findings that are not saved block completion, because it would drop them. */
@@ -55,7 +60,7 @@ export async function loadReview(context, { inspectionId, language }) {
 async function captureSignatureImage(context, padRef) {
   const signaturePath = getSignaturePath(context.userId, context.createId());
   try {
-    await context.fileStorage.importFile(await context.captureView(padRef), signaturePath);
+    await importUnusedFile(context, await context.captureView(padRef), signaturePath);
     return signaturePath;
   } catch (error) {
     context.logger.warn(`Failed to capture the signature pad to ${signaturePath}`, error);
@@ -93,6 +98,9 @@ async function storeCompletion(edit, { reviewedContent, signature, signaturePath
   });
   await insertSignedContent(edit, inspectionId, signedContent);
   await deleteDraftRows(edit, inspectionId);
+  if (signaturePath) {
+    await markFileUsed(edit, signaturePath);
+  }
 }
 
 /**

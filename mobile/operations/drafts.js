@@ -1,10 +1,11 @@
-import { canEditInspection } from '@rondalog/domain/permissions.js';
+import { canEditFinding, canEditInspection } from '@rondalog/domain/permissions.js';
 import { snapshotItems } from '@rondalog/domain/templates.js';
 
 import { deleteAnswers } from '../database/answers.js';
 import { listInspectionFindings } from '../database/findings.js';
 import { deleteInspectionItems, upsertInspectionItems } from '../database/inspectionItems.js';
 import { getInspection } from '../database/inspections.js';
+import { listSiteZones } from '../database/locations.js';
 import { setSetting } from '../database/settings.js';
 import { getTemplate } from '../database/templates.js';
 import { deleteTextDrafts } from '../database/textDrafts.js';
@@ -25,12 +26,20 @@ export async function getEditableDraft(edit, inspectionId) {
   return inspection;
 }
 
+async function assertSiteHasZone(database, siteId, zoneId) {
+  const zones = await listSiteZones(database, siteId);
+  if (!zones.some((zone) => zone.id === zoneId)) {
+    throw new Error(`zoneId ${zoneId} is not a zone of site ${siteId}`);
+  }
+}
+
 /** Creates a draft. The caller supplies `inspectionId`, so a repeated call creates nothing. */
 export function startInspection(context, { inspectionId, siteId, zoneId, templateId }) {
   return runEdit(context, async (edit) => {
     if (await getInspection(edit, inspectionId)) {
       return;
     }
+    await assertSiteHasZone(edit, siteId, zoneId);
     const template = await getTemplate(edit, templateId);
     await createRecord(edit, 'inspections', {
       id: inspectionId,
@@ -52,13 +61,14 @@ export function startInspection(context, { inspectionId, siteId, zoneId, templat
   });
 }
 
-/** Moves a draft and its findings to another zone of the same site. */
+/** Moves a draft and its unclosed findings to another zone of the same site. */
 export function changeDraftZone(context, { inspectionId, zoneId }) {
   return runEdit(context, async (edit) => {
     const inspection = await getEditableDraft(edit, inspectionId);
+    await assertSiteHasZone(edit, inspection.siteId, zoneId);
     const findings = await listInspectionFindings(edit, inspectionId);
     await updateRecords(edit, 'inspections', [inspection], { zoneId });
-    await updateRecords(edit, 'findings', findings, { zoneId });
+    await updateRecords(edit, 'findings', findings.filter(canEditFinding), { zoneId });
   });
 }
 

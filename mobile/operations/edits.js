@@ -7,6 +7,7 @@ import { upsertFindings } from '../database/findings.js';
 import { upsertInspections } from '../database/inspections.js';
 import { upsertSites, upsertZones } from '../database/locations.js';
 import { upsertPhotos } from '../database/photos.js';
+import { insertUnusedFilePaths } from '../database/unusedFiles.js';
 import { deleteUnusedFiles } from './mediaFiles.js';
 
 const UPSERT_FUNCTIONS = {
@@ -27,10 +28,15 @@ export async function runEdit(context, callback) {
   const { database, userId, clock, createId } = context;
   const timestamp = clock.getTimestamp();
   const unusedFilePaths = [];
-  const result = await database.transact((transaction) =>
-    callback({ ...transaction, userId, timestamp, createId, unusedFilePaths }),
-  );
-  await deleteUnusedFiles(context, unusedFilePaths);
+  const result = await database.transact(async (transaction) => {
+    const edit = { ...transaction, userId, timestamp, createId, unusedFilePaths };
+    const callbackResult = await callback(edit);
+    await insertUnusedFilePaths(transaction, unusedFilePaths);
+    return callbackResult;
+  });
+  if (unusedFilePaths.length > 0) {
+    await deleteUnusedFiles(context, unusedFilePaths);
+  }
   return result;
 }
 
@@ -84,15 +90,16 @@ export function updateRecords(edit, entityType, records, fields) {
   return saveRecords(edit, entityType, changes);
 }
 
-/** Turns each of the stored `records` into a tombstone. */
+/** Turns each of the stored `records` into a tombstone, unless it already is one. */
 export function deleteRecords(edit, entityType, records) {
-  return updateRecords(edit, entityType, records, {
+  const liveRecords = records.filter((record) => record.deletedAt === null);
+  return updateRecords(edit, entityType, liveRecords, {
     deletedAt: new Date(edit.timestamp).toISOString(),
   });
 }
 
-/** Turns each of the stored `photos` into a tombstone and deletes its file. */
+/** Turns each of the stored `photos` into a tombstone and deletes its file, if it has one. */
 export function deletePhotos(edit, photos) {
-  edit.unusedFilePaths.push(...photos.map((photo) => photo.localUri));
+  edit.unusedFilePaths.push(...photos.map((photo) => photo.localUri).filter(Boolean));
   return deleteRecords(edit, 'photos', photos);
 }

@@ -1,6 +1,6 @@
 // The Finding Editor writes each change to a finding draft, and only Save changes the finding.
 // `target` is `{ findingId, inspectionId, itemId }`; `itemId` is null for a finding with no item.
-import { canDeleteFinding } from '@rondalog/domain/permissions.js';
+import { canDeleteFinding, canEditFinding } from '@rondalog/domain/permissions.js';
 
 import {
   deleteFindingDraft,
@@ -12,6 +12,8 @@ import { getInspectionItem } from '../database/inspectionItems.js';
 import { listOwnerPhotos } from '../database/photos.js';
 import { getSignedContent } from '../database/signedContents.js';
 import { getUser } from '../database/users.js';
+import { AppError } from '../errors.js';
+import { getEditableDraft } from './drafts.js';
 import { runEdit } from './edits.js';
 
 const EMPTY_FIELDS = { description: '', severity: null, immediateAction: '' };
@@ -72,8 +74,19 @@ export async function loadFindingForm(database, userId, target) {
   };
 }
 
+/** Throws unless the finding of `target` can be changed or, if it is new, created. */
+export async function assertFindingEditable(edit, { findingId, inspectionId }) {
+  const finding = await getFinding(edit, findingId);
+  if (!finding) {
+    await getEditableDraft(edit, inspectionId);
+  } else if (!canEditFinding(finding)) {
+    throw new AppError('finding_locked', `Finding ${findingId} is closed or deleted`);
+  }
+}
+
 /** Stores `getNextDraft(draft)`. A draft without changes is not kept, so it blocks nothing. */
 export async function updateFindingDraft(edit, target, getNextDraft) {
+  await assertFindingEditable(edit, target);
   const { finding, draft } = await loadFindingWithDraft(edit, target);
   const nextDraft = getNextDraft(draft);
   if (hasChanges(nextDraft, finding)) {

@@ -1,18 +1,22 @@
 import { getAnswerId } from '@rondalog/domain/answers.js';
 import { findingFieldsSchema } from '@rondalog/domain/findings.js';
 import { MAX_FINDINGS_PER_INSPECTION } from '@rondalog/domain/limits.js';
-import { canEditFinding } from '@rondalog/domain/permissions.js';
 
 import { deleteFindingDraft } from '../database/findingDrafts.js';
 import { getFinding, listInspectionFindings } from '../database/findings.js';
+import { getInspection } from '../database/inspections.js';
 import { listOwnerPhotos } from '../database/photos.js';
 import { AppError } from '../errors.js';
-import { getEditableDraft } from './drafts.js';
 import { createRecord, deletePhotos, deleteRecords, runEdit, updateRecords } from './edits.js';
-import { discardFindingDraft, loadFindingForm, loadFindingWithDraft } from './findingDrafts.js';
+import {
+  assertFindingEditable,
+  discardFindingDraft,
+  loadFindingForm,
+  loadFindingWithDraft,
+} from './findingDrafts.js';
 
 async function createFinding(edit, { findingId, inspectionId, itemId }, fields) {
-  const inspection = await getEditableDraft(edit, inspectionId);
+  const inspection = await getInspection(edit, inspectionId);
   const findings = await listInspectionFindings(edit, inspectionId);
   if (findings.length >= MAX_FINDINGS_PER_INSPECTION) {
     throw new AppError(
@@ -36,20 +40,14 @@ async function createFinding(edit, { findingId, inspectionId, itemId }, fields) 
   });
 }
 
-function updateFinding(edit, finding, fields) {
-  if (!canEditFinding(finding)) {
-    throw new AppError('finding_locked', `Finding ${finding.id} is closed or deleted`);
-  }
-  return updateRecords(edit, 'findings', [finding], fields);
-}
-
 /** Creates or updates the finding of `target` from `fields` and its draft's photo changes. */
 export function saveFinding(context, { target, fields }) {
   return runEdit(context, async (edit) => {
+    await assertFindingEditable(edit, target);
     const validFields = findingFieldsSchema.parse(fields);
     const { finding, draft } = await loadFindingWithDraft(edit, target);
     if (finding) {
-      await updateFinding(edit, finding, validFields);
+      await updateRecords(edit, 'findings', [finding], validFields);
     } else {
       await createFinding(edit, target, validFields);
     }

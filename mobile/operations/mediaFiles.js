@@ -1,4 +1,11 @@
 // Paths are relative to the document directory. Each user has a directory of their own.
+// A file and its record cannot be written atomically. So a path is listed in `unusedFiles` for as
+// long as no record references it, and the next start deletes what a killed process left there.
+import {
+  deleteUnusedFilePath,
+  insertUnusedFilePaths,
+  listUnusedFilePaths,
+} from '../database/unusedFiles.js';
 
 export function getPhotoPath(userId, photoId) {
   return `users/${userId}/photos/${photoId}.jpg`;
@@ -12,13 +19,47 @@ export function getReportDirectory(userId, buildId) {
   return `users/${userId}/reports/${buildId}`;
 }
 
-/** Deletes files that no row references. A failure only wastes space, so it is logged. */
-export async function deleteUnusedFiles({ fileStorage, logger }, paths) {
-  for (const path of paths) {
-    try {
-      await fileStorage.deleteFile(path);
-    } catch (error) {
-      logger.warn(`Failed to delete unused file ${path}`, error);
-    }
+/** A failure only wastes space, so it is logged. */
+export function deleteTemporaryFile({ fileStorage, logger }, uri) {
+  return fileStorage
+    .deleteTemporaryFile(uri)
+    .catch((error) => logger.warn(`Failed to delete temporary file ${uri}`, error));
+}
+
+/** Moves the temporary file `sourceUri` to `path`, where it is unused until markFileUsed. */
+export async function importUnusedFile(context, sourceUri, path) {
+  try {
+    await insertUnusedFilePaths(context.database, [path]);
+    await context.fileStorage.importFile(sourceUri, path);
+  } catch (error) {
+    await deleteTemporaryFile(context, sourceUri);
+    throw error;
+  }
+}
+
+/** Call it in the `transaction` that writes the record of `path`. */
+export async function markFileUsed(transaction, path) {
+  if (!(await listUnusedFilePaths(transaction)).includes(path)) {
+    throw new Error(`File ${path} was deleted before its record was written`);
+  }
+  await deleteUnusedFilePath(transaction, path);
+}
+
+/**
+ * Deletes those of `paths` that are unused; without `paths`, every unused file. A failure only
+ * wastes space until the next start, so it is logged.
+ */
+export async function deleteUnusedFiles({ database, fileStorage, logger }, paths) {
+  try {
+    await database.transact(async (transaction) => {
+      for (const path of await listUnusedFilePaths(transaction)) {
+        if (paths === undefined || paths.includes(path)) {
+          await fileStorage.deleteFile(path);
+          await deleteUnusedFilePath(transaction, path);
+        }
+      }
+    });
+  } catch (error) {
+    logger.warn('Failed to delete unused files', error);
   }
 }

@@ -1,27 +1,37 @@
 // `owner` is `{ ownerType: 'answer', inspectionId, itemId }`, or a finding's target with
 // `ownerType: 'finding'`. A finding's photo changes stay in its draft until the finding is saved.
+import { getAnswerId } from '@rondalog/domain/answers.js';
 import {
   MAX_PHOTO_EDGE_PIXELS,
   MAX_PHOTOS_PER_INSPECTION,
   MAX_PHOTOS_PER_OWNER,
   PHOTO_JPEG_QUALITY,
 } from '@rondalog/domain/limits.js';
-import { getAnswerId } from '@rondalog/domain/answers.js';
 import { countFreePhotoSlots } from '@rondalog/domain/photos.js';
 
 import { listFindingDrafts } from '../database/findingDrafts.js';
-import { getPhoto, listInspectionPhotos, listOwnerPhotos } from '../database/photos.js';
+import { listInspectionPhotos, listOwnerPhotos } from '../database/photos.js';
 import { AppError } from '../errors.js';
 import { updateAnswer } from './answers.js';
 import { getEditableDraft } from './drafts.js';
 import { createRecord, deletePhotos, runEdit } from './edits.js';
 import {
+  assertFindingEditable,
   listDraftPhotos,
   loadFindingForm,
   loadFindingWithDraft,
   updateFindingDraft,
 } from './findingDrafts.js';
-import { deleteUnusedFiles, getPhotoPath } from './mediaFiles.js';
+import { deleteUnusedFiles, getPhotoPath, importUnusedFile, markFileUsed } from './mediaFiles.js';
+
+/** Throws unless the photos of `owner` can be changed. */
+export async function assertOwnerEditable(edit, owner) {
+  if (owner.ownerType === 'answer') {
+    await getEditableDraft(edit, owner.inspectionId);
+  } else {
+    await assertFindingEditable(edit, owner);
+  }
+}
 
 async function listCurrentPhotos(database, owner) {
   if (owner.ownerType === 'answer') {
@@ -31,16 +41,21 @@ async function listCurrentPhotos(database, owner) {
   return listDraftPhotos(database, draft);
 }
 
-async function countInspectionPhotos(database, inspectionId) {
-  const savedPhotos = await listInspectionPhotos(database, inspectionId);
-  const findingDrafts = await listFindingDrafts(database, inspectionId);
-  return savedPhotos.length + findingDrafts.flatMap((draft) => draft.addedPhotos).length;
+/** An unsaved removal can be cancelled, so it frees a slot only for its own finding. */
+async function countInspectionPhotos(database, owner) {
+  const savedPhotos = await listInspectionPhotos(database, owner.inspectionId);
+  let photoCount = savedPhotos.length;
+  for (const draft of await listFindingDrafts(database, owner.inspectionId)) {
+    const difference = draft.addedPhotos.length - draft.removedPhotoIds.length;
+    photoCount += draft.id === owner.findingId ? difference : Math.max(difference, 0);
+  }
+  return photoCount;
 }
 
 /** Returns how many more photos `owner` can take; throws if that is 0. */
 export async function requireFreePhotoSlots(database, owner) {
   const ownerPhotoCount = (await listCurrentPhotos(database, owner)).length;
-  const inspectionPhotoCount = await countInspectionPhotos(database, owner.inspectionId);
+  const inspectionPhotoCount = await countInspectionPhotos(database, owner);
   const freeSlotCount = countFreePhotoSlots({ ownerPhotoCount, inspectionPhotoCount });
   if (freeSlotCount > 0) {
     return freeSlotCount;
@@ -59,6 +74,7 @@ export async function requireFreePhotoSlots(database, owner) {
 
 async function recordPhoto(edit, owner, photo) {
   await requireFreePhotoSlots(edit, owner);
+  await markFileUsed(edit, photo.localUri);
   if (owner.ownerType === 'answer') {
     const answer = await updateAnswer(edit, owner, (unchangedAnswer) => unchangedAnswer);
     await createRecord(edit, 'photos', {
@@ -86,8 +102,8 @@ export async function attachPhoto(context, { owner, image }) {
     maxEdge: MAX_PHOTO_EDGE_PIXELS,
     quality: PHOTO_JPEG_QUALITY,
   });
-  await fileStorage.importFile(uri, localUri);
   try {
+    await importUnusedFile(context, uri, localUri);
     const photo = {
       id,
       ownerType: owner.ownerType,
@@ -121,11 +137,16 @@ async function removeFindingPhoto(edit, owner, photoId) {
   });
 }
 
+/** Does nothing if `owner` no longer has the photo, as at a second tap. */
 export function removePhoto(context, { owner, photoId }) {
   return runEdit(context, async (edit) => {
+    await assertOwnerEditable(edit, owner);
+    const photo = (await listCurrentPhotos(edit, owner)).find(({ id }) => id === photoId);
+    if (!photo) {
+      return;
+    }
     if (owner.ownerType === 'answer') {
-      await getEditableDraft(edit, owner.inspectionId);
-      await deletePhotos(edit, [await getPhoto(edit, photoId)]);
+      await deletePhotos(edit, [photo]);
     } else {
       await removeFindingPhoto(edit, owner, photoId);
     }

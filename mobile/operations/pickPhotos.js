@@ -4,12 +4,24 @@ import { getFinding } from '../database/findings.js';
 import { getInspectionItem } from '../database/inspectionItems.js';
 import { getInspection } from '../database/inspections.js';
 import { deleteSetting, getSetting, setSetting } from '../database/settings.js';
-import { AppError } from '../errors.js';
-import { attachPhoto, requireFreePhotoSlots } from './photos.js';
+import { AppError, isStorageFullError } from '../errors.js';
+import { runEdit } from './edits.js';
+import { deleteTemporaryFile } from './mediaFiles.js';
+import { assertOwnerEditable, attachPhoto, requireFreePhotoSlots } from './photos.js';
 
 // Android can end the process while its camera or gallery is open. This setting holds
-// `{ owner, captureSource, launchedAt }` meanwhile, so the next start can attach the result.
+// `{ owner, captureSource, launchedAt, recoveryCount }` from the launch until the result is
+// attached, so the next start can attach it.
 const PENDING_PICK_SETTING = 'pendingPhotoPick';
+// An image whose decoding kills the process must not do so at every start.
+const MAX_RECOVERY_COUNT = 3;
+
+/** A failure is logged, so that it cannot replace the error of the pick itself. */
+function deletePendingPick({ database, logger }) {
+  return deleteSetting(database, PENDING_PICK_SETTING).catch((error) =>
+    logger.warn(`Failed to delete setting ${PENDING_PICK_SETTING}`, error),
+  );
+}
 
 /** A camera photo is dated by the phone's clock; a gallery photo only by its own EXIF data. */
 function addCaptureSource(images, captureSource, timestamp) {
@@ -20,31 +32,49 @@ function addCaptureSource(images, captureSource, timestamp) {
   }));
 }
 
+async function attachEachImage(context, { owner, images }) {
+  const failedImages = [];
+  const errors = [];
+  for (const image of images) {
+    try {
+      await attachPhoto(context, { owner, image });
+      await deleteTemporaryFile(context, image.uri);
+    } catch (error) {
+      failedImages.push(image);
+      errors.push(error);
+    }
+  }
+  // On a full disk the pick stays pending: the process can end while the user is freeing space.
+  const storageFullError = errors.find(isStorageFullError);
+  if (!storageFullError) {
+    await deletePendingPick(context);
+  }
+  if (errors.length > 0) {
+    throw new AppError(
+      'photos_not_saved',
+      `Failed to attach ${errors.length} of ${images.length} images`,
+      { cause: storageFullError ?? errors[0], details: { failedImages, count: errors.length } },
+    );
+  }
+}
+
 /**
  * Attaches each of `images` that it can. If any fails, throws an error whose
  * `details.failedImages` can be passed in again, because their temporary files are kept.
  */
-export async function attachPhotos(context, { owner, images }) {
-  const failedImages = [];
-  let lastError;
-  for (const image of images) {
-    try {
-      await attachPhoto(context, { owner, image });
-    } catch (error) {
-      failedImages.push(image);
-      lastError = error;
-      continue;
-    }
-    await context.fileStorage
-      .deleteTemporaryFile(image.uri)
-      .catch((error) => context.logger.warn(`Failed to delete temporary file ${image.uri}`, error));
-  }
-  if (failedImages.length > 0) {
-    throw new AppError(
-      'photos_not_saved',
-      `Failed to attach ${failedImages.length} of ${images.length} images`,
-      { cause: lastError, details: { failedImages, count: failedImages.length } },
-    );
+export function attachPhotos(context, { owner, images }) {
+  return context.photoMutex.runExclusive(() => attachEachImage(context, { owner, images }));
+}
+
+async function openPicker(context, captureSource, maxCount) {
+  const { photoPicker } = context;
+  try {
+    return await (captureSource === 'camera'
+      ? photoPicker.takePhoto()
+      : photoPicker.pickPhotos(maxCount));
+  } catch (error) {
+    await deletePendingPick(context);
+    throw error;
   }
 }
 
@@ -53,46 +83,48 @@ export async function attachPhotos(context, { owner, images }) {
  * Returns the picker's status: 'picked', 'cancelled' or 'denied'.
  */
 export async function pickAndAttachPhotos(context, { owner, captureSource }) {
-  const { database, photoPicker, clock, logger } = context;
-  const freeSlotCount = await requireFreePhotoSlots(database, owner);
-  const launchedAt = clock.getTimestamp();
-  await setSetting(database, PENDING_PICK_SETTING, { owner, captureSource, launchedAt });
-  try {
-    const { status, images } =
-      captureSource === 'camera'
-        ? await photoPicker.takePhoto()
-        : await photoPicker.pickPhotos(freeSlotCount);
-    await attachPhotos(context, {
-      owner,
-      images: addCaptureSource(images, captureSource, clock.getTimestamp()),
-    });
-    return status;
-  } finally {
-    // A failure here must not replace the error that carries `failedImages`.
-    await deleteSetting(database, PENDING_PICK_SETTING).catch((error) =>
-      logger.warn(`Failed to delete setting ${PENDING_PICK_SETTING}`, error),
-    );
-  }
+  // Only one pick can be pending, so the images of the previous one are attached first.
+  await context.photoMutex.waitForUnlock();
+  const freeSlotCount = await runEdit(context, async (edit) => {
+    await assertOwnerEditable(edit, owner);
+    const pendingPick = { owner, captureSource, launchedAt: edit.timestamp, recoveryCount: 0 };
+    await setSetting(edit, PENDING_PICK_SETTING, pendingPick);
+    return requireFreePhotoSlots(edit, owner);
+  });
+  const { status, images } = await openPicker(context, captureSource, freeSlotCount);
+  await attachPhotos(context, {
+    owner,
+    images: addCaptureSource(images, captureSource, context.clock.getTimestamp()),
+  });
+  return status;
 }
 
 /**
- * Returns `{ owner, images, isDraft, itemIndex }` of a pick that a killed process interrupted, and
- * forgets it. Returns null if there was none, or if its owner can no longer take photos.
+ * Returns `{ owner, images, isDraft, itemIndex }` of a pick that a killed process interrupted; it
+ * stays pending until the result is passed to attachPhotos. Returns null if there was none, or if
+ * its owner can no longer take photos.
  */
-export async function takeInterruptedPick({ database, photoPicker, userId }) {
+export async function takeInterruptedPick(context) {
+  const { database, photoPicker, userId } = context;
   const pendingPick = await getSetting(database, PENDING_PICK_SETTING);
   if (!pendingPick) {
     return null;
   }
-  await deleteSetting(database, PENDING_PICK_SETTING);
 
-  const { owner, captureSource, launchedAt } = pendingPick;
+  const { owner, captureSource, launchedAt, recoveryCount } = pendingPick;
   const inspection = await getInspection(database, owner.inspectionId);
   const isDraft = inspection !== null && canEditInspection({ id: userId }, inspection);
   const finding = owner.findingId ? await getFinding(database, owner.findingId) : null;
-  if (!(finding ? canEditFinding(finding) : isDraft)) {
+  const isEditable = finding ? canEditFinding(finding) : isDraft;
+  if (!isEditable || recoveryCount >= MAX_RECOVERY_COUNT) {
+    await deletePendingPick(context);
     return null;
   }
+
+  await setSetting(database, PENDING_PICK_SETTING, {
+    ...pendingPick,
+    recoveryCount: recoveryCount + 1,
+  });
   const item = await getInspectionItem(database, owner.inspectionId, owner.itemId);
   const recoveredImages = await photoPicker.recoverPhotos(launchedAt);
   const images = addCaptureSource(recoveredImages, captureSource, launchedAt);

@@ -1,23 +1,37 @@
+import { Mutex } from 'async-mutex';
+
 import { verifySignInCode } from '../api/auth.js';
 import { createApiClient } from '../api/client.js';
 import { openUserDatabase } from '../database/connection.js';
 import { getUser, upsertUsers } from '../database/users.js';
+import { deleteUnusedFiles } from './mediaFiles.js';
+
+/** Returns the `database` of `userId`, and the `photoMutex` that is held while attaching photos. */
+export async function openUserStorage(services, userId) {
+  const database = await openUserDatabase(services, userId);
+  await deleteUnusedFiles({ ...services, database });
+  return { database, photoMutex: new Mutex() };
+}
 
 /**
  * Returns the functions that open and end sessions. A session is the `context` that every
- * operation takes: `services` with the signed-in user's `userId`, `database` and `api`.
+ * operation takes: `services` with the signed-in user's `userId`, `api` and storage.
  */
 export function createSessionManager(services) {
   // A database stays open after its session ends, so a photo that is being saved still completes.
-  const databasesByUserId = new Map();
+  const storageByUserId = new Map();
+  // Two concurrent opens would put one connection behind two transaction queues.
+  const openMutex = new Mutex();
 
   async function openSession(tokens) {
     const { userId } = tokens;
-    if (!databasesByUserId.has(userId)) {
-      databasesByUserId.set(userId, await openUserDatabase(services, userId));
-    }
-    const database = databasesByUserId.get(userId);
-    return { ...services, userId, database, api: createApiClient(services, tokens) };
+    await openMutex.runExclusive(async () => {
+      if (!storageByUserId.has(userId)) {
+        storageByUserId.set(userId, await openUserStorage(services, userId));
+      }
+    });
+    const api = createApiClient(services, tokens);
+    return { ...services, ...storageByUserId.get(userId), userId, api };
   }
 
   /** Returns the cached session without using the network, or null if there is none. */

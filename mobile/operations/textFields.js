@@ -15,12 +15,12 @@ const FIELD_SCHEMAS = {
   remarks: remarksSchema,
 };
 
+/** Returns false, and writes nothing, if `text` is invalid. */
 async function applyText(edit, field, text) {
   const inspection = await getEditableDraft(edit, field.inspectionId);
   const { success, data: validText } = FIELD_SCHEMAS[field.fieldName].safeParse(text);
   if (!success) {
-    await upsertTextDraft(edit, field, text);
-    return;
+    return false;
   }
   if (field.fieldName === 'comment') {
     await updateAnswer(edit, field, (answer) => ({ ...answer, comment: validText }));
@@ -28,6 +28,7 @@ async function applyText(edit, field, text) {
     await updateRecords(edit, 'inspections', [inspection], { [field.fieldName]: validText });
   }
   await deleteTextDraft(edit, field);
+  return true;
 }
 
 /** `field` is `{ inspectionId, itemId, fieldName }`; `fieldName` is a key of FIELD_SCHEMAS. */
@@ -39,7 +40,12 @@ export function saveTextDraft(context, { field, text }) {
 }
 
 export function commitText(context, { field, text }) {
-  return runEdit(context, (edit) => applyText(edit, field, text));
+  return runEdit(context, async (edit) => {
+    const isApplied = await applyText(edit, field, text);
+    if (!isApplied) {
+      await upsertTextDraft(edit, field, text);
+    }
+  });
 }
 
 /** Commits the text of every field that was never left, such as after a killed process. */

@@ -216,4 +216,8 @@ export const INITIAL_SCHEMA = `
     addedPhotos TEXT NOT NULL,
     removedPhotoIds TEXT NOT NULL
   ) STRICT;
+
+  CREATE TABLE unusedFiles (
+    path TEXT PRIMARY KEY
+  ) STRICT;
 `;

@@ -1,0 +1,263 @@
+import { beforeEach, describe, expect, test, vi } from 'vitest';
+
+import { suspendNextCall } from '../../test/fakes/suspension.js';
+import {
+  addFinding,
+  addPhotos,
+  answerItems,
+  createFindingTarget,
+  createTestContext,
+  getAnswerOwner,
+  restartSession,
+  signDraft,
+  startDraft,
+} from '../../test/scenarios.js';
+import { readStoredState, setFindingStatus } from '../../test/storedState.js';
+import { deleteDraft } from './deleteDraft.js';
+import { loadFindingForm, saveFindingDraftFields } from './findingDrafts.js';
+import { loadDraft } from './loadDraft.js';
+import { attachPhotos, pickAndAttachPhotos, takeInterruptedPick } from './pickPhotos.js';
+
+const EXIF_TIMESTAMP = '2026-12-08T16:45:00.000+01:00';
+
+let context;
+let draft;
+let owner;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  draft = await startDraft(context);
+  owner = getAnswerOwner(draft, 1);
+});
+
+const openPicker = (captureSource) => pickAndAttachPhotos(context, { owner, captureSource });
+
+async function queueImages(images) {
+  for (const image of images) {
+    await context.photoPicker.queueImage(image);
+  }
+}
+
+async function listItemPhotos() {
+  return (await loadDraft(context.database, draft.inspectionId)).items[1].photos;
+}
+
+/** Returns the error of a camera photo for whose compressed copy the disk has no space. */
+async function takePhotoWithoutSpace() {
+  vi.spyOn(context.imageResizer, 'resizeToFile').mockRejectedValueOnce(new Error('ENOSPC'));
+  return addPhotos(context, owner).catch((error) => error);
+}
+
+describe('pickAndAttachPhotos', () => {
+  test("dates a camera photo by the phone's clock", async () => {
+    await addPhotos(context, owner, { captureSource: 'camera', takenAt: EXIF_TIMESTAMP });
+
+    expect(await listItemPhotos()).toMatchObject([
+      { captureSource: 'camera', takenAt: context.clock.getTimestamp() },
+    ]);
+  });
+
+  test('keeps the order of gallery photos, each with its own date or none', async () => {
+    await queueImages([{ takenAt: EXIF_TIMESTAMP }, { takenAt: null }]);
+
+    await openPicker('gallery');
+
+    expect(await listItemPhotos()).toMatchObject([
+      { captureSource: 'gallery', takenAt: EXIF_TIMESTAMP },
+      { captureSource: 'gallery', takenAt: null },
+    ]);
+  });
+
+  test('leaves nothing in the cache', async () => {
+    await addPhotos(context, owner);
+
+    expect(context.disk.listTemporaryFiles()).toEqual([]);
+  });
+
+  test.each([
+    ['cancelled', 'granted'],
+    ['denied', 'denied'],
+  ])('stores nothing if the camera is %s', async (expectedStatus, permission) => {
+    context.photoPicker.permissions.camera = permission;
+    const previousState = await readStoredState(context);
+
+    expect(await openPicker('camera')).toBe(expectedStatus);
+    expect(await readStoredState(context)).toEqual(previousState);
+  });
+
+  test('stores nothing if the picker fails', async () => {
+    vi.spyOn(context.photoPicker, 'takePhoto').mockRejectedValue(new Error('No camera'));
+    const previousState = await readStoredState(context);
+
+    await expect(openPicker('camera')).rejects.toThrow('No camera');
+
+    expect(await readStoredState(context)).toEqual(previousState);
+  });
+
+  test('lets the gallery pick one photo when nine are attached', async () => {
+    await addPhotos(context, owner, { count: 9 });
+    const pickPhotos = vi.spyOn(context.photoPicker, 'pickPhotos');
+
+    await openPicker('gallery');
+
+    expect(pickPhotos).toHaveBeenCalledWith(1);
+  });
+
+  test('refuses before opening the camera when ten are attached', async () => {
+    await addPhotos(context, owner, { count: 10 });
+
+    await expect(openPicker('camera')).rejects.toMatchObject({ code: 'owner_photo_limit' });
+  });
+
+  test('refuses before opening the camera for a closed finding', async () => {
+    owner = await addFinding(context, draft);
+    await setFindingStatus(context, owner, 'closed');
+
+    await expect(openPicker('camera')).rejects.toMatchObject({ code: 'finding_locked' });
+  });
+
+  test('attaches the other photos when one is unreadable', async () => {
+    await queueImages([{}, { content: 'not an image' }, {}]);
+
+    await expect(openPicker('gallery')).rejects.toMatchObject({
+      code: 'photos_not_saved',
+      details: { count: 1 },
+    });
+
+    expect(await listItemPhotos()).toHaveLength(2);
+  });
+
+  test('keeps an image that found no space, so that a retry attaches it', async () => {
+    const error = await takePhotoWithoutSpace();
+
+    await attachPhotos(context, { owner, images: error.details.failedImages });
+
+    expect(await listItemPhotos()).toMatchObject([{ captureSource: 'camera' }]);
+  });
+});
+
+describe('recovery after a killed process', () => {
+  /** Starts `action`, and restarts the app when it reaches `service[methodName]`. */
+  async function killProcessAt(service, methodName, action) {
+    const suspension = suspendNextCall(service, methodName);
+    action();
+    await suspension;
+    context = await restartSession(context);
+  }
+
+  function killProcessInCamera() {
+    return killProcessAt(context.photoPicker, 'takePhoto', () => addPhotos(context, owner));
+  }
+
+  async function recoverPick() {
+    const interruptedPick = await takeInterruptedPick(context);
+    if (interruptedPick) {
+      await attachPhotos(context, interruptedPick);
+    }
+  }
+
+  test('gives the item and the photo, dated by the launch of the camera', async () => {
+    const launchedAt = context.clock.getTimestamp();
+    await killProcessInCamera();
+    context.clock.setTime('2027-01-08T07:00:00.000+01:00');
+
+    expect(await takeInterruptedPick(context)).toEqual({
+      owner,
+      images: [{ uri: expect.any(String), captureSource: 'camera', takenAt: launchedAt }],
+      isDraft: true,
+      itemIndex: 1,
+    });
+  });
+
+  test('restores a half-typed finding with its photo', async () => {
+    const fields = { description: 'Oil ', severity: null, immediateAction: '' };
+    owner = createFindingTarget(context, draft);
+    await saveFindingDraftFields(context, { target: owner, fields });
+    await killProcessInCamera();
+
+    await recoverPick();
+
+    expect(await loadFindingForm(context.database, context.userId, owner)).toMatchObject({
+      fields,
+      photos: [{ captureSource: 'camera' }],
+    });
+  });
+
+  test('gives the finding of a completed inspection as the owner', async () => {
+    owner = await addFinding(context, draft);
+    await answerItems(context, draft);
+    await signDraft(context, draft);
+    await killProcessInCamera();
+
+    expect(await takeInterruptedPick(context)).toMatchObject({ owner, isDraft: false });
+  });
+
+  test('loses no photo if the camera is tapped while gallery photos are being saved', async () => {
+    await queueImages([{}, {}]);
+    const compression = suspendNextCall(context.imageResizer, 'resizeToFile');
+    const galleryPick = openPicker('gallery');
+    const resumeCompression = await compression;
+    await queueImages([{}]);
+    const camera = suspendNextCall(context.photoPicker, 'takePhoto');
+    openPicker('camera');
+    resumeCompression();
+    await Promise.all([galleryPick, camera]);
+    context = await restartSession(context);
+
+    await recoverPick();
+
+    expect(await listItemPhotos()).toHaveLength(3);
+  });
+
+  test('attaches a photo that found no space before the user left the app', async () => {
+    await takePhotoWithoutSpace();
+    context = await restartSession(context);
+
+    await recoverPick();
+
+    expect(await listItemPhotos()).toHaveLength(1);
+  });
+
+  test.each([
+    [2, 1],
+    [3, 0],
+  ])(
+    'after %i recoveries that were killed too, attaches %i photos',
+    async (killCount, expectedCount) => {
+      await killProcessInCamera();
+      for (let index = 0; index < killCount; index += 1) {
+        await killProcessAt(context.imageResizer, 'resizeToFile', recoverPick);
+      }
+
+      await recoverPick();
+
+      expect(await listItemPhotos()).toHaveLength(expectedCount);
+    },
+  );
+
+  test('finds nothing after a pick that finished', async () => {
+    await addPhotos(context, owner);
+
+    expect(await takeInterruptedPick(context)).toBeNull();
+  });
+
+  test('finds nothing after a recovery that finished', async () => {
+    await killProcessInCamera();
+    await recoverPick();
+
+    expect(await takeInterruptedPick(context)).toBeNull();
+  });
+
+  test('finds nothing after a pick of an unreadable file', async () => {
+    await expect(addPhotos(context, owner, { content: 'not an image' })).rejects.toThrow();
+
+    expect(await takeInterruptedPick(context)).toBeNull();
+  });
+
+  test('finds nothing for a draft that has been deleted', async () => {
+    await killProcessInCamera();
+    await deleteDraft(context, draft);
+
+    expect(await takeInterruptedPick(context)).toBeNull();
+  });
+});
