@@ -30,16 +30,22 @@ async function requestCameraAccess() {
   return granted;
 }
 
-/** Returns the images written to the picker's cache since `launchedAt`, oldest first. */
-function listCachedImages(launchedAt) {
+/** Returns the distinct images written to the picker's cache since `launchedAt`, oldest first. */
+async function listCachedImages(launchedAt) {
   const directory = new Directory(Paths.cache, PICKER_CACHE_DIRECTORY);
   const entries = directory.exists ? directory.list() : [];
   // The picker creates an empty file for the camera, which stays empty if no photo is taken.
-  return entries
+  const files = entries
     .filter((entry) => entry instanceof File && entry.size > 0)
     .filter((file) => file.lastModified >= Date.parse(launchedAt))
-    .sort((first, second) => first.lastModified - second.lastModified)
-    .map(({ uri }) => ({ uri, takenAt: null }));
+    .sort((first, second) => first.lastModified - second.lastModified);
+
+  // Reading a pending result copies the camera's file and leaves the original.
+  const imagesByHash = new Map();
+  for (const file of files) {
+    imagesByHash.set(await file.digest('SHA-256'), { uri: file.uri, takenAt: null });
+  }
+  return [...imagesByHash.values()];
 }
 
 export const photoPicker = {

@@ -175,6 +175,23 @@ describe('recoverPhotos', () => {
     expect(await photoPicker.recoverPhotos(LAUNCHED_AT)).toEqual([{ uri, takenAt: null }]);
   });
 
+  test('gives one photo if an earlier recovery left a copy beside the original', async () => {
+    createCachedFile('camera.jpeg', 'photo');
+    createCachedFile('copy.jpeg', 'photo');
+    // The in-memory file system derives a digest from the URI, not from the content.
+    jest.spyOn(File.prototype, 'digest').mockImplementation(File.prototype.text);
+
+    expect(await photoPicker.recoverPhotos(LAUNCHED_AT)).toHaveLength(1);
+  });
+
+  test('gives several photos in the order in which they were picked', async () => {
+    const expectedUris = ['b.jpeg', 'a.jpeg'].map((name) => createCachedFile(name, name).uri);
+
+    const images = await photoPicker.recoverPhotos(LAUNCHED_AT);
+
+    expect(images.map((image) => image.uri)).toEqual(expectedUris);
+  });
+
   test('ignores the empty file of a camera that took no photo', async () => {
     createCachedFile('camera.jpeg', '');
 
