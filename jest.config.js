@@ -1,5 +1,19 @@
+import os from 'node:os';
+import path from 'node:path';
+
 // ES-module packages that Jest must transform, in addition to those that jest-expo lists.
 const ESM_PACKAGES = ['@noble', 'uuid'];
+const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
+
+function createTransform(preset) {
+  const [babelJestPath, { caller }] = preset.transform[SOURCE_FILE_PATTERN];
+  const babelOptions = {
+    configFile: path.join(import.meta.dirname, 'test/app/support/babel.config.cjs'),
+    // Metro passes the same engine. Without it, classes and async functions are compiled to ES5.
+    caller: { ...caller, engine: 'hermes' },
+  };
+  return { [SOURCE_FILE_PATTERN]: [babelJestPath, babelOptions] };
+}
 
 async function createProject(platform) {
   const { default: preset } = await import(`jest-expo/${platform}/jest-preset.js`);
@@ -13,6 +27,7 @@ async function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
+    transform: createTransform(preset),
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
     ),
@@ -21,5 +36,7 @@ async function createProject(platform) {
 
 export default {
   projects: [await createProject('ios'), await createProject('android')],
+  // Jest's default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: Math.max(os.availableParallelism() - 1, 2),
   testTimeout: 60_000,
 };

@@ -1,73 +1,160 @@
-// What a user does on the screens. Each action first waits for its control.
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+// What a user does on the screens. Each action resolves when the app is idle again.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 
 import { SIGNATURE_STROKES } from '../../builders.js';
+import { runUntilIdle } from './idle.js';
+import { getItemCard, getTextInput, getTopLayer, queryModal } from './queries.js';
 
-async function pressControl(role, name, container) {
-  const control = await container.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+export function pressControl(role, name, container = getTopLayer()) {
+  const control = container.getByRole(role, { name, disabled: false });
+  return runUntilIdle(() => {
+    fireEvent.press(control);
+  });
 }
 
-export function pressButton(name, container = screen) {
+export function pressButton(name, container) {
   return pressControl('button', name, container);
 }
 
-export function chooseOption(name, container = screen) {
+/** Presses a button `pressCount` times before the app can render. */
+export function pressButtonRepeatedly(name, pressCount = 2, container = getTopLayer()) {
+  const button = container.getByRole('button', { name, disabled: false });
+  return runUntilIdle(() => {
+    for (let index = 0; index < pressCount; index += 1) {
+      fireEvent.press(button);
+    }
+  });
+}
+
+export function chooseOption(name, container) {
   return pressControl('radio', name, container);
 }
 
-export async function enterText(label, text, container = screen) {
-  const input = await container.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+/** Opens the picker whose label is `fieldLabel`. */
+export function openPicker(fieldLabel) {
+  return pressButton(new RegExp(`^${fieldLabel}(:|$)`));
 }
 
-/** Opens the picker whose label is `fieldLabel` and chooses the option named `optionName`. */
 export async function pickOption(fieldLabel, optionName) {
-  await pressButton(new RegExp(`^${fieldLabel}(:|$)`));
+  await openPicker(fieldLabel);
   await chooseOption(optionName);
 }
 
-export function findScreen(title) {
-  return screen.findByRole('heading', { name: title });
+/** Replaces the text of a field, which keeps the focus. */
+export function enterText(label, text, container) {
+  const input = getTextInput(label, container);
+  return runUntilIdle(() => {
+    fireEvent(input, 'focus');
+    fireEvent.changeText(input, text);
+  });
+}
+
+/** Appends `text` one character at a time, faster than the app can save each. */
+export function typeText(label, text, container) {
+  const input = getTextInput(label, container);
+  let value = input.props.value;
+  return runUntilIdle(() => {
+    for (const character of text) {
+      value += character;
+      fireEvent.changeText(input, value);
+    }
+  });
+}
+
+export function leaveField(label, container) {
+  const input = getTextInput(label, container);
+  return runUntilIdle(() => fireEvent(input, 'blur'));
+}
+
+/** Presses Android's Back button, or swipes back on iOS. */
+export function goBackWithSystemControl() {
+  const modal = queryModal();
+  const [heading] = screen.getAllByRole('heading');
+  return runUntilIdle(() => {
+    if (modal) {
+      fireEvent(modal, 'requestClose');
+    } else if (Platform.OS === 'android') {
+      DeviceEventEmitter.emit('hardwareBackPress');
+    } else {
+      fireEvent(heading, 'dismissed', { nativeEvent: { dismissCount: 1 } });
+    }
+  });
 }
 
 export async function openDrawerScreen(name) {
   await pressButton('Menu');
-  await pressControl('menuitem', name, screen);
+  await pressControl('menuitem', name);
+}
+
+export async function requestCode(email) {
+  await enterText('Email', email);
+  await pressButton('Send code');
+}
+
+export async function submitCode(code) {
+  await enterText('6-digit code', code);
+  await pressButton('Sign in');
 }
 
 export async function signIn({ server, user }) {
-  await enterText('Email', user.email);
-  await pressButton('Send code');
-  await screen.findByLabelText('6-digit code');
-  await enterText('6-digit code', server.getSignInCode(user.email));
-  await pressButton('Sign in');
-  await findScreen('Home');
+  await requestCode(user.email);
+  await submitCode(server.getSignInCode(user.email));
 }
 
-/** Returns the queries of the runner's card for the 1-based `itemNumber`. */
-export async function findItemCard(itemNumber) {
-  return within(await screen.findByLabelText(`Item ${itemNumber}`));
+export async function signOut() {
+  await openDrawerScreen('Sign out');
+  await pressButton('Sign out');
 }
 
-export async function answerItem(itemNumber, answerLabel) {
-  const card = await findItemCard(itemNumber);
-  await chooseOption(answerLabel, card);
-  await waitFor(() => expect(card.getByRole('radio', { name: answerLabel })).toBeChecked());
+export function answerItem(itemNumber, answerLabel) {
+  return chooseOption(answerLabel, getItemCard(itemNumber));
+}
+
+export async function enterComment(itemNumber, text) {
+  await pressButton('Comment', getItemCard(itemNumber));
+  await enterText('Comment', text, getItemCard(itemNumber));
+}
+
+/** Presses Camera in `container`. `image` is passed to the fake picker's `queueImage`. */
+export async function takePhoto({ services }, container, image) {
+  await services.photoPicker.queueImage(image);
+  await pressButton('Camera', container);
+}
+
+/** Opens the thumbnail `label` in the viewer, and removes the photo there. */
+export async function removePhoto(label) {
+  await pressButton(label);
+  await pressButton('Remove photo');
+  await pressButton('Remove');
+}
+
+export function resizeSignaturePad(width) {
+  const pad = screen.getByLabelText('Signature pad');
+  return runUntilIdle(() => fireEvent(pad, 'layout', { nativeEvent: { layout: { width } } }));
+}
+
+/** Sends the touch events of one `stroke` of [x, y] points. Call it inside runUntilIdle. */
+export function sendStroke(stroke) {
+  const [firstTouch, secondTouch = firstTouch, ...otherTouches] = stroke.map(([x, y]) => ({
+    x,
+    y,
+  }));
+  const gesture = createGestureController('signaturePad');
+  gesture.begin(firstTouch);
+  gesture.activate(secondTouch);
+  otherTouches.forEach((touch) => gesture.update(touch));
+  gesture.end();
 }
 
 /** Draws `strokes` on a pad that is `padWidth` points wide. */
 export async function drawSignature(strokes = SIGNATURE_STROKES, padWidth = 600) {
-  const pad = await screen.findByLabelText('Signature pad');
-  await act(async () => fireEvent(pad, 'layout', { nativeEvent: { layout: { width: padWidth } } }));
-  for (const [[x, y], ...points] of strokes) {
-    const gesture = createGestureController('signaturePad');
-    await act(async () => {
-      gesture.begin({ x, y });
-      gesture.activate({ x, y });
-      points.forEach((point) => gesture.update({ x: point[0], y: point[1] }));
-      gesture.end();
-    });
-  }
+  await resizeSignaturePad(padWidth);
+  await runUntilIdle(() => strokes.forEach(sendStroke));
+}
+
+export async function signAndComplete() {
+  await drawSignature();
+  await pressButton('Complete');
 }

@@ -1,4 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import { renderAsync, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { createFakeApi } from '../../../dev/fakeApi.js';
 import { requestSignInCode } from '../../../mobile/api/auth.js';
@@ -6,11 +8,29 @@ import { App } from '../../../mobile/App.js';
 import { createSessionManager } from '../../../mobile/operations/sessions.js';
 import { pullChanges } from '../../../mobile/sync/pull.js';
 import { buildTeam, buildTemplate, buildUser } from '../../builders.js';
-import { createTestServices } from '../../fakes/services.js';
+import { createTestServices, disposeTestServices } from '../../fakes/services.js';
+import { startDraft } from '../../scenarios.js';
+import { monitorCalls, RenderMonitor, runUntilIdle, waitUntilIdle } from './idle.js';
+
+const appStateListeners = new Set();
+let runningProcess = null;
+
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['hrtime', 'nextTick', 'queueMicrotask'] });
+  // React Native's mocks would otherwise keep the props of every element ever rendered.
+  jest.clearAllMocks();
+  focusManager.setFocused(true);
+  AppState.addEventListener.mockImplementation((_eventName, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+});
+
+afterEach(disposeTestServices);
 
 /** Adds a team with one user to the fake API `server`, and returns the user. */
-export function addTeam(server, { templates = [buildTemplate()], ...userFields } = {}) {
-  const team = buildTeam();
+export function addTeam(server, options = {}) {
+  const { team = buildTeam(), templates = [buildTemplate()], ...userFields } = options;
   const user = buildUser({ teamId: team.id, ...userFields });
   server.addTeam({ team, users: [user], templates });
   return user;
@@ -20,6 +40,9 @@ export function addTeam(server, { templates = [buildTemplate()], ...userFields }
 export function createPhone(teamOptions) {
   const server = createFakeApi();
   const services = createTestServices({ httpAdapter: (config) => server.httpAdapter(config) });
+  monitorCalls(services, 'captureView');
+  monitorCalls(services.imageResizer, 'resizeToFile');
+  monitorCalls(services.imageResizer, 'resizeToBase64');
   return { services, server, user: addTeam(server, teamOptions) };
 }
 
@@ -34,17 +57,69 @@ export async function createSignedInPhone(teamOptions) {
   return { ...phone, context };
 }
 
-export function launchApp(phone) {
-  return renderAsync(<App services={phone.services} />);
+/** Returns a signed-in phone with a `draft`. See startDraft for `draftOptions`. */
+export async function createPhoneWithDraft(draftOptions) {
+  const phone = await createSignedInPhone();
+  return { ...phone, draft: await startDraft(phone.context, draftOptions) };
 }
 
-/** Ends the process with no chance to save anything, then starts the app again. */
-export async function killAndRelaunchApp(phone) {
-  const { disk } = phone.services;
-  // Unmounting runs the effects' cleanup, which a killed process does not: its writes must fail.
-  disk.isFull = true;
+/** Returns a SQLite `connection` that follows the `isKilled` and `hasReadErrors` of `appProcess`. */
+function bindToProcess(connection, appProcess) {
+  async function callMethod(methodName, parameters) {
+    if (appProcess.isKilled) {
+      await new Promise(() => {});
+    }
+    if (appProcess.hasReadErrors && methodName === 'queryAll') {
+      throw new Error('Error code 10: disk I/O error');
+    }
+    return connection[methodName](...parameters);
+  }
+  return {
+    ...connection,
+    execute: (...parameters) => callMethod('execute', parameters),
+    run: (...parameters) => callMethod('run', parameters),
+    queryAll: (...parameters) => callMethod('queryAll', parameters),
+  };
+}
+
+export async function launchApp({ services }) {
+  const appProcess = { isKilled: false, hasReadErrors: false };
+  const openDatabase = async (fileName) =>
+    bindToProcess(await services.openDatabase(fileName), appProcess);
+  runningProcess = appProcess;
+  await renderAsync(<App services={{ ...services, openDatabase }} />, { wrapper: RenderMonitor });
+  await waitUntilIdle();
+}
+
+/** Ends the process. Unmounting runs the effects' cleanup, but none of it reaches the database. */
+export async function killApp() {
+  runningProcess.isKilled = true;
   await screen.unmountAsync();
-  await new Promise((resolve) => setTimeout(resolve));
-  disk.isFull = false;
+}
+
+export async function killAndRelaunchApp(phone) {
+  await killApp();
   await launchApp(phone);
+}
+
+/** While `hasReadErrors` is true, each SQLite query of the running app fails. */
+export function setReadErrors(hasReadErrors) {
+  runningProcess.hasReadErrors = hasReadErrors;
+}
+
+/** `appState` is 'active' or 'background'. */
+export function setAppState(appState) {
+  return runUntilIdle(() => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+export function setConnected({ services }, isConnected) {
+  return runUntilIdle(() => services.networkStatus.setConnected(isConnected));
+}
+
+/** Makes `handleRequest` (see fakes/httpAdapter.js) answer `url`. Returns the Jest spy. */
+export function interceptRequests({ server }, url, handleRequest) {
+  const { httpAdapter } = server;
+  return jest
+    .spyOn(server, 'httpAdapter')
+    .mockImplementation((config) => (config.url === url ? handleRequest : httpAdapter)(config));
 }

@@ -1,6 +1,4 @@
-import { cleanupAsync, configure } from '@testing-library/react-native';
-
-import { disposeTestServices } from '../../fakes/services.js';
+import { assertNoConsoleMessages, recordConsoleMessages } from './console.js';
 
 // The mocks that these native libraries ship.
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -13,9 +11,24 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({ asyncUtilTimeout: 10_000 });
-
-afterEach(async () => {
-  await cleanupAsync();
-  disposeTestServices();
+// The real i18next, except that every instance reports a missing key or variable as an error.
+jest.mock('i18next', () => {
+  const i18next = jest.requireActual('i18next');
+  const strictOptions = {
+    saveMissing: true,
+    saveMissingPlurals: false,
+    missingKeyHandler: (_languages, _namespace, key) =>
+      console.error(`Translation key ${key} is missing`),
+    missingInterpolationHandler: (text, [placeholder]) =>
+      console.error(`Translation "${text}" has no value for ${placeholder}`),
+  };
+  return { ...i18next, createInstance: () => i18next.createInstance(strictOptions) };
 });
+
+// React's development build captures a stack for each element; Jest's limit of 100 makes that slow.
+Error.stackTraceLimit = 10;
+
+recordConsoleMessages();
+afterEach(assertNoConsoleMessages);
+// The last test's components unmount after the hook above.
+afterAll(assertNoConsoleMessages);
