@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 
 import { createJpeg } from '../images.js';
-import { listDrawnJpegs, readPageTexts, readSignatureStrokes } from '../report/poppler.js';
+import { listDrawnImages, readPageTexts, readSignatureStrokes } from '../report/pdf.js';
 import { startBackend } from '../server/backend.js';
 import {
   addLocation,
@@ -83,11 +83,11 @@ test(
     const download = await shareReport(page);
 
     const pdf = await readFile(await download.path());
-    const pdfText = readPageTexts(pdf).join(' ');
+    const pdfText = (await readPageTexts(pdf)).join(' ');
     expect(download.suggestedFilename()).toMatch(/^Plant-North-Boiler-Room-[\d-]{10}\.pdf$/);
     expect(pdfText).toContain('90%');
     expect(pdfText).toContain('Pallets block the walkway');
-    expect(listDrawnJpegs(pdf)).toHaveLength(1);
-    expect(readSignatureStrokes(pdf)).toHaveLength(1);
+    expect(await listDrawnImages(pdf)).toEqual([{ width: 800, height: 600 }]);
+    expect(await readSignatureStrokes(pdf)).toHaveLength(1);
   },
 );
