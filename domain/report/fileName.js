@@ -7,7 +7,7 @@ import { countUtf8Bytes } from './utf8.js';
 const MAX_SLUG_LENGTH = 42;
 const MAX_SLUG_BYTES = 119;
 
-const LATIN_TEXT_PATTERN = /\p{Script=Latin}+/gu;
+const LATIN_LETTER_PATTERN = /\p{Script=Latin}/gu;
 // Scripts such as Devanagari and Thai write vowels as combining marks.
 const WORD_PATTERN = /[\p{L}\p{Nd}][\p{L}\p{M}\p{Nd}]*/gu;
 
@@ -16,10 +16,14 @@ function isSlugTooLong(slug) {
   return slug.length > MAX_SLUG_LENGTH || countUtf8Bytes(slug.normalize('NFD')) > MAX_SLUG_BYTES;
 }
 
+/** Keeps the letter's case, which remove-accents changes for some letters, such as Ł. */
+function removeLetterAccent(letter) {
+  const plainLetter = removeAccents(letter);
+  return letter === letter.toLowerCase() ? plainLetter : plainLetter.toUpperCase();
+}
+
 function createSlug(name) {
-  const unaccentedName = name
-    .normalize('NFKC')
-    .replace(LATIN_TEXT_PATTERN, (latinText) => removeAccents(latinText));
+  const unaccentedName = name.normalize('NFKC').replace(LATIN_LETTER_PATTERN, removeLetterAccent);
   const words = unaccentedName.match(WORD_PATTERN) ?? [];
   const characters = Array.from(words.join('-'));
   while (isSlugTooLong(characters.join(''))) {

@@ -11,7 +11,7 @@ function getFileName(siteName, zoneName = 'Dock') {
 test.each([
   ['Plant North', 'Plant-North-Dock-2027-01-07.pdf'],
   // remove-accents maps Ł to a lower-case l.
-  ['Almacén Nº 2 / Łódź', 'Almacen-No-2-lodz-Dock-2027-01-07.pdf'],
+  ['Almacén Nº 2 / Łódź', 'Almacen-No-2-Lodz-Dock-2027-01-07.pdf'],
   ['../[A]: 50% #1?', 'A-50-1-Dock-2027-01-07.pdf'],
   ['Главный склад', 'Главный-склад-Dock-2027-01-07.pdf'],
   ['मुख्य गोदाम', 'मुख्य-गोदाम-Dock-2027-01-07.pdf'],

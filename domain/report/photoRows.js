@@ -1,3 +1,4 @@
+import { formatPhotoOrigin } from '../photos.js';
 import { html } from './markup.js';
 
 // The minimum limits the height of a short row; the maximum fits three landscape or five portrait
@@ -32,13 +33,14 @@ function splitIntoRows(photos) {
   return rows;
 }
 
-function renderPhotoOrigin({ t, formatTime }, { captureSource, takenAt }) {
-  if (takenAt === null) {
-    return t('terms.photoOrigin.galleryUndated');
+function renderPhotoOrigin({ t, formatTime }, photo) {
+  const caption = formatPhotoOrigin(t, photo, formatTime);
+  if (photo.takenAt === null) {
+    return caption;
   }
   // The time has a box of its own, so that a narrow caption does not wrap at a date's hyphen.
-  const time = formatTime(takenAt);
-  const [prefix, suffix] = t(`terms.photoOrigin.${captureSource}`, { time }).split(time);
+  const time = formatTime(photo.takenAt);
+  const [prefix, suffix] = caption.split(time);
   return html`${prefix}<span class="photo-time">${time}</span>${suffix}`;
 }
 
