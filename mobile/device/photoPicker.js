@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
@@ -9,14 +10,22 @@ const ANDROID_10_API_LEVEL = 29;
 const PICKER_CACHE_DIRECTORY = 'ImagePicker';
 // At quality 1 the picker copies the original. Any lower value decodes it at full size.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
+const CANCELLED_RESULT = { status: 'cancelled', images: [] };
+
+const pickerMutex = new Mutex();
 
 function toImage({ uri, exif }) {
   return { uri, takenAt: parseExifTimestamp(exif?.DateTimeOriginal, exif?.OffsetTimeOriginal) };
 }
 
-function toPickerResult({ canceled, assets }) {
+/** Runs `launchPicker` unless a picker is open: on iOS a second call leaves the first unsettled. */
+async function runPicker(launchPicker) {
+  if (pickerMutex.isLocked()) {
+    return CANCELLED_RESULT;
+  }
+  const { canceled, assets } = await pickerMutex.runExclusive(launchPicker);
   return canceled || assets.length === 0
-    ? { status: 'cancelled', images: [] }
+    ? CANCELLED_RESULT
     : { status: 'picked', images: assets.map(toImage) };
 }
 
@@ -53,7 +62,7 @@ export const photoPicker = {
     if (!(await requestCameraAccess())) {
       return { status: 'denied', images: [] };
     }
-    return toPickerResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+    return runPicker(() => ImagePicker.launchCameraAsync(PICKER_OPTIONS));
   },
 
   async pickPhotos(maxCount) {
@@ -61,13 +70,14 @@ export const photoPicker = {
     if (!Number.isInteger(maxCount) || maxCount < 1) {
       throw new RangeError(`maxCount must be a positive integer, got ${maxCount}.`);
     }
-    const result = await ImagePicker.launchImageLibraryAsync({
-      ...PICKER_OPTIONS,
-      allowsMultipleSelection: true,
-      orderedSelection: true,
-      selectionLimit: maxCount,
-    });
-    return toPickerResult(result);
+    return runPicker(() =>
+      ImagePicker.launchImageLibraryAsync({
+        ...PICKER_OPTIONS,
+        allowsMultipleSelection: true,
+        orderedSelection: true,
+        selectionLimit: maxCount,
+      }),
+    );
   },
 
   async recoverPhotos(launchedAt) {

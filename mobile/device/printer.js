@@ -1,4 +1,5 @@
 import { MAX_REPORT_HTML_BYTES } from '@rondalog/domain/limits.js';
+import { countUtf8Bytes } from '@rondalog/domain/report/utf8.js';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 
@@ -7,7 +8,7 @@ export const printer = {
   usesCssMargins: Platform.OS === 'android',
 
   async printToFile({ html, paper: { width, height, margin } }) {
-    const byteCount = new TextEncoder().encode(html).length;
+    const byteCount = countUtf8Bytes(html);
     if (byteCount > MAX_REPORT_HTML_BYTES) {
       throw new RangeError(`html has ${byteCount} bytes; the limit is ${MAX_REPORT_HTML_BYTES}.`);
     }
