@@ -1,5 +1,9 @@
 import { upsertRows } from './rows.js';
 
+function indexByItemId(answers) {
+  return new Map(answers.map((answer) => [answer.itemId, answer]));
+}
+
 export function getAnswer(database, inspectionId, itemId) {
   return database.queryOne('SELECT * FROM answers WHERE inspectionId = ? AND itemId = ?', [
     inspectionId,
@@ -12,7 +16,16 @@ export async function getAnswersByItemId(database, inspectionId) {
   const answers = await database.queryAll('SELECT * FROM answers WHERE inspectionId = ?', [
     inspectionId,
   ]);
-  return new Map(answers.map((answer) => [answer.itemId, answer]));
+  return indexByItemId(answers);
+}
+
+/** Like getAnswersByItemId, but faster, because it reads only the columns that screens use. */
+export async function getAnswerSummariesByItemId(database, inspectionId) {
+  const answers = await database.queryAll(
+    'SELECT id, itemId, value, comment, answeredAt FROM answers WHERE inspectionId = ?',
+    [inspectionId],
+  );
+  return indexByItemId(answers);
 }
 
 export function upsertAnswers(database, answers) {

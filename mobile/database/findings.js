@@ -8,8 +8,7 @@ function buildTrackedCondition(user) {
     return { whereClause: 'findings.deletedAt IS NULL', parameters: [] };
   }
   return {
-    whereClause: `findings.deletedAt IS NULL AND (reporterId = ?
-      OR findings.id IN (SELECT id FROM actionPlans WHERE responsibleUserId = ?))`,
+    whereClause: 'findings.deletedAt IS NULL AND (reporterId = ? OR responsibleUserId = ?)',
     parameters: [user.id, user.id],
   };
 }
@@ -29,10 +28,9 @@ export function listInspectionFindings(database, inspectionId) {
 export async function listTrackedFindings(database, user, { limit, offset }) {
   const { whereClause, parameters } = buildTrackedCondition(user);
   const rows = await database.queryAll(
-    `SELECT findings.*, dueDate, sites.name AS siteName, zones.name AS zoneName,
+    `SELECT findings.*, sites.name AS siteName, zones.name AS zoneName,
             findings.id IN (SELECT id FROM findingDrafts) AS hasDraft
      FROM findings
-     LEFT JOIN actionPlans ON actionPlans.id = findings.id
      LEFT JOIN sites ON sites.id = findings.siteId
      LEFT JOIN zones ON zones.id = zoneId
      WHERE ${whereClause}
@@ -50,12 +48,13 @@ export function countTrackedFindings(database, user, today) {
     `SELECT count(*) AS openCount,
             count(*) FILTER (WHERE status != 'done' AND dueDate < ?) AS overdueCount
      FROM findings
-     LEFT JOIN actionPlans ON actionPlans.id = findings.id
      WHERE status IN ('open', 'in_progress', 'done') AND ${whereClause}`,
     [today, ...parameters],
   );
 }
 
+/** Ignores `dueDate` and `responsibleUserId`, which triggers copy from the finding's plan. */
 export function upsertFindings(database, findings) {
-  return upsertRows(database, 'findings', findings);
+  const rows = findings.map(({ dueDate, responsibleUserId, ...row }) => row);
+  return upsertRows(database, 'findings', rows);
 }

@@ -6,7 +6,12 @@ import { addFinding, createTestContext, FINDING_FIELDS, startDraft } from '../..
 import { setFindingStatus } from '../../test/storedState.js';
 import { saveFindingDraftFields } from '../operations/findingDrafts.js';
 import { deleteFindings } from '../operations/findings.js';
-import { countTrackedFindings, listTrackedFindings } from './findings.js';
+import {
+  countTrackedFindings,
+  getFinding,
+  listTrackedFindings,
+  upsertFindings,
+} from './findings.js';
 import { upsertRows } from './rows.js';
 
 const TODAY = '2027-01-07';
@@ -25,7 +30,7 @@ beforeEach(async () => {
   target = await addFinding(context, draft);
 });
 
-function addActionPlan(fields) {
+function upsertActionPlan(fields) {
   const { findingId } = target;
   const plan = {
     id: findingId,
@@ -51,7 +56,7 @@ describe.each([
   ['a supervisor', supervisor, null, 1],
   ['an unrelated inspector', colleague, reporter.id, 0],
 ])('an overdue finding, for %s', (_, user, responsibleUserId, expectedCount) => {
-  beforeEach(() => addActionPlan({ responsibleUserId, dueDate: YESTERDAY }));
+  beforeEach(() => upsertActionPlan({ responsibleUserId, dueDate: YESTERDAY }));
 
   test(`gives a list of length ${expectedCount}`, async () => {
     expect(await listFindings(user)).toHaveLength(expectedCount);
@@ -72,9 +77,49 @@ describe.each([
   });
 });
 
+describe("a finding's copy of its plan fields", () => {
+  const planFields = { dueDate: TODAY, responsibleUserId: colleague.id };
+  const readFinding = () => getFinding(context.database, target.findingId);
+
+  test('follows an edit of the plan', async () => {
+    await upsertActionPlan({ dueDate: YESTERDAY, responsibleUserId: reporter.id });
+
+    await upsertActionPlan(planFields);
+
+    expect(await readFinding()).toMatchObject(planFields);
+  });
+
+  test('is filled if the plan arrives before the finding', async () => {
+    const finding = await readFinding();
+    await context.database.run('DELETE FROM findings');
+    await upsertActionPlan(planFields);
+
+    await upsertFindings(context.database, [finding]);
+
+    expect(await readFinding()).toMatchObject(planFields);
+  });
+
+  test('is not overwritten by a finding that was read before the plan changed', async () => {
+    const finding = await readFinding();
+    await upsertActionPlan(planFields);
+
+    await upsertFindings(context.database, [finding]);
+
+    expect(await readFinding()).toMatchObject(planFields);
+  });
+
+  test('is cleared when the plan is deleted', async () => {
+    await upsertActionPlan(planFields);
+
+    await context.database.run('DELETE FROM actionPlans');
+
+    expect(await readFinding()).toMatchObject({ dueDate: null, responsibleUserId: null });
+  });
+});
+
 describe('listTrackedFindings', () => {
   test('gives the site, the zone and the due date', async () => {
-    await addActionPlan({ dueDate: TODAY });
+    await upsertActionPlan({ dueDate: TODAY });
 
     expect(await listFindings(reporter)).toMatchObject([
       { id: target.findingId, siteName: 'Plant North', zoneName: 'Boiler Room', dueDate: TODAY },
@@ -124,7 +169,7 @@ describe('countTrackedFindings', () => {
     ['closed', YESTERDAY],
   ])('agrees with isFindingOverdue for status %s and dueDate %s', async (status, dueDate) => {
     await setFindingStatus(context, target, status);
-    await addActionPlan({ dueDate });
+    await upsertActionPlan({ dueDate });
 
     const { overdueCount } = await countFindings(reporter);
 

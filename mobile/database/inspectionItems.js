@@ -1,13 +1,15 @@
 import { upsertRows } from './rows.js';
 
-function toItem({ inspectionId, ...row }) {
+const ITEM_COLUMNS = 'id, section, "order", text, guidance, required, photoRequired';
+
+function toItem(row) {
   return { ...row, required: row.required === 1, photoRequired: row.photoRequired === 1 };
 }
 
 /** Returns the item, or null once the inspection is completed or deleted. */
 export async function getInspectionItem(database, inspectionId, itemId) {
   const row = await database.queryOne(
-    'SELECT * FROM inspectionItems WHERE inspectionId = ? AND id = ?',
+    `SELECT ${ITEM_COLUMNS} FROM inspectionItems WHERE inspectionId = ? AND id = ?`,
     [inspectionId, itemId],
   );
   return row && toItem(row);
@@ -15,7 +17,7 @@ export async function getInspectionItem(database, inspectionId, itemId) {
 
 export async function listInspectionItems(database, inspectionId) {
   const rows = await database.queryAll(
-    'SELECT * FROM inspectionItems WHERE inspectionId = ? ORDER BY "order"',
+    `SELECT ${ITEM_COLUMNS} FROM inspectionItems WHERE inspectionId = ? ORDER BY "order"`,
     [inspectionId],
   );
   return rows.map(toItem);

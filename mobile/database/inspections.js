@@ -64,7 +64,8 @@ export function listInspections(database, filter, { limit, offset }) {
             sites.name AS siteName, zones.name AS zoneName,
             coalesce(
               compliantCount + noncompliantCount + notApplicableCount,
-              (SELECT count(value) FROM answers WHERE inspectionId = inspections.id)
+              (SELECT count(*) FROM answers
+               WHERE inspectionId = inspections.id AND value IS NOT NULL)
             ) AS answeredCount,
             (SELECT count(*) FROM findings
              WHERE inspectionId = inspections.id AND deletedAt IS NULL) AS findingCount

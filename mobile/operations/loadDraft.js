@@ -1,7 +1,7 @@
 import { EMPTY_ANSWER } from '@rondalog/domain/answers.js';
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
 
-import { getAnswersByItemId } from '../database/answers.js';
+import { getAnswerSummariesByItemId } from '../database/answers.js';
 import { listFindingDrafts } from '../database/findingDrafts.js';
 import { listInspectionFindings } from '../database/findings.js';
 import { listInspectionItems } from '../database/inspectionItems.js';
@@ -19,7 +19,7 @@ export async function loadDraft(database, inspectionId) {
   const inspection = await getInspection(database, inspectionId);
   const site = await getLocation(database, 'sites', inspection.siteId);
   const zone = await getLocation(database, 'zones', inspection.zoneId);
-  const answersByItemId = await getAnswersByItemId(database, inspectionId);
+  const answersByItemId = await getAnswerSummariesByItemId(database, inspectionId);
   const photos = await listInspectionPhotos(database, inspectionId);
   const findingDrafts = await listFindingDrafts(database, inspectionId);
   const textDrafts = await listTextDrafts(database, inspectionId);

@@ -124,6 +124,7 @@ export const INITIAL_SCHEMA = `
     syncState TEXT NOT NULL
   ) STRICT;
   CREATE UNIQUE INDEX answersByItem ON answers (inspectionId, itemId);
+  CREATE INDEX chosenAnswers ON answers (inspectionId) WHERE value IS NOT NULL;
 
   CREATE TABLE findings (
     id TEXT PRIMARY KEY,
@@ -138,14 +139,18 @@ export const INITIAL_SCHEMA = `
     immediateAction TEXT NOT NULL,
     status TEXT NOT NULL CHECK (status IN ('open', 'in_progress', 'done', 'closed')),
     reopenCount INTEGER NOT NULL,
+    dueDate TEXT,
+    responsibleUserId TEXT,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     deletedAt TEXT,
     syncState TEXT NOT NULL
   ) STRICT;
   CREATE INDEX findingsByInspection ON findings (inspectionId) WHERE deletedAt IS NULL;
-  CREATE INDEX findingsByTime ON findings (createdAt) WHERE deletedAt IS NULL;
-  CREATE INDEX findingsByStatus ON findings (status, reporterId, id) WHERE deletedAt IS NULL;
+  CREATE INDEX findingsByTime ON findings (createdAt, reporterId, responsibleUserId)
+    WHERE deletedAt IS NULL;
+  CREATE INDEX findingsByStatus ON findings (status, dueDate, reporterId, responsibleUserId)
+    WHERE deletedAt IS NULL;
   CREATE INDEX findingsBySite ON findings (siteId) WHERE deletedAt IS NULL;
   CREATE INDEX findingsByZone ON findings (zoneId) WHERE deletedAt IS NULL;
 
@@ -163,7 +168,24 @@ export const INITIAL_SCHEMA = `
     updatedAt TEXT NOT NULL,
     syncState TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX actionPlansByResponsibleUser ON actionPlans (responsibleUserId, id);
+
+  -- A finding's dueDate and responsibleUserId are copies from its plan, so that Home counts
+  -- findings in one index, with no join. Only these triggers write them.
+  CREATE TRIGGER copyPlanToNewFinding AFTER INSERT ON findings BEGIN
+    UPDATE findings SET dueDate = plans.dueDate, responsibleUserId = plans.responsibleUserId
+    FROM actionPlans AS plans WHERE findings.id = NEW.id AND plans.id = NEW.id;
+  END;
+  CREATE TRIGGER copyNewPlan AFTER INSERT ON actionPlans BEGIN
+    UPDATE findings SET dueDate = NEW.dueDate, responsibleUserId = NEW.responsibleUserId
+    WHERE id = NEW.id;
+  END;
+  CREATE TRIGGER copyUpdatedPlan AFTER UPDATE ON actionPlans BEGIN
+    UPDATE findings SET dueDate = NEW.dueDate, responsibleUserId = NEW.responsibleUserId
+    WHERE id = NEW.id;
+  END;
+  CREATE TRIGGER clearDeletedPlan AFTER DELETE ON actionPlans BEGIN
+    UPDATE findings SET dueDate = NULL, responsibleUserId = NULL WHERE id = OLD.id;
+  END;
 
   CREATE TABLE photos (
     id TEXT PRIMARY KEY,
