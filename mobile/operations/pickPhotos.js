@@ -63,15 +63,29 @@ async function attachEachImage(context, { owner, images }) {
  * `details.failedImages` can be passed in again, because their temporary files are kept.
  */
 export function attachPhotos(context, { owner, images }) {
-  return context.photoMutex.runExclusive(() => attachEachImage(context, { owner, images }));
+  return context.attachmentMutex.runExclusive(() => attachEachImage(context, { owner, images }));
 }
 
-async function openPicker(context, captureSource, maxCount) {
-  const { photoPicker } = context;
+/** Stores the pending pick and returns how many photos it may bring. */
+async function startPendingPick(edit, { owner, captureSource }) {
+  await assertOwnerEditable(edit, owner);
+  const freeSlotCount = await requireFreePhotoSlots(edit, owner);
+  const pendingPick = { owner, captureSource, launchedAt: edit.timestamp, recoveryCount: 0 };
+  await setSetting(edit, PENDING_PICK_SETTING, pendingPick);
+  return freeSlotCount;
+}
+
+async function openPicker(context, { owner, captureSource }) {
+  const { photoPicker, attachmentMutex } = context;
+  // Only one pick can be pending, so the images of the previous one are attached first.
+  await attachmentMutex.waitForUnlock();
+  const maxCount = await runEdit(context, (edit) =>
+    startPendingPick(edit, { owner, captureSource }),
+  );
   try {
-    return await (captureSource === 'camera'
-      ? photoPicker.takePhoto()
-      : photoPicker.pickPhotos(maxCount));
+    return captureSource === 'camera'
+      ? await photoPicker.takePhoto()
+      : await photoPicker.pickPhotos(maxCount);
   } catch (error) {
     await deletePendingPick(context);
     throw error;
@@ -80,21 +94,19 @@ async function openPicker(context, captureSource, maxCount) {
 
 /**
  * Opens the picker for `captureSource` ('camera' or 'gallery') and attaches the result to `owner`.
- * Returns the picker's status: 'picked', 'cancelled' or 'denied'.
+ * Returns 'picked', 'denied' or 'cancelled'; a call made while a picker is open is cancelled.
  */
 export async function pickAndAttachPhotos(context, { owner, captureSource }) {
-  // Only one pick can be pending, so the images of the previous one are attached first.
-  await context.photoMutex.waitForUnlock();
-  const freeSlotCount = await runEdit(context, async (edit) => {
-    await assertOwnerEditable(edit, owner);
-    const pendingPick = { owner, captureSource, launchedAt: edit.timestamp, recoveryCount: 0 };
-    await setSetting(edit, PENDING_PICK_SETTING, pendingPick);
-    return requireFreePhotoSlots(edit, owner);
-  });
-  const { status, images } = await openPicker(context, captureSource, freeSlotCount);
+  const { pickerMutex, clock } = context;
+  if (pickerMutex.isLocked()) {
+    return 'cancelled';
+  }
+  const { status, images } = await pickerMutex.runExclusive(() =>
+    openPicker(context, { owner, captureSource }),
+  );
   await attachPhotos(context, {
     owner,
-    images: addCaptureSource(images, captureSource, context.clock.getTimestamp()),
+    images: addCaptureSource(images, captureSource, clock.getTimestamp()),
   });
   return status;
 }

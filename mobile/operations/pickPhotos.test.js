@@ -209,6 +209,22 @@ describe('recovery after a killed process', () => {
     expect(await listItemPhotos()).toHaveLength(3);
   });
 
+  test('loses no photo if a stray tap hits the gallery as the camera opens', async () => {
+    const camera = suspendNextCall(context.photoPicker, 'takePhoto');
+    addPhotos(context, owner);
+    await camera;
+    vi.spyOn(context.photoPicker, 'pickPhotos').mockResolvedValue({
+      status: 'cancelled',
+      images: [],
+    });
+    await openPicker('gallery');
+    context = await restartSession(context);
+
+    await recoverPick();
+
+    expect(await listItemPhotos()).toMatchObject([{ captureSource: 'camera' }]);
+  });
+
   test('attaches a photo that found no space before the user left the app', async () => {
     await takePhotoWithoutSpace();
     context = await restartSession(context);

@@ -6,11 +6,11 @@ import { openUserDatabase } from '../database/connection.js';
 import { getUser, upsertUsers } from '../database/users.js';
 import { deleteUnusedFiles } from './mediaFiles.js';
 
-/** Returns the `database` of `userId`, and the `photoMutex` that is held while attaching photos. */
+/** Returns the `database` of `userId`, and the mutexes held while picking and attaching photos. */
 export async function openUserStorage(services, userId) {
   const database = await openUserDatabase(services, userId);
   await deleteUnusedFiles({ ...services, database });
-  return { database, photoMutex: new Mutex() };
+  return { database, pickerMutex: new Mutex(), attachmentMutex: new Mutex() };
 }
 
 /**
