@@ -1,4 +1,4 @@
-import { pullResponseSchema } from '@rondalog/domain/sync.js';
+import { pullResponseSchema } from '@rondalog/domain/sync/messages.js';
 
 import { getSetting, setSetting } from '../database/settings.js';
 import { upsertTeams } from '../database/teams.js';

@@ -1,4 +1,4 @@
-import { pullResponseSchema } from '@rondalog/domain/sync.js';
+import { pullResponseSchema } from '@rondalog/domain/sync/messages.js';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { buildUser } from '../../../test/server/builders.js';

@@ -1,0 +1,169 @@
+import { buildRefusalEvent, buildSecondCompletionEvent } from './auditEvents.js';
+import { decideRecord, isRecordVisible } from './decideRecord.js';
+import { EDITABLE_ENTITY_TYPES, isSameRecord, mapEntityTypes, toRecord } from './records.js';
+
+const LOCATION_REFERENCE_FIELDS = { sites: 'siteId', zones: 'zoneId' };
+
+function isFinished(inspection) {
+  return inspection.status === 'completed' || inspection.deletedAt !== null;
+}
+
+/** Protects the findings and photos that a completion names, and restores any that are deleted. */
+function protectSignedRecords({ signedFindingIds, signedPhotoIds }, current) {
+  for (const id of signedFindingIds) {
+    current.signedIds.add(id);
+    const finding = current.findings.get(id);
+    if (finding?.deletedAt) {
+      current.findings.set(id, { ...finding, deletedAt: null });
+    }
+  }
+  for (const id of signedPhotoIds) {
+    current.signedIds.add(id);
+    const photo = current.photos.get(id);
+    // A tombstone without a file is restored by the file's upload.
+    if (photo?.deletedAt && photo.remotePath) {
+      current.photos.set(id, { ...photo, deletedAt: null });
+    }
+  }
+}
+
+function countLoadedReferences({ inspections, findings }, fieldName, locationId) {
+  return [...inspections.values(), ...findings.values()].filter(
+    (record) => record[fieldName] === locationId && !record.deletedAt,
+  ).length;
+}
+
+/** Turns each deleted site or zone that is still referenced into an archived one. */
+function archiveReferencedLocations(stored, current) {
+  for (const [entityType, fieldName] of Object.entries(LOCATION_REFERENCE_FIELDS)) {
+    for (const location of current[entityType].values()) {
+      if (!location.deletedAt) {
+        continue;
+      }
+      const { id } = location;
+      const isReferenced =
+        countLoadedReferences(current, fieldName, id) > 0 ||
+        (stored.referenceCounts.get(id) ?? 0) > countLoadedReferences(stored, fieldName, id);
+      if (isReferenced) {
+        current[entityType].set(id, { ...location, archived: true, deletedAt: null });
+      }
+    }
+  }
+}
+
+/** Applies each record to `state.current`, and returns `[{ entityType, record, decision }]`. */
+function decideRecords(state) {
+  const results = [];
+  for (const entityType of EDITABLE_ENTITY_TYPES) {
+    for (const record of state.records[entityType]) {
+      const { next, ...decision } = decideRecord(entityType, record, state);
+      if (next) {
+        state.current[entityType].set(record.id, next);
+      }
+      if (record.signedContent && ['applied', 'conflicts'].includes(decision.outcome)) {
+        protectSignedRecords(record, state.current);
+      }
+      results.push({ entityType, record, decision });
+    }
+  }
+  return results;
+}
+
+function dropFinishedAnswers({ answers, inspections }) {
+  for (const answer of answers.values()) {
+    if (isFinished(inspections.get(answer.inspectionId))) {
+      answers.delete(answer.id);
+    }
+  }
+}
+
+function buildReply(results, invalidEntries, state) {
+  const reply = {
+    applied: state.records.auditEvents.map(({ id }) => ({ entityType: 'auditEvents', id })),
+    conflicts: [],
+    refused: [...invalidEntries],
+    deferred: [],
+    serverChanges: mapEntityTypes(EDITABLE_ENTITY_TYPES, () => []),
+  };
+  for (const { entityType, record, decision } of results) {
+    const serverCopy = state.current[entityType].get(record.id);
+    const isArchivedInstead =
+      decision.outcome !== 'refused' &&
+      record.deletedAt &&
+      serverCopy?.archived &&
+      !serverCopy.deletedAt;
+    const { outcome, ...reason } = isArchivedInstead
+      ? { outcome: 'conflicts', errorCode: 'location_referenced' }
+      : decision;
+    reply[outcome].push({ entityType, id: record.id, ...reason });
+    if (
+      serverCopy &&
+      !isSameRecord(entityType, serverCopy, record) &&
+      isRecordVisible(entityType, serverCopy, state)
+    ) {
+      reply.serverChanges[entityType].push(toRecord(entityType, serverCopy));
+    }
+  }
+  return reply;
+}
+
+function listChangedRecords(entityType, stored, current) {
+  return Array.from(current[entityType].values()).filter((record) => {
+    const storedRecord = stored[entityType].get(record.id);
+    return !storedRecord || !isSameRecord(entityType, storedRecord, record);
+  });
+}
+
+function listAuditEvents({ results, refused, state: { user, records }, receivedAt }) {
+  const secondCompletions = results.filter(
+    ({ decision }) => decision.errorCode === 'second_completion',
+  );
+  return [
+    ...secondCompletions.map(({ record }) => buildSecondCompletionEvent(record)),
+    ...refused.flatMap((refusal) => buildRefusalEvent(refusal, user, receivedAt) ?? []),
+    ...records.auditEvents,
+  ].map((auditEvent) => ({ ...auditEvent, userId: user.id, receivedAt }));
+}
+
+/**
+ * Decides a push by `user`, received at the UTC timestamp `receivedAt`. `push` is the result of
+ * parsePush. `stored` holds the team's data, and is not modified:
+ * - for each entity type of PUSH_READ_ORDER, a Map from id to record, for listIdsToRead;
+ * - `signedIds`: a Set of those deleted findings' and photos' ids that a completion names;
+ * - `referenceCounts`: a Map from each deleted site's or zone's id to the number of inspections and
+ *   findings, not deleted, that reference it.
+ *
+ * Returns the `reply` with its HTTP `statusCode`, and what the store must do in one transaction:
+ * - `writes`: records to upsert by entity type. A completed inspection has its `signedContent`;
+ * - `auditEvents` and `signedIds` to insert unless they exist;
+ * - `finishedInspectionIds`, whose answers are to be deleted.
+ */
+export function decidePush({ user, push, stored, receivedAt }) {
+  const current = {
+    ...mapEntityTypes(EDITABLE_ENTITY_TYPES, (entityType) => new Map(stored[entityType])),
+    users: stored.users,
+    signedIds: new Set(stored.signedIds),
+  };
+  const state = { user, records: push.records, current };
+  const results = decideRecords(state);
+  archiveReferencedLocations(stored, current);
+  dropFinishedAnswers(current);
+
+  const reply = buildReply(results, push.refused, state);
+  const { applied, conflicts, deferred, refused } = reply;
+  const isAllForbidden =
+    applied.length + conflicts.length + deferred.length === 0 &&
+    refused.length > 0 &&
+    refused.every(({ statusCode }) => statusCode === 403);
+  const writes = mapEntityTypes(EDITABLE_ENTITY_TYPES, (entityType) =>
+    listChangedRecords(entityType, stored, current),
+  );
+  return {
+    statusCode: isAllForbidden ? 403 : 200,
+    reply,
+    writes,
+    auditEvents: listAuditEvents({ results, refused, state, receivedAt }),
+    signedIds: Array.from(current.signedIds).filter((id) => !stored.signedIds.has(id)),
+    finishedInspectionIds: writes.inspections.filter(isFinished).map(({ id }) => id),
+  };
+}

@@ -1,0 +1,70 @@
+// Schemas of the field types of synced records. Unlike a form's schemas they never alter text, so a
+// stored record equals the one that was sent.
+import { z } from 'zod';
+
+import { MAX_NAME_LENGTH } from '../limits.js';
+import { hasForbiddenCharacter, isLongerThan } from '../text.js';
+import { toLocalTimestamp } from '../time.js';
+
+const CANONICAL_UTC_PATTERN = /\.\d{3}Z$/;
+const CANONICAL_LOCAL_PATTERN = /\.\d{3}[+-]\d\d:\d\d$/;
+const OFFSET_PATTERN = /([+-])(\d\d):(\d\d)$/;
+
+function toCanonicalUtc(timestamp) {
+  return CANONICAL_UTC_PATTERN.test(timestamp) ? timestamp : new Date(timestamp).toISOString();
+}
+
+function toCanonicalLocal(timestamp) {
+  if (CANONICAL_LOCAL_PATTERN.test(timestamp)) {
+    return timestamp;
+  }
+  const [, sign, hours = 0, minutes = 0] = timestamp.match(OFFSET_PATTERN) ?? [];
+  const offsetMinutes = (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+  return toLocalTimestamp(Date.parse(timestamp), offsetMinutes);
+}
+
+const timestampField = z.iso
+  .datetime({ offset: true, abort: true })
+  .regex(/^[12]/, { error: 'must be in the years 1000 to 2999', abort: true });
+
+export const idField = z.uuid().toLowerCase();
+export const utcTimestampField = timestampField.overwrite(toCanonicalUtc);
+export const localTimestampField = timestampField.overwrite(toCanonicalLocal);
+export const dateField = z.iso.date().regex(/^[12]/, 'must be in the years 1000 to 2999');
+export const countField = z.int32().nonnegative();
+export const sha256Field = z.string().regex(/^[0-9a-f]{64}$/, 'must be a hexadecimal SHA-256');
+
+export const cleanStringField = z
+  .string()
+  .refine(
+    (text) => !hasForbiddenCharacter(text),
+    'must not contain a control character or a lone surrogate',
+  );
+
+/** `maxLength` is in code points. */
+export function createTextField(maxLength) {
+  return cleanStringField.refine(
+    (text) => !isLongerThan(text, maxLength),
+    `must not exceed ${maxLength} characters`,
+  );
+}
+
+/** `minLength` counts code points, without outer whitespace. */
+export function createRequiredTextField(maxLength, minLength = 1) {
+  return createTextField(maxLength).refine(
+    (text) => isLongerThan(text.trim(), minLength - 1),
+    minLength === 1 ? 'must not be blank' : `must have at least ${minLength} characters`,
+  );
+}
+
+export const nameField = createRequiredTextField(MAX_NAME_LENGTH);
+
+/** Lets a field be absent or null; both give null. */
+export function allowNull(schema) {
+  return schema.nullable().default(null);
+}
+
+/** Lets a text field be absent or null; both give ''. */
+export function createOptionalTextField(maxLength) {
+  return allowNull(createTextField(maxLength)).overwrite((text) => text ?? '');
+}

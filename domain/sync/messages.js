@@ -1,0 +1,71 @@
+// The bodies of the sync requests and replies.
+import { z } from 'zod';
+
+import { MAX_RECORDS_PER_REQUEST } from '../limits.js';
+import { ROLES } from '../team.js';
+import { allowNull, idField, utcTimestampField } from './fields.js';
+import {
+  EDITABLE_ENTITY_TYPES,
+  mapEntityTypes,
+  PULLED_ENTITY_TYPES,
+  PUSHED_ENTITY_TYPES,
+  RECORD_SCHEMAS,
+} from './records.js';
+
+function countRecords(body) {
+  return PUSHED_ENTITY_TYPES.reduce((sum, entityType) => sum + (body[entityType]?.length ?? 0), 0);
+}
+
+/** Checks only the envelope; parsePush validates each record alone. */
+export const pushRequestSchema = z
+  .strictObject({
+    checkpointId: allowNull(idField),
+    ...mapEntityTypes(PUSHED_ENTITY_TYPES, () => z.array(z.unknown()).nullish()),
+  })
+  .refine((body) => countRecords(body) <= MAX_RECORDS_PER_REQUEST, {
+    path: ['records'],
+    error: `must not exceed ${MAX_RECORDS_PER_REQUEST} in one request`,
+  });
+
+function createChangesSchema(entityTypes) {
+  return z.object(mapEntityTypes(entityTypes, (entityType) => z.array(RECORD_SCHEMAS[entityType])));
+}
+
+const entrySchema = z.object({
+  entityType: z.enum(PUSHED_ENTITY_TYPES),
+  id: z.string().nullable(),
+});
+const conflictSchema = entrySchema.extend({ errorCode: z.string() });
+
+export const pushResponseSchema = z.object({
+  applied: z.array(entrySchema),
+  conflicts: z.array(conflictSchema),
+  refused: z.array(conflictSchema.extend({ statusCode: z.int(), message: z.string() })),
+  deferred: z.array(entrySchema),
+  serverChanges: createChangesSchema(EDITABLE_ENTITY_TYPES),
+  checkpointId: idField,
+  serverTime: utcTimestampField,
+});
+
+export const pullResponseSchema = z.object({
+  serverChanges: createChangesSchema(PULLED_ENTITY_TYPES),
+  nextCursor: utcTimestampField,
+  hasMore: z.boolean(),
+  // The role whose view this page is. The user's own record can be on a later page.
+  role: z.enum(ROLES),
+  checkpointId: idField,
+  serverTime: utcTimestampField,
+});
+
+export const uploadResponseSchema = z.object({
+  remotePath: RECORD_SCHEMAS.photos.shape.remotePath.refine(Boolean),
+  checkpointId: idField,
+});
+
+export const contentResponseSchema = z.object({ signedContent: z.string() });
+
+export const auditResponseSchema = z.object({
+  auditEvents: z.array(
+    RECORD_SCHEMAS.auditEvents.extend({ userId: idField, receivedAt: utcTimestampField }),
+  ),
+});

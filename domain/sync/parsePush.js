@@ -1,0 +1,157 @@
+import { dequal } from 'dequal/lite';
+
+import { getAnswerId } from '../answers.js';
+import { isImmediateActionMissing } from '../findings.js';
+import {
+  getCompletionFields,
+  hashSignedContent,
+  listSignedPhotos,
+  SIGNED_CONTENT_FORMAT_VERSION,
+} from '../signedContent.js';
+import { mapEntityTypes, PUSHED_ENTITY_TYPES, RECORD_SCHEMAS } from './records.js';
+import { signedContentSchema } from './signedContentSchema.js';
+
+const NO_COMPLETION_FIELDS = {
+  completedAt: null,
+  signerName: null,
+  contentHash: null,
+  compliantCount: null,
+  noncompliantCount: null,
+  notApplicableCount: null,
+  noncompliantItemIds: null,
+};
+
+class InvalidRecordError extends Error {
+  constructor(message, errorCode = 'invalid_record') {
+    super(message);
+    this.errorCode = errorCode;
+  }
+}
+
+function assertValid(isValid, message) {
+  if (!isValid) {
+    throw new InvalidRecordError(message);
+  }
+}
+
+function parseWithSchema(schema, input, rootPath = []) {
+  const { success, data, error } = schema.safeParse(input);
+  if (!success) {
+    const [{ path, message }] = error.issues;
+    throw new InvalidRecordError(`${[...rootPath, ...path].join('.') || 'record'}: ${message}`);
+  }
+  return data;
+}
+
+function parseSignedContent(signedContent) {
+  let content;
+  try {
+    content = JSON.parse(signedContent);
+  } catch {
+    throw new InvalidRecordError('signedContent: must be JSON');
+  }
+  if (content?.formatVersion > SIGNED_CONTENT_FORMAT_VERSION) {
+    throw new InvalidRecordError(
+      `signedContent.formatVersion: is newer than ${SIGNED_CONTENT_FORMAT_VERSION}`,
+      'unsupported_format',
+    );
+  }
+  // Phones read the stored string without a schema, so it may not rely on a schema's defaults.
+  const parsedContent = parseWithSchema(signedContentSchema, content, ['signedContent']);
+  assertValid(
+    dequal(parsedContent, content),
+    'signedContent: has a missing or unknown field, or a value that is not in canonical form',
+  );
+  return content;
+}
+
+/** A completed inspection's fields come from its signed content, whatever was sent beside it. */
+function parseCompletion(inspection, signedContent) {
+  assertValid(typeof signedContent === 'string', 'signedContent: is required once completed');
+  assertValid(
+    hashSignedContent(signedContent) === inspection.contentHash,
+    'contentHash: must be the SHA-256 of signedContent',
+  );
+  const content = parseSignedContent(signedContent);
+  assertValid(
+    content.inspectionId === inspection.id && content.inspector.id === inspection.inspectorId,
+    'signedContent: must name this inspection and its inspector',
+  );
+  return {
+    ...inspection,
+    ...getCompletionFields(content),
+    items: null,
+    deletedAt: null,
+    signedContent,
+    signedFindingIds: content.findings.map((finding) => finding.id),
+    signedPhotoIds: listSignedPhotos(content).map((photo) => photo.id),
+  };
+}
+
+function parseInspection(inspection, { signedContent }) {
+  if (inspection.status === 'completed') {
+    return parseCompletion(inspection, signedContent);
+  }
+  if (inspection.deletedAt) {
+    return { ...inspection, ...NO_COMPLETION_FIELDS, items: null };
+  }
+  assertValid(inspection.items !== null, 'items: is required for a draft');
+  return { ...inspection, ...NO_COMPLETION_FIELDS, itemCount: inspection.items.length };
+}
+
+function parseRecord(entityType, input) {
+  const record = parseWithSchema(RECORD_SCHEMAS[entityType], input);
+  switch (entityType) {
+    case 'inspections':
+      return parseInspection(record, input);
+    case 'answers':
+      assertValid(
+        record.id === getAnswerId(record.inspectionId, record.itemId),
+        'id: must be the UUIDv5 of itemId in the namespace inspectionId',
+      );
+      assertValid(
+        (record.value === null) === (record.answeredAt === null),
+        'answeredAt: must be null exactly when value is null',
+      );
+      return record;
+    case 'findings':
+      assertValid(
+        !isImmediateActionMissing(record),
+        `immediateAction: is required for severity ${record.severity}`,
+      );
+      return record;
+    case 'actionPlans':
+      assertValid(record.id === record.findingId, 'id: must equal findingId');
+      return record;
+    case 'photos':
+      assertValid(record.deletedAt !== null, 'deletedAt: is required; only an upload adds a photo');
+      return record;
+    default:
+      return record;
+  }
+}
+
+/**
+ * Validates each record of a push `body` alone. Returns `{ records, refused }`: the valid records
+ * by entity type, and an entry for each invalid one. A completed inspection also has
+ * `signedContent`, `signedFindingIds` and `signedPhotoIds`.
+ */
+export function parsePush(body) {
+  const records = mapEntityTypes(PUSHED_ENTITY_TYPES, () => []);
+  const refused = [];
+  for (const entityType of PUSHED_ENTITY_TYPES) {
+    for (const input of body[entityType] ?? []) {
+      try {
+        records[entityType].push(parseRecord(entityType, input));
+      } catch (error) {
+        if (!(error instanceof InvalidRecordError)) {
+          throw error;
+        }
+        const id = typeof input?.id === 'string' ? input.id : null;
+        const { errorCode, message } = error;
+        refused.push({ entityType, id, statusCode: 400, errorCode, message });
+      }
+    }
+  }
+  return { records, refused };
+}

@@ -1,0 +1,60 @@
+// What a store must read before decidePush. `records` is the result of parsePush.
+
+/** The ids to read from a table depend on the rows already read from the tables before it. */
+export const PUSH_READ_ORDER = [
+  'templates',
+  'photos',
+  'answers',
+  'actionPlans',
+  'findings',
+  'inspections',
+  'users',
+  'zones',
+  'sites',
+];
+
+function listValues(records, fieldName) {
+  return records.flatMap((record) => record[fieldName] ?? []);
+}
+
+function listReferencedIds(entityType, records, stored) {
+  const listKnown = (knownType) => [...records[knownType], ...stored[knownType].values()];
+  switch (entityType) {
+    case 'photos':
+      return listValues(records.inspections, 'signedPhotoIds');
+    case 'answers':
+      return records.photos.filter((photo) => !photo.inspectionId).map((photo) => photo.ownerId);
+    case 'findings':
+      return [
+        ...listValues(records.inspections, 'signedFindingIds'),
+        ...listValues(records.actionPlans, 'findingId'),
+        ...listValues(listKnown('photos'), 'ownerId'),
+      ];
+    case 'inspections':
+      return listValues([...listKnown('answers'), ...listKnown('photos')], 'inspectionId');
+    case 'users':
+      return records.inspections
+        .filter((inspection) => inspection.deletedAt)
+        .map((inspection) => inspection.inspectorId);
+    case 'zones':
+      return listValues([...listKnown('inspections'), ...listKnown('findings')], 'zoneId');
+    case 'sites':
+      return listValues(
+        [...records.zones, ...listKnown('inspections'), ...listKnown('findings')],
+        'siteId',
+      );
+    default:
+      return [];
+  }
+}
+
+/** `stored` has a Map from id to record for each entity type earlier in PUSH_READ_ORDER. */
+export function listIdsToRead(entityType, records, stored) {
+  const pushedIds = listValues(records[entityType] ?? [], 'id');
+  return Array.from(new Set([...pushedIds, ...listReferencedIds(entityType, records, stored)]));
+}
+
+/** Returns the ids of the tombstones among `records`. */
+export function listDeletedIds(records) {
+  return records.filter((record) => record.deletedAt).map((record) => record.id);
+}

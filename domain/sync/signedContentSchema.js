@@ -1,0 +1,72 @@
+import { z } from 'zod';
+
+import { listCompletionBlockers } from '../inspections.js';
+import { CAPTURE_SOURCES } from '../photos.js';
+import { isSignatureDrawn } from '../signature.js';
+import { SIGNED_CONTENT_FORMAT_VERSION } from '../signedContent.js';
+import { countField, idField, localTimestampField, nameField, sha256Field } from './fields.js';
+import { createItemsField, itemSchema, RECORD_SCHEMAS } from './records.js';
+
+const { inspections, answers, findings } = RECORD_SCHEMAS;
+
+const namedReferenceSchema = z.object({ id: idField, name: nameField });
+
+const photosField = z.array(
+  z.object({
+    id: idField,
+    sha256: sha256Field,
+    width: countField.positive(),
+    height: countField.positive(),
+    takenAt: localTimestampField.nullable(),
+    captureSource: z.enum(CAPTURE_SOURCES),
+  }),
+);
+
+const signedItemSchema = itemSchema.omit({ guidance: true }).extend({
+  answer: answers
+    .pick({ value: true, comment: true, answeredAt: true })
+    .refine(
+      ({ value, answeredAt }) => (value === null) === (answeredAt === null),
+      'must have both value and answeredAt, or neither',
+    ),
+  photos: photosField,
+});
+
+const signedFindingSchema = findings
+  .pick({
+    id: true,
+    itemId: true,
+    description: true,
+    severity: true,
+    immediateAction: true,
+    createdAt: true,
+  })
+  .extend({ photos: photosField });
+
+const strokesField = z
+  .array(z.array(z.tuple([z.number(), z.number()])).min(1, { abort: true }))
+  .refine(isSignatureDrawn, 'must contain a line');
+
+/** The parsed `signedContent` of a completed inspection, with the completion rules. */
+export const signedContentSchema = inspections
+  .pick({ type: true, equipmentId: true, remarks: true, startedAt: true })
+  .extend({
+    formatVersion: z.literal(SIGNED_CONTENT_FORMAT_VERSION),
+    inspectionId: idField,
+    reportNumber: nameField,
+    language: nameField,
+    team: namedReferenceSchema,
+    site: namedReferenceSchema,
+    zone: namedReferenceSchema,
+    template: namedReferenceSchema.extend({ version: countField.positive() }),
+    inspector: z.object({ id: idField, displayName: nameField }),
+    items: createItemsField(signedItemSchema),
+    findings: z.array(signedFindingSchema),
+    completedAt: localTimestampField,
+    timeZone: nameField,
+    signature: z.object({ signerName: nameField, strokes: strokesField }),
+  })
+  .refine(
+    (content) => listCompletionBlockers(content).length === 0,
+    'has an unanswered required item, or lacks a required photo',
+  );
