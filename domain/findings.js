@@ -10,8 +10,15 @@ import { createTextSchema } from './text.js';
 /** In ascending order. */
 export const SEVERITIES = ['low', 'medium', 'high', 'critical'];
 
+/** In order of progress. */
+export const FINDING_STATUSES = ['open', 'in_progress', 'done', 'closed'];
+
 const SEVERITIES_REQUIRING_ACTION = ['high', 'critical'];
 const RESOLVED_STATUSES = ['done', 'closed'];
+
+export function isImmediateActionMissing({ severity, immediateAction }) {
+  return SEVERITIES_REQUIRING_ACTION.includes(severity) && immediateAction.trim() === '';
+}
 
 export const findingFieldsSchema = z
   .object({
@@ -27,7 +34,7 @@ export const findingFieldsSchema = z
     }),
   })
   .superRefine(({ severity, immediateAction }, context) => {
-    if (SEVERITIES_REQUIRING_ACTION.includes(severity) && immediateAction === '') {
+    if (isImmediateActionMissing({ severity, immediateAction })) {
       context.addIssue({
         code: 'custom',
         path: ['immediateAction'],

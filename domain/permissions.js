@@ -2,11 +2,24 @@ export function isSupervisor(user) {
   return user.role === 'supervisor';
 }
 
+export function canSeeInspection(user, inspection) {
+  return inspection.inspectorId === user.id || isSupervisor(user);
+}
+
 export function canEditInspection(user, inspection) {
   return (
     inspection.status === 'draft' &&
     inspection.deletedAt === null &&
     inspection.inspectorId === user.id
+  );
+}
+
+/** `inspector` is the user record of `inspection.inspectorId`. */
+export function canDeleteDraft(user, inspection, inspector) {
+  const isAbandoned = inspector?.active === false;
+  return (
+    inspection.status === 'draft' &&
+    (inspection.inspectorId === user.id || (isSupervisor(user) && isAbandoned))
   );
 }
 

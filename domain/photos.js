@@ -1,6 +1,10 @@
 import { MAX_PHOTOS_PER_INSPECTION, MAX_PHOTOS_PER_OWNER } from './limits.js';
 import { formatTimestamp } from './time.js';
 
+export const PHOTO_OWNER_TYPES = ['answer', 'finding', 'closure'];
+
+export const CAPTURE_SOURCES = ['camera', 'gallery'];
+
 /** Returns how many more photos fit on an answer or finding that has `ownerPhotoCount` photos. */
 export function countFreePhotoSlots({ ownerPhotoCount, inspectionPhotoCount }) {
   const freeSlotCount = Math.min(

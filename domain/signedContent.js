@@ -1,6 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
+import { countAnswers } from './answers.js';
 import { sortFindingsBySeverity } from './findings.js';
 import { getReportNumber } from './inspections.js';
 
@@ -78,6 +79,29 @@ export function buildSignedContent({
 /** Returns the reviewed `content` with the signature, `completedAt` and the IANA `timeZone`. */
 export function addSignature(content, { signerName, strokes, completedAt, timeZone }) {
   return { ...content, completedAt, timeZone, signature: { signerName, strokes } };
+}
+
+/** Returns the fields of the inspection record that its completed `content` determines. */
+export function getCompletionFields(content) {
+  const { answeredCount, ...counts } = countAnswers(content.items);
+  return {
+    status: 'completed',
+    type: content.type,
+    siteId: content.site.id,
+    zoneId: content.zone.id,
+    templateId: content.template.id,
+    templateName: content.template.name,
+    templateVersion: content.template.version,
+    equipmentId: content.equipmentId,
+    remarks: content.remarks,
+    startedAt: content.startedAt,
+    completedAt: content.completedAt,
+    signerName: content.signature.signerName,
+    ...counts,
+    noncompliantItemIds: content.items
+      .filter((item) => item.answer.value === 'noncompliant')
+      .map((item) => item.id),
+  };
 }
 
 /** Returns the hexadecimal SHA-256 of the `signedContent` JSON string. */

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH } from './limits.js';
 
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
-// Matches exactly one UTF-16 unit, so a complete surrogate pair does not match.
-const FORBIDDEN_CHARACTER_PATTERN = /^[\u0000-\u0008\u000B-\u001F\u007F-\u009F\uD800-\uDFFF]$/;
+// A control character other than tab and line feed, or half a surrogate pair.
+const FORBIDDEN_CHARACTER_PATTERN =
+  /[\u0000-\u0008\u000B-\u001F\u007F-\u009F]|[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?<![\uD800-\uDBFF])[\uDC00-\uDFFF]/g;
 // Zero-width spaces and direction marks, which arrive unseen in pasted text.
 const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 // Joiners and soft hyphens belong inside words and emoji, but show nothing on their own.
@@ -13,9 +14,12 @@ const BLANK_TEXT_PATTERN = /^[\s\u00AD\u200C\u200D]*$/;
 
 /** Converts line breaks to `\n` and removes lone surrogates and control characters except tab. */
 export function sanitizeText(text) {
-  return Array.from(text.replace(LINE_BREAK_PATTERN, '\n'))
-    .filter((character) => !FORBIDDEN_CHARACTER_PATTERN.test(character))
-    .join('');
+  return text.replace(LINE_BREAK_PATTERN, '\n').replace(FORBIDDEN_CHARACTER_PATTERN, '');
+}
+
+/** Returns true if `text` has a control character other than tab and line feed, or a lone surrogate. */
+export function hasForbiddenCharacter(text) {
+  return text.search(FORBIDDEN_CHARACTER_PATTERN) !== -1;
 }
 
 function isBlank(text) {
@@ -36,6 +40,11 @@ export function normalizeLine(text) {
 /** Returns the number of Unicode code points in `text`. */
 export function countCharacters(text) {
   return Array.from(text).length;
+}
+
+/** Returns true if `text` has more than `length` code points, each of one or two UTF-16 units. */
+export function isLongerThan(text, length) {
+  return text.length > length && (text.length > length * 2 || countCharacters(text) > length);
 }
 
 /** Returns `text` in lower case and without accents, for searching and sorting. */
