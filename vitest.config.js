@@ -24,7 +24,7 @@ export default defineConfig({
       'mobile/{api,database,operations,sync}/**/*.test.js',
       'server/src/**/*.test.js',
       'dev/**/*.test.js',
-      'test/{browser,bundles,report}/**/*.test.js',
+      'test/{browser,bundles,contract,report,sync}/**/*.test.js',
     ],
     setupFiles: ['test/setupVitest.js'],
     testTimeout: 30_000,

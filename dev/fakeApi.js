@@ -1,72 +1,50 @@
-import { codeRequestSchema, verifyRequestSchema } from '@rondalog/domain/auth.js';
+import { createHttpAdapter } from './fakeApi/httpAdapter.js';
+import { handleRequest } from './fakeApi/router.js';
+import { addTeamRecords } from './fakeApi/teamStore.js';
 
-function createErrorReply(statusCode, errorCode) {
-  return { status: statusCode, data: { statusCode, errorCode, message: errorCode } };
+const DEFAULT_DELAY_MS = 4000;
+
+async function readBlobPart(blob) {
+  return new Uint8Array(await blob.arrayBuffer());
 }
 
 /**
- * Returns the API in memory, behind an axios `httpAdapter`. `addTeam({ team, users, templates })`
- * fills it, and `getSignInCode(email)` reads the code that the real server would have emailed.
+ * Returns the API in memory, behind an axios `httpAdapter` that resolves for every HTTP status.
+ * docs/services.md describes the other members. The options adapt it to a platform:
+ * - `readFilePart(part)`: resolves to the Uint8Array of a FormData's file part;
+ * - `fileStore`: holds uploaded bytes by SHA-256, with a Map's `get` and `set`, which may be async;
+ * - `onWrite()`: is awaited before the reply to each request other than a GET.
  */
-export function createFakeApi() {
-  const teamRecords = [];
-  const codesByEmail = new Map();
-  const usersByAccessToken = new Map();
-  const usersByRefreshToken = new Map();
+export function createFakeApi({
+  readFilePart = readBlobPart,
+  fileStore = new Map(),
+  onWrite,
+} = {}) {
+  const switches = { slow: false, offline: false, refusing: false, delayMs: DEFAULT_DELAY_MS };
+  // Plain JSON, so that a backup is one string.
+  let database = { teamStores: {}, sessions: [], signInCodes: [] };
 
-  function createSessionReply(user) {
-    const accessToken = crypto.randomUUID();
-    const refreshToken = crypto.randomUUID();
-    usersByAccessToken.set(accessToken, user);
-    usersByRefreshToken.set(refreshToken, user);
-    return { status: 200, data: { accessToken, refreshToken, user } };
+  async function sendRequest(request) {
+    const response = await handleRequest(request, { database, fileStore, switches });
+    if (request.method !== 'GET') {
+      await onWrite?.();
+    }
+    return response;
   }
 
-  const routes = {
-    'POST /auth/code'({ body }) {
-      const code = String(Math.floor(Math.random() * 1e6)).padStart(6, '0');
-      codesByEmail.set(codeRequestSchema.parse(body).email, code);
-      return { status: 204 };
-    },
-    'POST /auth/verify'({ body }) {
-      const { email, code } = verifyRequestSchema.parse(body);
-      const user = teamRecords.flatMap(({ users }) => users).find((user) => user.email === email);
-      if (!user || codesByEmail.get(email) !== code) {
-        return createErrorReply(401, 'invalid_code');
-      }
-      codesByEmail.delete(email);
-      return createSessionReply(user);
-    },
-    'POST /auth/refresh'({ body }) {
-      const user = usersByRefreshToken.get(body.refreshToken);
-      return user ? createSessionReply(user) : createErrorReply(401, 'invalid_token');
-    },
-    'POST /auth/sign-out'({ body }) {
-      usersByRefreshToken.delete(body.refreshToken);
-      return { status: 204 };
-    },
-    'GET /sync'({ user }) {
-      if (!user) {
-        return createErrorReply(401, 'invalid_token');
-      }
-      const { team, users, templates } = teamRecords.find(({ team }) => team.id === user.teamId);
-      const serverTime = new Date().toISOString();
-      const serverChanges = { teams: [team], users, templates };
-      return {
-        status: 200,
-        data: { serverChanges, nextCursor: serverTime, hasMore: false, serverTime },
-      };
-    },
-  };
-
   return {
-    addTeam: (records) => teamRecords.push(records),
-    getSignInCode: (email) => codesByEmail.get(email),
-    expireAccessTokens: () => usersByAccessToken.clear(),
-    expireRefreshTokens: () => usersByRefreshToken.clear(),
-    async httpAdapter({ method, url, headers, data }) {
-      const user = usersByAccessToken.get(headers.Authorization?.replace('Bearer ', ''));
-      return routes[`${method.toUpperCase()} ${url}`]({ user, body: data && JSON.parse(data) });
+    switches,
+    httpAdapter: createHttpAdapter({ sendRequest, switches, readFilePart }),
+    addTeam: (records) => addTeamRecords(database, records),
+    getSignInCode: (email) => database.signInCodes.findLast((entry) => entry.email === email)?.code,
+    getLatestSignInCode: () => database.signInCodes.at(-1) ?? null,
+    expireAccessTokens: () =>
+      database.sessions.forEach((session) => session.accessTokens.splice(0)),
+    expireRefreshTokens: () =>
+      database.sessions.forEach((session) => session.refreshTokens.splice(0)),
+    createBackup: () => JSON.stringify(database),
+    restoreBackup(backup) {
+      database = JSON.parse(backup);
     },
   };
 }

@@ -27,6 +27,13 @@ export const pushRequestSchema = z
     error: `must not exceed ${MAX_RECORDS_PER_REQUEST} in one request`,
   });
 
+export const pullQuerySchema = z.object({
+  since: allowNull(utcTimestampField),
+  checkpointId: allowNull(idField),
+});
+
+export const auditQuerySchema = z.object({ entityId: idField });
+
 function createChangesSchema(entityTypes) {
   return z.object(mapEntityTypes(entityTypes, (entityType) => z.array(RECORD_SCHEMAS[entityType])));
 }

@@ -1,0 +1,31 @@
+/** A route throws this to reply with `{ statusCode, errorCode, message }`. */
+export class HttpError extends Error {
+  constructor(statusCode, errorCode, message) {
+    super(message);
+    this.statusCode = statusCode;
+    this.errorCode = errorCode;
+  }
+}
+
+/** Something that the user may not see gets the same reply as something that does not exist. */
+export function assertFound(isFound) {
+  if (!isFound) {
+    throw new HttpError(404, 'not_found', 'Not Found');
+  }
+}
+
+/** Returns `input` parsed by the zod `schema`, or throws a 400 that names each invalid field. */
+export function parseRequest(schema, input) {
+  const { success, data, error } = schema.safeParse(input);
+  if (!success) {
+    const reasons = error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+    throw new HttpError(400, 'invalid_request', reasons.join('; '));
+  }
+  return data;
+}
+
+export const SWITCH_REFUSAL = {
+  statusCode: 403,
+  errorCode: 'forbidden',
+  message: 'The "refusing" switch of the fake API is on',
+};

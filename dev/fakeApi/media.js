@@ -1,0 +1,87 @@
+import { canSeeInspection } from '@rondalog/domain/permissions.js';
+import {
+  buildUploadedPhoto,
+  canDownloadPhoto,
+  checkUpload,
+  fileUploadSchema,
+  MIME_TYPES,
+  photoUploadSchema,
+} from '@rondalog/domain/sync/uploads.js';
+
+import { assertFound, HttpError, parseRequest, SWITCH_REFUSAL } from './errors.js';
+import { validateFile } from './fileValidation.js';
+import { createRandomId } from './random.js';
+import { assertCheckpointKnown, getLatestCheckpointId, writeRecords } from './teamStore.js';
+
+function findPhotoOwner(store, { ownerType, ownerId, inspectionId }) {
+  return ownerType === 'answer'
+    ? store.inspections[inspectionId ?? store.answers[ownerId]?.inspectionId]
+    : store.findings[ownerId];
+}
+
+function assertUploadAllowed({ user, switches }, owner) {
+  const refusal = switches.refusing ? SWITCH_REFUSAL : checkUpload(user, owner);
+  if (refusal) {
+    throw new HttpError(refusal.statusCode, refusal.errorCode, refusal.message);
+  }
+}
+
+/** Stores the bytes before any row is read, so that the rest of an upload is one synchronous step. */
+async function receiveFile({ fileBytes, fileStore }, fileType) {
+  const file = validateFile(fileBytes, fileType);
+  await fileStore.set(file.sha256, fileBytes);
+  return file;
+}
+
+function buildUploadReply(store, { remotePath }) {
+  return { body: { remotePath, checkpointId: getLatestCheckpointId(store) } };
+}
+
+export async function uploadPhoto(context) {
+  const { store, fields } = context;
+  const upload = parseRequest(photoUploadSchema, fields);
+  const file = await receiveFile(context, 'photo');
+  assertCheckpointKnown(store, upload.checkpointId);
+  const id = upload.id ?? createRandomId();
+  const stored = store.photos[id];
+  const owner = findPhotoOwner(store, stored ?? upload);
+  assertUploadAllowed(context, owner);
+  if (!stored?.remotePath) {
+    const photo = buildUploadedPhoto({
+      upload: { ...upload, id },
+      file: { ...file, remotePath: `/photos/${id}` },
+      owner,
+      tombstone: stored,
+      isSigned: store.signedIds.includes(id),
+      receivedAt: new Date().toISOString(),
+    });
+    writeRecords(store, { photos: [photo] });
+  }
+  return buildUploadReply(store, store.photos[id]);
+}
+
+export async function uploadFile(context) {
+  const { store, fields } = context;
+  const { checkpointId, ...upload } = parseRequest(fileUploadSchema, fields);
+  const { sha256 } = await receiveFile(context, upload.fileType);
+  assertCheckpointKnown(store, checkpointId);
+  const id = upload.id ?? createRandomId();
+  const stored = store.files[id];
+  assertUploadAllowed(context, store.inspections[(stored ?? upload).inspectionId]);
+  if (!stored) {
+    writeRecords(store, { files: [{ ...upload, id, sha256, remotePath: `/files/${id}` }] });
+  }
+  return buildUploadReply(store, store.files[id]);
+}
+
+export async function downloadPhoto({ store, fileStore, user, id }) {
+  const photo = store.photos[id];
+  assertFound(photo?.remotePath && canDownloadPhoto(user, photo, findPhotoOwner(store, photo)));
+  return { bytes: await fileStore.get(photo.sha256), mimeType: MIME_TYPES.photo };
+}
+
+export async function downloadFile({ store, fileStore, user, id }) {
+  const file = store.files[id];
+  assertFound(file?.remotePath && canSeeInspection(user, store.inspections[file.inspectionId]));
+  return { bytes: await fileStore.get(file.sha256), mimeType: MIME_TYPES[file.fileType] };
+}

@@ -1,0 +1,114 @@
+import { MAX_RECORDS_PER_REQUEST } from '@rondalog/domain/limits.js';
+import { canSeeInspection } from '@rondalog/domain/permissions.js';
+import { decidePush } from '@rondalog/domain/sync/decidePush.js';
+import { pullQuerySchema, pushRequestSchema } from '@rondalog/domain/sync/messages.js';
+import { parsePush } from '@rondalog/domain/sync/parsePush.js';
+import { listIdsToRead, PUSH_READ_ORDER } from '@rondalog/domain/sync/pushReads.js';
+import {
+  EDITABLE_ENTITY_TYPES,
+  mapEntityTypes,
+  PULLED_ENTITY_TYPES,
+  toRecord,
+} from '@rondalog/domain/sync/records.js';
+import { getRestrictingInspectionId } from '@rondalog/domain/sync/visibility.js';
+
+import { assertFound, parseRequest, SWITCH_REFUSAL } from './errors.js';
+import { assertCheckpointKnown, getLatestCheckpointId, writeRecords } from './teamStore.js';
+
+function getReplyFields(store) {
+  return { checkpointId: getLatestCheckpointId(store), serverTime: new Date().toISOString() };
+}
+
+function countLocationReferences(store) {
+  const referenceCounts = new Map();
+  const records = [...Object.values(store.inspections), ...Object.values(store.findings)];
+  for (const { siteId, zoneId } of records.filter((record) => !record.deletedAt)) {
+    for (const id of [siteId, zoneId]) {
+      referenceCounts.set(id, (referenceCounts.get(id) ?? 0) + 1);
+    }
+  }
+  return referenceCounts;
+}
+
+/** Reads only the rows that the server would read, so that a missing read fails here too. */
+function readStoredRecords(store, records) {
+  const stored = {
+    signedIds: new Set(store.signedIds),
+    referenceCounts: countLocationReferences(store),
+  };
+  for (const entityType of PUSH_READ_ORDER) {
+    const ids = listIdsToRead(entityType, records, stored);
+    const rows = ids.flatMap((id) => store[entityType][id] ?? []);
+    stored[entityType] = new Map(rows.map((row) => [row.id, toRecord(entityType, row)]));
+  }
+  return stored;
+}
+
+/** AuditEvents stay, because the server forbids none. */
+function refuseEditableRecords({ records, refused }) {
+  const refusals = EDITABLE_ENTITY_TYPES.flatMap((entityType) =>
+    records[entityType].map(({ id }) => ({ entityType, id, ...SWITCH_REFUSAL })),
+  );
+  return {
+    records: { ...records, ...mapEntityTypes(EDITABLE_ENTITY_TYPES, () => []) },
+    refused: [...refused, ...refusals],
+  };
+}
+
+export function pushChanges({ store, user, body, switches }) {
+  const request = parseRequest(pushRequestSchema, body);
+  assertCheckpointKnown(store, request.checkpointId);
+  const push = switches.refusing ? refuseEditableRecords(parsePush(request)) : parsePush(request);
+  const decision = decidePush({
+    user,
+    push,
+    stored: readStoredRecords(store, push.records),
+    receivedAt: new Date().toISOString(),
+  });
+
+  const auditEvents = decision.auditEvents.filter(({ id }) => !store.auditEvents[id]);
+  writeRecords(store, { ...decision.writes, auditEvents });
+  store.signedIds = store.signedIds.concat(decision.signedIds);
+  for (const answer of Object.values(store.answers)) {
+    if (decision.finishedInspectionIds.includes(answer.inspectionId)) {
+      delete store.answers[answer.id];
+    }
+  }
+  return { status: decision.statusCode, body: { ...decision.reply, ...getReplyFields(store) } };
+}
+
+function listVisibleChanges({ store, user }, sinceMs) {
+  return PULLED_ENTITY_TYPES.flatMap((entityType) =>
+    Object.values(store[entityType])
+      .filter((row) => row.cursorMs > sinceMs)
+      .map((row) => ({ entityType, row })),
+  )
+    .filter(({ entityType, row }) => {
+      const inspectionId = getRestrictingInspectionId(entityType, row);
+      return inspectionId === null || canSeeInspection(user, store.inspections[inspectionId]);
+    })
+    .sort((first, second) => first.row.cursorMs - second.row.cursorMs);
+}
+
+export function pullChanges({ store, user, query }) {
+  const { since, checkpointId } = parseRequest(pullQuerySchema, query);
+  assertCheckpointKnown(store, checkpointId);
+  const changes = listVisibleChanges({ store, user }, since === null ? 0 : Date.parse(since));
+  const page = changes.slice(0, MAX_RECORDS_PER_REQUEST);
+  const hasMore = changes.length > page.length;
+
+  const serverChanges = mapEntityTypes(PULLED_ENTITY_TYPES, () => []);
+  for (const { entityType, row } of page) {
+    serverChanges[entityType].push(toRecord(entityType, row));
+  }
+  const nextCursor = new Date(hasMore ? page.at(-1).row.cursorMs : store.latestCursorMs);
+  return {
+    body: { serverChanges, nextCursor, hasMore, role: user.role, ...getReplyFields(store) },
+  };
+}
+
+export function getSignedContent({ store, user, id }) {
+  const inspection = store.inspections[id];
+  assertFound(inspection?.signedContent && canSeeInspection(user, inspection));
+  return { body: { signedContent: inspection.signedContent } };
+}

@@ -1,0 +1,45 @@
+import { emailSchema } from '@rondalog/domain/auth.js';
+import { isSupervisor } from '@rondalog/domain/permissions.js';
+import { toRecord } from '@rondalog/domain/sync/records.js';
+import { userSchema } from '@rondalog/domain/team.js';
+
+import { assertFound, HttpError, parseRequest } from './errors.js';
+import { createRandomId } from './random.js';
+import { findUserByEmail, writeRecords } from './teamStore.js';
+
+const newUserSchema = userSchema
+  .pick({ displayName: true, role: true })
+  .extend({ email: emailSchema });
+const userChangesSchema = userSchema
+  .pick({ displayName: true, role: true, active: true })
+  .partial();
+
+function assertSupervisor(user) {
+  if (!isSupervisor(user)) {
+    throw new HttpError(403, 'supervisor_required', 'Only a supervisor may change a user');
+  }
+}
+
+export function createUser({ database, store, user, body }) {
+  assertSupervisor(user);
+  const fields = parseRequest(newUserSchema, body);
+  if (findUserByEmail(database, fields.email)) {
+    throw new HttpError(409, 'duplicate_email', `email: ${fields.email} already belongs to a user`);
+  }
+  const member = { ...fields, id: createRandomId(), teamId: user.teamId, active: true };
+  writeRecords(store, { users: [member] });
+  return { status: 201, body: member };
+}
+
+export function updateUser({ store, user, id, body }) {
+  assertSupervisor(user);
+  const changes = parseRequest(userChangesSchema, body);
+  assertFound(Object.hasOwn(store.users, id));
+  const member = { ...toRecord('users', store.users[id]), ...changes };
+  const members = Object.values({ ...store.users, [id]: member });
+  if (!members.some((candidate) => candidate.active && isSupervisor(candidate))) {
+    throw new HttpError(409, 'last_supervisor', 'The team must keep an active supervisor');
+  }
+  writeRecords(store, { users: [member] });
+  return { body: member };
+}

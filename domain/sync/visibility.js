@@ -1,0 +1,27 @@
+// A team sees all of its records, except those that belong to an inspection.
+import { canSeeInspection, isSupervisor } from '../permissions.js';
+
+/** Returns the id of the inspection whose viewers alone may see `record`, or null if the team may. */
+export function getRestrictingInspectionId(entityType, record) {
+  if (entityType === 'inspections') {
+    return record.id;
+  }
+  return entityType === 'answers' || record.ownerType === 'answer' ? record.inspectionId : null;
+}
+
+/**
+ * `inspections` and `findings` are Maps by id, with those that the event's `entityId` and `parentId`
+ * name. An event can arrive before its inspection; until then no other inspector sees it.
+ */
+export function canSeeAuditEvent(user, auditEvent, { inspections, findings }) {
+  const { entityType, entityId, parentId, userId } = auditEvent;
+  const isRestricted =
+    entityType === 'inspections' ||
+    entityType === 'answers' ||
+    (entityType === 'photos' && !findings.has(parentId));
+  if (!isRestricted || isSupervisor(user)) {
+    return true;
+  }
+  const inspection = inspections.get(entityType === 'inspections' ? entityId : parentId);
+  return inspection ? canSeeInspection(user, inspection) : userId === user.id;
+}
