@@ -5,46 +5,64 @@ import { AccessibilityInfo, Keyboard } from 'react-native';
 import { ConfirmModal } from '../components/modal/ConfirmModal.js';
 import { ErrorBanner } from '../components/ui/ErrorBanner.js';
 import { formatError } from '../format/errors.js';
+import { createConfirmationActions, createFailureActions } from './feedbackActions.js';
 
 const FeedbackContext = createContext(null);
+
+/** Shows the latest message. Its buttons act on all of `failures` that have that message. */
+function FailureBanner({ failures, actions }) {
+  const { message } = failures.at(-1);
+  const retryableFailures = failures.filter(
+    (failure) => failure.message === message && failure.onRetry,
+  );
+  const retryFailures = () => retryableFailures.forEach(actions.retryFailure);
+  return (
+    <ErrorBanner
+      message={message}
+      onRetry={retryableFailures.length > 0 ? retryFailures : undefined}
+      onDismiss={() => actions.dismissFailures(message)}
+    />
+  );
+}
 
 export function FeedbackProvider({ children }) {
   const { t } = useTranslation();
   const [confirmation, setConfirmation] = useState(null);
-  const [banner, setBanner] = useState(null);
+  const [failures, setFailures] = useState([]);
+  const [confirmationActions] = useState(() => createConfirmationActions(setConfirmation));
+  const [failureActions] = useState(() => createFailureActions(setFailures));
 
   const feedback = useMemo(
     () => ({
       requestConfirmation(modalProps) {
         Keyboard.dismiss();
-        return new Promise((resolve) => setConfirmation({ modalProps, resolve }));
+        return confirmationActions.requestConfirmation(modalProps);
       },
-      showError(error, onRetry) {
+      showError(error, { key, onRetry } = {}) {
         const message = formatError(t, error);
         AccessibilityInfo.announceForAccessibility(message);
-        setBanner({ message, onRetry });
+        failureActions.addFailure({ message, key, onRetry });
       },
+      clearError: failureActions.clearFailure,
     }),
-    [t],
+    [t, confirmationActions, failureActions],
   );
-
-  function answerConfirmation(isConfirmed) {
-    setConfirmation(null);
-    confirmation.resolve(isConfirmed);
-  }
 
   return (
     <FeedbackContext value={feedback}>
       {children}
-      {banner && <ErrorBanner {...banner} onDismiss={() => setBanner(null)} />}
-      {confirmation && <ConfirmModal {...confirmation.modalProps} onAnswer={answerConfirmation} />}
+      {failures.length > 0 && <FailureBanner failures={failures} actions={failureActions} />}
+      {confirmation && (
+        <ConfirmModal {...confirmation} onAnswer={confirmationActions.answerConfirmation} />
+      )}
     </FeedbackContext>
   );
 }
 
 /**
  * Returns `requestConfirmation(modalProps)`, which resolves to true if the user confirms a
- * ConfirmModal, and `showError(error, onRetry?)`.
+ * ConfirmModal, `showError(error, { key?, onRetry? })` and `clearError(key)`. An error replaces an
+ * earlier one with the same `key`.
  */
 export function useFeedback() {
   return useContext(FeedbackContext);

@@ -20,9 +20,16 @@ function createSessionActions(services, setState) {
     async signIn(credentials) {
       setState({ status: 'signedIn', session: await sessionManager.startSession(credentials) });
     },
-    async signOut(session, { isExpired = false } = {}) {
+    async signOut(session) {
       await sessionManager.endSession(session);
-      setState({ status: 'signedOut', isExpired });
+      setState({ status: 'signedOut' });
+    },
+    async expireSession(session) {
+      // The server refuses these tokens, and the next sign-in replaces them.
+      await sessionManager
+        .endSession(session)
+        .catch((error) => services.logger.warn('Failed to delete the expired tokens', error));
+      setState({ status: 'signedOut', isExpired: true });
     },
   };
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useServices } from '../context/ServicesContext.js';
-import { useSetAnswerValue } from './drafts.js';
+import { useAutosavedAnswer } from './drafts.js';
 import { useDeleteFindings } from './findings.js';
 import { useOpenFindingEditor } from './navigation.js';
 
@@ -14,7 +14,7 @@ export function useChooseAnswer(inspectionId, item) {
   const { t } = useTranslation();
   const { haptics, logger } = useServices();
   const { requestConfirmation } = useFeedback();
-  const setAnswerValue = useSetAnswerValue(inspectionId, item);
+  const { save: saveAnswer } = useAutosavedAnswer(inspectionId, item);
   const deleteFindings = useDeleteFindings();
   const openFindingEditor = useOpenFindingEditor();
 
@@ -57,6 +57,6 @@ export function useChooseAnswer(inspectionId, item) {
 
   return function chooseAnswer(value) {
     haptics.signalSelection().catch((error) => logger.warn('Haptic feedback failed', error));
-    setAnswerValue.mutate(value, { onSuccess: askAboutFinding });
+    saveAnswer(value, { onSuccess: askAboutFinding });
   };
 }

@@ -86,8 +86,8 @@ export function useGeneralFindings(inspectionId) {
   return useDraftPart(inspectionId, selectGeneralFindings);
 }
 
-/** The mutation's input is the new answer value of `item`, or null to clear it. */
-export function useSetAnswerValue(inspectionId, item) {
+/** The input of `save` is the new answer value of `item`, or null to clear it. */
+export function useAutosavedAnswer(inspectionId, item) {
   const queryClient = useQueryClient();
 
   function updateCachedAnswer(answer) {
@@ -102,6 +102,7 @@ export function useSetAnswerValue(inspectionId, item) {
   }
 
   return useAutosave(
+    `answer/${inspectionId}/${item.id}`,
     (session, value) => setAnswerValue(session, { inspectionId, itemId: item.id, value }),
     { onSuccess: updateCachedAnswer },
   );

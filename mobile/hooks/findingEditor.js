@@ -1,5 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useFocusEffect } from '@react-navigation/native';
 import { findingFieldsSchema } from '@rondalog/domain/findings.js';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,13 +12,52 @@ import { saveFinding } from '../operations/findings.js';
 import { useDeleteFindings } from './findings.js';
 import { useAutosave, useOperation } from './mutations.js';
 import { useCloseScreen } from './navigation.js';
+import { invalidateDatabaseQueries } from './queries.js';
+
+/** Saves the typed fields of `target`. If that fails, it tries again when the screen is left. */
+function useAutosavedFindingDraft(target) {
+  const queryClient = useQueryClient();
+  const { clearError } = useFeedback();
+  const saveKey = `findingDraft/${target.findingId}`;
+  const { save } = useAutosave(saveKey, async (session, { isScreenLeft, ...input }) => {
+    await saveFindingDraftFields(session, input);
+    if (isScreenLeft) {
+      await invalidateDatabaseQueries(queryClient);
+    }
+  });
+  const failedInputRef = useRef(null);
+
+  function saveFields(fields) {
+    const input = { target, fields };
+    function keepFailedInput() {
+      failedInputRef.current = input;
+    }
+    failedInputRef.current = null;
+    save(input, { onError: keepFailedInput });
+  }
+
+  function forgetFailure() {
+    failedInputRef.current = null;
+    clearError(saveKey);
+  }
+
+  const retryFailure = useCallback(() => {
+    if (failedInputRef.current) {
+      save({ ...failedInputRef.current, isScreenLeft: true });
+    }
+  }, [save]);
+
+  useFocusEffect(useCallback(() => retryFailure, [retryFailure]));
+
+  return { saveFields, forgetFailure };
+}
 
 /** Returns the Finding Editor's form `control` and actions. `form` comes from useFindingForm. */
 export function useFindingEditor(target, form) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
-  const closeOnSuccess = { onSuccess: useCloseScreen() };
-  const draftMutation = useAutosave(saveFindingDraftFields);
+  const closeScreen = useCloseScreen();
+  const draft = useAutosavedFindingDraft(target);
   const saveMutation = useOperation(saveFinding);
   const discardMutation = useOperation(discardFindingChanges);
   const deleteMutation = useDeleteFindings();
@@ -24,6 +66,12 @@ export function useFindingEditor(target, form) {
     defaultValues: form.fields,
   });
   const hasChanges = formState.isDirty || form.hasChanges;
+  const closeOnSuccess = {
+    onSuccess() {
+      draft.forgetFailure();
+      closeScreen();
+    },
+  };
 
   async function cancelEditing() {
     const isConfirmed =
@@ -55,7 +103,7 @@ export function useFindingEditor(target, form) {
   return {
     control,
     isSaving: saveMutation.isPending,
-    saveDraft: () => draftMutation.mutate({ target, fields: getValues() }),
+    saveDraft: () => draft.saveFields(getValues()),
     submitFinding: handleSubmit((fields) =>
       saveMutation.mutate({ target, fields }, closeOnSuccess),
     ),

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
@@ -33,7 +33,7 @@ export function useOldestInspectionTime() {
 /** `data` is `{ openCount, overdueCount, hasSites, recentInspections }`. */
 export function useHomeSummary(today) {
   const { userId } = useSession();
-  return useDatabaseQuery(['homeSummary', today], async (database) => ({
+  const loadSummary = async (database) => ({
     ...(await countTrackedFindings(database, await getUser(database, userId), today)),
     hasSites: await hasActiveSites(database),
     recentInspections: await listInspections(
@@ -41,7 +41,10 @@ export function useHomeSummary(today) {
       { status: 'completed' },
       RECENT_INSPECTIONS_PAGE,
     ),
-  }));
+  });
+  return useDatabaseQuery(['homeSummary', today], loadSummary, {
+    placeholderData: keepPreviousData,
+  });
 }
 
 /** `data` is `{ sites, templates, lastSiteId }`. */

@@ -1,13 +1,13 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useCallback, useId, useRef } from 'react';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useSession } from '../context/SessionContext.js';
 import { invalidateDatabaseQueries } from './queries.js';
 
 /**
- * Like useMutation, but `mutate` does nothing while an earlier call is running. `isPending` alone
- * would not stop a double tap, because it changes only with the next render.
+ * Like useMutation, but `mutate` and `reset` do nothing while an earlier call is running.
+ * `isPending` alone would not stop a double tap, because it changes only with the next render.
  */
 export function useExclusiveMutation({ onSettled, ...options }) {
   const isRunningRef = useRef(false);
@@ -26,41 +26,63 @@ export function useExclusiveMutation({ onSettled, ...options }) {
     }
   }
 
-  return { ...mutation, mutate: mutateIfIdle };
+  // Resetting a running mutation would drop its result and its callbacks.
+  function resetIfIdle() {
+    if (!isRunningRef.current) {
+      mutation.reset();
+    }
+  }
+
+  return { ...mutation, mutate: mutateIfIdle, reset: resetIfIdle };
 }
 
 /**
  * Returns an exclusive mutation that runs `operation(session, input)` and reloads the screen's
- * data. A failure shows in the error banner, unless `options.onError` handles it.
+ * data. A failure shows in the error banner until the next call, unless `options.onError` is set.
  */
 export function useOperation(operation, options) {
   const session = useSession();
   const queryClient = useQueryClient();
-  const { showError } = useFeedback();
+  const { showError, clearError } = useFeedback();
+  const errorKey = useId();
   return useExclusiveMutation({
-    mutationFn: (input) => operation(session, input),
-    onError: (error) => showError(error),
+    mutationFn(input) {
+      clearError(errorKey);
+      return operation(session, input);
+    },
+    onError: (error) => showError(error, { key: errorKey }),
     onSettled: () => invalidateDatabaseQueries(queryClient),
     ...options,
   });
 }
 
 /**
- * Returns a mutation for an `operation` that runs at each tap or keystroke. No call is dropped and
- * no query reloads. A failure shows in the error banner, unless `options.onError` handles it.
+ * Returns `save(input, callbacks?)` and `isError` for an `operation` that runs at each tap or
+ * keystroke. No call is dropped and no query reloads. A failure shows in the error banner with
+ * Retry, unless `options.onError` is set. `saveKey` names the saved value: a later save of that
+ * value, from any component, withdraws the Retry, which would put an older value over it.
  */
-export function useAutosave(operation, options) {
+export function useAutosave(saveKey, operation, options) {
   const session = useSession();
-  const { showError } = useFeedback();
-  // Retry saves the latest input, so it cannot put an older value over a newer one.
-  const latestInputRef = useRef(undefined);
-  const mutation = useMutation({
-    mutationFn(input) {
-      latestInputRef.current = input;
-      return operation(session, input);
+  const { showError, clearError } = useFeedback();
+  const { mutate, isError } = useMutation({
+    mutationKey: [saveKey],
+    async mutationFn({ input }) {
+      const result = await operation(session, input);
+      clearError(saveKey);
+      return result;
     },
-    onError: (error) => showError(error, () => mutation.mutate(latestInputRef.current)),
+    onError(error, call) {
+      showError(error, { key: saveKey, onRetry: () => mutate(call, call.callbacks) });
+    },
     ...options,
   });
-  return mutation;
+  const save = useCallback((input, callbacks) => mutate({ input, callbacks }, callbacks), [mutate]);
+  return { save, isError };
+}
+
+/** Returns the input of the latest unfinished save under `saveKey`, or undefined. */
+export function findPendingSaveInput(queryClient, saveKey) {
+  const filter = { mutationKey: [saveKey], status: 'pending' };
+  return queryClient.getMutationCache().findAll(filter).at(-1)?.state.variables.input;
 }

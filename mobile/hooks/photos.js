@@ -1,4 +1,4 @@
-import { useIsMutating, useQuery } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useSession } from '../context/SessionContext.js';
@@ -6,6 +6,7 @@ import { getPhotoPath } from '../operations/mediaFiles.js';
 import { removePhoto } from '../operations/photos.js';
 import { attachPhotos, pickAndAttachPhotos } from '../operations/pickPhotos.js';
 import { useOperation } from './mutations.js';
+import { invalidateDatabaseQueries } from './queries.js';
 
 const ADD_PHOTOS_KEY = ['addPhotos'];
 
@@ -14,20 +15,37 @@ export function usePhotoUri(photoId) {
   return fileStorage.getUri(getPhotoPath(userId, photoId));
 }
 
-/** Attaches `{ owner, images }`. If some fail, the error banner offers to retry those. */
+/**
+ * Attaches `{ owner, images }`. If some fail, the error banner offers to retry those. The mutation
+ * is not exclusive, because one Retry can cover several picks.
+ */
 export function useAttachImages() {
+  const session = useSession();
+  const queryClient = useQueryClient();
   const { showError } = useFeedback();
-  const mutation = useOperation(attachPhotos, {
+  const { mutate } = useMutation({
     mutationKey: ADD_PHOTOS_KEY,
+    mutationFn: (input) => attachPhotos(session, input),
     onError: (error, { owner }) => offerRetry(error, owner),
+    onSettled: () => invalidateDatabaseQueries(queryClient),
   });
 
   function offerRetry(error, owner) {
     const images = error.details?.failedImages;
-    showError(error, images && (() => mutation.mutate({ owner, images })));
+    showError(error, { onRetry: images && (() => mutate({ owner, images })) });
   }
 
-  return { ...mutation, offerRetry };
+  return { mutate, offerRetry };
+}
+
+function isSameOwner(first, second) {
+  return ['inspectionId', 'itemId', 'findingId'].every((key) => first[key] === second[key]);
+}
+
+/** Returns true while photos are being added to `owner`, or to any owner if it is omitted. */
+export function useIsSavingPhotos(owner) {
+  const predicate = ({ state }) => !owner || isSameOwner(state.variables.owner, owner);
+  return useIsMutating({ mutationKey: ADD_PHOTOS_KEY, predicate }) > 0;
 }
 
 /** Returns the state and actions of the camera and gallery buttons of a photo `owner`. */
@@ -35,6 +53,7 @@ export function usePhotoPicker(owner) {
   const { photoPicker } = useSession();
   const { showError } = useFeedback();
   const attachImages = useAttachImages();
+  const isSaving = useIsSavingPhotos(owner);
   const galleryDenial = useQuery({
     queryKey: ['isGalleryDenied'],
     queryFn: () => photoPicker.isGalleryDenied(),
@@ -49,16 +68,12 @@ export function usePhotoPicker(owner) {
   return {
     isCameraDenied: pick.data === 'denied' && pick.variables.captureSource === 'camera',
     isGalleryAvailable: !galleryDenial.data,
-    isSaving: pick.isPending || attachImages.isPending,
+    isCancelled: pick.data === 'cancelled',
+    isSaving,
     openCamera: () => pick.mutate({ owner, captureSource: 'camera' }),
     openGallery: () => pick.mutate({ owner, captureSource: 'gallery' }),
     openSettings: () => photoPicker.openSettings().catch(showError),
   };
-}
-
-/** Returns true while any screen is still compressing or storing picked photos. */
-export function useIsSavingPhotos() {
-  return useIsMutating({ mutationKey: ADD_PHOTOS_KEY }) > 0;
 }
 
 export function useRemovePhoto() {

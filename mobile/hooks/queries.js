@@ -10,16 +10,17 @@ export const PAGE_SIZE = 30;
 
 /** Reloads the queries of the focused screen. Other screens reload when they regain focus. */
 export function invalidateDatabaseQueries(queryClient) {
-  queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
+  return queryClient.invalidateQueries({ queryKey: [DATABASE_KEY] });
 }
 
 /** Runs `loadData(database)` in one read transaction, while the screen is focused. */
-export function useDatabaseQuery(key, loadData) {
+export function useDatabaseQuery(key, loadData, options) {
   const { database } = useSession();
   return useQuery({
     queryKey: [DATABASE_KEY, ...key],
     queryFn: () => database.transact(loadData),
     enabled: useIsFocused(),
+    ...options,
   });
 }
 

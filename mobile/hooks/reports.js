@@ -15,6 +15,8 @@ export function useReport(inspectionId) {
   const [progress, setProgress] = useState(null);
 
   const mutation = useExclusiveMutation({
+    // A reopened screen waits for a build that is still running, which deletes the stored report.
+    scope: { id: `report/${inspectionId}` },
     async mutationFn({ isRebuild }) {
       setProgress(null);
       const storedReport = isRebuild ? null : await findStoredReport(session, { inspectionId });

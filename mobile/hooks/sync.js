@@ -24,7 +24,7 @@ function useSyncQueryOptions() {
 
 /** Syncs at start, on reconnection, on return to the foreground and periodically. Use it once. */
 export function useAutomaticSync() {
-  const { session, signOut } = useAuthentication();
+  const { session, expireSession } = useAuthentication();
   const { error } = useQuery({
     ...useSyncQueryOptions(),
     refetchOnReconnect: true,
@@ -33,9 +33,9 @@ export function useAutomaticSync() {
 
   useEffect(() => {
     if (error?.code === 'invalid_token') {
-      signOut(session, { isExpired: true });
+      expireSession(session);
     }
-  }, [error, session, signOut]);
+  }, [error, session, expireSession]);
 }
 
 /** Returns the sync query, for its state and `refetch`, without starting a sync. */

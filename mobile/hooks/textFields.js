@@ -4,7 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { deleteSetting, getSetting, setSetting } from '../database/settings.js';
 import { commitText, saveTextDraft } from '../operations/textFields.js';
-import { useAutosave } from './mutations.js';
+import { findPendingSaveInput, useAutosave } from './mutations.js';
 import { invalidateDatabaseQueries, useDatabaseQuery } from './queries.js';
 
 /**
@@ -13,13 +13,18 @@ import { invalidateDatabaseQueries, useDatabaseQuery } from './queries.js';
  */
 export function useAutosavedText(field, storedText) {
   const queryClient = useQueryClient();
-  const [typedText, setTypedText] = useState(null);
+  const saveKey = `text/${field.inspectionId}/${field.itemId}/${field.fieldName}`;
+  // A field that is reopened while its commit is running would start from outdated `storedText`.
+  const [typedText, setTypedText] = useState(
+    () => findPendingSaveInput(queryClient, saveKey)?.text,
+  );
   const uncommittedChangeRef = useRef(null);
-  const { mutate: saveChange, isError: hasSaveError } = useAutosave(
+  const { save: saveChange, isError: hasSaveError } = useAutosave(
+    saveKey,
     async (session, { isCommit, ...change }) => {
       if (isCommit) {
         await commitText(session, change);
-        invalidateDatabaseQueries(queryClient);
+        await invalidateDatabaseQueries(queryClient);
       } else {
         await saveTextDraft(session, change);
       }
@@ -33,9 +38,13 @@ export function useAutosavedText(field, storedText) {
   }
 
   const commitChanges = useCallback(() => {
-    if (uncommittedChangeRef.current) {
-      saveChange({ ...uncommittedChangeRef.current, isCommit: true });
+    const change = uncommittedChangeRef.current;
+    function restoreChange() {
+      uncommittedChangeRef.current = change;
+    }
+    if (change) {
       uncommittedChangeRef.current = null;
+      saveChange({ ...change, isCommit: true }, { onError: restoreChange });
     }
   }, [saveChange]);
 
@@ -52,14 +61,15 @@ export function useUnsubmittedText(key) {
   const settingKey = `unsubmittedText/${key}`;
   const query = useDatabaseQuery([settingKey], (database) => getSetting(database, settingKey));
   // A failure is only logged: submitting the field reports the same error.
-  const { mutate } = useAutosave(
+  const { save } = useAutosave(
+    settingKey,
     ({ database }, text) =>
       text === null ? deleteSetting(database, settingKey) : setSetting(database, settingKey, text),
     { onError: undefined },
   );
   return {
     text: query.isError ? null : query.data,
-    saveText: (text) => mutate(text),
-    discardText: () => mutate(null),
+    saveText: (text) => save(text),
+    discardText: () => save(null),
   };
 }

@@ -1,4 +1,4 @@
-import { DrawerContentScrollView } from '@react-navigation/drawer';
+import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,6 +33,8 @@ export function DrawerContent({ state, descriptors, navigation }) {
   const { t } = useTranslation();
   const profile = useProfile().data;
   const signOut = useSignOut();
+  // A closed drawer is only moved off the screen, so it must be hidden from screen readers.
+  const isClosed = useDrawerStatus() === 'closed';
 
   function openScreen(routeName) {
     navigation.navigate(routeName);
@@ -40,7 +42,7 @@ export function DrawerContent({ state, descriptors, navigation }) {
   }
 
   return (
-    <DrawerContentScrollView contentContainerStyle={styles.content}>
+    <DrawerContentScrollView aria-hidden={isClosed} contentContainerStyle={styles.content}>
       <View style={styles.profile}>{profile && <ProfileHeader {...profile} />}</View>
       <View role="menu" style={styles.entries}>
         {state.routes.map((route, index) => (
