@@ -9,7 +9,7 @@ import { createSessionManager } from '../../../mobile/operations/sessions.js';
 import { pullChanges } from '../../../mobile/sync/pull.js';
 import { buildTeam, buildTemplate, buildUser } from '../../builders.js';
 import { createTestServices, disposeTestServices } from '../../fakes/services.js';
-import { startDraft } from '../../scenarios.js';
+import { answerItems, signDraft, startDraft } from '../../scenarios.js';
 import { monitorCalls, RenderMonitor, runUntilIdle, waitUntilIdle } from './idle.js';
 
 const appStateListeners = new Set();
@@ -63,12 +63,24 @@ export async function createPhoneWithDraft(draftOptions) {
   return { ...phone, draft: await startDraft(phone.context, draftOptions) };
 }
 
-/** Returns a SQLite `connection` that follows the `isKilled` and `hasReadErrors` of `appProcess`. */
+/** Like createPhoneWithDraft, with every item answered Compliant. */
+export async function createPhoneWithAnsweredDraft(draftOptions) {
+  const phone = await createPhoneWithDraft(draftOptions);
+  await answerItems(phone.context, phone.draft);
+  return phone;
+}
+
+/** Like createPhoneWithAnsweredDraft, with the `draft` signed. */
+export async function createPhoneWithCompletedInspection() {
+  const phone = await createPhoneWithAnsweredDraft();
+  await signDraft(phone.context, phone.draft);
+  return phone;
+}
+
+/** Returns a SQLite `connection` that follows the `suspension` and `hasReadErrors` of `appProcess`. */
 function bindToProcess(connection, appProcess) {
   async function callMethod(methodName, parameters) {
-    if (appProcess.isKilled) {
-      await new Promise(() => {});
-    }
+    await appProcess.suspension;
     if (appProcess.hasReadErrors && methodName === 'queryAll') {
       throw new Error('Error code 10: disk I/O error');
     }
@@ -83,7 +95,7 @@ function bindToProcess(connection, appProcess) {
 }
 
 export async function launchApp({ services }) {
-  const appProcess = { isKilled: false, hasReadErrors: false };
+  const appProcess = { suspension: null, hasReadErrors: false };
   const openDatabase = async (fileName) =>
     bindToProcess(await services.openDatabase(fileName), appProcess);
   runningProcess = appProcess;
@@ -91,9 +103,18 @@ export async function launchApp({ services }) {
   await waitUntilIdle();
 }
 
+/** Makes the running app's SQLite calls wait, and returns the function that lets them continue. */
+export function suspendDatabase() {
+  let resumeDatabase;
+  runningProcess.suspension = new Promise((resolve) => {
+    resumeDatabase = resolve;
+  });
+  return resumeDatabase;
+}
+
 /** Ends the process. Unmounting runs the effects' cleanup, but none of it reaches the database. */
 export async function killApp() {
-  runningProcess.isKilled = true;
+  suspendDatabase();
   await screen.unmountAsync();
 }
 

@@ -25,7 +25,7 @@ export function listTexts(pattern, container = getTopLayer()) {
   return container.queryAllByText(pattern).map(getText);
 }
 
-function getLabel({ props }) {
+export function getLabel({ props }) {
   return props['aria-label'] ?? props.accessibilityLabel;
 }
 
@@ -81,7 +81,7 @@ export function getFieldErrors() {
   for (const alert of getTopLayer().queryAllByRole('alert')) {
     // A picker's label continues with its value: "Site: Choose a site".
     const [fieldLabel] = getNearestLabel(alert).split(':');
-    errors[fieldLabel] = listTexts(/./, within(alert)).join(' ');
+    errors[fieldLabel] ??= listTexts(/./, within(alert)).join(' ');
   }
   return errors;
 }
@@ -94,4 +94,10 @@ export function getImageUri(element) {
 
 export function listThumbnailUris(container = screen) {
   return container.queryAllByLabelText(/^Photo \d+ of \d+$/).map(getImageUri);
+}
+
+/** Returns the SVG path data of the signature with `label`, or '' if it has no strokes. */
+export function getDrawnPath(label) {
+  const [path] = screen.getByRole('img', { name: label }).findAllByType('RNSVGPath');
+  return path?.props.d ?? '';
 }

@@ -1,0 +1,176 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildItems, buildTemplate } from '../../builders.js';
+import { getBodyText } from '../../report/html.js';
+import { addSiteWithZone, addTemplate, signDraft } from '../../scenarios.js';
+import { listRows } from '../../storedState.js';
+import {
+  answerItem,
+  chooseOption,
+  drawSignature,
+  enterText,
+  goBackWithSystemControl,
+  openDrawerScreen,
+  pickOption,
+  pressButton,
+  pressButtonRepeatedly,
+  typeText,
+} from '../support/actions.js';
+import { shareReport } from '../support/files.js';
+import { launchFindingEditor, launchReview, launchRunner } from '../support/launch.js';
+import {
+  createPhoneWithAnsweredDraft,
+  createPhoneWithDraft,
+  createSignedInPhone,
+  killAndRelaunchApp,
+  launchApp,
+  setAppState,
+} from '../support/phone.js';
+import {
+  getButton,
+  getItemCard,
+  getLabel,
+  getTextInput,
+  getTitle,
+  listTexts,
+} from '../support/queries.js';
+
+describe('a comment that is being typed', () => {
+  async function backgroundAndKillApp(phone) {
+    await setAppState('background');
+    await killAndRelaunchApp(phone);
+  }
+
+  test.each([
+    ['the header’s Back', () => pressButton('Back')],
+    ['the system’s Back', goBackWithSystemControl],
+    ['the end of a backgrounded process', backgroundAndKillApp],
+  ])('survives %s, with the section, count and answer time', async (_name, leaveRunner) => {
+    const phone = await createPhoneWithDraft({ items: buildItems([1, 1]) });
+    await launchRunner(phone);
+    await pressButton('Next section');
+    await answerItem(2, 'Compliant');
+    phone.services.clock.setTime('2027-01-07T09:30:00.000+01:00');
+    await pressButton('Comment');
+    await typeText('Comment', 'Hinge is loose');
+
+    await leaveRunner(phone);
+    await pressButton('Continue');
+
+    expect(getButton('Section 2 of 2 · Section B')).toBeOnTheScreen();
+    expect(screen.getByText('1/2')).toBeOnTheScreen();
+    expect(getTextInput('Comment')).toHaveDisplayValue('Hinge is loose');
+    expect(getButton('Clear answer from 09:00')).toBeOnTheScreen();
+  });
+});
+
+describe('two quick taps', () => {
+  test('on Start create one draft', async () => {
+    const phone = await createSignedInPhone({ templates: [buildTemplate({ name: 'Boilers' })] });
+    await addSiteWithZone(phone.context);
+    await launchApp(phone);
+    await pressButton('New inspection');
+    await chooseOption('Physical');
+    await pickOption('Site', 'Plant North');
+    await pickOption('Zone', 'Boiler Room');
+    await pickOption('Template', 'Boilers');
+
+    await pressButtonRepeatedly('Start');
+
+    expect(await listRows(phone.context, 'inspections')).toHaveLength(1);
+    expect(getTitle()).toBe('Boiler Room');
+  });
+
+  test('on Save finding create one finding, and close only the editor', async () => {
+    const phone = await createPhoneWithDraft();
+    await launchFindingEditor(phone);
+    await enterText('Description', 'Guard missing');
+    await chooseOption('Low');
+
+    await pressButtonRepeatedly('Save finding');
+
+    expect(await listRows(phone.context, 'findings')).toHaveLength(1);
+    expect(getTitle()).toBe('Boiler Room');
+  });
+
+  test('on Complete sign once, with no error', async () => {
+    const phone = await createPhoneWithAnsweredDraft();
+    await launchReview(phone);
+    await drawSignature();
+
+    await pressButtonRepeatedly('Complete');
+
+    expect(await listRows(phone.context, 'signedContents')).toHaveLength(1);
+    expect(getTitle()).toBe('Report');
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+});
+
+describe('after the template is edited and the site is renamed', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createPhoneWithAnsweredDraft({ items: buildItems([3]) });
+  });
+
+  /** Deletes the first item, reverses the others and renames their section. */
+  async function editTemplateAndRenameSite() {
+    const { template } = phone.draft;
+    const items = template.items
+      .slice(1)
+      .reverse()
+      .map((item, order) => ({ ...item, order, section: 'Renamed section' }));
+    await addTemplate(phone.context, { ...template, version: 2, items });
+    await launchApp(phone);
+    await pressButton('Sites');
+    await pressButton('Rename Plant North');
+    await enterText('Site name', 'Plant South');
+    await pressButton('Save');
+    await openDrawerScreen('Home');
+  }
+
+  test('a draft keeps its items', async () => {
+    await editTemplateAndRenameSite();
+
+    await pressButton('Continue');
+
+    expect(getButton('Section 1 of 1 · Section A')).toBeOnTheScreen();
+    expect(listTexts(/^Item \d$/)).toEqual(['Item 1', 'Item 2', 'Item 3']);
+  });
+
+  test('a report keeps its items and the signed site name', async () => {
+    await signDraft(phone.context, phone.draft);
+    await editTemplateAndRenameSite();
+
+    await pressButton('Boiler Room · Plant South');
+    await pressButton('Report');
+
+    const reportText = getBodyText(await shareReport(phone));
+    expect(reportText).toMatch(/Plant North .* Section A .* Item 1 .* Item 2 .* Item 3/);
+    expect(reportText).not.toMatch(/Plant South|Renamed section/);
+  });
+});
+
+describe('with 1,000 items, 300 in one section', () => {
+  /** Returns a Map from each native element to its props, which are replaced when it re-renders. */
+  function getPropsByElement() {
+    const elements = screen.root.findAll(({ type }) => typeof type === 'string');
+    return new Map(elements.map((element) => [element, element.props]));
+  }
+
+  test('a tap re-renders only its card and the progress bar', async () => {
+    const items = buildItems([300, 175, 175, 175, 175]);
+    await launchRunner(await createPhoneWithDraft({ items }));
+    const previousPropsByElement = getPropsByElement();
+
+    await answerItem(2, 'Compliant');
+
+    const cardElements = getItemCard(2).getAllByLabelText(/./);
+    const otherRenderedLabels = screen
+      .getAllByLabelText(/./, { includeHiddenElements: true })
+      .filter((element) => element.props !== previousPropsByElement.get(element))
+      .filter((element) => !cardElements.includes(element))
+      .map(getLabel);
+    expect(otherRenderedLabels).toEqual(['1 of 1000 answered']);
+  });
+});
