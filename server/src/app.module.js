@@ -1,12 +1,27 @@
 import { Module } from '@nestjs/common';
 import { ConfigModule } from '@nestjs/config';
 
+import { AuditModule } from './audit/audit.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
+import { InspectionsModule } from './inspections/inspections.module.js';
+import { MediaModule } from './media/media.module.js';
 import { SyncModule } from './sync/sync.module.js';
+import { UsersModule } from './users/users.module.js';
 
-@Module({ imports: [DatabaseModule, AuthModule, SyncModule, HealthModule] })
+@Module({
+  imports: [
+    DatabaseModule,
+    AuthModule,
+    SyncModule,
+    InspectionsModule,
+    MediaModule,
+    AuditModule,
+    UsersModule,
+    HealthModule,
+  ],
+})
 export class AppModule {
   /** Returns the root module, whose ConfigService holds the validated `config` and nothing else. */
   static forRoot(config) {

@@ -6,6 +6,8 @@ import { AppModule } from './app.module.js';
 import { ErrorFilter } from './http/error.filter.js';
 import { InvalidRequestException } from './http/exceptions.js';
 
+const IDLE_SOCKET_TIMEOUT_MS = 120_000;
+
 function disableCaching(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
   next();
@@ -22,6 +24,9 @@ export async function createApplication(config) {
     bodyParser: false,
     logger: ['fatal', 'error', 'warn'],
   });
+  // Node's default limit on a whole request would end a slow upload that is still advancing.
+  application.getHttpServer().requestTimeout = 0;
+  application.getHttpServer().setTimeout(IDLE_SOCKET_TIMEOUT_MS);
   application.disable('etag');
   application.disable('x-powered-by');
   application.use(disableCaching);

@@ -6,8 +6,9 @@ import { parseServerConfig } from '../../server/src/config/config.js';
 // eslint-disable-next-line import/namespace -- The parser of this directory rejects decorators.
 import { MailService } from '../../server/src/mail/mail.service.js';
 import { User } from '../../server/src/team/team.entities.js';
-import { createTeam } from '../../server/src/team/teams.js';
-import { buildTeamFields } from './builders.js';
+import { createTeam, createUser } from '../../server/src/team/teams.js';
+import { buildTeamFields, buildUser } from './builders.js';
+import { createClient } from './client.js';
 import { createServerResources } from './serverResources.js';
 
 /**
@@ -19,7 +20,8 @@ export async function startTestServer(environmentOverrides) {
   const config = parseServerConfig({ ...resources.environment, ...environmentOverrides });
   const application = await createApplication(config);
   await application.listen(0, config.HOST);
-  const api = supertest(await application.getUrl());
+  const url = await application.getUrl();
+  const api = supertest(url);
   const manager = application.get(EntityManager);
 
   const postCode = (email) => api.post('/auth/code').send({ email });
@@ -56,6 +58,14 @@ export async function startTestServer(environmentOverrides) {
     fetchCode,
     signIn,
     signInToNewTeam: async () => signIn((await createTestTeam()).supervisor.email),
+    /** Returns a client for the supervisor of a new team. */
+    createTeamClient: async () =>
+      createClient(url, await signIn((await createTestTeam()).supervisor.email)),
+    /** Returns a client for a new user with `role` in the team of `client`. */
+    async createMemberClient(client, role) {
+      const { email } = await createUser(manager, buildUser({ teamId: client.user.teamId, role }));
+      return createClient(url, await signIn(email));
+    },
     waitForDeliveries: () => application.get(MailService).waitForDeliveries(),
     async close() {
       await application.close();

@@ -4,6 +4,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
 import { EntityManager, LessThanOrEqual, MoreThan, Not } from 'typeorm';
 
+import { recordUserEvent } from '../audit/auditEvents.js';
 import { User } from '../team/team.entities.js';
 import { InvalidTokenException } from './auth.exceptions.js';
 import { RefreshToken, Session } from './session.entities.js';
@@ -12,6 +13,12 @@ const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 // Counted from the last refresh, and long because an inspector can be offline for weeks.
 const SESSION_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
 const REFRESH_TOKEN_BYTES = 32;
+
+// Plain SQL, because every request runs it.
+const SELECT_CURRENT_SESSION = `
+  SELECT sessions.id FROM sessions
+  JOIN users ON users."teamId" = sessions."teamId" AND users.id = sessions."userId"
+  WHERE sessions.id = $1 AND users."teamId" = $2 AND users.id = $3 AND role = $4 AND active`;
 
 function hashToken(refreshToken) {
   return createHash('sha256').update(refreshToken).digest('hex');
@@ -62,6 +69,7 @@ export class SessionService {
         createdAt: new Date(),
         expiresAt: getSessionExpiresAt(),
       });
+      await recordUserEvent(transaction, { actor: user, entityId: user.id, action: 'sign_in' });
       return this.#issueTokens(transaction, { user, sessionId, generation: 0 });
     });
   }
@@ -106,11 +114,13 @@ export class SessionService {
       throw new InvalidTokenException('Authorization: the access token is malformed or expired');
     });
     const user = { id: claims.sub, teamId: claims.teamId, role: claims.role };
-    const isCurrent = await this.manager.existsBy(Session, {
-      id: claims.sid,
-      user: { ...user, active: true },
-    });
-    if (!isCurrent) {
+    const sessions = await this.manager.query(SELECT_CURRENT_SESSION, [
+      claims.sid,
+      user.teamId,
+      user.id,
+      user.role,
+    ]);
+    if (sessions.length === 0) {
       throw new InvalidTokenException('Authorization: the access token is revoked');
     }
     return user;

@@ -1,10 +1,17 @@
 import { DataSource } from 'typeorm';
 
+import { AuditEvent } from '../audit/audit.entities.js';
 import { RefreshToken, Session } from '../auth/session.entities.js';
 import { SignInCode, SignInFailure } from '../auth/signInCode.entities.js';
+import { ActionPlan, Finding } from '../findings/finding.entities.js';
+import { Answer, Inspection, SignedRecord } from '../inspections/inspection.entities.js';
+import { Site, Zone } from '../locations/location.entities.js';
+import { InspectionFile, Photo } from '../media/media.entities.js';
+import { Checkpoint } from '../sync/checkpoint.entities.js';
 import { Team, User } from '../team/team.entities.js';
 import { Template } from '../templates/template.entities.js';
 import { CreateTeamsAndSessions1799370910596 } from './migrations/1799370910596-CreateTeamsAndSessions.js';
+import { CreateSyncedRecords1799373007001 } from './migrations/1799373007001-CreateSyncedRecords.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -14,8 +21,27 @@ export function getDataSourceOptions(databaseUrl) {
     url: databaseUrl,
     connectTimeoutMS: CONNECTION_TIMEOUT_MS,
     installExtensions: false,
-    entities: [Team, User, Template, SignInCode, SignInFailure, Session, RefreshToken],
-    migrations: [CreateTeamsAndSessions1799370910596],
+    entities: [
+      Team,
+      User,
+      Template,
+      Site,
+      Zone,
+      Inspection,
+      Answer,
+      SignedRecord,
+      Finding,
+      ActionPlan,
+      Photo,
+      InspectionFile,
+      AuditEvent,
+      Checkpoint,
+      SignInCode,
+      SignInFailure,
+      Session,
+      RefreshToken,
+    ],
+    migrations: [CreateTeamsAndSessions1799370910596, CreateSyncedRecords1799373007001],
   };
 }
 

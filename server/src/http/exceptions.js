@@ -7,7 +7,10 @@ const INVALID_BODY_MESSAGE =
   'body: must be a JSON object, sent with Content-Type: application/json';
 
 function formatRequestIssue(issue) {
-  return issue.path.length === 0 ? INVALID_BODY_MESSAGE : formatIssue(issue);
+  if (issue.path.length > 0) {
+    return formatIssue(issue);
+  }
+  return issue.code === 'invalid_type' ? INVALID_BODY_MESSAGE : `body: ${issue.message}`;
 }
 
 export class InvalidRequestException extends BadRequestException {

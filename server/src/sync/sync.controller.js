@@ -1,16 +1,8 @@
-import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
-import { z } from 'zod';
+import { Bind, Body, Controller, Dependencies, Get, Post, Query, Res } from '@nestjs/common';
+import { pullQuerySchema, pushRequestSchema } from '@rondalog/domain/sync/messages.js';
 
 import { CurrentUser } from '../auth/auth.decorators.js';
 import { SyncService } from './sync.service.js';
-
-const INITIAL_CURSOR = '1970-01-01T00:00:00.000Z';
-
-const pullQuerySchema = z.object({
-  since: z.iso
-    .datetime({ offset: true, error: 'must be an ISO 8601 timestamp, such as a nextCursor value' })
-    .default(INITIAL_CURSOR),
-});
 
 @Controller('sync')
 @Dependencies(SyncService)
@@ -19,9 +11,16 @@ export class SyncController {
     this.syncService = syncService;
   }
 
+  @Post()
+  @Bind(CurrentUser(), Body({ schema: pushRequestSchema }), Res())
+  async pushChanges(user, body, response) {
+    const { statusCode, reply } = await this.syncService.pushChanges(user, body);
+    response.status(statusCode).json(reply);
+  }
+
   @Get()
   @Bind(CurrentUser(), Query({ schema: pullQuerySchema }))
-  pullChanges(user, { since }) {
-    return this.syncService.pullChanges(user, new Date(since));
+  pullChanges(user, query) {
+    return this.syncService.pullChanges(user, query);
   }
 }

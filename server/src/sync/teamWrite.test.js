@@ -14,7 +14,7 @@ beforeAll(async () => {
 
 /** Runs one write and returns its `cursorCount` cursors in epoch milliseconds. */
 function issueCursors(teamId, cursorCount) {
-  return runTeamWrite(server.manager, teamId, (transaction, getNextCursor) =>
+  return runTeamWrite(server.manager, { teamId }, ({ getNextCursor }) =>
     Array.from({ length: cursorCount }, () => getNextCursor().getTime()),
   );
 }
@@ -45,8 +45,8 @@ test('gives an overlapping write its cursor only after the first write commits',
 
   const firstCursor = await runTeamWrite(
     server.manager,
-    team.id,
-    async (transaction, getNextCursor) => {
+    { teamId: team.id },
+    async ({ getNextCursor }) => {
       secondWritePromise = issueCursors(team.id, 1);
       await waitForBlockedQuery(server.manager);
       return getNextCursor().getTime();
@@ -60,7 +60,9 @@ test("does not block another team's write", async () => {
   const { team } = await server.createTeam();
   const { team: otherTeam } = await server.createTeam();
 
-  const cursors = await runTeamWrite(server.manager, team.id, () => issueCursors(otherTeam.id, 1));
+  const cursors = await runTeamWrite(server.manager, { teamId: team.id }, () =>
+    issueCursors(otherTeam.id, 1),
+  );
 
   expect(cursors).toHaveLength(1);
 });

@@ -1,7 +1,12 @@
 import { ROLES } from '@rondalog/domain/team.js';
 import { EntitySchema } from 'typeorm';
 
-import { CURSOR_INDEX, SYNCED_COLUMNS, TIMESTAMP_COLUMN } from '../database/columns.js';
+import {
+  CURSOR_INDEX,
+  SYNCED_COLUMNS,
+  TEAM_FOREIGN_KEY,
+  TIMESTAMP_COLUMN,
+} from '../database/columns.js';
 
 export const USER_EMAIL_CONSTRAINT = 'users_email_unique';
 
@@ -17,6 +22,7 @@ export const Team = new EntitySchema({
     cursorTimestamp: TIMESTAMP_COLUMN,
     // The highest cursorTimestamp among the team's rows in all tables.
     latestCursorTimestamp: TIMESTAMP_COLUMN,
+    latestCheckpointId: { type: 'uuid' },
   },
 });
 
@@ -33,4 +39,5 @@ export const User = new EntitySchema({
   },
   uniques: [{ name: USER_EMAIL_CONSTRAINT, columns: ['email'] }],
   indices: [CURSOR_INDEX],
+  foreignKeys: [TEAM_FOREIGN_KEY],
 });

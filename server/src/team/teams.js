@@ -1,22 +1,38 @@
 import { randomUUID } from 'node:crypto';
 
-import { insertTeamRows } from '../sync/teamWrite.js';
-import { buildStarterTemplates } from '../templates/starterTemplates.js';
-import { Template } from '../templates/template.entities.js';
-import { Team, User, USER_EMAIL_CONSTRAINT } from './team.entities.js';
+import { ConflictException } from '@nestjs/common';
 
-/** Creates and returns an active user. `email` and `displayName` are already normalized. */
-export async function createUser(manager, { teamId, email, displayName, role }) {
-  const user = { id: randomUUID(), teamId, email, displayName, role, active: true };
+import { saveRecords } from '../sync/syncedTables.js';
+import { runTeamWrite } from '../sync/teamWrite.js';
+import { buildStarterTemplates } from '../templates/starterTemplates.js';
+import { Team, USER_EMAIL_CONSTRAINT } from './team.entities.js';
+
+/** Inserts and returns an active user. `email` and `displayName` are already normalized. */
+export async function insertUser(teamWrite, { email, displayName, role }) {
+  const user = {
+    id: randomUUID(),
+    teamId: teamWrite.teamId,
+    email,
+    displayName,
+    role,
+    active: true,
+  };
   try {
-    await insertTeamRows(manager, User, teamId, [user]);
+    await saveRecords(teamWrite, 'users', [user]);
   } catch (error) {
     if (error.constraint === USER_EMAIL_CONSTRAINT) {
-      throw new Error(`email: ${email} already belongs to a user`, { cause: error });
+      throw new ConflictException(`email: ${email} already belongs to a user`, {
+        errorCode: 'duplicate_email',
+      });
     }
     throw error;
   }
   return user;
+}
+
+/** As insertUser, in a write of its own. */
+export function createUser(manager, { teamId, ...fields }) {
+  return runTeamWrite(manager, { teamId }, (teamWrite) => insertUser(teamWrite, fields));
 }
 
 /**
@@ -33,14 +49,13 @@ export function createTeam(manager, { name, language, timeZone, email, displayNa
       ...team,
       cursorTimestamp: createdAt,
       latestCursorTimestamp: createdAt,
+      // The write below replaces it with a logged one.
+      latestCheckpointId: randomUUID(),
     });
-    const supervisor = await createUser(transaction, {
-      teamId: team.id,
-      email,
-      displayName,
-      role: 'supervisor',
+    return runTeamWrite(transaction, { teamId: team.id }, async (teamWrite) => {
+      const supervisor = await insertUser(teamWrite, { email, displayName, role: 'supervisor' });
+      await saveRecords(teamWrite, 'templates', templates);
+      return { team, supervisor, templates };
     });
-    await insertTeamRows(transaction, Template, team.id, templates);
-    return { team, supervisor, templates };
   });
 }

@@ -1,0 +1,19 @@
+import { Bind, Controller, Dependencies, Get, Query } from '@nestjs/common';
+import { auditQuerySchema } from '@rondalog/domain/sync/messages.js';
+
+import { CurrentUser } from '../auth/auth.decorators.js';
+import { AuditService } from './audit.service.js';
+
+@Controller('audit-events')
+@Dependencies(AuditService)
+export class AuditController {
+  constructor(auditService) {
+    this.auditService = auditService;
+  }
+
+  @Get()
+  @Bind(CurrentUser(), Query({ schema: auditQuerySchema }))
+  async listAuditEvents(user, { entityId }) {
+    return { auditEvents: await this.auditService.listAuditEvents(user, entityId) };
+  }
+}

@@ -1,0 +1,27 @@
+import { EntitySchema } from 'typeorm';
+
+import {
+  createForeignKey,
+  LOCAL_TIMESTAMP_COLUMN,
+  TEAM_KEY_COLUMNS,
+  TIMESTAMP_COLUMN,
+} from '../database/columns.js';
+
+/** Append-only. An event can arrive before the record that it describes, or without it. */
+export const AuditEvent = new EntitySchema({
+  name: 'AuditEvent',
+  tableName: 'audit_events',
+  columns: {
+    ...TEAM_KEY_COLUMNS,
+    entityType: { type: 'text' },
+    entityId: { type: 'uuid' },
+    parentId: { type: 'uuid', nullable: true },
+    action: { type: 'text' },
+    fieldChanges: { type: 'json' },
+    at: LOCAL_TIMESTAMP_COLUMN,
+    userId: { type: 'uuid' },
+    receivedAt: TIMESTAMP_COLUMN,
+  },
+  indices: [{ columns: ['entityId'] }, { columns: ['parentId'] }],
+  foreignKeys: [createForeignKey('userId', 'User')],
+});

@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
+import { toLocalTimestamp } from '@rondalog/domain/time.js';
+
+import { buildInsert, buildSelectList, TEAM_FILTER } from '../database/sql.js';
+import { AuditEvent } from './audit.entities.js';
+
+const INSERT_AUDIT_EVENTS = buildInsert(AuditEvent);
+
+const SELECT_AUDIT_EVENTS = `
+  SELECT ${buildSelectList(AuditEvent, [...FIELD_NAMES.auditEvents, 'userId', 'receivedAt'])}
+  FROM audit_events WHERE ("entityId" = $2 OR "parentId" = $2) AND ${TEAM_FILTER}
+  ORDER BY "receivedAt", id`;
+
+/** Inserts `auditEvents` in one statement. An event whose id is already stored is skipped. */
+export async function insertAuditEvents({ manager, teamId }, auditEvents) {
+  if (auditEvents.length > 0) {
+    await manager.query(INSERT_AUDIT_EVENTS, [teamId, JSON.stringify(auditEvents)]);
+  }
+}
+
+/** Records that the user `actor` has just performed `action` on the user `entityId`. */
+export function recordUserEvent(manager, { actor, entityId, action, fieldChanges = {} }) {
+  const now = new Date();
+  const auditEvent = {
+    id: randomUUID(),
+    entityType: 'users',
+    entityId,
+    parentId: null,
+    action,
+    fieldChanges,
+    at: toLocalTimestamp(now.getTime(), 0),
+    userId: actor.id,
+    receivedAt: now.toISOString(),
+  };
+  return insertAuditEvents({ manager, teamId: actor.teamId }, [auditEvent]);
+}
+
+/** Returns the team's events whose `entityId` or `parentId` is `entityId`, oldest first. */
+export async function findAuditEvents({ manager, teamId }, entityId) {
+  const auditEvents = await manager.query(SELECT_AUDIT_EVENTS, [teamId, entityId]);
+  // Sorted here, because PostgreSQL cannot parse a UTC offset of 16 hours or more.
+  return auditEvents.sort((first, second) => Date.parse(first.at) - Date.parse(second.at));
+}

@@ -1,0 +1,85 @@
+import { ANSWER_VALUES } from '@rondalog/domain/answers.js';
+import { INSPECTION_STATUSES } from '@rondalog/domain/inspections.js';
+import { INSPECTION_TYPES } from '@rondalog/domain/templates.js';
+import { EntitySchema } from 'typeorm';
+
+import {
+  createForeignKey,
+  CURSOR_INDEX,
+  DELETABLE_COLUMNS,
+  EDITABLE_COLUMNS,
+  LOCAL_TIMESTAMP_COLUMN,
+  TEAM_FOREIGN_KEY,
+  TEAM_KEY_COLUMNS,
+} from '../database/columns.js';
+
+export const Inspection = new EntitySchema({
+  name: 'Inspection',
+  tableName: 'inspections',
+  columns: {
+    ...DELETABLE_COLUMNS,
+    type: { type: 'enum', enum: INSPECTION_TYPES, enumName: 'inspection_type' },
+    siteId: { type: 'uuid' },
+    zoneId: { type: 'uuid' },
+    // No foreign key: an inspection has its own items, and is valid without its template.
+    templateId: { type: 'uuid' },
+    templateName: { type: 'text' },
+    templateVersion: { type: 'integer' },
+    inspectorId: { type: 'uuid' },
+    status: { type: 'enum', enum: INSPECTION_STATUSES, enumName: 'inspection_status' },
+    startedAt: LOCAL_TIMESTAMP_COLUMN,
+    equipmentId: { type: 'text' },
+    remarks: { type: 'text' },
+    itemCount: { type: 'integer' },
+    // json, not jsonb: the value is only ever written and read whole.
+    items: { type: 'json', nullable: true },
+    completedAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
+    signerName: { type: 'text', nullable: true },
+    contentHash: { type: 'text', nullable: true },
+    // Text, because contentHash is the hash of exactly these bytes.
+    signedContent: { type: 'text', nullable: true },
+    compliantCount: { type: 'integer', nullable: true },
+    noncompliantCount: { type: 'integer', nullable: true },
+    notApplicableCount: { type: 'integer', nullable: true },
+    noncompliantItemIds: { type: 'uuid', array: true, nullable: true },
+  },
+  indices: [CURSOR_INDEX, { columns: ['siteId'] }, { columns: ['zoneId'] }],
+  foreignKeys: [
+    createForeignKey('siteId', 'Site'),
+    createForeignKey('zoneId', 'Zone'),
+    createForeignKey('inspectorId', 'User'),
+  ],
+  checks: [
+    {
+      name: 'inspections_completion_check',
+      expression: `num_nonnulls("completedAt", "signerName", "contentHash", "signedContent") = CASE status WHEN 'completed' THEN 4 ELSE 0 END`,
+    },
+    { name: 'inspections_deletion_check', expression: `status = 'draft' OR "deletedAt" IS NULL` },
+  ],
+});
+
+/** Exists only while its inspection is a draft; a completion embeds the answers. */
+export const Answer = new EntitySchema({
+  name: 'Answer',
+  tableName: 'answers',
+  columns: {
+    ...EDITABLE_COLUMNS,
+    inspectionId: { type: 'uuid' },
+    itemId: { type: 'uuid' },
+    itemTextSnapshot: { type: 'text' },
+    value: { type: 'enum', enum: ANSWER_VALUES, enumName: 'answer_value', nullable: true },
+    comment: { type: 'text' },
+    answeredAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
+  },
+  indices: [CURSOR_INDEX, { columns: ['inspectionId'] }],
+  foreignKeys: [createForeignKey('inspectionId', 'Inspection')],
+  checks: [{ name: 'answers_time_check', expression: '(value IS NULL) = ("answeredAt" IS NULL)' }],
+});
+
+/** The id of a finding or photo that a completion names. That record may not have arrived yet. */
+export const SignedRecord = new EntitySchema({
+  name: 'SignedRecord',
+  tableName: 'signed_records',
+  columns: TEAM_KEY_COLUMNS,
+  foreignKeys: [TEAM_FOREIGN_KEY],
+});

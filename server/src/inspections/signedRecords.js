@@ -1,0 +1,20 @@
+import { buildInsert, buildSelectByIds } from '../database/sql.js';
+import { SignedRecord } from './inspection.entities.js';
+
+const SELECT_SIGNED_IDS = buildSelectByIds(SignedRecord, ['id']);
+const INSERT_SIGNED_IDS = buildInsert(SignedRecord);
+
+/** Returns the Set of those finding and photo `ids` that a completion names. */
+export async function findSignedIds({ manager, teamId }, ids) {
+  if (ids.length === 0) {
+    return new Set();
+  }
+  const rows = await manager.query(SELECT_SIGNED_IDS, [teamId, ids]);
+  return new Set(rows.map(({ id }) => id));
+}
+
+export async function insertSignedIds({ manager, teamId }, ids) {
+  if (ids.length > 0) {
+    await manager.query(INSERT_SIGNED_IDS, [teamId, JSON.stringify(ids.map((id) => ({ id })))]);
+  }
+}

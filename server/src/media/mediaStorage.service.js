@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+
+import { Dependencies, Injectable, StreamableFile } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import { MIME_TYPES } from '@rondalog/domain/sync/uploads.js';
+
+import { FILE_FORMATS } from './fileFormats.js';
+
+const TEMPORARY_DIRECTORY_NAME = 'tmp';
+
+async function syncDirectory(directory) {
+  const directoryHandle = await fs.open(directory);
+  try {
+    await directoryHandle.sync();
+  } finally {
+    await directoryHandle.close();
+  }
+}
+
+/**
+ * The files under MEDIA_DIRECTORY. A `fileKey` is `{ teamId, id, fileType, sha256 }`. The hash is
+ * part of the file's name, so different contents never compete for one path.
+ */
+@Injectable()
+@Dependencies(ConfigService)
+export class MediaStorageService {
+  constructor(configService) {
+    this.mediaDirectory = configService.get('MEDIA_DIRECTORY');
+  }
+
+  /** Returns the result of `callback({ filePath, fileHandle })`, and then removes that file. */
+  async runWithTemporaryFile(teamId, callback) {
+    const directory = path.join(this.mediaDirectory, teamId, TEMPORARY_DIRECTORY_NAME);
+    await fs.mkdir(directory, { recursive: true });
+    const filePath = path.join(directory, randomUUID());
+    const fileHandle = await fs.open(filePath, 'ax+');
+    try {
+      return await callback({ filePath, fileHandle });
+    } finally {
+      await fileHandle.close().finally(() => fs.unlink(filePath));
+    }
+  }
+
+  /** Durably gives the file at `temporaryPath`, whose content is synced, the name of `fileKey`. */
+  async publishFile(temporaryPath, fileKey) {
+    const filePath = this.#getPath(fileKey);
+    // Unlike rename(), link() never replaces a file. An existing one has the same content.
+    await fs.link(temporaryPath, filePath).catch((error) => {
+      if (error.code !== 'EEXIST') {
+        throw error;
+      }
+    });
+    // The team's directory may itself be new.
+    await Promise.all([path.dirname(filePath), this.mediaDirectory].map(syncDirectory));
+  }
+
+  async openFile(fileKey) {
+    const filePath = this.#getPath(fileKey);
+    const { size } = await fs.stat(filePath);
+    const fileHandle = await fs.open(filePath);
+    return new StreamableFile(fileHandle.createReadStream(), {
+      type: MIME_TYPES[fileKey.fileType],
+      length: size,
+    });
+  }
+
+  #getPath({ teamId, id, fileType, sha256 }) {
+    const fileName = `${id}-${sha256}.${FILE_FORMATS[fileType].extension}`;
+    return path.join(this.mediaDirectory, teamId, fileName);
+  }
+}

@@ -1,0 +1,88 @@
+import { decidePush } from '@rondalog/domain/sync/decidePush.js';
+import { parsePush } from '@rondalog/domain/sync/parsePush.js';
+import { listDeletedIds, listIdsToRead, PUSH_READ_ORDER } from '@rondalog/domain/sync/pushReads.js';
+import { EDITABLE_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
+
+import { insertAuditEvents } from '../audit/auditEvents.js';
+import { TEAM_FILTER } from '../database/sql.js';
+import { findSignedIds, insertSignedIds } from '../inspections/signedRecords.js';
+import { findRecords, saveRecords } from './syncedTables.js';
+import { runTeamWrite } from './teamWrite.js';
+
+function buildReferenceSelect(tableName, columnName) {
+  return `
+    SELECT FROM ${tableName}
+    WHERE "${columnName}" = location.id AND "deletedAt" IS NULL AND ${TEAM_FILTER}`;
+}
+
+const COUNT_LOCATION_REFERENCES = `
+  SELECT id, (
+    SELECT count(*)::integer FROM (
+      ${buildReferenceSelect('inspections', 'siteId')} UNION ALL
+      ${buildReferenceSelect('inspections', 'zoneId')} UNION ALL
+      ${buildReferenceSelect('findings', 'siteId')} UNION ALL
+      ${buildReferenceSelect('findings', 'zoneId')}
+    ) AS referencing
+  ) AS "referenceCount"
+  FROM unnest($2::uuid[]) AS location (id)`;
+
+const DELETE_ANSWERS = `DELETE FROM answers WHERE "inspectionId" = ANY ($2) AND ${TEAM_FILTER}`;
+
+async function countLocationReferences({ manager, teamId }, locationIds) {
+  if (locationIds.length === 0) {
+    return new Map();
+  }
+  const rows = await manager.query(COUNT_LOCATION_REFERENCES, [teamId, locationIds]);
+  return new Map(rows.map(({ id, referenceCount }) => [id, referenceCount]));
+}
+
+async function deleteAnswers({ manager, teamId }, inspectionIds) {
+  if (inspectionIds.length > 0) {
+    await manager.query(DELETE_ANSWERS, [teamId, inspectionIds]);
+  }
+}
+
+/** Returns the `stored` parameter of decidePush for the pushed `records`. */
+async function readStoredData(scope, records) {
+  const stored = {};
+  for (const entityType of PUSH_READ_ORDER) {
+    const ids = listIdsToRead(entityType, records, stored);
+    stored[entityType] = await findRecords(scope, entityType, ids);
+  }
+  const { findings, photos, sites, zones } = records;
+  return {
+    ...stored,
+    signedIds: await findSignedIds(scope, listDeletedIds([...findings, ...photos])),
+    referenceCounts: await countLocationReferences(scope, listDeletedIds([...sites, ...zones])),
+  };
+}
+
+async function writeDecision(teamWrite, decision, stored) {
+  for (const entityType of EDITABLE_ENTITY_TYPES) {
+    await saveRecords(teamWrite, entityType, decision.writes[entityType]);
+  }
+  // An inspection that is new to the server has no stored answers.
+  await deleteAnswers(
+    teamWrite,
+    decision.finishedInspectionIds.filter((id) => stored.inspections.has(id)),
+  );
+  await insertSignedIds(teamWrite, decision.signedIds);
+  await insertAuditEvents(teamWrite, decision.auditEvents);
+}
+
+/** Applies the push `body` of `user` in one transaction. Returns `{ statusCode, reply }`. */
+export function applyPush(manager, user, body) {
+  // Validation is the longest step, so it runs before the team row is locked.
+  const push = parsePush(body);
+  const { checkpointId } = body;
+  return runTeamWrite(manager, { teamId: user.teamId, checkpointId }, async (teamWrite) => {
+    const stored = await readStoredData(teamWrite, push.records);
+    const receivedAt = new Date().toISOString();
+    const decision = decidePush({ user, push, stored, receivedAt });
+    await writeDecision(teamWrite, decision, stored);
+    return {
+      statusCode: decision.statusCode,
+      reply: { ...decision.reply, checkpointId: teamWrite.newCheckpointId, serverTime: receivedAt },
+    };
+  });
+}
