@@ -18,6 +18,7 @@ const MODULE_NAMES = [
   'printer',
   'sharing',
   'tokenStorage',
+  'uploader',
 ];
 
 let staticDirectory;
@@ -126,6 +127,14 @@ describe('fileStorage', () => {
     await expect(secondWrite).rejects.toThrow('already exists');
   });
 
+  test('stores bytes', async () => {
+    await callFake('fileStorage.writeBytes', 'copy.pdf', new TextEncoder().encode('abc'));
+
+    expect(await callFake('fileStorage.hashFile', 'copy.pdf')).toBe(
+      await callFake('fileStorage.hashFile', 'reports/1/report.html'),
+    );
+  });
+
   test('rejects an empty source', async () => {
     await expect(callFake('fileStorage.importFile', 'data:,', 'a.jpg')).rejects.toThrow('empty');
   });
@@ -231,4 +240,19 @@ describe('printer and sharing', () => {
 
     await expect(printing).rejects.toThrow('status 400: Expected a text/html body');
   });
+});
+
+test('uploader sends the fields, then the content of the file', async () => {
+  await page.route('**/photos', (route) => route.fulfill({ body: route.request().postData() }));
+  const file = { uri: 'data:,evidence', name: 'photo.jpg', type: 'image/jpeg' };
+
+  const requestBody = await fakes.evaluate(
+    async ({ uploader }, upload) =>
+      (await uploader.uploadFile({ method: 'post', url: '/photos' }, upload)).data,
+    { fields: { ownerType: 'finding' }, file },
+  );
+
+  expect(requestBody).toMatch(
+    /name="ownerType"\s+finding.*name="file"; filename="photo.jpg"\s+Content-Type: image\/jpeg\s+evidence/s,
+  );
 });

@@ -64,6 +64,12 @@ export async function openFileStorage() {
       await createFile(path, new Blob([text], { type: `${mimeType};charset=utf-8` }));
     },
 
+    async writeBytes(path, bytes) {
+      // A tab needs the type to show a PDF; an image's type is detected from its content.
+      const type = path.endsWith('.pdf') ? 'application/pdf' : '';
+      await createFile(path, new Blob([bytes], { type }));
+    },
+
     async hashFile(path) {
       return hashBlob(await readBlob(getUri(path)));
     },

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 
 import { MAX_REPORT_HTML_BYTES } from '@rondalog/domain/limits.js';
@@ -13,9 +14,12 @@ let apiServer;
 let previewServer;
 let client;
 
-/** Starts an API that describes each request in its reply, with status 201. */
+/** Starts an API that returns the body sent to /photos, and describes any other request. */
 async function startEchoServer() {
   const server = express()
+    .post('/photos', express.raw({ type: '*/*', limit: '10mb' }), (request, response) => {
+      response.type('jpeg').send(request.body);
+    })
     .use(express.json(), ({ method, url, headers, body }, response) => {
       response.status(201).json({ method, url, authorization: headers.authorization, body });
     })
@@ -64,6 +68,14 @@ describe('/api', () => {
         body: { name: 'Łódź' },
       },
     });
+  });
+
+  test('forwards a multipart upload and a binary reply unchanged', async () => {
+    const bytes = randomBytes(3_000_000);
+
+    const { body } = await client.post('/api/photos').attach('file', bytes, 'photo.jpg');
+
+    expect(body.includes(bytes)).toBe(true);
   });
 
   test('allows a localhost page to send a bearer token', async () => {

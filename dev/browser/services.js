@@ -9,6 +9,7 @@ import { createPrinter } from './printer.js';
 import { ReportPreview } from './ReportPreview.js';
 import { createSharing } from './sharing.js';
 import { tokenStorage } from './tokenStorage.js';
+import { uploader } from './uploader.js';
 
 const DEFAULT_PREVIEW_PORT = 3001;
 
@@ -29,6 +30,7 @@ export async function createBrowserServices() {
   return {
     ...createDeviceServices(),
     apiUrl: `${previewServerUrl}/api`,
+    uploader,
     tokenStorage,
     fileStorage,
     photoPicker,

@@ -54,6 +54,10 @@ export const fileStorage = {
     await createFile(path, (file) => file.write(text));
   },
 
+  async writeBytes(path, bytes) {
+    await createFile(path, (file) => file.write(bytes));
+  },
+
   async hashFile(path) {
     return getFile(path).digest('SHA-256');
   },

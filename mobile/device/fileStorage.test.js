@@ -123,6 +123,23 @@ describe('writeText', () => {
   });
 });
 
+describe('writeBytes', () => {
+  test('stores the bytes in new directories', async () => {
+    await fileStorage.writeBytes(PATH, Uint8Array.of(0xff, 0xd8, 0x00));
+
+    const storedBytes = await new File(fileStorage.getUri(PATH)).bytes();
+    expect(Array.from(storedBytes)).toEqual([0xff, 0xd8, 0x00]);
+  });
+
+  test('rejects an existing path and keeps its file', async () => {
+    await fileStorage.writeText(PATH, 'evidence');
+
+    await expect(fileStorage.writeBytes(PATH, Uint8Array.of(1))).rejects.toThrow('already exists');
+
+    expect(await readStoredText(PATH)).toBe('evidence');
+  });
+});
+
 describe('hashFile', () => {
   test('gives the native SHA-256 digest', async () => {
     await fileStorage.writeText(PATH, 'photo');

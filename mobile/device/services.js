@@ -16,6 +16,7 @@ import { ReportPreview } from './ReportPreview.js';
 import { createSharing } from './sharing.js';
 import { createSplashScreen } from './splashScreen.js';
 import { tokenStorage } from './tokenStorage.js';
+import { uploader } from './uploader.js';
 
 /** Returns the phone's implementation of docs/services.md. Call it once, before the first render. */
 export function createDeviceServices() {
@@ -24,6 +25,7 @@ export function createDeviceServices() {
     appVersion: Constants.expoConfig.version,
     // Expo's fetch rejects the `{ uri, name, type }` parts of a multipart upload.
     httpAdapter: 'xhr',
+    uploader,
     openDatabase,
     tokenStorage,
     fileStorage,

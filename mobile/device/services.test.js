@@ -16,6 +16,7 @@ test('takes the API URL and the version from the build', () => {
 });
 
 test.each([
+  'uploader.uploadFile',
   'openDatabase',
   'tokenStorage.readTokens',
   'fileStorage.importFile',
