@@ -1,6 +1,7 @@
 const AUDITED_FIELDS = {
   sites: ['name', 'archived', 'deletedAt'],
   zones: ['name', 'archived', 'deletedAt'],
+  templates: ['name', 'type', 'version', 'active'],
   inspections: [
     'zoneId',
     'status',
@@ -11,7 +12,24 @@ const AUDITED_FIELDS = {
     'deletedAt',
   ],
   answers: ['value', 'comment'],
-  findings: ['zoneId', 'description', 'severity', 'immediateAction', 'status', 'deletedAt'],
+  findings: [
+    'zoneId',
+    'description',
+    'severity',
+    'immediateAction',
+    'status',
+    'reopenCount',
+    'deletedAt',
+  ],
+  actionPlans: [
+    'rootCause',
+    'correctiveAction',
+    'responsible',
+    'responsibleUserId',
+    'dueDate',
+    'closureNotes',
+    'closedBy',
+  ],
   photos: ['sha256', 'deletedAt'],
 };
 
@@ -35,6 +53,9 @@ export function getFieldChanges(entityType, previous, next) {
 export function getAuditParentId(entityType, record) {
   if (entityType === 'answers') {
     return record.inspectionId;
+  }
+  if (entityType === 'actionPlans') {
+    return record.findingId;
   }
   if (entityType === 'photos') {
     return record.ownerType === 'answer' ? record.inspectionId : record.ownerId;

@@ -9,3 +9,12 @@ export function groupRecordsBy(records, fieldName) {
   }
   return groups;
 }
+
+/** Returns `values` in consecutive arrays of at most `chunkSize`. */
+export function splitIntoChunks(values, chunkSize) {
+  const chunks = [];
+  for (let index = 0; index < values.length; index += chunkSize) {
+    chunks.push(values.slice(index, index + chunkSize));
+  }
+  return chunks;
+}

@@ -1,3 +1,4 @@
+import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
 
 import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from './limits.js';
@@ -24,6 +25,11 @@ export const remarksSchema = createTextSchema({
 /** Returns a number such as 20270107-4F9A2C. It needs no server, so it exists offline. */
 export function getReportNumber({ id, startedAt }) {
   return `${getLocalDate(startedAt).replaceAll('-', '')}-${id.slice(0, 6).toUpperCase()}`;
+}
+
+/** Returns the id of a completed inspection's 'signature' or 'report', the same on every phone. */
+export function getFileId({ id, contentHash }, fileType) {
+  return createUuidV5(`${fileType}/${contentHash}`, id);
 }
 
 /**

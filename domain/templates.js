@@ -36,6 +36,8 @@ export const templateSchema = z.object({
   updatedAt: z.iso.datetime(),
 });
 
+export const templateFieldsSchema = templateSchema.pick({ name: true, type: true, items: true });
+
 /** Returns `[{ name, items }]`, with sections in order of their first appearance in `items`. */
 export function groupItemsBySection(items) {
   return Array.from(groupRecordsBy(items, 'section'), ([name, sectionItems]) => ({

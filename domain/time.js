@@ -40,10 +40,11 @@ export function addDays(date, dayCount) {
 }
 
 /**
- * Returns the UTC `updatedAt` of an edit made at `timestamp`. It is later than `previousUpdatedAt`
- * (undefined for a new record) even if the clock has moved backwards.
+ * Returns the UTC `updatedAt` of an edit made at `timestamp`, on a phone whose clock is
+ * `clockOffsetMs` behind the server's. It is later than `previousUpdatedAt` (undefined for a new
+ * record) even if the clock has moved backwards.
  */
-export function getNextUpdatedAt(previousUpdatedAt, timestamp) {
+export function getNextUpdatedAt(previousUpdatedAt, timestamp, clockOffsetMs = 0) {
   const earliestMs = previousUpdatedAt ? Date.parse(previousUpdatedAt) + 1 : 0;
-  return new Date(Math.max(Date.parse(timestamp), earliestMs)).toISOString();
+  return new Date(Math.max(Date.parse(timestamp) + clockOffsetMs, earliestMs)).toISOString();
 }

@@ -6,7 +6,15 @@ export const REQUEST_TIMEOUT_MS = 20_000;
 
 const CAPTIVE_PORTAL_STATUSES = [401, 403, 407, 511];
 
-function getErrorCode({ status, data }) {
+/** An error's body is JSON even if the request asked for bytes. */
+function readErrorBody({ data, headers }) {
+  const isJsonBytes = data?.byteLength > 0 && headers?.['content-type']?.includes('json');
+  return isJsonBytes ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
+function getErrorCode(response) {
+  const { status } = response;
+  const data = readErrorBody(response);
   // Only Rondalog's server sends an errorCode. Any other reply is from a proxy or a Wi-Fi portal.
   if (typeof data?.errorCode === 'string' && status < 500) {
     return data.errorCode;
@@ -14,21 +22,40 @@ function getErrorCode({ status, data }) {
   return CAPTIVE_PORTAL_STATUSES.includes(status) ? 'unexpected_response' : 'server_unavailable';
 }
 
-async function sendWithTimeout({ apiUrl, httpAdapter }, config) {
+/** Aborts the request after REQUEST_TIMEOUT_MS without progress, however long it takes in all. */
+async function sendWithTimeout({ apiUrl, httpAdapter, uploader }, { upload, ...config }) {
   const abortController = new AbortController();
-  const timeoutId = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+  let isSettled = false;
+  let timeoutId;
+
+  function restartTimeout() {
+    clearTimeout(timeoutId);
+    // axios throttles progress events, so one can arrive after the response.
+    if (!isSettled) {
+      timeoutId = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
+    }
+  }
+
+  const axiosConfig = {
+    ...config,
+    baseURL: apiUrl,
+    adapter: httpAdapter,
+    signal: abortController.signal,
+    validateStatus: null,
+    onDownloadProgress: restartTimeout,
+    onUploadProgress(event) {
+      restartTimeout();
+      config.onUploadProgress?.(event);
+    },
+  };
+  restartTimeout();
   try {
-    return await axios.request({
-      ...config,
-      baseURL: apiUrl,
-      adapter: httpAdapter,
-      signal: abortController.signal,
-      validateStatus: null,
-    });
+    return await (upload ? uploader.uploadFile(axiosConfig, upload) : axios.request(axiosConfig));
   } catch (error) {
     const code = abortController.signal.aborted ? 'request_timeout' : 'network_unreachable';
     throw new AppError(code, `${config.method} ${config.url} got no response`, { cause: error });
   } finally {
+    isSettled = true;
     clearTimeout(timeoutId);
   }
 }
@@ -37,17 +64,19 @@ async function sendWithTimeout({ apiUrl, httpAdapter }, config) {
  * Sends an axios request and returns its body, parsed with `responseSchema`. Without a schema the
  * response must be 204. Throws an AppError whose `code` is the server's `errorCode`, or
  * 'network_unreachable', 'request_timeout', 'server_unavailable' or 'unexpected_response'.
+ * With `upload` (`{ fields, file }`) the body is multipart.
  */
 export async function sendRequest(services, { responseSchema, ...config }) {
   const response = await sendWithTimeout(services, config);
-  if (response.status >= 400) {
+  const result = responseSchema?.safeParse(response.data) ?? { success: response.status === 204 };
+  // A push whose records are all forbidden gets status 403 with the normal body.
+  if (response.status >= 400 && !(response.status === 403 && result.success)) {
     throw new AppError(
       getErrorCode(response),
       `${config.method} ${config.url} returned status ${response.status}`,
       { details: { statusCode: response.status } },
     );
   }
-  const result = responseSchema?.safeParse(response.data) ?? { success: response.status === 204 };
   if (!result.success) {
     throw new AppError(
       'unexpected_response',

@@ -1,4 +1,4 @@
-import { upsertRows } from './rows.js';
+import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 
 function indexByItemId(answers) {
   return new Map(answers.map((answer) => [answer.itemId, answer]));
@@ -34,4 +34,24 @@ export function upsertAnswers(database, answers) {
 
 export function deleteAnswers(database, inspectionId) {
   return database.run('DELETE FROM answers WHERE inspectionId = ?', [inspectionId]);
+}
+
+/** Deletes the synced answers of those `inspectionIds` that are completed or deleted. */
+export function deleteObsoleteAnswers(database, inspectionIds) {
+  return database.run(
+    `DELETE FROM answers WHERE syncState = 'synced' AND inspectionId IN (
+       SELECT id FROM inspections
+       WHERE id ${IN_JSON_ARRAY} AND (status = 'completed' OR deletedAt IS NOT NULL)
+     )`,
+    [JSON.stringify(inspectionIds)],
+  );
+}
+
+/** Deletes the synced answers that belong to no inspection of `userId` on this phone. */
+export function deleteOthersAnswers(database, userId) {
+  return database.run(
+    `DELETE FROM answers WHERE syncState = 'synced'
+       AND inspectionId NOT IN (SELECT id FROM inspections WHERE inspectorId = ?)`,
+    [userId],
+  );
 }

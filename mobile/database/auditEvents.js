@@ -8,10 +8,12 @@ export function insertAuditEvents(database, auditEvents) {
   return upsertRows(database, 'auditEvents', rows);
 }
 
-/** Every edit writes an AuditEvent, so an unsent one means that the phone holds unsent work. */
-export async function hasUnsentAuditEvents(database) {
-  const row = await database.queryOne(
-    "SELECT id FROM auditEvents WHERE syncState != 'synced' LIMIT 1",
+/** Returns the names of the record's fields that this phone has edited since its last push. */
+export async function listEditedFieldNames(database, entityType, entityId) {
+  const rows = await database.queryAll(
+    `SELECT DISTINCT key FROM auditEvents, json_each(fieldChanges)
+     WHERE entityId = ? AND entityType = ? AND syncState = 'local'`,
+    [entityId, entityType],
   );
-  return row !== null;
+  return rows.map((row) => row.key);
 }

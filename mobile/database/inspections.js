@@ -2,12 +2,12 @@ import { getReportNumber } from '@rondalog/domain/inspections.js';
 import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
 import { addDays } from '@rondalog/domain/time.js';
 
-import { upsertRows } from './rows.js';
+import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 
 // Must equal the expression in the table's indexes.
 const LIST_TIME = 'coalesce(completedAt, startedAt)';
 
-function toRow(inspection) {
+function toRow({ items, ...inspection }) {
   const { templateName, equipmentId, signerName, noncompliantItemIds } = inspection;
   const searchableValues = [getReportNumber(inspection), templateName, equipmentId, signerName];
   return {
@@ -88,6 +88,24 @@ export async function getOldestInspectionTime(database) {
   return row && row.listTime;
 }
 
+/** Returns the rows of those `inspectionIds` whose signed content the phone holds. */
+export function listInspectionsWithContent(database, inspectionIds) {
+  return database.queryAll(
+    `SELECT id, contentHash, completedAt, signaturePath, reportPath FROM inspections
+     WHERE id ${IN_JSON_ARRAY} AND id IN (SELECT inspectionId FROM signedContents)`,
+    [JSON.stringify(inspectionIds)],
+  );
+}
+
+/** Returns every inspection's owner, state and files. `hasContent` is 0 or 1. */
+export function listInspectionHeaders(database) {
+  return database.queryAll(
+    `SELECT id, inspectorId, status, contentHash, signaturePath, reportPath,
+            id IN (SELECT inspectionId FROM signedContents) AS hasContent
+     FROM inspections`,
+  );
+}
+
 export function upsertInspections(database, inspections) {
   return upsertRows(database, 'inspections', inspections.map(toRow));
 }
@@ -106,4 +124,11 @@ export function setReportPath(database, inspectionId, reportPath) {
     reportPath,
     inspectionId,
   ]);
+}
+
+export function clearFilePaths(database, inspectionId) {
+  return database.run(
+    'UPDATE inspections SET signaturePath = NULL, reportPath = NULL WHERE id = ?',
+    [inspectionId],
+  );
 }

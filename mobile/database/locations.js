@@ -69,3 +69,18 @@ export function upsertSites(database, sites) {
 export function upsertZones(database, zones) {
   return upsertRows(database, 'zones', zones.map(toRow));
 }
+
+/** Returns true if the record is a location that an unsent zone, inspection or finding needs. */
+export async function hasUnsentDependents(database, entityType, id) {
+  if (!(entityType in REFERENCE_COLUMNS)) {
+    return false;
+  }
+  const condition = `${REFERENCE_COLUMNS[entityType]} = ? AND syncState != 'synced'`;
+  const row = await database.queryOne(
+    `SELECT EXISTS (SELECT 1 FROM inspections WHERE ${condition})
+         OR EXISTS (SELECT 1 FROM findings WHERE ${condition})
+         OR EXISTS (SELECT 1 FROM zones WHERE siteId = ? AND syncState != 'synced') AS hasDependents`,
+    [id, id, id],
+  );
+  return row.hasDependents === 1;
+}

@@ -1,4 +1,4 @@
-import { upsertRows } from './rows.js';
+import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 
 export function getPhoto(database, photoId) {
   return database.queryOne('SELECT * FROM photos WHERE id = ?', [photoId]);
@@ -31,4 +31,52 @@ export function listInspectionPhotos(database, inspectionId) {
 
 export function upsertPhotos(database, photos) {
   return upsertRows(database, 'photos', photos);
+}
+
+/** Returns the photos, deleted or not, whose `columnName` is one of `values`. */
+export function listPhotosByColumn(database, columnName, values) {
+  return database.queryAll(`SELECT * FROM photos WHERE ${columnName} ${IN_JSON_ARRAY}`, [
+    JSON.stringify(values),
+  ]);
+}
+
+/** Returns every photo's state, with the `inspectorId` of its inspection if the phone has that. */
+export function listAllPhotos(database) {
+  return database.queryAll(
+    `SELECT photos.id, ownerType, localUri, uploadState, photos.deletedAt, inspectorId
+     FROM photos LEFT JOIN inspections ON inspections.id = inspectionId`,
+  );
+}
+
+/** Returns the ids of the photos, not yet downloaded, of the user's unclosed findings and drafts. */
+export async function listPhotoIdsToPrefetch(database, userId) {
+  const rows = await database.queryAll(
+    `SELECT photos.id FROM findings CROSS JOIN photos ON ownerId = findings.id
+     WHERE status IN ('open', 'in_progress', 'done') AND findings.deletedAt IS NULL
+       AND (reporterId = ? OR responsibleUserId = ?)
+       AND photos.deletedAt IS NULL AND localUri IS NULL
+     UNION ALL
+     SELECT photos.id FROM inspections CROSS JOIN photos ON inspectionId = inspections.id
+     WHERE status = 'draft' AND inspections.deletedAt IS NULL AND inspectorId = ?
+       AND photos.deletedAt IS NULL AND localUri IS NULL`,
+    [userId, userId, userId],
+  );
+  return rows.map((row) => row.id);
+}
+
+// The columns below belong to this phone, so changing them is not an edit to sync or audit.
+
+export function setPhotoLocalUri(database, photoId, localUri) {
+  return database.run('UPDATE photos SET localUri = ? WHERE id = ?', [localUri, photoId]);
+}
+
+export function setPhotoUploaded(database, photoId, remotePath) {
+  return database.run("UPDATE photos SET uploadState = 'uploaded', remotePath = ? WHERE id = ?", [
+    remotePath,
+    photoId,
+  ]);
+}
+
+export function markLivePhotosSynced(database) {
+  return database.run("UPDATE photos SET syncState = 'synced' WHERE deletedAt IS NULL");
 }

@@ -1,3 +1,8 @@
+import { splitIntoChunks } from '@rondalog/domain/collections.js';
+
+/** Follows a column name, and takes one parameter: a JSON array of any length. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
+
 // Keeps the widest table far below SQLite's limit of 32,766 parameters in one statement.
 const MAX_ROWS_PER_STATEMENT = 500;
 
@@ -14,13 +19,21 @@ export async function upsertRows(database, tableName, rows) {
   const assignments = columnNames.map((name) => `"${name}" = excluded."${name}"`).join(', ');
   const rowPlaceholder = `(${columnNames.map(() => '?').join(', ')})`;
 
-  for (let index = 0; index < rows.length; index += MAX_ROWS_PER_STATEMENT) {
-    const batch = rows.slice(index, index + MAX_ROWS_PER_STATEMENT);
+  for (const batch of splitIntoChunks(rows, MAX_ROWS_PER_STATEMENT)) {
     await database.run(
       `INSERT INTO ${tableName} (${columnList})
        VALUES ${batch.map(() => rowPlaceholder).join(', ')}
        ON CONFLICT DO UPDATE SET ${assignments}`,
       batch.flatMap((row) => columnNames.map((name) => row[name])),
     );
+  }
+}
+
+/** Deletes the rows of `tableName` whose `columnName` is one of `values`. */
+export async function deleteRows(database, tableName, columnName, values) {
+  if (values.length > 0) {
+    await database.run(`DELETE FROM ${tableName} WHERE ${columnName} ${IN_JSON_ARRAY}`, [
+      JSON.stringify(values),
+    ]);
   }
 }

@@ -1,10 +1,15 @@
-/** Returns the parsed signed content, or null if the phone has none for `inspectionId`. */
-export async function getSignedContent(database, inspectionId) {
+/** Returns the JSON string, or null if the phone has none for `inspectionId`. */
+export async function getSignedContentText(database, inspectionId) {
   const row = await database.queryOne(
     'SELECT signedContent FROM signedContents WHERE inspectionId = ?',
     [inspectionId],
   );
-  return row && JSON.parse(row.signedContent);
+  return row && row.signedContent;
+}
+
+/** Returns the parsed signed content, or null. */
+export async function getSignedContent(database, inspectionId) {
+  return JSON.parse(await getSignedContentText(database, inspectionId));
 }
 
 /** Stores the `signedContent` JSON string byte for byte, because `contentHash` covers it. */
@@ -13,4 +18,16 @@ export function insertSignedContent(database, inspectionId, signedContent) {
     inspectionId,
     signedContent,
   ]);
+}
+
+/** Returns the ids of those of the `inspectionCount` latest completed inspections that have none. */
+export async function listLatestIdsWithoutContent(database, inspectionCount) {
+  const rows = await database.queryAll(
+    `SELECT id FROM (
+       SELECT id FROM inspections WHERE status = 'completed' AND deletedAt IS NULL
+       ORDER BY coalesce(completedAt, startedAt) DESC LIMIT ?
+     ) WHERE id NOT IN (SELECT inspectionId FROM signedContents)`,
+    [inspectionCount],
+  );
+  return rows.map((row) => row.id);
 }

@@ -8,3 +8,7 @@ export async function getUser(database, userId) {
 export function upsertUsers(database, users) {
   return upsertRows(database, 'users', users);
 }
+
+export function deleteOtherUsers(database, userId) {
+  return database.run('DELETE FROM users WHERE id != ?', [userId]);
+}

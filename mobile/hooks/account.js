@@ -4,7 +4,7 @@ import { requestSignInCode } from '../api/auth.js';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useServices } from '../context/ServicesContext.js';
 import { useAuthentication, useSession } from '../context/SessionContext.js';
-import { hasUnsentAuditEvents } from '../database/auditEvents.js';
+import { hasUnsentWork } from '../database/syncStates.js';
 import { getTeam } from '../database/teams.js';
 import { getUser } from '../database/users.js';
 import { useExclusiveMutation, useOperation } from './mutations.js';
@@ -35,10 +35,10 @@ export function useSignOut() {
   const { signOut } = useAuthentication();
   const { requestConfirmation } = useFeedback();
   return useOperation(async (session) => {
-    const hasUnsentWork = await hasUnsentAuditEvents(session.database);
+    const isWorkUnsent = await hasUnsentWork(session.database);
     const isConfirmed = await requestConfirmation({
       title: t('account.signOutTitle'),
-      message: hasUnsentWork ? t('account.signOutWithUnsentWork') : t('account.signOutMessage'),
+      message: isWorkUnsent ? t('account.signOutWithUnsentWork') : t('account.signOutMessage'),
       confirmLabel: t('account.signOut'),
     });
     if (isConfirmed) {

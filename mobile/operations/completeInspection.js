@@ -1,15 +1,16 @@
-import { countAnswers } from '@rondalog/domain/answers.js';
 import { listCompletionBlockers } from '@rondalog/domain/inspections.js';
 import { isSignatureDrawn } from '@rondalog/domain/signature.js';
 import {
   addSignature,
   buildSignedContent,
+  getCompletionFields,
   hashSignedContent,
 } from '@rondalog/domain/signedContent.js';
 import { nameSchema } from '@rondalog/domain/text.js';
 
 import { insertSignedContent } from '../database/signedContents.js';
 import { getTeam } from '../database/teams.js';
+import { queueFileUpload } from '../database/uploads.js';
 import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
 import { deleteDraftRows, getEditableDraft } from './drafts.js';
@@ -79,27 +80,19 @@ async function storeCompletion(edit, { reviewedContent, signature, signaturePath
     );
   }
 
-  const signedContent = JSON.stringify(
-    addSignature(content, { ...signature, completedAt: edit.timestamp }),
-  );
-  const { compliantCount, noncompliantCount, notApplicableCount } = countAnswers(content.items);
+  const completedContent = addSignature(content, { ...signature, completedAt: edit.timestamp });
+  const signedContent = JSON.stringify(completedContent);
+  const contentHash = hashSignedContent(signedContent);
   await updateRecords(edit, 'inspections', [inspection], {
-    status: 'completed',
-    completedAt: edit.timestamp,
-    signerName: signature.signerName,
+    ...getCompletionFields(completedContent),
+    contentHash,
     signaturePath,
-    contentHash: hashSignedContent(signedContent),
-    compliantCount,
-    noncompliantCount,
-    notApplicableCount,
-    noncompliantItemIds: content.items
-      .filter((item) => item.answer.value === 'noncompliant')
-      .map((item) => item.id),
   });
   await insertSignedContent(edit, inspectionId, signedContent);
   await deleteDraftRows(edit, inspectionId);
   if (signaturePath) {
     await markFileUsed(edit, signaturePath);
+    await queueFileUpload(edit, { id: inspectionId, contentHash }, 'signature');
   }
 }
 

@@ -1,23 +1,13 @@
 import { getAuditParentId, getFieldChanges } from '@rondalog/domain/audit.js';
 import { getNextUpdatedAt } from '@rondalog/domain/time.js';
 
-import { upsertAnswers } from '../database/answers.js';
 import { insertAuditEvents } from '../database/auditEvents.js';
-import { upsertFindings } from '../database/findings.js';
-import { upsertInspections } from '../database/inspections.js';
-import { upsertSites, upsertZones } from '../database/locations.js';
-import { upsertPhotos } from '../database/photos.js';
+import { upsertRecords } from '../database/records.js';
+import { getSyncPosition } from '../database/syncPosition.js';
+import { deleteRefusals } from '../database/syncProblems.js';
 import { insertUnusedFilePaths } from '../database/unusedFiles.js';
+import { deleteUploads, queuePhotoUploads } from '../database/uploads.js';
 import { deleteUnusedFiles } from './mediaFiles.js';
-
-const UPSERT_FUNCTIONS = {
-  sites: upsertSites,
-  zones: upsertZones,
-  inspections: upsertInspections,
-  answers: upsertAnswers,
-  findings: upsertFindings,
-  photos: upsertPhotos,
-};
 
 /**
  * Runs `callback(edit)` in one transaction. `edit` is the transaction, with the `userId` and the
@@ -53,17 +43,28 @@ function getAuditAction(previous, next) {
 /**
  * Writes each `next` record of `changes` as unsent, with its AuditEvent. `previous` is the stored
  * record, or null for a new one. A record in which no audited field differs is not written.
+ * The optional `reason` is kept in the AuditEvent.
  */
 export async function saveRecords(edit, entityType, changes) {
   const records = [];
   const auditEvents = [];
-  for (const { previous, next } of changes) {
+  const correctedIds = [];
+  const { clockOffsetMs } = await getSyncPosition(edit);
+  for (const { previous, next, reason } of changes) {
     const fieldChanges = getFieldChanges(entityType, previous, next);
     if (previous !== null && Object.keys(fieldChanges).length === 0) {
       continue;
     }
-    const updatedAt = getNextUpdatedAt(previous?.updatedAt, edit.timestamp);
-    records.push({ ...next, updatedAt, syncState: 'local' });
+    const updatedAt = getNextUpdatedAt(previous?.updatedAt, edit.timestamp, clockOffsetMs);
+    // Its upload creates a photo on the server, so only a photo's deletion is pushed.
+    const syncState = entityType === 'photos' && !next.deletedAt ? 'synced' : 'local';
+    records.push({ ...next, updatedAt, syncState });
+    if (previous?.syncState === 'refused') {
+      correctedIds.push(next.id);
+    }
+    if (reason) {
+      fieldChanges.reason = { oldValue: null, newValue: reason };
+    }
     auditEvents.push({
       id: edit.createId(),
       entityType,
@@ -76,7 +77,8 @@ export async function saveRecords(edit, entityType, changes) {
       syncState: 'local',
     });
   }
-  await UPSERT_FUNCTIONS[entityType](edit, records);
+  await upsertRecords(edit, entityType, records);
+  await deleteRefusals(edit, entityType, correctedIds);
   await insertAuditEvents(edit, auditEvents);
 }
 
@@ -90,16 +92,27 @@ export function updateRecords(edit, entityType, records, fields) {
   return saveRecords(edit, entityType, changes);
 }
 
-/** Turns each of the stored `records` into a tombstone, unless it already is one. */
-export function deleteRecords(edit, entityType, records) {
+/** Turns each of the stored `records` into a tombstone with the optional `fields`, once. */
+export function deleteRecords(edit, entityType, records, fields) {
   const liveRecords = records.filter((record) => record.deletedAt === null);
   return updateRecords(edit, entityType, liveRecords, {
+    ...fields,
     deletedAt: new Date(edit.timestamp).toISOString(),
   });
 }
 
+/** Creates `photo`, whose file is stored, and queues its upload. */
+export async function createPhoto(edit, photo) {
+  await createRecord(edit, 'photos', photo);
+  await queuePhotoUploads(edit, [photo.id]);
+}
+
 /** Turns each of the stored `photos` into a tombstone and deletes its file, if it has one. */
-export function deletePhotos(edit, photos) {
+export async function deletePhotos(edit, photos) {
   edit.unusedFilePaths.push(...photos.map((photo) => photo.localUri).filter(Boolean));
-  return deleteRecords(edit, 'photos', photos);
+  await deleteUploads(
+    edit,
+    photos.map((photo) => photo.id),
+  );
+  await deleteRecords(edit, 'photos', photos, { localUri: null });
 }

@@ -7,7 +7,14 @@ import { getFinding, listInspectionFindings } from '../database/findings.js';
 import { getInspection } from '../database/inspections.js';
 import { listOwnerPhotos } from '../database/photos.js';
 import { AppError } from '../errors.js';
-import { createRecord, deletePhotos, deleteRecords, runEdit, updateRecords } from './edits.js';
+import {
+  createPhoto,
+  createRecord,
+  deletePhotos,
+  deleteRecords,
+  runEdit,
+  updateRecords,
+} from './edits.js';
 import {
   assertFindingEditable,
   discardFindingDraft,
@@ -56,13 +63,16 @@ export function saveFinding(context, { target, fields }) {
     const removedPhotos = savedPhotos.filter((photo) => draft.removedPhotoIds.includes(photo.id));
     await deletePhotos(edit, removedPhotos);
     for (const photo of draft.addedPhotos) {
-      await createRecord(edit, 'photos', photo);
+      await createPhoto(edit, photo);
     }
     await deleteFindingDraft(edit, target.findingId);
   });
 }
 
-/** Deletes open, unsigned findings with their photos. */
+/**
+ * Deletes open, unsigned findings. Their photos are hidden with them but not deleted, because a
+ * finding is restored if another phone has started or signed it meanwhile.
+ */
 export function deleteFindings(context, { findingIds }) {
   return runEdit(context, async (edit) => {
     for (const findingId of findingIds) {
@@ -76,7 +86,6 @@ export function deleteFindings(context, { findingIds }) {
         );
       }
       await discardFindingDraft(edit, findingId);
-      await deletePhotos(edit, await listOwnerPhotos(edit, 'finding', findingId));
       await deleteRecords(edit, 'findings', [finding]);
     }
   });

@@ -6,21 +6,14 @@ import { Mutex } from 'async-mutex';
 
 import { getInspection, setReportPath } from '../database/inspections.js';
 import { getSignedContent } from '../database/signedContents.js';
-import { getReportDirectory } from './mediaFiles.js';
+import { queueFileUpload } from '../database/uploads.js';
+import { getBuildDirectory, getPreviewPath, getReportDirectory } from './mediaFiles.js';
 import { buildReportHtml } from './reportHtml.js';
 
 export const PRINT_TIMEOUT_MS = 120_000;
 
 // The phone's printer has no lock of its own, and each build holds megabytes of HTML.
 const buildMutex = new Mutex();
-
-function getBuildDirectory(reportPath) {
-  return reportPath.slice(0, reportPath.lastIndexOf('/'));
-}
-
-function getPreviewPath(reportPath) {
-  return `${getBuildDirectory(reportPath)}/preview.html`;
-}
 
 /** A failure only wastes space, so it is logged. */
 function deleteBuild({ fileStorage, logger }, reportPath) {
@@ -56,6 +49,18 @@ async function writePdf({ printer, fileStorage, logger }, reportPath, printJob) 
   }
 }
 
+/** Only the inspector's first build is uploaded: later ones show the same signed content. */
+async function recordReport(transaction, { userId, inspectionId, contentHash, reportPath }) {
+  const inspection = await getInspection(transaction, inspectionId);
+  if (inspection?.contentHash !== contentHash) {
+    throw new Error(`A sync replaced the content of inspection ${inspectionId} during the build`);
+  }
+  await setReportPath(transaction, inspectionId, reportPath);
+  if (inspection.reportPath === null && inspection.inspectorId === userId) {
+    await queueFileUpload(transaction, inspection, 'report');
+  }
+}
+
 async function replaceReport(context, { inspectionId, onProgress }) {
   const { database, fileStorage, printer, locale, userId, createId } = context;
   const content = await getSignedContent(database, inspectionId);
@@ -72,7 +77,9 @@ async function replaceReport(context, { inspectionId, onProgress }) {
   try {
     await writePdf(context, reportPath, { html, paper });
     await fileStorage.writeText(previewPath, html);
-    await setReportPath(database, inspectionId, reportPath);
+    await database.transact((transaction) =>
+      recordReport(transaction, { userId, inspectionId, contentHash, reportPath }),
+    );
   } catch (error) {
     await deleteBuild(context, reportPath);
     throw error;

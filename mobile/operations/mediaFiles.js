@@ -19,6 +19,19 @@ export function getReportDirectory(userId, buildId) {
   return `users/${userId}/reports/${buildId}`;
 }
 
+export function getBuildDirectory(reportPath) {
+  return reportPath.slice(0, reportPath.lastIndexOf('/'));
+}
+
+export function getPreviewPath(reportPath) {
+  return `${getBuildDirectory(reportPath)}/preview.html`;
+}
+
+/** Returns the paths of the inspection's signature image, PDF and preview, as far as it has them. */
+export function listInspectionFilePaths({ signaturePath, reportPath }) {
+  return [signaturePath, reportPath, reportPath && getPreviewPath(reportPath)].filter(Boolean);
+}
+
 /** A failure only wastes space, so it is logged. */
 export function deleteTemporaryFile({ fileStorage, logger }, uri) {
   return fileStorage

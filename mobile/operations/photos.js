@@ -14,7 +14,7 @@ import { listInspectionPhotos, listOwnerPhotos } from '../database/photos.js';
 import { AppError } from '../errors.js';
 import { updateAnswer } from './answers.js';
 import { getEditableDraft } from './drafts.js';
-import { createRecord, deletePhotos, runEdit } from './edits.js';
+import { createPhoto, deletePhotos, runEdit } from './edits.js';
 import {
   assertFindingEditable,
   listDraftPhotos,
@@ -77,7 +77,7 @@ async function recordPhoto(edit, owner, photo) {
   await markFileUsed(edit, photo.localUri);
   if (owner.ownerType === 'answer') {
     const answer = await updateAnswer(edit, owner, (unchangedAnswer) => unchangedAnswer);
-    await createRecord(edit, 'photos', {
+    await createPhoto(edit, {
       ...photo,
       ownerId: answer.id,
       inspectionId: owner.inspectionId,

@@ -6,11 +6,17 @@ import { openUserDatabase } from '../database/connection.js';
 import { getUser, upsertUsers } from '../database/users.js';
 import { deleteUnusedFiles } from './mediaFiles.js';
 
-/** Returns the `database` of `userId`, and the mutexes held while picking and attaching photos. */
+/** Returns the `database` of `userId`, and a mutex for each kind of work that must not overlap. */
 export async function openUserStorage(services, userId) {
   const database = await openUserDatabase(services, userId);
   await deleteUnusedFiles({ ...services, database });
-  return { database, pickerMutex: new Mutex(), attachmentMutex: new Mutex() };
+  return {
+    database,
+    pickerMutex: new Mutex(),
+    attachmentMutex: new Mutex(),
+    syncMutex: new Mutex(),
+    downloadMutex: new Mutex(),
+  };
 }
 
 /**

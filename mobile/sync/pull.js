@@ -1,36 +1,98 @@
 import { pullResponseSchema } from '@rondalog/domain/sync/messages.js';
+import { EDITABLE_ENTITY_TYPES, isSameRecord } from '@rondalog/domain/sync/records.js';
 
-import { getSetting, setSetting } from '../database/settings.js';
+import { listUnsentRecords } from '../database/records.js';
+import {
+  getSyncPosition,
+  storeReplyPosition,
+  updateSyncPosition,
+} from '../database/syncPosition.js';
+import { deleteRefusals, getSyncProblem } from '../database/syncProblems.js';
+import { setSyncState } from '../database/syncStates.js';
 import { upsertTeams } from '../database/teams.js';
-import { upsertTemplates } from '../database/templates.js';
 import { upsertUsers } from '../database/users.js';
+import { runEdit } from '../operations/edits.js';
+import { isSuperseded } from './refusals.js';
+import { resetForRole } from './resets.js';
+import { storeServerRecords } from './storeServerRecords.js';
 
-const CURSOR_SETTING = 'pullCursor';
+/**
+ * Returns true if `serverRecord` replaces the refused `entry`. If the server's copy has changed
+ * since the refusal without replacing it, the entry is queued for a new decision.
+ */
+async function reconsiderRefusal(edit, entry, serverRecord) {
+  const { entityType } = entry;
+  const { id } = serverRecord;
+  if (isSuperseded(entry, serverRecord)) {
+    await deleteRefusals(edit, entityType, [id]);
+    return true;
+  }
+  const refusal = await getSyncProblem(edit, { entityType, entityId: id, problemType: 'refusal' });
+  if (!refusal?.serverRecord || !isSameRecord(entityType, refusal.serverRecord, serverRecord)) {
+    await deleteRefusals(edit, entityType, [id]);
+    await setSyncState(edit, entityType, [id], 'local');
+  }
+  return false;
+}
 
-async function storePage(transaction, { serverChanges, nextCursor }) {
-  const templates = serverChanges.templates.map((template) => ({
-    ...template,
-    syncState: 'synced',
-  }));
-  await upsertTeams(transaction, serverChanges.teams);
-  await upsertUsers(transaction, serverChanges.users);
-  await upsertTemplates(transaction, templates);
-  await setSetting(transaction, CURSOR_SETTING, nextCursor);
+/** Stores the `records` whose local rows have no unsent change. */
+async function storeUneditedRecords(edit, entityType, records) {
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  for (const entry of await listUnsentRecords(edit, entityType, [...recordsById.keys()])) {
+    const { id } = entry.record;
+    const isReplaced =
+      entry.syncState === 'refused' && (await reconsiderRefusal(edit, entry, recordsById.get(id)));
+    if (!isReplaced) {
+      recordsById.delete(id);
+    }
+  }
+  await storeServerRecords(edit, entityType, [...recordsById.values()]);
+}
+
+/** Stores the `page` that follows the cursor `since`. Returns true if the pull is complete. */
+async function storePage(edit, page, since) {
+  const { serverChanges, nextCursor, hasMore, role } = page;
+  const position = await getSyncPosition(edit);
+  // The user can restart the pull while a page is in flight.
+  if (position.cursor !== since) {
+    return false;
+  }
+  if (position.role !== null && position.role !== role) {
+    await resetForRole(edit, role);
+    return false;
+  }
+  await upsertTeams(edit, serverChanges.teams);
+  await upsertUsers(edit, serverChanges.users);
+  for (const entityType of EDITABLE_ENTITY_TYPES) {
+    if (serverChanges[entityType].length > 0) {
+      await storeUneditedRecords(edit, entityType, serverChanges[entityType]);
+    }
+  }
+  await storeReplyPosition(edit, page);
+  await updateSyncPosition(edit, {
+    cursor: nextCursor,
+    role,
+    ...(!hasMore && { isPullComplete: true, lastSyncAt: edit.timestamp }),
+  });
+  return !hasMore;
 }
 
 /** Stores the server's changes, each page with its cursor. Returns the number of records. */
-export async function pullChanges({ api, database }) {
+export async function pullChanges(context, { onProgress } = {}) {
   let recordCount = 0;
-  let page;
-  do {
-    page = await api.send({
+  let isComplete = false;
+  while (!isComplete) {
+    const { cursor: since, checkpointId } = await getSyncPosition(context.database);
+    const page = await context.api.send({
       method: 'GET',
       url: '/sync',
-      params: { since: await getSetting(database, CURSOR_SETTING) },
+      params: { since, checkpointId },
       responseSchema: pullResponseSchema,
     });
-    await database.transact((transaction) => storePage(transaction, page));
-    recordCount += Object.values(page.serverChanges).flat().length;
-  } while (page.hasMore);
+    isComplete = await runEdit(context, (edit) => storePage(edit, page, since));
+    const pageRecordCount = Object.values(page.serverChanges).flat().length;
+    recordCount += pageRecordCount;
+    onProgress?.({ stage: 'pull', recordCount, hasChangedData: pageRecordCount > 0 });
+  }
   return recordCount;
 }

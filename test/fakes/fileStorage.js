@@ -26,6 +26,8 @@ export function createFakeFileStorage(disk) {
       fs.renameSync(fileURLToPath(sourceUri), prepareNewFile(relativePath));
     },
     writeText: async (relativePath, text) => fs.writeFileSync(prepareNewFile(relativePath), text),
+    writeBytes: async (relativePath, bytes) =>
+      fs.writeFileSync(prepareNewFile(relativePath), bytes),
     hashFile: async (relativePath) =>
       createHash('sha256').update(disk.readDocument(relativePath)).digest('hex'),
     deleteFile: async (relativePath) => fs.rmSync(resolvePath(relativePath), { force: true }),

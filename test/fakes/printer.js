@@ -11,7 +11,7 @@ export function createFakePrinter(disk) {
         throw new Error(`html has ${byteCount} bytes; the limit is ${MAX_REPORT_HTML_BYTES}`);
       }
       printer.printJobs.push({ html, paper });
-      return disk.writeTemporaryFile(html, 'pdf');
+      return disk.writeTemporaryFile(`%PDF-1.7\n${html}\n%%EOF\n`, 'pdf');
     },
   };
   return printer;

@@ -9,6 +9,7 @@ import { createFakeNetworkStatus } from './networkStatus.js';
 import { createFakePhotoPicker } from './photoPicker.js';
 import { createFakePrinter } from './printer.js';
 import { createSqliteOpener } from './sqlite.js';
+import { createFakeUploader } from './uploader.js';
 
 const cleanupCallbacks = [];
 
@@ -65,6 +66,7 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
       }
       return httpAdapter(config);
     },
+    uploader: createFakeUploader(),
     openDatabase,
     tokenStorage: createFakeTokenStorage(),
     fileStorage: createFakeFileStorage(disk),

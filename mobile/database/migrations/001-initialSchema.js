@@ -195,10 +195,10 @@ export const INITIAL_SCHEMA = `
     localUri TEXT,
     remotePath TEXT,
     takenAt TEXT,
-    captureSource TEXT NOT NULL,
-    sha256 TEXT NOT NULL,
-    width INTEGER NOT NULL,
-    height INTEGER NOT NULL,
+    captureSource TEXT,
+    sha256 TEXT,
+    width INTEGER,
+    height INTEGER,
     uploadState TEXT NOT NULL,
     updatedAt TEXT NOT NULL,
     deletedAt TEXT,
@@ -218,7 +218,43 @@ export const INITIAL_SCHEMA = `
     at TEXT NOT NULL,
     syncState TEXT NOT NULL
   ) STRICT;
+  CREATE INDEX auditEventsByEntity ON auditEvents (entityId);
+
+  CREATE INDEX unsentSites ON sites (syncState) WHERE syncState != 'synced';
+  CREATE INDEX unsentZones ON zones (syncState) WHERE syncState != 'synced';
+  CREATE INDEX unsentTemplates ON templates (syncState) WHERE syncState != 'synced';
+  CREATE INDEX unsentInspections ON inspections (syncState) WHERE syncState != 'synced';
+  CREATE INDEX unsentAnswers ON answers (inspectionId) WHERE syncState != 'synced';
+  CREATE INDEX unsentFindings ON findings (inspectionId) WHERE syncState != 'synced';
+  CREATE INDEX unsentActionPlans ON actionPlans (syncState) WHERE syncState != 'synced';
+  CREATE INDEX unsentPhotos ON photos (syncState) WHERE syncState != 'synced';
   CREATE INDEX unsentAuditEvents ON auditEvents (syncState) WHERE syncState != 'synced';
+
+  CREATE TABLE uploads (
+    id TEXT PRIMARY KEY,
+    uploadType TEXT NOT NULL CHECK (uploadType IN ('photo', 'signature', 'report')),
+    inspectionId TEXT,
+    findingId TEXT,
+    uploadState TEXT NOT NULL CHECK (uploadState IN ('pending', 'failed')),
+    failureCount INTEGER NOT NULL,
+    retryAtMs INTEGER NOT NULL,
+    errorCode TEXT
+  ) STRICT;
+  CREATE INDEX uploadsByInspection ON uploads (inspectionId);
+
+  CREATE TABLE syncProblems (
+    entityType TEXT NOT NULL,
+    entityId TEXT NOT NULL,
+    problemType TEXT NOT NULL CHECK (problemType IN ('refusal', 'conflict')),
+    errorCode TEXT NOT NULL,
+    serverMessage TEXT,
+    serverRecord TEXT NOT NULL,
+    title TEXT NOT NULL,
+    inspectionId TEXT,
+    lostValues TEXT NOT NULL,
+    at TEXT NOT NULL,
+    PRIMARY KEY (entityType, entityId, problemType)
+  ) STRICT;
 
   CREATE TABLE textDrafts (
     id TEXT PRIMARY KEY,

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { MAX_LONG_TEXT_LENGTH, MAX_NAME_LENGTH } from './limits.js';
+import { isSupervisor } from './permissions.js';
+import { createTextSchema } from './text.js';
+
+/** A field is null until it is first filled in, and '' once it has been emptied. */
+export const EMPTY_ACTION_PLAN = {
+  rootCause: null,
+  correctiveAction: null,
+  responsible: null,
+  responsibleUserId: null,
+  dueDate: null,
+  closureNotes: null,
+  closedBy: null,
+  closedAt: null,
+};
+
+const planTextSchema = createTextSchema({ maxLength: MAX_LONG_TEXT_LENGTH, isMultiline: true });
+
+export const actionPlanFieldsSchema = z
+  .object({
+    rootCause: planTextSchema,
+    correctiveAction: planTextSchema,
+    responsible: createTextSchema({ maxLength: MAX_NAME_LENGTH }),
+    responsibleUserId: z.uuid().nullable(),
+    dueDate: z.iso.date(),
+    closureNotes: planTextSchema,
+  })
+  .partial();
+
+export const reopenReasonSchema = createTextSchema({
+  minLength: 1,
+  maxLength: MAX_LONG_TEXT_LENGTH,
+  isMultiline: true,
+});
+
+export const FINDING_TRANSITIONS = {
+  start: { fromStatus: 'open', toStatus: 'in_progress' },
+  markDone: { fromStatus: 'in_progress', toStatus: 'done' },
+  reopen: { fromStatus: 'done', toStatus: 'in_progress', isSupervisorOnly: true },
+  close: { fromStatus: 'done', toStatus: 'closed', isSupervisorOnly: true },
+};
+
+function listStartBlockers({ rootCause, correctiveAction, dueDate }, today) {
+  return [
+    !rootCause && 'rootCauseMissing',
+    !correctiveAction && 'correctiveActionMissing',
+    !dueDate && 'dueDateMissing',
+    dueDate && dueDate < today && 'dueDatePast',
+  ].filter(Boolean);
+}
+
+/**
+ * Returns the reasons why `user` cannot apply `transition`, a key of FINDING_TRANSITIONS, on the
+ * date `today`. The list is empty if they can.
+ */
+export function listTransitionBlockers(transition, { user, finding, plan, today }) {
+  const { fromStatus, isSupervisorOnly } = FINDING_TRANSITIONS[transition];
+  if (finding.status !== fromStatus) {
+    return ['wrongStatus'];
+  }
+  if (isSupervisorOnly && !isSupervisor(user)) {
+    return ['supervisorRequired'];
+  }
+  if (transition === 'close' && !plan.closureNotes) {
+    return ['closureNotesMissing'];
+  }
+  return transition === 'start' ? listStartBlockers(plan, today) : [];
+}

@@ -1,0 +1,127 @@
+// A pull brings neither signed content nor photo files. These functions fetch them when needed.
+import {
+  hashSignedContent,
+  SIGNED_CONTENT_FORMAT_VERSION,
+} from '@rondalog/domain/signedContent.js';
+import { contentResponseSchema } from '@rondalog/domain/sync/messages.js';
+import { z } from 'zod';
+
+import { getInspection } from '../database/inspections.js';
+import { getPhoto, listPhotoIdsToPrefetch, setPhotoLocalUri } from '../database/photos.js';
+import {
+  getSignedContent,
+  getSignedContentText,
+  insertSignedContent,
+  listLatestIdsWithoutContent,
+} from '../database/signedContents.js';
+import { insertUnusedFilePaths, listUnusedFilePaths } from '../database/unusedFiles.js';
+import { AppError } from '../errors.js';
+import { deleteUnusedFiles, getPhotoPath, markFileUsed } from '../operations/mediaFiles.js';
+
+const PREFETCHED_CONTENT_COUNT = 50;
+const UNAVAILABLE_FILE_CODES = ['not_found', 'photo_not_uploaded', 'unexpected_response'];
+
+const bytesSchema = z
+  .custom((body) => body?.byteLength > 0)
+  .transform((body) => new Uint8Array(body));
+
+async function downloadSignedContent({ api, database }, inspectionId) {
+  const url = `/inspections/${inspectionId}/content`;
+  const { signedContent } = await api.send({
+    method: 'GET',
+    url,
+    responseSchema: contentResponseSchema,
+  });
+  const contentHash = hashSignedContent(signedContent);
+  await database.transact(async (transaction) => {
+    const inspection = await getInspection(transaction, inspectionId);
+    if (contentHash !== inspection?.contentHash) {
+      throw new AppError('unexpected_response', `GET ${url} does not match contentHash`);
+    }
+    if ((await getSignedContentText(transaction, inspectionId)) === null) {
+      await insertSignedContent(transaction, inspectionId, signedContent);
+    }
+  });
+  return JSON.parse(signedContent);
+}
+
+/** Returns the parsed signed content of a completed inspection, downloading it the first time. */
+export async function loadSignedContent(context, inspectionId) {
+  const content =
+    (await getSignedContent(context.database, inspectionId)) ??
+    (await downloadSignedContent(context, inspectionId));
+  if (content.formatVersion > SIGNED_CONTENT_FORMAT_VERSION) {
+    throw new AppError('app_outdated', `Signed content has formatVersion ${content.formatVersion}`);
+  }
+  return content;
+}
+
+async function downloadPhoto(context, photoId, path) {
+  const { api, database, fileStorage } = context;
+  const photo = await getPhoto(database, photoId);
+  if (!photo?.remotePath) {
+    throw new AppError('photo_not_uploaded', `Photo ${photoId} has not reached the server`);
+  }
+  const bytes = await api.send({
+    method: 'GET',
+    url: photo.remotePath,
+    responseType: 'arraybuffer',
+    responseSchema: bytesSchema,
+  });
+  await insertUnusedFilePaths(database, [path]);
+  try {
+    await fileStorage.writeBytes(path, bytes);
+    if ((await fileStorage.hashFile(path)) !== photo.sha256) {
+      throw new AppError('unexpected_response', `GET ${photo.remotePath} does not match sha256`);
+    }
+    await database.transact(async (transaction) => {
+      if (!(await getPhoto(transaction, photoId))) {
+        throw new AppError('not_found', `Photo ${photoId} was dropped during its download`);
+      }
+      await markFileUsed(transaction, path);
+      await setPhotoLocalUri(transaction, photoId, path);
+    });
+  } catch (error) {
+    await deleteUnusedFiles(context, [path]);
+    throw error;
+  }
+}
+
+/** A file that is listed as unused is still being verified, or is about to be deleted. */
+async function isFileReady({ database, fileStorage }, path) {
+  return (await fileStorage.hasFile(path)) && !(await listUnusedFilePaths(database)).includes(path);
+}
+
+/** Returns the path of the photo's file, downloading it if the phone does not have it. */
+export async function loadPhotoFile(context, photoId) {
+  const path = getPhotoPath(context.userId, photoId);
+  if (!(await isFileReady(context, path))) {
+    await context.downloadMutex.runExclusive(async () => {
+      if (!(await isFileReady(context, path))) {
+        await deleteUnusedFiles(context, [path]);
+        await downloadPhoto(context, photoId, path);
+      }
+    });
+  }
+  return path;
+}
+
+/** One missing or damaged file must not stop the others; a failing network stops them all. */
+function skipUnavailableFile({ logger }, error) {
+  if (!UNAVAILABLE_FILE_CODES.includes(error.code)) {
+    throw error;
+  }
+  logger.warn('Skipped a prefetch', error);
+}
+
+/** Downloads the latest signed contents, and the photos of the user's drafts and unclosed findings. */
+export async function prefetchFiles(context) {
+  const { database, userId } = context;
+  const handleError = (error) => skipUnavailableFile(context, error);
+  for (const id of await listLatestIdsWithoutContent(database, PREFETCHED_CONTENT_COUNT)) {
+    await downloadSignedContent(context, id).catch(handleError);
+  }
+  for (const id of await listPhotoIdsToPrefetch(database, userId)) {
+    await loadPhotoFile(context, id).catch(handleError);
+  }
+}

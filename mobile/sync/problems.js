@@ -1,0 +1,56 @@
+// An `entry` is a local record as listUnsentRecords returns it.
+import { getFieldChanges } from '@rondalog/domain/audit.js';
+
+import { listEditedFieldNames } from '../database/auditEvents.js';
+import { getFinding } from '../database/findings.js';
+import { saveSyncProblem } from '../database/syncProblems.js';
+
+/** Returns the `title` and `inspectionId` that name a record, even after its row is deleted. */
+async function describeRecord(database, entityType, record) {
+  if (entityType === 'inspections') {
+    return { title: record.templateName, inspectionId: record.id };
+  }
+  const findingId = record.findingId ?? record.ownerId;
+  const subject = (findingId && (await getFinding(database, findingId))) ?? record;
+  return {
+    title: subject.name ?? subject.itemTextSnapshot ?? subject.description ?? '',
+    inspectionId: subject.inspectionId ?? null,
+  };
+}
+
+/** `problem` has `problemType` and `errorCode`, and may override the defaults below. */
+export async function recordProblem(edit, { entityType, record }, problem) {
+  await saveSyncProblem(edit, {
+    entityType,
+    entityId: record.id,
+    ...(await describeRecord(edit, entityType, record)),
+    serverMessage: null,
+    serverRecord: null,
+    lostValues: {},
+    at: edit.timestamp,
+    ...problem,
+  });
+}
+
+/**
+ * Records which of the user's edits to `entry` are missing from `serverRecord` (undefined if the
+ * server has none). If they lost nothing, there is nothing to tell them.
+ */
+export async function recordConflict(edit, entry, { errorCode, serverRecord }) {
+  const { entityType, syncState, record } = entry;
+  if (syncState === 'resend' && errorCode !== 'second_completion') {
+    return;
+  }
+  // The list is empty if the AuditEvents were pushed while the record was deferred or refused.
+  const editedFieldNames = await listEditedFieldNames(edit, entityType, record.id);
+  const differences = Object.entries(getFieldChanges(entityType, serverRecord, record))
+    .filter(([fieldName]) => editedFieldNames.length === 0 || editedFieldNames.includes(fieldName))
+    .map(([fieldName, { oldValue, newValue }]) => [
+      fieldName,
+      { localValue: newValue, serverValue: oldValue },
+    ]);
+  if (differences.length > 0) {
+    const lostValues = Object.fromEntries(differences);
+    await recordProblem(edit, entry, { problemType: 'conflict', errorCode, lostValues });
+  }
+}

@@ -1,0 +1,145 @@
+// A group is the entries of listUnsentRecords that must share a request: one record, or a finding
+// with its plan.
+import { groupRecordsBy, splitIntoChunks } from '@rondalog/domain/collections.js';
+import { MAX_RECORDS_PER_REQUEST } from '@rondalog/domain/limits.js';
+import { countUtf8Bytes } from '@rondalog/domain/report/utf8.js';
+import { pushResponseSchema } from '@rondalog/domain/sync/messages.js';
+import { PUSHED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
+
+import { listUnsentRecords } from '../database/records.js';
+import { deleteSetting, getSetting, setSetting } from '../database/settings.js';
+import { getSyncPosition } from '../database/syncPosition.js';
+import { listQueuedIds } from '../database/syncStates.js';
+import { runEdit } from '../operations/edits.js';
+import { storeOutcomes, storePushReply } from './storePushReply.js';
+
+const FULL_BATCH_LIMITS = { recordCount: MAX_RECORDS_PER_REQUEST, byteCount: 1_000_000 };
+// Holds the halved limits from a timeout until a later push has emptied the queue.
+const BATCH_LIMITS_SETTING = 'pushBatchLimits';
+const ENVELOPE_BYTES = 300;
+// Templates and inspections can each be hundreds of kilobytes, so few are read at a time.
+const READ_CHUNK_SIZES = { templates: 10, inspections: 10 };
+
+/** Returns `[entityType, ids]` pairs, parents first. A plan is listed under its finding. */
+async function listQueue(transaction) {
+  const idsByEntityType = {};
+  for (const entityType of PUSHED_ENTITY_TYPES) {
+    idsByEntityType[entityType] = await listQueuedIds(transaction, entityType);
+  }
+  const { actionPlans, ...queue } = idsByEntityType;
+  return Object.entries({ ...queue, findings: [...new Set([...queue.findings, ...actionPlans])] });
+}
+
+async function loadGroups(transaction, entityType, ids) {
+  const entries = await listUnsentRecords(transaction, entityType, ids);
+  if (entityType === 'findings') {
+    entries.push(...(await listUnsentRecords(transaction, 'actionPlans', ids)));
+  }
+  const entriesById = groupRecordsBy(
+    entries.map((entry) => ({ ...entry, id: entry.record.id })),
+    'id',
+  );
+  return Array.from(entriesById.values(), (groupEntries) => ({
+    entries: groupEntries,
+    byteCount: countUtf8Bytes(JSON.stringify(groupEntries.map(({ record }) => record))),
+  }));
+}
+
+/** Returns how many of the first `groups` fit in `limits`. A larger group goes alone. */
+function countFittingGroups(groups, limits) {
+  let recordCount = 0;
+  let byteCount = ENVELOPE_BYTES;
+  for (const [index, group] of groups.entries()) {
+    recordCount += group.entries.length;
+    byteCount += group.byteCount;
+    if (recordCount > limits.recordCount || byteCount > limits.byteCount) {
+      return Math.max(index, 1);
+    }
+  }
+  return groups.length;
+}
+
+function getHalvedLimits(groups) {
+  return {
+    recordCount: Math.ceil(groups.flatMap((group) => group.entries).length / 2),
+    byteCount:
+      Math.ceil(groups.reduce((sum, group) => sum + group.byteCount, 0) / 2) + ENVELOPE_BYTES,
+  };
+}
+
+async function sendEntries(context, entries) {
+  const { checkpointId } = await getSyncPosition(context.database);
+  const data = { checkpointId };
+  for (const [entityType, typeEntries] of groupRecordsBy(entries, 'entityType')) {
+    data[entityType] = typeEntries.map(({ record }) => record);
+  }
+  const request = { method: 'POST', url: '/sync', data, responseSchema: pushResponseSchema };
+  const reply = await context.api.send(request);
+  await runEdit(context, (edit) => storePushReply(edit, entries, reply));
+}
+
+/** A record that is too large on its own is refused, so that it does not hold up the rest. */
+function refuseOversizedEntries(context, entries, { message }) {
+  const refused = entries.map(({ entityType, id }) => ({
+    entityType,
+    id,
+    errorCode: 'payload_too_large',
+    message,
+  }));
+  const reply = { applied: [], conflicts: [], refused, serverChanges: {} };
+  return runEdit(context, (edit) => storeOutcomes(edit, entries, reply));
+}
+
+/** Returns false if `groups` must be sent again in smaller batches. */
+async function sendBatch(context, groups) {
+  const entries = groups.flatMap((group) => group.entries);
+  try {
+    await sendEntries(context, entries);
+    return true;
+  } catch (error) {
+    const isTooLarge = error.details?.statusCode === 413;
+    if (isTooLarge && groups.length === 1) {
+      await refuseOversizedEntries(context, entries, error);
+      return true;
+    }
+    if (isTooLarge || (error.code === 'request_timeout' && groups.length > 1)) {
+      await setSetting(context.database, BATCH_LIMITS_SETTING, getHalvedLimits(groups));
+    }
+    if (!isTooLarge) {
+      throw error;
+    }
+    return false;
+  }
+}
+
+/** Sends and removes the first of `groups`: all of them if `isLast`, otherwise only full batches. */
+async function sendGroups(context, groups, { isLast, onProgress }) {
+  while (groups.length > 0) {
+    const limits = (await getSetting(context.database, BATCH_LIMITS_SETTING)) ?? FULL_BATCH_LIMITS;
+    const groupCount = countFittingGroups(groups, limits);
+    if (groupCount === groups.length && !isLast) {
+      return;
+    }
+    if (await sendBatch(context, groups.slice(0, groupCount))) {
+      groups.splice(0, groupCount);
+      onProgress?.({ stage: 'push', hasChangedData: true });
+    }
+  }
+}
+
+/** Sends each record that is queued at the time of the call. */
+export async function pushChanges(context, { onProgress } = {}) {
+  const { database } = context;
+  const groups = [];
+  for (const [entityType, ids] of await database.transact(listQueue)) {
+    const chunkSize = READ_CHUNK_SIZES[entityType] ?? MAX_RECORDS_PER_REQUEST;
+    for (const chunk of splitIntoChunks(ids, chunkSize)) {
+      groups.push(
+        ...(await database.transact((transaction) => loadGroups(transaction, entityType, chunk))),
+      );
+      await sendGroups(context, groups, { isLast: false, onProgress });
+    }
+  }
+  await sendGroups(context, groups, { isLast: true, onProgress });
+  await deleteSetting(database, BATCH_LIMITS_SETTING);
+}

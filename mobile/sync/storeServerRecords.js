@@ -1,0 +1,125 @@
+import { getAnswerId } from '@rondalog/domain/answers.js';
+import { buildSecondCompletionEvent } from '@rondalog/domain/sync/auditEvents.js';
+
+import { deleteObsoleteAnswers } from '../database/answers.js';
+import { insertAuditEvents } from '../database/auditEvents.js';
+import { getInspectionItem, upsertInspectionItems } from '../database/inspectionItems.js';
+import { listInspectionsWithContent, clearFilePaths } from '../database/inspections.js';
+import { listPhotosByColumn, setPhotoLocalUri } from '../database/photos.js';
+import { upsertRecords } from '../database/records.js';
+import { deleteRows } from '../database/rows.js';
+import { getSignedContentText } from '../database/signedContents.js';
+import { deleteTextDraft, listAllTextDrafts } from '../database/textDrafts.js';
+import { deleteFileUploads, deleteUploads } from '../database/uploads.js';
+import { listInspectionFilePaths } from '../operations/mediaFiles.js';
+import { recordProblem } from './problems.js';
+
+/** Moves each local signed content that the server's completion replaces into an AuditEvent. */
+async function preserveSecondCompletions(edit, inspectionsById) {
+  const localInspections = await listInspectionsWithContent(edit, [...inspectionsById.keys()]);
+  for (const inspection of localInspections) {
+    const { id, contentHash } = inspection;
+    if (contentHash !== inspectionsById.get(id).contentHash) {
+      const signedContent = await getSignedContentText(edit, id);
+      const auditEvent = buildSecondCompletionEvent({ ...inspection, signedContent });
+      await insertAuditEvents(edit, [{ ...auditEvent, userId: edit.userId, syncState: 'local' }]);
+      await deleteRows(edit, 'signedContents', 'inspectionId', [id]);
+      await deleteFileUploads(edit, [id]);
+      await clearFilePaths(edit, id);
+      edit.unusedFilePaths.push(...listInspectionFilePaths(inspection));
+    }
+  }
+}
+
+async function getTextDraftEntry(database, { itemId }, inspection) {
+  if (itemId === null) {
+    return { entityType: 'inspections', record: inspection };
+  }
+  const { text } = await getInspectionItem(database, inspection.id, itemId);
+  const id = getAnswerId(inspection.id, itemId);
+  return {
+    entityType: 'answers',
+    record: { id, inspectionId: inspection.id, itemTextSnapshot: text },
+  };
+}
+
+/** Moves text that was being typed into a draft that another phone has finished into a conflict. */
+async function preserveTextDrafts(edit, finishedInspectionsById) {
+  for (const textDraft of await listAllTextDrafts(edit)) {
+    const inspection = finishedInspectionsById.get(textDraft.inspectionId);
+    if (inspection) {
+      await recordProblem(edit, await getTextDraftEntry(edit, textDraft, inspection), {
+        problemType: 'conflict',
+        errorCode: inspection.deletedAt ? 'inspection_deleted' : 'inspection_completed',
+        lostValues: { [textDraft.fieldName]: { localValue: textDraft.text, serverValue: null } },
+      });
+      await deleteTextDraft(edit, textDraft);
+    }
+  }
+}
+
+async function storeInspections(edit, inspections) {
+  const drafts = inspections.filter((inspection) => inspection.items !== null);
+  const finishedInspectionsById = new Map(
+    inspections
+      .filter((inspection) => inspection.items === null)
+      .map((inspection) => [inspection.id, inspection]),
+  );
+  const finishedIds = [...finishedInspectionsById.keys()];
+  await preserveSecondCompletions(edit, finishedInspectionsById);
+  await preserveTextDrafts(edit, finishedInspectionsById);
+  await upsertRecords(edit, 'inspections', inspections);
+  for (const draft of drafts) {
+    await upsertInspectionItems(edit, draft.id, draft.items);
+  }
+  await deleteRows(edit, 'inspectionItems', 'inspectionId', finishedIds);
+  // Unsent answers stay until their push reports them as conflicts.
+  await deleteObsoleteAnswers(edit, finishedIds);
+}
+
+async function storeAnswers(edit, answers) {
+  await upsertRecords(edit, 'answers', answers);
+  // The server has not yet seen an inspection's unsent completion or deletion.
+  await deleteObsoleteAnswers(edit, [...new Set(answers.map((answer) => answer.inspectionId))]);
+}
+
+async function storePhotos(edit, photos) {
+  const rows = photos.map((photo) => ({
+    ...photo,
+    uploadState: photo.remotePath ? 'uploaded' : 'pending',
+  }));
+  await upsertRecords(edit, 'photos', rows);
+
+  // A deleted photo's file is kept until the server has it, in case a completion names the photo.
+  const uploadedPhotos = photos.filter((photo) => photo.remotePath);
+  const deletedIds = uploadedPhotos.filter((photo) => photo.deletedAt).map((photo) => photo.id);
+  await deleteUploads(
+    edit,
+    uploadedPhotos.map((photo) => photo.id),
+  );
+  for (const { id, localUri } of await listPhotosByColumn(edit, 'id', deletedIds)) {
+    if (localUri) {
+      edit.unusedFilePaths.push(localUri);
+      await setPhotoLocalUri(edit, id, null);
+    }
+  }
+}
+
+const STORE_FUNCTIONS = {
+  inspections: storeInspections,
+  answers: storeAnswers,
+  photos: storePhotos,
+};
+
+/** Overwrites local rows with the server's `records`, as synced. The phone's own columns stay. */
+export async function storeServerRecords(edit, entityType, records) {
+  if (records.length === 0) {
+    return;
+  }
+  const syncedRecords = records.map((record) => ({ ...record, syncState: 'synced' }));
+  if (entityType in STORE_FUNCTIONS) {
+    await STORE_FUNCTIONS[entityType](edit, syncedRecords);
+  } else {
+    await upsertRecords(edit, entityType, syncedRecords);
+  }
+}
