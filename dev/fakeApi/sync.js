@@ -1,9 +1,10 @@
 import { MAX_RECORDS_PER_REQUEST } from '@rondalog/domain/limits.js';
 import { canSeeInspection } from '@rondalog/domain/permissions.js';
 import { decidePush } from '@rondalog/domain/sync/decidePush.js';
+import { countLocationReferences } from '@rondalog/domain/sync/locationReferences.js';
 import { pullQuerySchema, pushRequestSchema } from '@rondalog/domain/sync/messages.js';
 import { parsePush } from '@rondalog/domain/sync/parsePush.js';
-import { listIdsToRead, PUSH_READ_ORDER } from '@rondalog/domain/sync/pushReads.js';
+import { listDeletedIds, listIdsToRead, PUSH_READ_ORDER } from '@rondalog/domain/sync/pushReads.js';
 import {
   EDITABLE_ENTITY_TYPES,
   mapEntityTypes,
@@ -19,22 +20,14 @@ function getReplyFields(store) {
   return { checkpointId: getLatestCheckpointId(store), serverTime: new Date().toISOString() };
 }
 
-function countLocationReferences(store) {
-  const referenceCounts = new Map();
-  const records = [...Object.values(store.inspections), ...Object.values(store.findings)];
-  for (const { siteId, zoneId } of records.filter((record) => !record.deletedAt)) {
-    for (const id of [siteId, zoneId]) {
-      referenceCounts.set(id, (referenceCounts.get(id) ?? 0) + 1);
-    }
-  }
-  return referenceCounts;
-}
-
 /** Reads only the rows that the server would read, so that a missing read fails here too. */
 function readStoredRecords(store, records) {
+  const deletedIds = listDeletedIds([...records.findings, ...records.photos]);
   const stored = {
-    signedIds: new Set(store.signedIds),
-    referenceCounts: countLocationReferences(store),
+    signedIds: new Set(deletedIds.filter((id) => store.signedIds.includes(id))),
+    referenceCounts: countLocationReferences(
+      [store.inspections, store.findings].flatMap(Object.values),
+    ),
   };
   for (const entityType of PUSH_READ_ORDER) {
     const ids = listIdsToRead(entityType, records, stored);
@@ -68,7 +61,7 @@ export function pushChanges({ store, user, body, switches }) {
 
   const auditEvents = decision.auditEvents.filter(({ id }) => !store.auditEvents[id]);
   writeRecords(store, { ...decision.writes, auditEvents });
-  store.signedIds = store.signedIds.concat(decision.signedIds);
+  store.signedIds = [...new Set([...store.signedIds, ...decision.signedIds])];
   for (const answer of Object.values(store.answers)) {
     if (decision.finishedInspectionIds.includes(answer.inspectionId)) {
       delete store.answers[answer.id];

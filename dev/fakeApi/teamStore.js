@@ -4,7 +4,7 @@ import { mapEntityTypes, PULLED_ENTITY_TYPES } from '@rondalog/domain/sync/recor
 import { HttpError } from './errors.js';
 import { createRandomId } from './random.js';
 
-function createTeamStore() {
+export function createTeamStore() {
   return {
     ...mapEntityTypes([...PULLED_ENTITY_TYPES, 'auditEvents', 'files'], () => ({})),
     signedIds: [],

@@ -1,18 +1,10 @@
-import { emailSchema } from '@rondalog/domain/auth.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { toRecord } from '@rondalog/domain/sync/records.js';
-import { userSchema } from '@rondalog/domain/team.js';
+import { newUserSchema, userChangesSchema } from '@rondalog/domain/users.js';
 
 import { assertFound, HttpError, parseRequest } from './errors.js';
 import { createRandomId } from './random.js';
 import { findUserByEmail, writeRecords } from './teamStore.js';
-
-const newUserSchema = userSchema
-  .pick({ displayName: true, role: true })
-  .extend({ email: emailSchema });
-const userChangesSchema = userSchema
-  .pick({ displayName: true, role: true, active: true })
-  .partial();
 
 function assertSupervisor(user) {
   if (!isSupervisor(user)) {

@@ -1,52 +1,33 @@
+import { groupRecordsBy } from '../collections.js';
 import { buildRefusalEvent, buildSecondCompletionEvent } from './auditEvents.js';
+import { indexClosures } from './decideFinding.js';
 import { decideRecord, isRecordVisible } from './decideRecord.js';
+import { archiveReferencedLocations } from './locationReferences.js';
 import { EDITABLE_ENTITY_TYPES, isSameRecord, mapEntityTypes, toRecord } from './records.js';
-
-const LOCATION_REFERENCE_FIELDS = { sites: 'siteId', zones: 'zoneId' };
 
 function isFinished(inspection) {
   return inspection.status === 'completed' || inspection.deletedAt !== null;
 }
 
 /** Protects the findings and photos that a completion names, and restores any that are deleted. */
-function protectSignedRecords({ signedFindingIds, signedPhotoIds }, current) {
-  for (const id of signedFindingIds) {
+function protectSignedRecords(inspection, current) {
+  for (const id of inspection.signedFindingIds) {
     current.signedIds.add(id);
     const finding = current.findings.get(id);
     if (finding?.deletedAt) {
       current.findings.set(id, { ...finding, deletedAt: null });
     }
   }
-  for (const id of signedPhotoIds) {
-    current.signedIds.add(id);
+  for (const id of inspection.signedPhotoIds) {
     const photo = current.photos.get(id);
+    // The signer has no right to an answer photo of another inspection.
+    if (photo?.inspectionId && photo.inspectionId !== inspection.id) {
+      continue;
+    }
+    current.signedIds.add(id);
     // A tombstone without a file is restored by the file's upload.
     if (photo?.deletedAt && photo.remotePath) {
       current.photos.set(id, { ...photo, deletedAt: null });
-    }
-  }
-}
-
-function countLoadedReferences({ inspections, findings }, fieldName, locationId) {
-  return [...inspections.values(), ...findings.values()].filter(
-    (record) => record[fieldName] === locationId && !record.deletedAt,
-  ).length;
-}
-
-/** Turns each deleted site or zone that is still referenced into an archived one. */
-function archiveReferencedLocations(stored, current) {
-  for (const [entityType, fieldName] of Object.entries(LOCATION_REFERENCE_FIELDS)) {
-    for (const location of current[entityType].values()) {
-      if (!location.deletedAt) {
-        continue;
-      }
-      const { id } = location;
-      const isReferenced =
-        countLoadedReferences(current, fieldName, id) > 0 ||
-        (stored.referenceCounts.get(id) ?? 0) > countLoadedReferences(stored, fieldName, id);
-      if (isReferenced) {
-        current[entityType].set(id, { ...location, archived: true, deletedAt: null });
-      }
     }
   }
 }
@@ -114,15 +95,21 @@ function listChangedRecords(entityType, stored, current) {
   });
 }
 
+/** Of the events with one id the first is kept, and the server's own come first. */
 function listAuditEvents({ results, refused, state: { user, records }, receivedAt }) {
   const secondCompletions = results.filter(
     ({ decision }) => decision.errorCode === 'second_completion',
   );
-  return [
+  const auditEvents = [
     ...secondCompletions.map(({ record }) => buildSecondCompletionEvent(record)),
     ...refused.flatMap((refusal) => buildRefusalEvent(refusal, user, receivedAt) ?? []),
     ...records.auditEvents,
-  ].map((auditEvent) => ({ ...auditEvent, userId: user.id, receivedAt }));
+  ];
+  return Array.from(groupRecordsBy(auditEvents, 'id').values(), ([auditEvent]) => ({
+    ...auditEvent,
+    userId: user.id,
+    receivedAt,
+  }));
 }
 
 /**
@@ -144,7 +131,8 @@ export function decidePush({ user, push, stored, receivedAt }) {
     users: stored.users,
     signedIds: new Set(stored.signedIds),
   };
-  const state = { user, records: push.records, current };
+  const { records } = push;
+  const state = { user, records, closures: indexClosures(records), initial: stored, current };
   const results = decideRecords(state);
   archiveReferencedLocations(stored, current);
   dropFinishedAnswers(current);

@@ -23,14 +23,15 @@ function toCanonicalLocal(timestamp) {
   return toLocalTimestamp(Date.parse(timestamp), offsetMinutes);
 }
 
-const timestampField = z.iso
-  .datetime({ offset: true, abort: true })
-  .regex(/^[12]/, { error: 'must be in the years 1000 to 2999', abort: true });
+const YEAR_CHECK = z.regex(/^[12]/, { error: 'must be in the years 1000 to 2999', abort: true });
+
+const timestampField = z.iso.datetime({ offset: true, abort: true }).check(YEAR_CHECK);
 
 export const idField = z.uuid().toLowerCase();
-export const utcTimestampField = timestampField.overwrite(toCanonicalUtc);
+// The conversion can change the year, and a stored value must be valid for the phones that pull it.
+export const utcTimestampField = timestampField.overwrite(toCanonicalUtc).check(YEAR_CHECK);
 export const localTimestampField = timestampField.overwrite(toCanonicalLocal);
-export const dateField = z.iso.date().regex(/^[12]/, 'must be in the years 1000 to 2999');
+export const dateField = z.iso.date().check(YEAR_CHECK);
 export const countField = z.int32().nonnegative();
 export const sha256Field = z.string().regex(/^[0-9a-f]{64}$/, 'must be a hexadecimal SHA-256');
 
@@ -67,4 +68,24 @@ export function allowNull(schema) {
 /** Lets a text field be absent or null; both give ''. */
 export function createOptionalTextField(maxLength) {
   return allowNull(createTextField(maxLength)).overwrite((text) => text ?? '');
+}
+
+/**
+ * As z.array, for a list with no maximum length, but stops at the first invalid element. z.array
+ * reports every one, which for a 5 MB body means millions of issues.
+ */
+export function createListField(elementSchema) {
+  return z.array(z.unknown()).transform((inputs, context) => {
+    const elements = [];
+    for (const [index, input] of inputs.entries()) {
+      const { success, data, error } = elementSchema.safeParse(input);
+      if (!success) {
+        const [{ path, message }] = error.issues;
+        context.addIssue({ code: 'custom', path: [index, ...path], message, continue: false });
+        return z.NEVER;
+      }
+      elements.push(data);
+    }
+    return elements;
+  });
 }

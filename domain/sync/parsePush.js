@@ -8,6 +8,7 @@ import {
   listSignedPhotos,
   SIGNED_CONTENT_FORMAT_VERSION,
 } from '../signedContent.js';
+import { cleanStringField } from './fields.js';
 import { mapEntityTypes, PUSHED_ENTITY_TYPES, RECORD_SCHEMAS } from './records.js';
 import { signedContentSchema } from './signedContentSchema.js';
 
@@ -50,7 +51,8 @@ function parseSignedContent(signedContent) {
   } catch {
     throw new InvalidRecordError('signedContent: must be JSON');
   }
-  if (content?.formatVersion > SIGNED_CONTENT_FORMAT_VERSION) {
+  const formatVersion = content?.formatVersion;
+  if (typeof formatVersion === 'number' && formatVersion > SIGNED_CONTENT_FORMAT_VERSION) {
     throw new InvalidRecordError(
       `signedContent.formatVersion: is newer than ${SIGNED_CONTENT_FORMAT_VERSION}`,
       'unsupported_format',
@@ -68,6 +70,8 @@ function parseSignedContent(signedContent) {
 /** A completed inspection's fields come from its signed content, whatever was sent beside it. */
 function parseCompletion(inspection, signedContent) {
   assertValid(typeof signedContent === 'string', 'signedContent: is required once completed');
+  // The whole string is stored, including the value of a repeated key, which JSON.parse drops.
+  parseWithSchema(cleanStringField, signedContent, ['signedContent']);
   assertValid(
     hashSignedContent(signedContent) === inspection.contentHash,
     'contentHash: must be the SHA-256 of signedContent',

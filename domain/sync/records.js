@@ -33,6 +33,8 @@ import {
   utcTimestampField,
 } from './fields.js';
 
+const MAX_FIELD_CHANGES = 100;
+
 const EDITABLE_FIELDS = { id: idField, updatedAt: utcTimestampField };
 const DELETABLE_FIELDS = { ...EDITABLE_FIELDS, deletedAt: allowNull(utcTimestampField) };
 
@@ -63,6 +65,14 @@ export function createItemsField(schema) {
 const siteSchema = z.object({ ...DELETABLE_FIELDS, name: nameField, archived: z.boolean() });
 
 const auditValueField = allowNull(z.union([cleanStringField, z.number(), z.boolean()]));
+
+const fieldChangesField = z
+  .record(z.string(), z.unknown())
+  .refine(
+    (fieldChanges) => Object.keys(fieldChanges).length <= MAX_FIELD_CHANGES,
+    `must not exceed ${MAX_FIELD_CHANGES} fields`,
+  )
+  .pipe(z.record(nameField, z.object({ oldValue: auditValueField, newValue: auditValueField })));
 
 export const RECORD_SCHEMAS = {
   teams: teamSchema,
@@ -100,7 +110,7 @@ export const RECORD_SCHEMAS = {
     compliantCount: allowNull(countField),
     noncompliantCount: allowNull(countField),
     notApplicableCount: allowNull(countField),
-    noncompliantItemIds: allowNull(z.array(idField)),
+    noncompliantItemIds: allowNull(z.array(idField).max(MAX_ITEMS_PER_TEMPLATE)),
   }),
   answers: z.object({
     ...EDITABLE_FIELDS,
@@ -158,9 +168,7 @@ export const RECORD_SCHEMAS = {
     entityId: idField,
     parentId: allowNull(idField),
     action: nameField,
-    fieldChanges: z
-      .record(nameField, z.object({ oldValue: auditValueField, newValue: auditValueField }))
-      .default({}),
+    fieldChanges: fieldChangesField.default({}),
     at: localTimestampField,
   }),
 };

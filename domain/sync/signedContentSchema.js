@@ -4,14 +4,21 @@ import { listCompletionBlockers } from '../inspections.js';
 import { CAPTURE_SOURCES } from '../photos.js';
 import { isSignatureDrawn } from '../signature.js';
 import { SIGNED_CONTENT_FORMAT_VERSION } from '../signedContent.js';
-import { countField, idField, localTimestampField, nameField, sha256Field } from './fields.js';
+import {
+  countField,
+  createListField,
+  idField,
+  localTimestampField,
+  nameField,
+  sha256Field,
+} from './fields.js';
 import { createItemsField, itemSchema, RECORD_SCHEMAS } from './records.js';
 
 const { inspections, answers, findings } = RECORD_SCHEMAS;
 
 const namedReferenceSchema = z.object({ id: idField, name: nameField });
 
-const photosField = z.array(
+const photosField = createListField(
   z.object({
     id: idField,
     sha256: sha256Field,
@@ -43,9 +50,12 @@ const signedFindingSchema = findings
   })
   .extend({ photos: photosField });
 
-const strokesField = z
-  .array(z.array(z.tuple([z.number(), z.number()])).min(1, { abort: true }))
-  .refine(isSignatureDrawn, 'must contain a line');
+const strokeField = createListField(z.tuple([z.number(), z.number()])).refine(
+  (points) => points.length > 0,
+  'must have a point',
+);
+
+const strokesField = createListField(strokeField).refine(isSignatureDrawn, 'must contain a line');
 
 /** The parsed `signedContent` of a completed inspection, with the completion rules. */
 export const signedContentSchema = inspections
@@ -61,7 +71,7 @@ export const signedContentSchema = inspections
     template: namedReferenceSchema.extend({ version: countField.positive() }),
     inspector: z.object({ id: idField, displayName: nameField }),
     items: createItemsField(signedItemSchema),
-    findings: z.array(signedFindingSchema),
+    findings: createListField(signedFindingSchema),
     completedAt: localTimestampField,
     timeZone: nameField,
     signature: z.object({ signerName: nameField, strokes: strokesField }),

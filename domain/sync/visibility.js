@@ -18,7 +18,7 @@ export function canSeeAuditEvent(user, auditEvent, { inspections, findings }) {
   const isRestricted =
     entityType === 'inspections' ||
     entityType === 'answers' ||
-    (entityType === 'photos' && !findings.has(parentId));
+    (entityType === 'photos' && (inspections.has(parentId) || !findings.has(parentId)));
   if (!isRestricted || isSupervisor(user)) {
     return true;
   }

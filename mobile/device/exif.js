@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { localTimestampField } from '@rondalog/domain/sync/fields.js';
 
 import { resolveWallClockTime } from './clock.js';
 
@@ -6,8 +6,6 @@ const EXIF_TIME_PATTERN = /^(\d{4}):(\d\d):(\d\d) (\d\d:\d\d:\d\d)$/;
 const UTC_OFFSET_PATTERN = /^[+-](0\d|1[0-4]):[0-5]\d$/;
 // A camera whose clock was never set writes zeros, or counts from the Unix epoch.
 const UNIX_EPOCH_YEAR = 1970;
-
-const wallClockTimeSchema = z.iso.datetime({ local: true });
 
 /**
  * Returns the local timestamp for the EXIF values `dateTimeOriginal` (YYYY:MM:DD HH:mm:ss) and
@@ -21,7 +19,9 @@ export function parseExifTimestamp(dateTimeOriginal, offsetTimeOriginal) {
   }
   const [, year, month, day, time] = match;
   const wallClockTime = `${year}-${month}-${day}T${time}`;
-  if (Number(year) <= UNIX_EPOCH_YEAR || !wallClockTimeSchema.safeParse(wallClockTime).success) {
+  // The server's own check: it would refuse a signed inspection whose photo has an invalid time.
+  const isValid = localTimestampField.safeParse(`${wallClockTime}Z`).success;
+  if (!isValid || Number(year) <= UNIX_EPOCH_YEAR) {
     return null;
   }
   return UTC_OFFSET_PATTERN.test(offsetTimeOriginal)

@@ -23,6 +23,7 @@ test.each([
   ['blank', '    :  :     :  :  '],
   ['zero', '0000:00:00 00:00:00'],
   ['the Unix epoch in local time', '1970:01:01 01:00:00'],
+  ['in a year that the server refuses', '3026:12:08 16:45:09'],
   ['a day that does not exist', '2026:02:29 10:00:00'],
   ['an hour that does not exist', '2026:12:08 24:10:00'],
   ['a date without a time', '2026:12:08'],

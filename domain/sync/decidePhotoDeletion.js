@@ -1,0 +1,38 @@
+import { applyRecord, DEFERRED, refuseNotInspector, reportConflict } from './decisions.js';
+import { mergeRecords } from './merge.js';
+
+/** Returns the inspection of an answer's photo, or the finding of any other; or undefined. */
+function findPhotoOwner({ ownerType, ownerId, inspectionId }, current) {
+  return ownerType === 'answer'
+    ? current.inspections.get(inspectionId ?? current.answers.get(ownerId)?.inspectionId)
+    : current.findings.get(ownerId);
+}
+
+/** A close in this push does not protect a photo: its sender deleted the photo before closing. */
+function isPhotoProtected({ id, ownerType, ownerId }, { initial, current }) {
+  return (
+    current.signedIds.has(id) ||
+    (ownerType !== 'answer' && initial.findings.get(ownerId)?.status === 'closed')
+  );
+}
+
+export function decidePhotoDeletion(tombstone, state) {
+  const { user, current } = state;
+  const stored = current.photos.get(tombstone.id);
+  const isAnswerPhoto = (stored ?? tombstone).ownerType === 'answer';
+  const owner = findPhotoOwner(stored ?? tombstone, current);
+  if (!owner) {
+    return DEFERRED;
+  }
+  if (isAnswerPhoto && owner.inspectorId !== user.id) {
+    return refuseNotInspector();
+  }
+  if (!stored) {
+    const inspectionId = isAnswerPhoto ? owner.id : null;
+    return applyRecord({ ...tombstone, inspectionId, remotePath: null });
+  }
+  if (!stored.deletedAt && isPhotoProtected(stored, state)) {
+    return reportConflict('photo_protected');
+  }
+  return applyRecord(mergeRecords('photos', stored, tombstone));
+}
