@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { ConfirmModal } from '../components/modal/ConfirmModal.js';
 import { ErrorBanner } from '../components/ui/ErrorBanner.js';
@@ -40,7 +40,6 @@ export function FeedbackProvider({ children }) {
       },
       showError(error, { key, onRetry } = {}) {
         const message = formatError(t, error);
-        AccessibilityInfo.announceForAccessibility(message);
         failureActions.addFailure({ message, key, onRetry });
       },
       clearError: failureActions.clearFailure,

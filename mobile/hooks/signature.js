@@ -1,4 +1,8 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFeedback } from '../context/FeedbackContext.js';
 
 /**
  * Holds the strokes drawn for `content`; they are dropped when `content` changes. `getStrokes` also
@@ -35,4 +39,30 @@ export function useSignatureStrokes(content) {
     extendStroke,
     clearStrokes: () => setStrokes([]),
   };
+}
+
+/**
+ * Asks before Back discards a signature, and ignores Back while `isCompleting`, because the pad
+ * must stay mounted until it is captured.
+ */
+export function useSignatureGuard({ hasSignature, isCompleting }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { requestConfirmation } = useFeedback();
+
+  function confirmDiscard() {
+    return requestConfirmation({
+      title: t('review.discardTitle'),
+      message: t('review.discardMessage'),
+      confirmLabel: t('review.discardConfirm'),
+      cancelLabel: t('review.discardCancel'),
+    });
+  }
+
+  usePreventRemove(hasSignature, async ({ data: { action } }) => {
+    // Only a completion resets the stack.
+    if (action.type === 'RESET' || (!isCompleting && (await confirmDiscard()))) {
+      navigation.dispatch(action);
+    }
+  });
 }

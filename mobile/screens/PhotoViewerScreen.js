@@ -69,6 +69,7 @@ export function PhotoViewerScreen({ route }) {
           label={t('photos.previous')}
           disabled={index === 0}
           onPress={() => setIndex(index - 1)}
+          isRepeatable
           isInverse
         />
         <AppText variant="secondary" style={[layout.fill, layout.centeredText]} isInverse>
@@ -79,6 +80,7 @@ export function PhotoViewerScreen({ route }) {
           label={t('photos.next')}
           disabled={index === photos.length - 1}
           onPress={() => setIndex(index + 1)}
+          isRepeatable
           isInverse
         />
       </View>

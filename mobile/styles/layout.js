@@ -4,7 +4,8 @@ import { colors, opacities, radii, sizes, spacing } from './theme.js';
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  // A ScrollView grows by default.
+  fitContent: { flexGrow: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   spaceBetween: { justifyContent: 'space-between' },

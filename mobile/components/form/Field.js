@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { layout } from '../../styles/layout.js';
 import { sizes, spacing } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
-import { Icon } from '../ui/Icon.js';
+import { LiveMessage } from '../ui/LiveMessage.js';
 
 /** Puts a `label` above a control, and its `errorMessage` and `counterText` below it. */
 export function Field({ label, errorMessage, counterText, children }) {
@@ -16,12 +16,13 @@ export function Field({ label, errorMessage, counterText, children }) {
       {(errorMessage || counterText) && (
         <View style={styles.messages}>
           {errorMessage && (
-            <View accessible role="alert" aria-live="polite" style={[layout.row, layout.fill]}>
-              <Icon name="alert-circle" size={sizes.smallIcon} tone="danger" />
-              <AppText variant="secondary" tone="danger">
-                {errorMessage}
-              </AppText>
-            </View>
+            <LiveMessage
+              message={errorMessage}
+              icon="alert-circle"
+              iconSize={sizes.smallIcon}
+              tone="danger"
+              style={layout.fill}
+            />
           )}
           {counterText && <AppText variant="secondary">{counterText}</AppText>}
         </View>

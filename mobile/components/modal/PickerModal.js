@@ -61,6 +61,7 @@ export function PickerModal({ title, options, value, onSelect, onClose }) {
         )}
         ListEmptyComponent={<AppText variant="secondary">{t('common.noMatches')}</AppText>}
         keyboardShouldPersistTaps="handled"
+        style={layout.fitContent}
       />
       <Button variant="outline" label={t('common.cancel')} onPress={onClose} />
     </ModalCard>

@@ -44,7 +44,8 @@ export function SignaturePad({ signature, padRef, disabled }) {
 const styles = StyleSheet.create({
   frame: {
     alignSelf: 'center',
-    width: '100%',
+    // Clear of the screen's edges, where a stroke would start Android's back gesture.
+    width: '90%',
     maxWidth: sizes.maxPanelWidth,
     borderWidth: 1,
     borderColor: colors.inputBorder,

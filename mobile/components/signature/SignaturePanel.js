@@ -7,7 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCompleteInspection } from '../../hooks/inspections.js';
 import { useIsSavingPhotos } from '../../hooks/photos.js';
-import { useSignatureStrokes } from '../../hooks/signature.js';
+import { useSignatureGuard, useSignatureStrokes } from '../../hooks/signature.js';
 import { useUnsubmittedText } from '../../hooks/textFields.js';
 import { layout } from '../../styles/layout.js';
 import { sizes, spacing } from '../../styles/theme.js';
@@ -38,6 +38,12 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
     },
   });
 
+  useSignatureGuard({
+    // Resolving a blocker clears the signature anyway.
+    hasSignature: blockerCount === 0 && isSignatureDrawn(signature.strokes),
+    isCompleting: completion.isPending,
+  });
+
   const signerName = typedName ?? storedName.text ?? content.inspector.displayName;
   const nameErrorKey = nameSchema.safeParse(signerName).error?.issues[0].message;
 
@@ -59,12 +65,6 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
     storedName.saveText(text);
   }
 
-  function collapsePanel() {
-    // Complete appears where Sign was, so with strokes kept a double tap would complete.
-    signature.clearStrokes();
-    setIsExpanded(false);
-  }
-
   function completeInspection() {
     const strokes = signature.getStrokes();
     completion.mutate({ reviewedContent: content, signerName, strokes, padRef });
@@ -84,7 +84,7 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
             variant="text"
             icon="chevron-down"
             label={t('review.hidePad')}
-            onPress={collapsePanel}
+            onPress={() => setIsExpanded(false)}
           />
         ) : (
           <SectionHeading title={t('terms.signature')} />

@@ -9,6 +9,7 @@ import { z } from 'zod';
 import { formatError } from '../../format/errors.js';
 import { useSaveLocationName } from '../../hooks/locations.js';
 import { useUnsubmittedText } from '../../hooks/textFields.js';
+import { layout } from '../../styles/layout.js';
 import { FormTextField } from '../form/FormTextField.js';
 import { ModalCard } from '../modal/ModalCard.js';
 import { Button } from '../ui/Button.js';
@@ -46,7 +47,7 @@ function LocationNameForm({ target, storedName, onSaved, onClose }) {
 
   return (
     <ModalCard title={t(`locations.${entityType}.${id ? 'rename' : 'add'}`)} onClose={onClose}>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView keyboardShouldPersistTaps="handled" style={layout.fitContent}>
         <FormTextField
           control={control}
           name="name"

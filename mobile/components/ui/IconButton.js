@@ -5,12 +5,12 @@ import { sizes } from '../../styles/theme.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-export function IconButton({ icon, label, tone, isInverse, disabled = false, onPress }) {
+export function IconButton({ icon, label, tone, isInverse, disabled = false, ...touchableProps }) {
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={onPress}
+      {...touchableProps}
       style={[styles.button, disabled && layout.disabled]}
     >
       <Icon name={icon} size={sizes.largeIcon} tone={tone} isInverse={isInverse} />

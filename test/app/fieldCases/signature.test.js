@@ -14,7 +14,7 @@ import { shareReport } from '../support/files.js';
 import { runUntilIdle } from '../support/idle.js';
 import { launchReview } from '../support/launch.js';
 import { createPhoneWithAnsweredDraft } from '../support/phone.js';
-import { getButton, getDrawnPath, getFieldErrors } from '../support/queries.js';
+import { getButton, getDrawnPath, getFieldErrors, getTitle } from '../support/queries.js';
 
 let phone;
 
@@ -116,9 +116,28 @@ test('the signature is cleared after going back to change an answer', async () =
   await drawSignature();
 
   await pressButton('Back');
+  await pressButton('Leave');
   await answerItem(1, 'N/A');
   await pressButton('Review & Sign');
 
   expect(getDrawnPath('Signature pad')).toBe('');
   expect(getButton('Complete')).toBeDisabled();
+});
+
+test('Back asks first, and Stay keeps the signature', async () => {
+  await drawSignature();
+
+  await pressButton('Back');
+  await pressButton('Stay');
+
+  expect(getDrawnPath('Signature pad')).toBe(toSvgPath(SIGNATURE_STROKES));
+});
+
+test('Back is ignored while the pad is being captured', async () => {
+  phone.services.captureView.mockReturnValue(new Promise(() => {}));
+  await signAndComplete();
+
+  await pressButton('Back');
+
+  expect(getTitle()).toBe('Review & Sign');
 });

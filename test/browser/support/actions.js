@@ -1,15 +1,18 @@
 // What a user does in the browser preview. `scope` is a Playwright page or locator.
 
+// Held for long enough that the app never takes two clicks for a double tap.
+const DELIBERATE_TAP = { delay: 400 };
+
 export function getControl(scope, role, name) {
   return scope.getByRole(role, { name, exact: true });
 }
 
 export function pressButton(scope, name) {
-  return getControl(scope, 'button', name).click();
+  return getControl(scope, 'button', name).click(DELIBERATE_TAP);
 }
 
 export function chooseOption(scope, name) {
-  return getControl(scope, 'radio', name).click();
+  return getControl(scope, 'radio', name).click(DELIBERATE_TAP);
 }
 
 export function enterText(scope, label, text) {
