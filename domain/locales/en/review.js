@@ -7,7 +7,7 @@ export default {
     unanswered: 'Required item not answered',
     photoMissing: 'Non-compliant item needs a photo',
     textTooLong: 'Text is too long',
-    findingUnsaved: 'Finding not saved: save it or cancel it',
+    findingUnsaved: 'Finding not saved: save it or discard it',
   },
   sign: 'Sign',
   hidePad: 'Hide',
@@ -19,5 +19,9 @@ export default {
   resolveBlockers_other: 'Fix the {{count}} items listed above first.',
   nameMissing: 'Check the signer’s name.',
   lockWarning: 'Completing locks the answers.',
+  discardTitle: 'Leave without completing?',
+  discardMessage: 'Your answers are saved, but you will need to sign again.',
+  discardConfirm: 'Leave',
+  discardCancel: 'Stay',
   complete: 'Complete',
 };
