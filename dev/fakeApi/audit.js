@@ -1,7 +1,15 @@
+import { buildUserEvent } from '@rondalog/domain/sync/auditEvents.js';
 import { auditQuerySchema } from '@rondalog/domain/sync/messages.js';
 import { canSeeAuditEvent } from '@rondalog/domain/sync/visibility.js';
 
 import { parseRequest } from './errors.js';
+import { createRandomId } from './random.js';
+
+/** `change` is `{ actor, action, user, previous? }`: see buildUserEvent. */
+export function recordUserEvent(store, change) {
+  const id = createRandomId();
+  store.auditEvents[id] = buildUserEvent({ ...change, id, receivedAt: new Date().toISOString() });
+}
 
 export function listAuditEvents({ store, user, query }) {
   const { entityId } = parseRequest(auditQuerySchema, query);

@@ -6,6 +6,7 @@ import {
 } from '@rondalog/domain/auth.js';
 import { SIGN_IN_CODE_LENGTH } from '@rondalog/domain/limits.js';
 
+import { recordUserEvent } from './audit.js';
 import { HttpError, parseRequest } from './errors.js';
 import { createRandomDigits, createRandomId } from './random.js';
 import { findUserByEmail } from './teamStore.js';
@@ -60,6 +61,7 @@ export function verifyCode({ database, body }) {
   }
   const session = { teamId: user.teamId, userId: user.id, accessTokens: [], refreshTokens: [] };
   database.sessions.push(session);
+  recordUserEvent(database.teamStores[user.teamId], { actor: user, action: 'sign_in', user });
   return issueTokens(session, user, 0);
 }
 

@@ -1,7 +1,8 @@
 import { isSupervisor } from '@rondalog/domain/permissions.js';
-import { toRecord } from '@rondalog/domain/sync/records.js';
+import { isSameRecord, toRecord } from '@rondalog/domain/sync/records.js';
 import { newUserSchema, userChangesSchema } from '@rondalog/domain/users.js';
 
+import { recordUserEvent } from './audit.js';
 import { assertFound, HttpError, parseRequest } from './errors.js';
 import { createRandomId } from './random.js';
 import { findUserByEmail, writeRecords } from './teamStore.js';
@@ -20,6 +21,7 @@ export function createUser({ database, store, user, body }) {
   }
   const member = { ...fields, id: createRandomId(), teamId: user.teamId, active: true };
   writeRecords(store, { users: [member] });
+  recordUserEvent(store, { actor: user, action: 'create', user: member, previous: null });
   return { status: 201, body: member };
 }
 
@@ -27,11 +29,15 @@ export function updateUser({ store, user, id, body }) {
   assertSupervisor(user);
   const changes = parseRequest(userChangesSchema, body);
   assertFound(Object.hasOwn(store.users, id));
-  const member = { ...toRecord('users', store.users[id]), ...changes };
+  const previous = toRecord('users', store.users[id]);
+  const member = { ...previous, ...changes };
   const members = Object.values({ ...store.users, [id]: member });
   if (!members.some((candidate) => candidate.active && isSupervisor(candidate))) {
     throw new HttpError(409, 'last_supervisor', 'The team must keep an active supervisor');
   }
-  writeRecords(store, { users: [member] });
+  if (!isSameRecord('users', previous, member)) {
+    writeRecords(store, { users: [member] });
+    recordUserEvent(store, { actor: user, action: 'update', user: member, previous });
+  }
   return { body: member };
 }

@@ -1,7 +1,9 @@
-// AuditEvents that sync itself writes. Their ids are deterministic, so a retry adds no second copy.
+// AuditEvents that the server writes. Those of a push have deterministic ids, so a retry adds no copy.
 import { v5 as createUuidV5, validate as isUuid } from 'uuid';
 
 import { toLocalTimestamp } from '../time.js';
+
+const AUDITED_USER_FIELDS = ['email', 'displayName', 'role', 'active'];
 
 /** Preserves the signed content of a completion that arrived after another one. */
 export function buildSecondCompletionEvent({ id, contentHash, signedContent, completedAt }) {
@@ -36,5 +38,32 @@ export function buildRefusalEvent({ entityType, id, errorCode }, user, receivedA
     action: 'refuse',
     fieldChanges: { errorCode: { oldValue: null, newValue: errorCode } },
     at: toLocalTimestamp(Date.parse(receivedAt), 0),
+  };
+}
+
+/**
+ * Returns the event of a sign-in or a team change by the user `actor`. `previous` is null for a new
+ * `user`; omit it if the user has not changed.
+ */
+export function buildUserEvent({ id, actor, action, user, previous = user, receivedAt }) {
+  const fieldChanges = {};
+  for (const fieldName of AUDITED_USER_FIELDS) {
+    if (previous?.[fieldName] !== user[fieldName]) {
+      fieldChanges[fieldName] = {
+        oldValue: previous?.[fieldName] ?? null,
+        newValue: user[fieldName],
+      };
+    }
+  }
+  return {
+    id,
+    entityType: 'users',
+    entityId: user.id,
+    parentId: null,
+    action,
+    fieldChanges,
+    at: toLocalTimestamp(Date.parse(receivedAt), 0),
+    userId: actor.id,
+    receivedAt,
   };
 }

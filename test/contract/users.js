@@ -1,0 +1,124 @@
+import { describe, expect, test } from 'vitest';
+
+import { readBody } from '../../dev/apiClient.js';
+import { addMember, buildErrorResponse, buildNewUser, pullRecord } from './support.js';
+
+const SUPERVISOR_REQUIRED = buildErrorResponse(403, 'supervisor_required');
+const INVALID_REQUEST = buildErrorResponse(400, 'invalid_request');
+const INVALID_TOKEN = buildErrorResponse(401, 'invalid_token');
+
+export function describeUsers(api) {
+  describe('POST /users', () => {
+    test("adds an active user to the supervisor's own team", async () => {
+      const fields = buildNewUser();
+
+      const { status, data } = await api.supervisor.post('/users', {
+        ...fields,
+        teamId: api.outsider.user.teamId,
+      });
+
+      expect(status).toBe(201);
+      expect(data).toEqual({
+        ...fields,
+        id: expect.any(String),
+        teamId: api.supervisor.user.teamId,
+        active: true,
+      });
+    });
+
+    test('refuses an inspector', async () => {
+      expect(await api.inspector.post('/users', buildNewUser())).toMatchObject(SUPERVISOR_REQUIRED);
+    });
+
+    test.each(['inspector', 'outsider'])(
+      "refuses the %s's address, in any letter case",
+      async (owner) => {
+        const fields = buildNewUser({ email: api[owner].user.email.toUpperCase() });
+
+        expect(await api.supervisor.post('/users', fields)).toMatchObject(
+          buildErrorResponse(409, 'duplicate_email'),
+        );
+      },
+    );
+
+    test.each([{ email: 'name' }, { displayName: ' ' }, { role: 'owner' }])(
+      'refuses %j',
+      async (field) => {
+        expect(await api.supervisor.post('/users', buildNewUser(field))).toMatchObject(
+          INVALID_REQUEST,
+        );
+      },
+    );
+  });
+
+  describe('PATCH /users/:id', () => {
+    const patchUser = (client, { user }, changes) => client.patch(`/users/${user.id}`, changes);
+    const postRefresh = ({ refreshToken }) => api.anonymous.post('/auth/refresh', { refreshToken });
+
+    test('changes only the given field, and the team pulls the change', async () => {
+      const member = await addMember(api);
+      const expectedUser = { ...member.user, active: true, displayName: 'Renamed' };
+
+      const { data } = await patchUser(api.supervisor, member, { displayName: 'Renamed' });
+
+      expect(data).toEqual(expectedUser);
+      expect(await pullRecord(api.colleague, 'users', member.user.id)).toEqual(expectedUser);
+    });
+
+    test('makes a user whose role changed refresh the token', async () => {
+      const member = await addMember(api, { role: 'supervisor' });
+
+      await readBody(patchUser(api.supervisor, member, { role: 'inspector' }));
+
+      expect(await member.pull()).toMatchObject(INVALID_TOKEN);
+      expect((await postRefresh(member)).data.user.role).toBe('inspector');
+    });
+
+    test('blocks both tokens of a deactivated user', async () => {
+      const member = await addMember(api);
+
+      await readBody(patchUser(api.supervisor, member, { active: false }));
+
+      expect([await member.pull(), await postRefresh(member)]).toMatchObject([
+        INVALID_TOKEN,
+        INVALID_TOKEN,
+      ]);
+    });
+
+    test('lets a reactivated user refresh again', async () => {
+      const member = await addMember(api);
+      await readBody(patchUser(api.supervisor, member, { active: false }));
+
+      await readBody(patchUser(api.supervisor, member, { active: true }));
+
+      expect((await postRefresh(member)).status).toBe(200);
+    });
+
+    test.each([{ role: 'inspector' }, { active: false }])(
+      'refuses %j for the last supervisor',
+      async (changes) => {
+        expect(await patchUser(api.outsider, api.outsider, changes)).toMatchObject(
+          buildErrorResponse(409, 'last_supervisor'),
+        );
+      },
+    );
+
+    test('refuses an inspector, also for their own user', async () => {
+      expect(await patchUser(api.inspector, api.inspector, { role: 'supervisor' })).toMatchObject(
+        SUPERVISOR_REQUIRED,
+      );
+    });
+
+    test("does not find another team's user", async () => {
+      expect(await patchUser(api.outsider, api.inspector, { active: false })).toMatchObject(
+        buildErrorResponse(404, 'not_found'),
+      );
+    });
+
+    test('refuses an invalid field', async () => {
+      expect(await patchUser(api.supervisor, api.inspector, { active: 'no' })).toMatchObject(
+        INVALID_REQUEST,
+      );
+    });
+  });
+}
