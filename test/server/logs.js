@@ -1,12 +1,16 @@
 import { ConsoleLogger } from '@nestjs/common';
 import { onTestFinished, vi } from 'vitest';
 
-/** Returns an array that receives each error that the server logs until the test ends. */
-export function captureErrorLogs() {
+/** Returns an array that receives each message that the server logs at `level` until the test ends. */
+export function captureLogs(level) {
   const messages = [];
-  const spy = vi.spyOn(ConsoleLogger.prototype, 'error').mockImplementation((message) => {
+  const spy = vi.spyOn(ConsoleLogger.prototype, level).mockImplementation((message) => {
     messages.push(message);
   });
   onTestFinished(() => spy.mockRestore());
   return messages;
+}
+
+export function captureErrorLogs() {
+  return captureLogs('error');
 }

@@ -3,7 +3,6 @@ import sharp from 'sharp';
 
 // Decoding a progressive JPEG takes up to 8 bytes of memory per pixel.
 const MAX_PIXEL_COUNT = 4096 * 4096;
-const DECODED_EDGE_PIXELS = 32;
 // PDF readers look for the end marker in this many bytes at the end of the file.
 const PDF_TRAILER_BYTES = 1024;
 
@@ -43,17 +42,18 @@ async function decodeImage(filePath, formatName) {
     throw createInvalidFileException(`is a truncated or corrupt ${formatName}`);
   }
   const image = sharp(filePath, { limitInputPixels: false, ignoreIcc: true });
-  const { width, height } = (await image.metadata().catch(throwUndecodable)).autoOrient;
+  const { width, height, autoOrient } = await image.metadata().catch(throwUndecodable);
   if (width * height > MAX_PIXEL_COUNT) {
     throw createInvalidFileException(`exceeds ${MAX_PIXEL_COUNT} pixels`);
   }
-  // metadata() reads only the header. Reducing the image reads all its data, in little memory.
+  // metadata() reads only the header. To reach the last row sharp decodes every row, a few at a time.
+  // resize() is faster, but at some heights it skips the last rows and accepts a truncated file.
   await image
-    .resize(DECODED_EDGE_PIXELS, DECODED_EDGE_PIXELS, { fit: 'fill' })
+    .extract({ left: 0, top: height - 1, width: 1, height: 1 })
     .raw()
     .toBuffer()
     .catch(throwUndecodable);
-  return { width, height };
+  return { width: autoOrient.width, height: autoOrient.height };
 }
 
 /**

@@ -11,20 +11,17 @@ import { runTeamWrite } from './teamWrite.js';
 
 function buildReferenceSelect(tableName, columnName) {
   return `
-    SELECT FROM ${tableName}
-    WHERE "${columnName}" = location.id AND "deletedAt" IS NULL AND ${TEAM_FILTER}`;
+    SELECT "${columnName}" AS id FROM ${tableName}
+    WHERE "${columnName}" = ANY ($2) AND "deletedAt" IS NULL AND ${TEAM_FILTER}`;
 }
 
 const COUNT_LOCATION_REFERENCES = `
-  SELECT id, (
-    SELECT count(*)::integer FROM (
-      ${buildReferenceSelect('inspections', 'siteId')} UNION ALL
-      ${buildReferenceSelect('inspections', 'zoneId')} UNION ALL
-      ${buildReferenceSelect('findings', 'siteId')} UNION ALL
-      ${buildReferenceSelect('findings', 'zoneId')}
-    ) AS referencing
-  ) AS "referenceCount"
-  FROM unnest($2::uuid[]) AS location (id)`;
+  SELECT id, count(*)::integer AS "referenceCount" FROM (
+    ${buildReferenceSelect('inspections', 'siteId')} UNION ALL
+    ${buildReferenceSelect('inspections', 'zoneId')} UNION ALL
+    ${buildReferenceSelect('findings', 'siteId')} UNION ALL
+    ${buildReferenceSelect('findings', 'zoneId')}
+  ) AS referenced GROUP BY id`;
 
 const DELETE_ANSWERS = `DELETE FROM answers WHERE "inspectionId" = ANY ($2) AND ${TEAM_FILTER}`;
 

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+
+import { buildEmail } from '../../../test/server/builders.js';
+import { captureLogs } from '../../../test/server/logs.js';
+import { countStatuses, sendConcurrently } from '../../../test/server/requests.js';
+import { startTestServer } from '../../../test/server/testServer.js';
+
+let server;
+let client;
+let logs;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.close;
+});
+
+beforeEach(async () => {
+  client = await server.createTeamClient();
+  logs = captureLogs('log');
+});
+
+function postUser(overrides) {
+  const fields = { email: buildEmail(), displayName: 'Luis Vega', role: 'inspector', ...overrides };
+  return client.send('post', '/users').send(fields);
+}
+
+function patchUser(id, changes, sender = client) {
+  return sender.send('patch', `/users/${id}`).send(changes);
+}
+
+async function listAuditEvents(entityId) {
+  return (await client.send('get', '/audit-events').query({ entityId })).body.auditEvents;
+}
+
+describe('POST /users', () => {
+  test('creates one user from concurrent requests with one address', async () => {
+    const email = buildEmail();
+
+    const responses = await sendConcurrently(5, () => postUser({ email }));
+
+    expect(countStatuses(responses)).toEqual({ 201: 1, 409: 4 });
+  });
+
+  test("refuses the address of another team's user, in any letter case", async () => {
+    const { email } = await server.createSupervisor();
+
+    const { body } = await postUser({ email: email.toUpperCase() });
+
+    expect(body).toMatchObject({ statusCode: 409, errorCode: 'duplicate_email' });
+  });
+
+  test.each([
+    [{ email: 'luis' }, 'email: must be an email address'],
+    [{ displayName: ' ' }, 'displayName: must not be blank'],
+    [{ displayName: 'a'.repeat(81) }, 'displayName: exceeds its maximum length'],
+  ])('refuses %j', async (fields, message) => {
+    const { body } = await postUser(fields);
+
+    expect(body).toEqual({ statusCode: 400, errorCode: 'invalid_request', message });
+  });
+
+  test('refuses a body over 4096 bytes', async () => {
+    const { body } = await postUser({ displayName: '\u0301'.repeat(2048) });
+
+    expect(body).toMatchObject({ statusCode: 413, message: 'body: exceeds 4096 bytes' });
+  });
+});
+
+describe('PATCH /users/:id', () => {
+  test.each([{ role: 'inspector' }, { active: false }])(
+    'keeps one supervisor when all concurrently set %j on themselves',
+    async (changes) => {
+      const otherClients = await sendConcurrently(3, () =>
+        server.createMemberClient(client, 'supervisor'),
+      );
+
+      const responses = await Promise.all(
+        [client, ...otherClients].map((sender) => patchUser(sender.user.id, changes, sender)),
+      );
+
+      expect(countStatuses(responses)).toEqual({ 200: 3, 409: 1 });
+    },
+  );
+
+  test('changes neither the id, the team nor the address', async () => {
+    const { body: user } = await postUser();
+
+    const { body } = await patchUser(user.id, {
+      id: randomUUID(),
+      teamId: randomUUID(),
+      email: buildEmail(),
+    });
+
+    expect(body).toEqual(user);
+  });
+});
+
+describe('the log', () => {
+  test('has the actor and the resulting user of each change', async () => {
+    const { body: user } = await postUser();
+    await patchUser(user.id, { active: false });
+
+    expect(logs.map((message) => JSON.parse(message))).toEqual([
+      { actorId: client.user.id, user },
+      { actorId: client.user.id, user: { ...user, active: false } },
+    ]);
+  });
+
+  test('omits a refused change', async () => {
+    await patchUser(client.user.id, { active: false }).expect(409);
+
+    expect(logs).toEqual([]);
+  });
+});
+
+describe('AuditEvents', () => {
+  test('records a sign-in', async () => {
+    expect(await listAuditEvents(client.user.id)).toMatchObject([
+      { entityType: 'users', action: 'sign_in', userId: client.user.id },
+    ]);
+  });
+
+  test('records who created a user', async () => {
+    const { body: user } = await postUser();
+
+    expect(await listAuditEvents(user.id)).toMatchObject([
+      {
+        action: 'create',
+        userId: client.user.id,
+        fieldChanges: { email: { oldValue: null, newValue: user.email } },
+      },
+    ]);
+  });
+
+  test('records the changed fields once for a repeated request', async () => {
+    const { body: user } = await postUser();
+    await sendConcurrently(2, () => patchUser(user.id, { role: 'supervisor', active: true }));
+
+    const updates = (await listAuditEvents(user.id)).filter(({ action }) => action === 'update');
+
+    expect(updates.map(({ fieldChanges }) => fieldChanges)).toEqual([
+      { role: { oldValue: 'inspector', newValue: 'supervisor' } },
+    ]);
+  });
+});
