@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildUserEvent } from '@rondalog/domain/sync/auditEvents.js';
 import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
-import { toLocalTimestamp } from '@rondalog/domain/time.js';
 
 import { buildInsert, buildSelectList, TEAM_FILTER } from '../database/sql.js';
 import { AuditEvent } from './audit.entities.js';
@@ -20,21 +20,11 @@ export async function insertAuditEvents({ manager, teamId }, auditEvents) {
   }
 }
 
-/** Records that the user `actor` has just performed `action` on the user `entityId`. */
-export function recordUserEvent(manager, { actor, entityId, action, fieldChanges = {} }) {
-  const now = new Date();
-  const auditEvent = {
-    id: randomUUID(),
-    entityType: 'users',
-    entityId,
-    parentId: null,
-    action,
-    fieldChanges,
-    at: toLocalTimestamp(now.getTime(), 0),
-    userId: actor.id,
-    receivedAt: now.toISOString(),
-  };
-  return insertAuditEvents({ manager, teamId: actor.teamId }, [auditEvent]);
+/** `change` is `{ actor, action, user, previous? }`: see buildUserEvent. */
+export function recordUserEvent(manager, change) {
+  const receivedAt = new Date().toISOString();
+  const auditEvent = buildUserEvent({ ...change, id: randomUUID(), receivedAt });
+  return insertAuditEvents({ manager, teamId: change.actor.teamId }, [auditEvent]);
 }
 
 /** Returns the team's events whose `entityId` or `parentId` is `entityId`, oldest first. */

@@ -69,7 +69,7 @@ export class SessionService {
         createdAt: new Date(),
         expiresAt: getSessionExpiresAt(),
       });
-      await recordUserEvent(transaction, { actor: user, entityId: user.id, action: 'sign_in' });
+      await recordUserEvent(transaction, { actor: user, action: 'sign_in', user });
       return this.#issueTokens(transaction, { user, sessionId, generation: 0 });
     });
   }

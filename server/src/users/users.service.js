@@ -5,6 +5,7 @@ import {
   Injectable,
   NotFoundException,
 } from '@nestjs/common';
+import { isSameRecord } from '@rondalog/domain/sync/records.js';
 import { EntityManager } from 'typeorm';
 
 import { recordUserEvent } from '../audit/auditEvents.js';
@@ -12,25 +13,6 @@ import { findRecord, saveRecords } from '../sync/syncedTables.js';
 import { runTeamWrite } from '../sync/teamWrite.js';
 import { User } from '../team/team.entities.js';
 import { insertUser } from '../team/teams.js';
-
-const AUDITED_FIELDS = ['email', 'displayName', 'role', 'active'];
-
-function getUserFieldChanges(previous, next) {
-  const entries = AUDITED_FIELDS.filter((name) => previous?.[name] !== next[name]).map((name) => [
-    name,
-    { oldValue: previous?.[name] ?? null, newValue: next[name] },
-  ]);
-  return Object.fromEntries(entries);
-}
-
-/** `previous` is null for a new user. */
-async function recordChange({ manager }, { actor, previous, user }) {
-  const fieldChanges = getUserFieldChanges(previous, user);
-  if (Object.keys(fieldChanges).length > 0) {
-    const action = previous ? 'update' : 'create';
-    await recordUserEvent(manager, { actor, entityId: user.id, action, fieldChanges });
-  }
-}
 
 async function assertSupervisorRemains({ manager, teamId }) {
   if (!(await manager.existsBy(User, { teamId, role: 'supervisor', active: true }))) {
@@ -54,7 +36,7 @@ export class UsersService {
   createUser(actor, fields) {
     return this.#writeUser(actor, async (teamWrite) => {
       const user = await insertUser(teamWrite, fields);
-      await recordChange(teamWrite, { actor, previous: null, user });
+      await recordUserEvent(teamWrite.manager, { actor, action: 'create', user, previous: null });
       return user;
     });
   }
@@ -66,9 +48,11 @@ export class UsersService {
         throw new NotFoundException('id: is not a user of this team');
       }
       const user = { ...previous, ...changes };
-      await saveRecords(teamWrite, 'users', [user]);
-      await assertSupervisorRemains(teamWrite);
-      await recordChange(teamWrite, { actor, previous, user });
+      if (!isSameRecord('users', previous, user)) {
+        await saveRecords(teamWrite, 'users', [user]);
+        await assertSupervisorRemains(teamWrite);
+        await recordUserEvent(teamWrite.manager, { actor, action: 'update', user, previous });
+      }
       return user;
     });
   }
