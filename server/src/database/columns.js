@@ -29,8 +29,8 @@ export const DELETABLE_COLUMNS = {
 };
 
 /**
- * The predicate is always true. It limits the index to queries on the cursor: without statistics,
- * the planner would also choose it to find a row by id, and then read all of the team's rows.
+ * The predicate is always true. It limits the index to queries on the cursor: with statistics that
+ * predate a team, the planner would also choose it to find a row by id, and read all the team's rows.
  */
 export const CURSOR_INDEX = {
   columns: ['teamId', 'cursorTimestamp'],
