@@ -37,7 +37,10 @@ export function createFakeApi({
     httpAdapter: createHttpAdapter({ sendRequest, switches, readFilePart }),
     addTeam: (records) => addTeamRecords(database, records),
     getSignInCode: (email) => database.signInCodes.findLast((entry) => entry.email === email)?.code,
-    getLatestSignInCode: () => database.signInCodes.at(-1) ?? null,
+    getPendingSignInCode() {
+      const latest = database.signInCodes.at(-1);
+      return latest?.remainingAttemptCount > 0 ? latest : null;
+    },
     expireAccessTokens: () =>
       database.sessions.forEach((session) => session.accessTokens.splice(0)),
     expireRefreshTokens: () =>

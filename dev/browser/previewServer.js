@@ -87,15 +87,17 @@ function handleError(error, request, response, next) {
 }
 
 /**
- * Starts the loopback server behind the browser preview on `port` (0 for any free port). It
- * forwards `/api/*` to `apiUrl`, prints the HTML posted to `/print?width=&height=`, and serves the
- * web export in `staticDirectory`, if given.
+ * Starts the loopback server behind the browser preview on `port` (0 for any free port). It prints
+ * the HTML posted to `/print?width=&height=`. If they are given, it forwards `/api/*` to `apiUrl`
+ * and serves the web export in `staticDirectory`.
  */
 export async function startPreviewServer({ port, apiUrl, staticDirectory }) {
   const lazyBrowser = createLazyBrowser();
   const app = express();
   app.use(requireLocalOrigin, cors({ origin: true, exposedHeaders: '*' }));
-  app.use('/api', createApiProxy(apiUrl));
+  if (apiUrl) {
+    app.use('/api', createApiProxy(apiUrl));
+  }
   app.post(
     '/print',
     express.text({ type: 'text/html', limit: MAX_REPORT_HTML_BYTES }),

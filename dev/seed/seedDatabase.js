@@ -1,17 +1,16 @@
-import { DEFAULT_LANGUAGE } from '@rondalog/domain/i18n.js';
 import { runWithDatabase } from '@rondalog/server/src/database/dataSource.js';
+import { Site } from '@rondalog/server/src/locations/location.entities.js';
 import { Team, User } from '@rondalog/server/src/team/team.entities.js';
 import { createTeam, createUser } from '@rondalog/server/src/team/teams.js';
 
-import { SEED_TEAMS } from './teams.js';
+import { DEMO_TEAM, SEED_TEAM_SETTINGS, SEED_TEAMS } from './teams.js';
 
 async function createSeedTeams(transaction) {
   for (const { name, supervisor, inspectors } of SEED_TEAMS) {
     const { team } = await createTeam(transaction, {
       ...supervisor,
       name,
-      language: DEFAULT_LANGUAGE,
-      timeZone: 'UTC',
+      ...SEED_TEAM_SETTINGS,
     });
     for (const inspector of inspectors) {
       await createUser(transaction, { ...inspector, teamId: team.id, role: 'inspector' });
@@ -42,5 +41,13 @@ export function seedDatabase(databaseUrl) {
       await manager.transaction(createSeedTeams);
     }
     return listLogins(manager);
+  });
+}
+
+/** Resolves to true if the database has the demo team, and that team has no site. */
+export function isDemoTeamEmpty(databaseUrl) {
+  return runWithDatabase(databaseUrl, async (manager) => {
+    const supervisor = await manager.findOneBy(User, { email: DEMO_TEAM.supervisor.email });
+    return supervisor !== null && !(await manager.existsBy(Site, { teamId: supervisor.teamId }));
   });
 }

@@ -4,7 +4,7 @@ import { beforeEach, expect, test } from 'vitest';
 
 import { buildTeamFields } from '../../test/server/builders.js';
 import { createScratchDatabase } from '../stack/database.js';
-import { seedDatabase } from './seedDatabase.js';
+import { isDemoTeamEmpty, seedDatabase } from './seedDatabase.js';
 
 const EXPECTED_LOGINS = [
   { email: 'new@example.com', role: 'supervisor', teamName: 'New Team' },
@@ -22,6 +22,12 @@ beforeEach(async () => {
 
 test('creates a new team and a demo team in an empty database', async () => {
   expect(await seedDatabase(database.url)).toEqual(EXPECTED_LOGINS);
+});
+
+test('leaves the demo team empty', async () => {
+  await seedDatabase(database.url);
+
+  expect(await isDemoTeamEmpty(database.url)).toBe(true);
 });
 
 test('returns the same logins when it runs again', async () => {

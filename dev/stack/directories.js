@@ -3,3 +3,4 @@ import path from 'node:path';
 export const ROOT_DIRECTORY = path.join(import.meta.dirname, '..', '..');
 export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+export const DATA_DIRECTORY = path.join(DEV_DIRECTORY, '.data');

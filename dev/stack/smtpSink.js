@@ -22,17 +22,16 @@ async function parseMessage(stream, session) {
 }
 
 /**
- * Starts an SMTP server on a free loopback port that accepts all mail and delivers none. It calls
- * `onMessage({ sender, recipients, subject, text, code })`; `code` is the sign-in code or null.
+ * Starts an SMTP server on a free loopback port that accepts all mail and delivers none. A message
+ * is `{ sender, recipients, subject, text, code }`; `code` is the sign-in code or null.
  */
-export async function startSmtpSink({ onMessage } = {}) {
+export async function startSmtpSink() {
   const unreadMessages = [];
   const events = new EventEmitter().setMaxListeners(0);
 
   function storeMessage(message) {
     unreadMessages.push(message);
-    events.emit('message');
-    onMessage?.(message);
+    events.emit('message', message);
   }
 
   const server = new SMTPServer({
@@ -67,6 +66,7 @@ export async function startSmtpSink({ onMessage } = {}) {
 
   return {
     url: `smtp://${LOOPBACK_HOST}:${listener.address().port}`,
+    subscribe: (listener) => events.on('message', listener),
     takeMessage,
     waitForMessage,
     waitForCode: async (email) => (await waitForMessage(email)).code,
