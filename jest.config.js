@@ -27,6 +27,8 @@ async function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/app/support/setup.js'],
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'WeakMap'],
     transform: createTransform(preset),
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
@@ -39,4 +41,6 @@ export default {
   // Jest's default leaves one core idle, which is half of a 2-core machine.
   maxWorkers: Math.max(os.availableParallelism() - 1, 2),
   testTimeout: 60_000,
+  // On a busy machine, a worker takes longer than the default 500 ms to release its heap.
+  workerGracefulExitTimeout: 10_000,
 };
