@@ -1,3 +1,4 @@
+import { MAX_FINDINGS_PER_INSPECTION } from '@rondalog/domain/limits.js';
 import { screen } from '@testing-library/react-native';
 
 import { buildItems } from '../../builders.js';
@@ -32,7 +33,7 @@ let phone;
 let context;
 
 beforeEach(async () => {
-  phone = await createPhoneWithDraft({ items: buildItems([1]) });
+  phone = await createPhoneWithDraft({ items: buildItems([1, 1]) });
   context = phone.context;
 });
 
@@ -158,6 +159,20 @@ test('Save finding also waits for that photo after the editor is reopened', asyn
   await pressButton('Not saved');
 
   expect(getButton('Save finding')).toBeDisabled();
+});
+
+test('a finding beyond the inspection’s limit is refused, and keeps its text', async () => {
+  for (let index = 0; index < MAX_FINDINGS_PER_INSPECTION; index += 1) {
+    await addFinding(context, phone.draft, { itemIndex: 1 });
+  }
+  await launchFindingEditor(phone);
+  await enterText('Description', 'Guard missing');
+  await chooseOption('Low');
+
+  await pressButton('Save finding');
+
+  expect(getAlert(/^An inspection can have 200 findings\./)).toBeOnTheScreen();
+  expect(getTextInput('Description')).toHaveDisplayValue('Guard missing');
 });
 
 describe('a saved finding', () => {
