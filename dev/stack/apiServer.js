@@ -21,6 +21,8 @@ export function buildServerEnvironment({ databaseUrl, smtpUrl, mediaDirectory, p
     PUBLIC_URL: `http://${LOOPBACK_HOST}:${port}`,
     PORT: String(port),
     HOST: host,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
+    LOG_FORMAT: 'text',
   };
 }
 

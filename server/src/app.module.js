@@ -7,6 +7,8 @@ import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
 import { MediaModule } from './media/media.module.js';
+import { PurgeModule } from './purge/purge.module.js';
+import { RateLimitModule } from './rateLimit/rateLimit.module.js';
 import { SyncModule } from './sync/sync.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -14,12 +16,15 @@ import { UsersModule } from './users/users.module.js';
   imports: [
     DatabaseModule,
     AuthModule,
+    // After AuthModule: global guards run in this order, and the limit needs the user.
+    RateLimitModule,
     SyncModule,
     InspectionsModule,
     MediaModule,
     AuditModule,
     UsersModule,
     HealthModule,
+    PurgeModule,
   ],
 })
 export class AppModule {

@@ -1,7 +1,8 @@
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { captureErrorLogs } from '../../test/server/logs.js';
 import { startTestServer } from '../../test/server/testServer.js';
+import { SyncService } from './sync/sync.service.js';
 
 let server;
 
@@ -71,14 +72,12 @@ describe('error replies', () => {
     });
   });
 
-  test('logs a database failure and replies 500 without its details', async () => {
-    const failingServer = await startTestServer();
-    onTestFinished(failingServer.close);
-    const { accessToken } = await failingServer.signInToNewTeam();
-    await failingServer.database.drop();
+  test('logs a fault and replies 500 without its details', async () => {
+    const { accessToken } = await server.signInToNewTeam();
+    vi.spyOn(SyncService.prototype, 'pullChanges').mockRejectedValueOnce(new Error('Fault'));
     const errorLogs = captureErrorLogs();
 
-    const response = await failingServer.getSync(accessToken).expect(500);
+    const response = await server.getSync(accessToken).expect(500);
 
     expect(response.body).toEqual({
       statusCode: 500,
@@ -93,8 +92,23 @@ test.each([
   ['a successful reply', () => server.api.get('/health')],
   ['a refusal by the guard', () => server.api.get('/sync')],
   ['a refusal by the body parser', () => postJsonText('{')],
-])('sends Cache-Control: no-store with %s', async (description, sendRequest) => {
-  const response = await sendRequest();
+])('sends the cache and security headers with %s', async (description, sendRequest) => {
+  const { headers } = await sendRequest();
 
-  expect(response.headers['cache-control']).toBe('no-store');
+  expect(headers).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'referrer-policy': 'no-referrer',
+    'strict-transport-security': expect.stringContaining('max-age='),
+    'x-content-type-options': 'nosniff',
+  });
+  expect(headers).not.toHaveProperty('x-powered-by');
+});
+
+test('compresses a pull', async () => {
+  const { accessToken } = await server.signInToNewTeam();
+
+  const { headers } = await server.getSync(accessToken).set('Accept-Encoding', 'gzip');
+
+  expect(headers['content-encoding']).toBe('gzip');
 });

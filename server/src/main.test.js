@@ -8,11 +8,21 @@ import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'v
 
 import { startApiServer } from '../../dev/stack/apiServer.js';
 import { SERVER_DIRECTORY } from '../../dev/stack/directories.js';
-import { buildEmail } from '../../test/server/builders.js';
+import { buildEmail, buildTeamFields } from '../../test/server/builders.js';
+import { createClient, pushDraft } from '../../test/server/client.js';
 import { runNodeCommand } from '../../test/server/commands.js';
 import { createServerResources } from '../../test/server/serverResources.js';
+import {
+  buildPdf,
+  listFilePaths,
+  MULTIPART_TRAILER,
+  startUpload,
+} from '../../test/server/uploads.js';
+import { runWithDatabase } from './database/dataSource.js';
+import { createTeam } from './team/teams.js';
 
 const BUILD_ARGS = ['dist/main.js'];
+const POLL_OPTIONS = { timeout: 10_000 };
 
 let resources;
 
@@ -29,6 +39,15 @@ function runBuiltServer(environmentOverrides) {
   return runNodeCommand(BUILD_ARGS, { ...resources.environment, ...environmentOverrides });
 }
 
+async function createTeamClient(url) {
+  const fields = buildTeamFields();
+  const { email } = fields;
+  await runWithDatabase(resources.database.url, (manager) => createTeam(manager, fields));
+  await supertest(url).post('/auth/code').send({ email });
+  const code = await resources.smtpSink.waitForCode(email);
+  return createClient(url, (await supertest(url).post('/auth/verify').send({ email, code })).body);
+}
+
 describe('the built server', () => {
   test('migrates an empty database, creates MEDIA_DIRECTORY and serves requests', async () => {
     const mediaDirectory = path.join(resources.environment.MEDIA_DIRECTORY, 'new');
@@ -41,6 +60,40 @@ describe('the built server', () => {
       .send({ email: buildEmail() });
 
     expect(response.status).toBe(204);
+  });
+
+  test('finishes an upload in flight after SIGTERM, and exits with 0', async () => {
+    const apiServer = await startApiServer(resources.environment, { args: BUILD_ARGS });
+    onTestFinished(apiServer.close);
+    const client = await createTeamClient(apiServer.url);
+    const fields = { inspectionId: (await pushDraft(client)).draft.id, fileType: 'report' };
+    const { request, replyPromise } = startUpload(client, '/files', fields);
+    const listMediaFiles = () => listFilePaths(resources.environment.MEDIA_DIRECTORY);
+    await expect.poll(listMediaFiles, POLL_OPTIONS).toHaveLength(1);
+
+    apiServer.close();
+    const getHealth = () =>
+      supertest(apiServer.url)
+        .get('/health')
+        .catch(({ message }) => message);
+    await expect.poll(getHealth, POLL_OPTIONS).toMatch('ECONNREFUSED');
+    request.write(buildPdf());
+    request.end(MULTIPART_TRAILER);
+
+    expect(await replyPromise).toHaveProperty('remotePath');
+    await expect(apiServer.waitForExit()).resolves.toBeUndefined();
+  });
+
+  test('exits without a change when a newer release has migrated the database', async () => {
+    await runWithDatabase(resources.database.url, async (manager) => {
+      await manager.query("INSERT INTO migrations (timestamp, name) VALUES (1, 'Later')");
+
+      const { exitCode, stderr } = await runBuiltServer();
+
+      expect(exitCode).toBe(1);
+      expect(stderr).toContain('a newer release of Rondalog has migrated this database (Later)');
+      expect(await manager.query("SELECT FROM pg_namespace WHERE nspname = 'pgboss'")).toEqual([]);
+    });
   });
 
   test('exits when a setting is missing', async () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { readBody } from '../../dev/apiClient.js';
+import { readBody, signIn } from '../../dev/apiClient.js';
 import { addMember, buildErrorResponse, buildNewUser, pullRecord } from './support.js';
 
 const SUPERVISOR_REQUIRED = buildErrorResponse(403, 'supervisor_required');
@@ -85,13 +85,13 @@ export function describeUsers(api) {
       ]);
     });
 
-    test('lets a reactivated user refresh again', async () => {
+    test('lets a reactivated user sign in again', async () => {
       const member = await addMember(api);
       await readBody(patchUser(api.supervisor, member, { active: false }));
 
       await readBody(patchUser(api.supervisor, member, { active: true }));
 
-      expect((await postRefresh(member)).status).toBe(200);
+      expect((await signIn(api.backend, member.user.email)).user).toEqual(member.user);
     });
 
     test.each([{ role: 'inspector' }, { active: false }])(

@@ -22,6 +22,7 @@ export async function createServerResources() {
     port: await findFreePort(),
     host: LOOPBACK_HOST,
   });
+  environment.LOG_LEVEL = process.env.LOG_LEVEL ?? 'silent';
 
   async function close() {
     await smtpSink.close();

@@ -2,12 +2,12 @@ const SELECT_READ_ROW_COUNT = `
   SELECT sum(seq_tup_read + coalesce(idx_tup_fetch, 0))::integer AS "rowCount"
   FROM pg_stat_xact_user_tables`;
 
-/** Returns the number of SQL statements that the data source of `manager` runs during `action()`. */
-export async function countStatements({ dataSource }, action) {
-  let statementCount = 0;
+/** Returns the SQL statements that the data source of `manager` runs during `action()`. */
+export async function listStatements({ dataSource }, action) {
+  const statements = [];
   dataSource.subscribers.push({
-    beforeQuery() {
-      statementCount += 1;
+    beforeQuery({ query }) {
+      statements.push(query);
     },
   });
   try {
@@ -15,7 +15,11 @@ export async function countStatements({ dataSource }, action) {
   } finally {
     dataSource.subscribers.pop();
   }
-  return statementCount;
+  return statements;
+}
+
+export async function countStatements(manager, action) {
+  return (await listStatements(manager, action)).length;
 }
 
 /** Returns the number of table rows that PostgreSQL reads during `action(transaction)`. */

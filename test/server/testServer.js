@@ -1,14 +1,15 @@
+import { systemClock } from 'pg-boss';
 import supertest from 'supertest';
 import { EntityManager } from 'typeorm';
+import { vi } from 'vitest';
 
 import { createApplication } from '../../server/src/application.js';
 import { parseServerConfig } from '../../server/src/config/config.js';
-// eslint-disable-next-line import/namespace -- The parser of this directory rejects decorators.
-import { MailService } from '../../server/src/mail/mail.service.js';
 import { User } from '../../server/src/team/team.entities.js';
 import { createTeam, createUser } from '../../server/src/team/teams.js';
 import { buildTeamFields, buildUser } from './builders.js';
 import { createClient } from './client.js';
+import { waitForJobs } from './jobs.js';
 import { createServerResources } from './serverResources.js';
 
 /**
@@ -16,6 +17,8 @@ import { createServerResources } from './serverResources.js';
  * database and an SMTP sink. `environmentOverrides` replace its environment variables.
  */
 export async function startTestServer(environmentOverrides) {
+  // The job queue's timers would spin when a test's clock returns from weeks ahead.
+  vi.spyOn(systemClock, 'now').mockImplementation(vi.getRealSystemTime);
   const resources = await createServerResources();
   const config = parseServerConfig({ ...resources.environment, ...environmentOverrides });
   const application = await createApplication(config);
@@ -41,7 +44,9 @@ export async function startTestServer(environmentOverrides) {
   }
 
   return {
+    application,
     api,
+    url,
     config,
     manager,
     database: resources.database,
@@ -66,7 +71,7 @@ export async function startTestServer(environmentOverrides) {
       const { email } = await createUser(manager, buildUser({ teamId: client.user.teamId, role }));
       return createClient(url, await signIn(email));
     },
-    waitForDeliveries: () => application.get(MailService).waitForDeliveries(),
+    waitForDeliveries: () => waitForJobs(manager),
     async close() {
       await application.close();
       await resources.close();

@@ -2,9 +2,11 @@ import { Bind, Body, Controller, Dependencies, HttpCode, HttpStatus, Post } from
 import {
   codeRequestSchema,
   refreshRequestSchema,
+  sessionResponseSchema,
   verifyRequestSchema,
 } from '@rondalog/domain/auth.js';
 
+import { ApiRoute } from '../openapi/openapi.decorators.js';
 import { Public } from './auth.decorators.js';
 import { SessionService } from './session.service.js';
 import { SignInCodeService } from './signInCode.service.js';
@@ -19,6 +21,7 @@ export class AuthController {
 
   @Public()
   @Post('code')
+  @ApiRoute('Mail a sign-in code', { status: HttpStatus.NO_CONTENT })
   @HttpCode(HttpStatus.NO_CONTENT)
   @Bind(Body({ schema: codeRequestSchema }))
   async requestCode({ email }) {
@@ -27,6 +30,7 @@ export class AuthController {
 
   @Public()
   @Post('verify')
+  @ApiRoute('Sign in with a code', { schema: sessionResponseSchema })
   @HttpCode(HttpStatus.OK)
   @Bind(Body({ schema: verifyRequestSchema }))
   async verifyCode({ email, code }) {
@@ -36,6 +40,7 @@ export class AuthController {
 
   @Public()
   @Post('refresh')
+  @ApiRoute('Get new tokens', { schema: sessionResponseSchema })
   @HttpCode(HttpStatus.OK)
   @Bind(Body({ schema: refreshRequestSchema }))
   refreshSession({ refreshToken }) {
@@ -44,6 +49,7 @@ export class AuthController {
 
   @Public()
   @Post('sign-out')
+  @ApiRoute('End a session', { status: HttpStatus.NO_CONTENT })
   @HttpCode(HttpStatus.NO_CONTENT)
   @Bind(Body({ schema: refreshRequestSchema }))
   async signOut({ refreshToken }) {

@@ -6,6 +6,7 @@ import { APP_GUARD } from '@nestjs/core';
 import { JwtModule } from '@nestjs/jwt';
 import { json } from 'express';
 
+import { JobsModule } from '../jobs/jobs.module.js';
 import { MailModule } from '../mail/mail.module.js';
 import { AuthController } from './auth.controller.js';
 import { AuthGuard } from './auth.guard.js';
@@ -18,6 +19,7 @@ const MAX_BODY_BYTES = 4096;
 
 @Module({
   imports: [
+    JobsModule,
     MailModule,
     JwtModule.registerAsync({
       inject: [ConfigService],

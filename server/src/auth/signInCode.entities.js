@@ -14,7 +14,8 @@ export const SignInCode = new EntitySchema({
   tableName: 'sign_in_codes',
   columns: {
     ...SIGN_IN_COLUMNS,
-    codeHash: { type: 'bytea' },
+    // The code is derived from this random value and JWT_SECRET, and is never stored.
+    nonce: { type: 'bytea' },
     // 0 once the code is used or exhausted.
     remainingAttemptCount: { type: 'integer' },
   },

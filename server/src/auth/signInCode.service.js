@@ -1,10 +1,11 @@
-import { createHmac, hkdfSync, randomInt, timingSafeEqual } from 'node:crypto';
+import { createHmac, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto';
 
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { SIGN_IN_CODE_LENGTH } from '@rondalog/domain/limits.js';
 import { EntityManager } from 'typeorm';
 
+import { JobsService } from '../jobs/jobs.service.js';
 import { MailService } from '../mail/mail.service.js';
 import { User } from '../team/team.entities.js';
 import { InvalidCodeException } from './auth.exceptions.js';
@@ -13,10 +14,28 @@ import { buildSignInCodeMessage } from './signInCodeMessage.js';
 import { CODE_LIMIT, FAILURE_LIMIT, getExpiresAt, runWithinLimit } from './signInLimits.js';
 
 const MAX_ATTEMPTS_PER_CODE = 5;
-const HASH_KEY_BYTES = 32;
+const KEY_BYTES = 32;
+const NONCE_BYTES = 16;
+// Several at once, because a whole shift can sign in together.
+const MAIL_CONCURRENCY = 3;
 
-function generateCode() {
-  return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+// Delays are in seconds. The retries outlast the code.
+const CODE_MAIL_QUEUE = {
+  name: 'sign-in-code',
+  options: {
+    retryLimit: 30,
+    retryDelay: 1,
+    retryBackoff: true,
+    retryDelayMax: 30,
+    expireInSeconds: 60,
+    deleteAfterSeconds: 3600,
+  },
+};
+
+/** Returns the newest SignInCode of `email`, or null if it is used, exhausted or expired. */
+async function findValidCode(manager, email) {
+  const newest = await manager.findOne(SignInCode, { where: { email }, order: { id: 'DESC' } });
+  return newest?.remainingAttemptCount > 0 && newest.expiresAt > new Date() ? newest : null;
 }
 
 /** Returns the active user with `email`, with its `team`, or null. */
@@ -30,30 +49,34 @@ function findActiveUser(manager, email) {
 
 /** Until it replies, each method runs the same statements for known and unknown addresses. */
 @Injectable()
-@Dependencies(EntityManager, MailService, ConfigService)
+@Dependencies(EntityManager, JobsService, MailService, ConfigService)
 export class SignInCodeService {
-  constructor(manager, mailService, configService) {
+  constructor(manager, jobsService, mailService, configService) {
     this.manager = manager;
+    this.jobsService = jobsService;
     this.mailService = mailService;
     const secret = configService.get('JWT_SECRET');
-    this.hashKey = Buffer.from(hkdfSync('sha256', secret, '', 'sign-in code', HASH_KEY_BYTES));
+    this.codeKey = Buffer.from(hkdfSync('sha256', secret, '', 'sign-in code', KEY_BYTES));
   }
 
-  /** Stores a new code for `email`, and mails it if an active user has that address. */
+  async onModuleInit() {
+    await this.jobsService.startWorker(CODE_MAIL_QUEUE, (data) => this.#mailCode(data), {
+      concurrency: MAIL_CONCURRENCY,
+    });
+  }
+
+  /** Stores a new code for `email` and queues its mail. Only that job looks for the user. */
   async issueCode(email) {
-    const code = generateCode();
-    await runWithinLimit(this.manager, CODE_LIMIT, email, (transaction) =>
-      transaction.insert(SignInCode, {
+    await runWithinLimit(this.manager, CODE_LIMIT, email, async (transaction) => {
+      const { identifiers } = await transaction.insert(SignInCode, {
         email,
-        codeHash: this.#hashCode(email, code),
+        nonce: randomBytes(NONCE_BYTES),
         remainingAttemptCount: MAX_ATTEMPTS_PER_CODE,
         expiresAt: getExpiresAt(CODE_LIMIT),
-      }),
-    );
-    const user = await findActiveUser(this.manager, email);
-    if (user) {
-      this.mailService.sendInBackground(() => buildSignInCodeMessage(user, code));
-    }
+      });
+      const codeId = identifiers[0].id;
+      await this.jobsService.enqueueJob(transaction, CODE_MAIL_QUEUE, { email, codeId });
+    });
   }
 
   /** Consumes `code` and returns the active user with `email`, or records a failure and throws. */
@@ -73,23 +96,31 @@ export class SignInCodeService {
     return user;
   }
 
+  /** Mails the code `codeId` if it is still valid and an active user has the address `email`. */
+  async #mailCode({ email, codeId }) {
+    const validCode = await findValidCode(this.manager, email);
+    const user = await findActiveUser(this.manager, email);
+    if (user && validCode?.id === codeId) {
+      await this.mailService.sendMail(buildSignInCodeMessage(user, this.#deriveCode(validCode)));
+    }
+  }
+
   /** Consumes an attempt of the newest code of `email`. Returns true if it is valid and is `code`. */
   async #consumeAttempt(transaction, email, code) {
-    const newest = await transaction.findOne(SignInCode, {
-      where: { email },
-      order: { id: 'DESC' },
-    });
-    if (!newest || newest.remainingAttemptCount === 0 || newest.expiresAt <= new Date()) {
+    const validCode = await findValidCode(transaction, email);
+    if (!validCode) {
       return false;
     }
-    const isMatch = timingSafeEqual(newest.codeHash, this.#hashCode(email, code));
-    const remainingAttemptCount = isMatch ? 0 : newest.remainingAttemptCount - 1;
-    await transaction.update(SignInCode, { id: newest.id }, { remainingAttemptCount });
+    const isMatch = timingSafeEqual(Buffer.from(this.#deriveCode(validCode)), Buffer.from(code));
+    const remainingAttemptCount = isMatch ? 0 : validCode.remainingAttemptCount - 1;
+    await transaction.update(SignInCode, { id: validCode.id }, { remainingAttemptCount });
     return isMatch;
   }
 
-  // Keyed, because a plain hash of 6 digits is reversed by trying all of them.
-  #hashCode(email, code) {
-    return createHmac('sha256', this.hashKey).update(`${email}:${code}`).digest();
+  /** Returns the digits of a SignInCode. With 48 bits, the bias of the modulo is negligible. */
+  #deriveCode({ email, nonce }) {
+    const digest = createHmac('sha256', this.codeKey).update(nonce).update(email).digest();
+    const number = digest.readUIntBE(0, 6) % 10 ** SIGN_IN_CODE_LENGTH;
+    return String(number).padStart(SIGN_IN_CODE_LENGTH, '0');
   }
 }

@@ -117,7 +117,9 @@ describe('POST /auth/verify', () => {
 
   test('accepts the newest code after a further request is refused', async () => {
     const { email } = await server.createSupervisor();
-    await sendConcurrently(4, () => server.fetchCode(email));
+    for (let index = 0; index < 4; index += 1) {
+      await server.fetchCode(email);
+    }
     const code = await server.fetchCode(email);
     await server.postCode(email).expect(429);
 

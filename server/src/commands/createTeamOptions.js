@@ -1,12 +1,10 @@
-import { parseArgs } from 'node:util';
-
 import { emailSchema } from '@rondalog/domain/auth.js';
 import { DEFAULT_LANGUAGE, LANGUAGES } from '@rondalog/domain/i18n.js';
 import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
 import { nameSchema } from '@rondalog/domain/text.js';
 import { z } from 'zod';
 
-import { parseSettings } from '../validation.js';
+import { parseOptions } from './command.js';
 
 const DEFAULT_TIME_ZONE = 'UTC';
 const TIME_ZONE_MESSAGE = 'must be an IANA time zone name, such as Europe/Madrid';
@@ -47,24 +45,15 @@ const optionsSchema = z.object({
     .default(DEFAULT_TIME_ZONE),
 });
 
-const OPTION_DEFINITIONS = Object.fromEntries(
-  Object.keys(optionsSchema.shape).map((name) => [name, { type: 'string' }]),
-);
-
 /** Returns the fields for `createTeam` from the command-line `args`, or throws with the usage. */
 export function parseCreateTeamOptions(args) {
-  try {
-    const { values } = parseArgs({ args, options: OPTION_DEFINITIONS });
-    const options = parseSettings(optionsSchema, values);
-    const [emailLocalPart] = options.email.split('@');
-    return {
-      name: options.name,
-      email: options.email,
-      displayName: options['display-name'] ?? emailLocalPart.slice(0, MAX_NAME_LENGTH),
-      language: options.language,
-      timeZone: options['time-zone'],
-    };
-  } catch (error) {
-    throw new Error(`${error.message}\n\n${USAGE}`, { cause: error });
-  }
+  const options = parseOptions(args, { schema: optionsSchema, usage: USAGE });
+  const [emailLocalPart] = options.email.split('@');
+  return {
+    name: options.name,
+    email: options.email,
+    displayName: options['display-name'] ?? emailLocalPart.slice(0, MAX_NAME_LENGTH),
+    language: options.language,
+    timeZone: options['time-zone'],
+  };
 }

@@ -4,11 +4,13 @@ import { emailSchema } from '@rondalog/domain/auth.js';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import { z } from 'zod';
 
+import { LOG_LEVELS } from '../logging/logger.js';
 import { parseSettings } from '../validation.js';
 
 const DEFAULT_PORT = 3000;
 const MAX_PORT = 65_535;
 const MIN_SECRET_LENGTH = 32;
+const DEFAULT_RATE_LIMIT_PER_MINUTE = 3000;
 
 function createUrlSchema(protocols) {
   const prefixes = protocols.map((protocol) => `${protocol}://`);
@@ -34,6 +36,16 @@ export const portSchema = z.coerce
 
 export const databaseUrlSchema = createUrlSchema(['postgres', 'postgresql']);
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const trustedProxiesSchema = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  .refine(
+    (addresses) => addresses.every((address) => proxyAddressSchema.safeParse(address).success),
+    'must be IP addresses or CIDR ranges, separated by commas',
+  );
+
 const databaseConfigSchema = z.object({ DATABASE_URL: databaseUrlSchema });
 
 const serverConfigSchema = databaseConfigSchema.extend({
@@ -49,6 +61,14 @@ const serverConfigSchema = databaseConfigSchema.extend({
   PUBLIC_URL: createUrlSchema(['https', 'http']),
   PORT: portSchema.default(DEFAULT_PORT),
   HOST: z.string().trim().optional(),
+  TRUSTED_PROXIES: trustedProxiesSchema.default([]),
+  RATE_LIMIT_PER_MINUTE: z.coerce
+    .number('must be a positive integer, or 0 for no limit')
+    .int()
+    .min(0)
+    .default(DEFAULT_RATE_LIMIT_PER_MINUTE),
+  LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of: ${LOG_LEVELS.join(', ')}`).default('info'),
+  LOG_FORMAT: z.enum(['json', 'text'], 'must be json or text').default('json'),
 });
 
 /** Returns the variables of `environment` that `schema` declares. A blank variable is unset. */

@@ -17,14 +17,27 @@ function parseConfigWith(overrides) {
   return parseServerConfig({ ...REQUIRED_VARIABLES, ...overrides });
 }
 
-test('returns the required variables and the default PORT', () => {
-  expect(parseConfigWith({ UNRELATED: '1' })).toEqual({ ...REQUIRED_VARIABLES, PORT: 3000 });
+test('returns the required variables and the defaults', () => {
+  expect(parseConfigWith({ UNRELATED: '1' })).toEqual({
+    ...REQUIRED_VARIABLES,
+    PORT: 3000,
+    TRUSTED_PROXIES: [],
+    RATE_LIMIT_PER_MINUTE: 3000,
+    LOG_LEVEL: 'info',
+    LOG_FORMAT: 'json',
+  });
 });
 
 test('reads PORT and HOST', () => {
   const config = parseConfigWith({ PORT: '8080', HOST: '127.0.0.1' });
 
   expect(config).toMatchObject({ PORT: 8080, HOST: '127.0.0.1' });
+});
+
+test('reads TRUSTED_PROXIES as a list', () => {
+  const config = parseConfigWith({ TRUSTED_PROXIES: '::1, 192.0.2.0/24' });
+
+  expect(config.TRUSTED_PROXIES).toEqual(['::1', '192.0.2.0/24']);
 });
 
 test('resolves a relative MEDIA_DIRECTORY against the working directory', () => {
@@ -51,6 +64,10 @@ test.each([
   ['PUBLIC_URL', 'rondalog.example.com', 'must be a URL that starts with https://'],
   ['PORT', 'http', 'must be an integer from 1 to 65535'],
   ['PORT', '65536', 'must be an integer from 1 to 65535'],
+  ['TRUSTED_PROXIES', 'true', 'must be IP addresses or CIDR ranges'],
+  ['RATE_LIMIT_PER_MINUTE', '-1', 'must be a positive integer, or 0 for no limit'],
+  ['LOG_LEVEL', 'debug', 'must be one of: info, warn, silent'],
+  ['LOG_FORMAT', 'xml', 'must be json or text'],
 ])('refuses %s=%s', (name, value, reason) => {
   expect(() => parseConfigWith({ [name]: value })).toThrow(`${name}: ${reason}`);
 });

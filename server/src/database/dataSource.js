@@ -7,11 +7,14 @@ import { ActionPlan, Finding } from '../findings/finding.entities.js';
 import { Answer, Inspection, SignedRecord } from '../inspections/inspection.entities.js';
 import { Site, Zone } from '../locations/location.entities.js';
 import { InspectionFile, Photo } from '../media/media.entities.js';
+import { PurgeCandidate } from '../purge/purge.entities.js';
 import { Checkpoint } from '../sync/checkpoint.entities.js';
 import { Team, User } from '../team/team.entities.js';
 import { Template } from '../templates/template.entities.js';
+import { migrateDatabase } from './migrate.js';
 import { CreateTeamsAndSessions1799370910596 } from './migrations/1799370910596-CreateTeamsAndSessions.js';
 import { CreateSyncedRecords1799373007001 } from './migrations/1799373007001-CreateSyncedRecords.js';
+import { AddPurgeAndCodeNonce1799374393070 } from './migrations/1799374393070-AddPurgeAndCodeNonce.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -40,8 +43,13 @@ export function getDataSourceOptions(databaseUrl) {
       SignInFailure,
       Session,
       RefreshToken,
+      PurgeCandidate,
     ],
-    migrations: [CreateTeamsAndSessions1799370910596, CreateSyncedRecords1799373007001],
+    migrations: [
+      CreateTeamsAndSessions1799370910596,
+      CreateSyncedRecords1799373007001,
+      AddPurgeAndCodeNonce1799374393070,
+    ],
   };
 }
 
@@ -55,11 +63,17 @@ export function createDatabaseError(databaseUrl, cause) {
   });
 }
 
-/** Returns a connected DataSource with pending migrations applied, in one transaction. */
+/** Returns a connected DataSource with pending migrations applied. */
 export async function openDataSource(options) {
+  const dataSource = new DataSource(options);
   try {
-    return await new DataSource({ ...options, migrationsRun: true }).initialize();
+    await dataSource.initialize();
+    await migrateDatabase(dataSource);
+    return dataSource;
   } catch (error) {
+    if (dataSource.isInitialized) {
+      await dataSource.destroy();
+    }
     throw createDatabaseError(options.url, error);
   }
 }

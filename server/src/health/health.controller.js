@@ -1,7 +1,11 @@
 import { Controller, Dependencies, Get } from '@nestjs/common';
+import { z } from 'zod';
 
 import { Public } from '../auth/auth.decorators.js';
+import { ApiRoute } from '../openapi/openapi.decorators.js';
 import { HealthService } from './health.service.js';
+
+const healthSchema = z.object({ status: z.literal('ok') });
 
 @Controller('health')
 @Dependencies(HealthService)
@@ -12,6 +16,7 @@ export class HealthController {
 
   @Public()
   @Get()
+  @ApiRoute('Check the database and the media directory', { schema: healthSchema })
   async getHealth() {
     await this.healthService.assertHealthy();
     return { status: 'ok' };

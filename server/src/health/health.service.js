@@ -1,4 +1,5 @@
-import { mkdir, mkdtemp, rmdir } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { hostname } from 'node:os';
 import path from 'node:path';
 
 import { Dependencies, Injectable, ServiceUnavailableException } from '@nestjs/common';
@@ -11,8 +12,12 @@ import {
 
 const CHECK_TIMEOUT_MS = 5000;
 
+/** Writes data, because a full disk can still create an empty file or directory. */
 async function assertWritable(directory) {
-  await rmdir(await mkdtemp(path.join(directory, '.health-')));
+  const filePath = path.join(directory, `.health-${hostname()}`);
+  await writeFile(filePath, 'ok');
+  // A concurrent check may have removed it.
+  await rm(filePath, { force: true });
 }
 
 @Injectable()

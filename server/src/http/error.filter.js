@@ -6,7 +6,9 @@ import {
   Logger,
 } from '@nestjs/common';
 
+import { formatError } from '../logging/logger.js';
 import { TooManyRequestsException } from './exceptions.js';
+import { toOutageException } from './outages.js';
 
 /** Returns the errorCode of an exception that declares none: 404 gives `not_found`. */
 function getDefaultErrorCode(statusCode) {
@@ -26,11 +28,10 @@ function sendException(response, exception) {
   if (exception instanceof TooManyRequestsException) {
     response.setHeader('Retry-After', exception.retryAfterSeconds);
   }
-  response.status(statusCode).json({
-    statusCode,
-    errorCode: exception.errorCode ?? getDefaultErrorCode(statusCode),
-    message: getMessage(exception),
-  });
+  const errorCode = exception.errorCode ?? getDefaultErrorCode(statusCode);
+  // For the request's log line.
+  response.locals.errorCode = errorCode;
+  response.status(statusCode).json({ statusCode, errorCode, message: getMessage(exception) });
 }
 
 /** Sends every error as `{ statusCode, errorCode, message }`. */
@@ -44,8 +45,7 @@ export class ErrorFilter {
       sendException(response, error);
       return;
     }
-    // Only the stack is logged: a query error's other properties hold the query's parameters.
-    this.logger.error(error.stack);
-    sendException(response, new InternalServerErrorException());
+    this.logger.error(formatError(error));
+    sendException(response, toOutageException(error) ?? new InternalServerErrorException());
   }
 }

@@ -1,7 +1,9 @@
 import { Bind, Controller, Dependencies, Get } from '@nestjs/common';
+import { contentResponseSchema } from '@rondalog/domain/sync/messages.js';
 
 import { CurrentUser } from '../auth/auth.decorators.js';
 import { IdParam } from '../http/http.decorators.js';
+import { ApiIdParam, ApiRoute } from '../openapi/openapi.decorators.js';
 import { InspectionsService } from './inspections.service.js';
 
 @Controller('inspections')
@@ -12,6 +14,8 @@ export class InspectionsController {
   }
 
   @Get(':id/content')
+  @ApiRoute("Get an inspection's signed content", { schema: contentResponseSchema })
+  @ApiIdParam()
   @Bind(CurrentUser(), IdParam())
   async getContent(user, id) {
     return { signedContent: await this.inspectionsService.getSignedContent(user, id) };

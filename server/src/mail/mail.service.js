@@ -1,18 +1,30 @@
-import { setImmediate } from 'node:timers/promises';
-
-import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { createTransport } from 'nodemailer';
 
+import { JobsService } from '../jobs/jobs.service.js';
+
 const SMTP_TIMEOUT_MS = 30_000;
 
-@Injectable()
-@Dependencies(ConfigService)
-export class MailService {
-  logger = new Logger(MailService.name);
-  pendingDeliveries = new Set();
+// Delays are in seconds. The retries span about two days.
+const MAIL_QUEUE = {
+  name: 'mail',
+  options: {
+    retryLimit: 200,
+    retryDelay: 5,
+    retryBackoff: true,
+    retryDelayMax: 900,
+    expireInSeconds: 120,
+    deleteAfterSeconds: 3600,
+  },
+};
 
-  constructor(configService) {
+/** A `message` is nodemailer's, such as `{ to, subject, text }`, and holds only JSON values. */
+@Injectable()
+@Dependencies(JobsService, ConfigService)
+export class MailService {
+  constructor(jobsService, configService) {
+    this.jobsService = jobsService;
     this.transport = createTransport(
       {
         url: configService.get('SMTP_URL'),
@@ -23,25 +35,19 @@ export class MailService {
     );
   }
 
-  /**
-   * Sends the `{ to, subject, text }` that `buildMessage()` returns, after the current reply.
-   * A failure is logged, so neither the reply nor its duration depends on the mail.
-   */
-  sendInBackground(buildMessage) {
-    const delivery = setImmediate()
-      .then(buildMessage)
-      .then((message) => this.transport.sendMail(message))
-      .catch((error) => this.logger.error(`Cannot send mail through SMTP_URL: ${error.message}`))
-      .finally(() => this.pendingDeliveries.delete(delivery));
-    this.pendingDeliveries.add(delivery);
+  async onModuleInit() {
+    await this.jobsService.startWorker(MAIL_QUEUE, (message) => this.sendMail(message));
   }
 
-  async waitForDeliveries() {
-    await Promise.all(this.pendingDeliveries);
+  /** Sends `message`, with retries, if `transaction` commits. The queue stores it as plain text. */
+  enqueueMail(transaction, message) {
+    return this.jobsService.enqueueJob(transaction, MAIL_QUEUE, message);
   }
 
-  async onApplicationShutdown() {
-    await this.waitForDeliveries();
-    this.transport.close();
+  /** Makes one attempt to send `message`. Call it from a job, never from a request. */
+  async sendMail(message) {
+    await this.transport.sendMail(message).catch((error) => {
+      throw new Error(`Cannot send mail through SMTP_URL: ${error.message}`, { cause: error });
+    });
   }
 }

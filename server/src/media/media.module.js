@@ -8,5 +8,6 @@ import { UploadService } from './upload.service.js';
 @Module({
   controllers: [MediaController],
   providers: [MediaStorageService, UploadService, DownloadService],
+  exports: [MediaStorageService],
 })
 export class MediaModule {}

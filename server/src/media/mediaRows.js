@@ -12,6 +12,10 @@ function assertUploadAllowed(user, owner) {
   }
 }
 
+export function getPhotoRemotePath(id) {
+  return `/photos/${id}`;
+}
+
 /** Returns the inspection of an answer's photo, or the finding of any other; or null. */
 export async function findPhotoOwner(scope, { ownerType, ownerId, inspectionId }) {
   if (ownerType !== 'answer') {
@@ -35,7 +39,7 @@ export async function savePhotoRow(teamWrite, { user, upload, file }) {
   const signedIds = await findSignedIds(teamWrite, stored ? [stored.id] : []);
   const photo = buildUploadedPhoto({
     upload,
-    file: { ...file, remotePath: `/photos/${upload.id}` },
+    file: { ...file, remotePath: getPhotoRemotePath(upload.id) },
     owner,
     tombstone: stored,
     isSigned: signedIds.has(upload.id),

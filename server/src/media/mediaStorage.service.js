@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
@@ -9,6 +10,18 @@ import { MIME_TYPES } from '@rondalog/domain/sync/uploads.js';
 import { FILE_FORMATS } from './fileFormats.js';
 
 const TEMPORARY_DIRECTORY_NAME = 'tmp';
+const FILE_NAME_PATTERN = /^(?<id>[0-9a-f-]{36})-(?<sha256>[0-9a-f]{64})\.[a-z]+$/;
+const FILE_BATCH_SIZE = 500;
+
+/** Returns an iterable of the entries of `directory`, which is missing until a team's first upload. */
+function openDirectory(directory) {
+  return fs.opendir(directory).catch((error) => {
+    if (error.code !== 'ENOENT') {
+      throw error;
+    }
+    return [];
+  });
+}
 
 async function syncDirectory(directory) {
   const directoryHandle = await fs.open(directory);
@@ -33,6 +46,8 @@ export class MediaStorageService {
   /** Returns the result of `callback({ filePath, fileHandle })`, and then removes that file. */
   async runWithTemporaryFile(teamId, callback) {
     const directory = path.join(this.mediaDirectory, teamId, TEMPORARY_DIRECTORY_NAME);
+    // A missing volume must fail the upload: mkdir would create its path on another disk.
+    await fs.access(this.mediaDirectory);
     await fs.mkdir(directory, { recursive: true });
     const filePath = path.join(directory, randomUUID());
     const fileHandle = await fs.open(filePath, 'ax+');
@@ -64,6 +79,39 @@ export class MediaStorageService {
       type: MIME_TYPES[fileKey.fileType],
       length: size,
     });
+  }
+
+  /** Yields the team's published files, as arrays of `{ fileName, id, sha256 }`. */
+  async *listFileBatches(teamId) {
+    let batch = [];
+    for await (const { name } of await openDirectory(path.join(this.mediaDirectory, teamId))) {
+      const match = name.match(FILE_NAME_PATTERN);
+      if (match) {
+        batch.push({ fileName: name, ...match.groups });
+      }
+      if (batch.length === FILE_BATCH_SIZE) {
+        yield batch;
+        batch = [];
+      }
+    }
+    yield batch;
+  }
+
+  removeFile(teamId, fileName) {
+    return fs.rm(path.join(this.mediaDirectory, teamId, fileName), { force: true });
+  }
+
+  /** Removes the team's temporary files that were last written before the Date `cutoff`. */
+  async removeTemporaryFiles(teamId, cutoff) {
+    const directory = path.join(this.mediaDirectory, teamId, TEMPORARY_DIRECTORY_NAME);
+    for await (const { name } of await openDirectory(directory)) {
+      const filePath = path.join(directory, name);
+      // An upload that ends meanwhile removes its own file.
+      const stats = statSync(filePath, { throwIfNoEntry: false });
+      if (stats && stats.mtime < cutoff) {
+        await fs.rm(filePath, { force: true });
+      }
+    }
   }
 
   #getPath({ teamId, id, fileType, sha256 }) {

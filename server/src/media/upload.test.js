@@ -102,10 +102,10 @@ describe('durability', () => {
   test.each(['appendFile', 'sync'])(
     'stores no file and no row when %s fails',
     async (methodName) => {
-      (await spyOnFileHandles(methodName)).mockRejectedValue(new Error('ENOSPC'));
-      captureErrorLogs();
+      const error = Object.assign(new Error('No space left'), { code: 'ENOSPC' });
+      (await spyOnFileHandles(methodName)).mockRejectedValue(error);
 
-      await uploadPhoto().expect(500);
+      await uploadPhoto().expect(503);
 
       expect(await listFilePaths(teamDirectory)).toEqual([]);
       expect(await findPhotoRow()).toBeNull();
@@ -229,14 +229,14 @@ describe('paths', () => {
     },
   );
 
-  test('logs the path of a missing file and replies 500 without it', async () => {
+  test('logs the path of a missing file and replies 503 without it', async () => {
     await uploadPhoto();
     await fs.rm(getPhotoPath());
     const errorLogs = captureErrorLogs();
 
     const { body } = await client.send('get', `/photos/${fields.id}`);
 
-    expect(body).toMatchObject({ statusCode: 500, message: 'Internal Server Error' });
+    expect(body.message).toBe('The media directory is unavailable (ENOENT); retry later');
     expect(errorLogs).toEqual([expect.stringContaining(getPhotoPath())]);
   });
 });

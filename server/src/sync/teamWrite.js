@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { lockTeamState } from './teamState.js';
 
 const UPDATE_TEAM_STATE = `
-  WITH inserted AS (INSERT INTO checkpoints ("teamId", id) VALUES ($1, $2))
+  WITH inserted AS (INSERT INTO checkpoints ("teamId", id, "createdAt") VALUES ($1, $2, $4))
   UPDATE teams SET "latestCheckpointId" = $2, "latestCursorTimestamp" = $3 WHERE id = $1`;
 
 /**
@@ -28,7 +28,12 @@ export function runTeamWrite(manager, { teamId, checkpointId }, write) {
     }
 
     const result = await write({ manager: transaction, teamId, getNextCursor, newCheckpointId });
-    await transaction.query(UPDATE_TEAM_STATE, [teamId, newCheckpointId, latestCursorTimestamp]);
+    await transaction.query(UPDATE_TEAM_STATE, [
+      teamId,
+      newCheckpointId,
+      latestCursorTimestamp,
+      new Date(nowMs),
+    ]);
     return result;
   });
 }

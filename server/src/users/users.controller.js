@@ -1,9 +1,20 @@
-import { Bind, Body, Controller, Dependencies, Patch, Post, UseGuards } from '@nestjs/common';
+import {
+  Bind,
+  Body,
+  Controller,
+  Dependencies,
+  HttpStatus,
+  Patch,
+  Post,
+  UseGuards,
+} from '@nestjs/common';
+import { userSchema } from '@rondalog/domain/team.js';
 import { newUserSchema, userChangesSchema } from '@rondalog/domain/users.js';
 
 import { CurrentUser } from '../auth/auth.decorators.js';
 import { SupervisorGuard } from '../auth/supervisor.guard.js';
 import { IdParam } from '../http/http.decorators.js';
+import { ApiIdParam, ApiRoute } from '../openapi/openapi.decorators.js';
 import { UsersService } from './users.service.js';
 
 @Controller('users')
@@ -15,12 +26,15 @@ export class UsersController {
   }
 
   @Post()
+  @ApiRoute('Add a user, as a supervisor', { status: HttpStatus.CREATED, schema: userSchema })
   @Bind(CurrentUser(), Body({ schema: newUserSchema }))
   createUser(actor, fields) {
     return this.usersService.createUser(actor, fields);
   }
 
   @Patch(':id')
+  @ApiRoute('Change a user, as a supervisor', { schema: userSchema })
+  @ApiIdParam()
   @Bind(CurrentUser(), IdParam(), Body({ schema: userChangesSchema }))
   updateUser(actor, id, changes) {
     return this.usersService.updateUser(actor, id, changes);
