@@ -39,6 +39,11 @@ export function addDays(date, dayCount) {
   return getLocalDate(new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString());
 }
 
+/** Returns the number of days from `startDate` to `endDate`; both are YYYY-MM-DD. */
+export function countDaysBetween(startDate, endDate) {
+  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+}
+
 /**
  * Returns the UTC `updatedAt` of an edit made at `timestamp`, on a phone whose clock is
  * `clockOffsetMs` behind the server's. It is later than `previousUpdatedAt` (undefined for a new

@@ -3,6 +3,8 @@ import checklist from './checklist.js';
 import common from './common.js';
 import errors from './errors.js';
 import findings from './findings.js';
+import followUp from './followUp.js';
+import history from './history.js';
 import home from './home.js';
 import inspections from './inspections.js';
 import locations from './locations.js';
@@ -21,6 +23,8 @@ export default {
   common,
   errors,
   findings,
+  followUp,
+  history,
   home,
   inspections,
   locations,

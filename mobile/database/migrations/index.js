@@ -1,4 +1,5 @@
 import { INITIAL_SCHEMA } from './001-initialSchema.js';
+import { DOWNLOADED_HISTORIES } from './002-downloadedHistories.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
-export const MIGRATIONS = [INITIAL_SCHEMA];
+export const MIGRATIONS = [INITIAL_SCHEMA, DOWNLOADED_HISTORIES];

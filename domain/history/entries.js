@@ -1,0 +1,103 @@
+import { formatTimestamp } from '../time.js';
+import { getEntryType } from './entryTypes.js';
+
+// In display order. Hashes, counters and user ids mean nothing to the user, and an entry's type
+// already tells a change of status.
+const SHOWN_FIELDS = [
+  'description',
+  'severity',
+  'zoneId',
+  'immediateAction',
+  'equipmentId',
+  'remarks',
+  'signerName',
+  'value',
+  'comment',
+  'dueDate',
+  'responsible',
+  'rootCause',
+  'correctiveAction',
+  'closureNotes',
+  'reason',
+];
+
+// An entry of these types says nothing unless it has a shown change.
+const EDIT_TYPES = [
+  'inspectionChanged',
+  'commentChanged',
+  'findingChanged',
+  'planCreated',
+  'planChanged',
+];
+
+function listChanges({ fieldChanges }, { zonesById }) {
+  return SHOWN_FIELDS.filter((fieldName) => fieldChanges[fieldName]).map((fieldName) => {
+    const { oldValue, newValue } = fieldChanges[fieldName];
+    if (fieldName === 'zoneId') {
+      const getZoneName = (zoneId) => zonesById.get(zoneId)?.name ?? null;
+      return { fieldName, oldValue: getZoneName(oldValue), newValue: getZoneName(newValue) };
+    }
+    return { fieldName, oldValue, newValue };
+  });
+}
+
+function buildEntry(event, references) {
+  const { id, entityType, entityId, userId, at, isUnsent, fieldChanges } = event;
+  const photo = references.photosById.get(entityId);
+  return {
+    id,
+    type: getEntryType(event),
+    entityType,
+    entityId,
+    at,
+    isUnsent,
+    userId,
+    userName: references.usersById.get(userId)?.displayName ?? null,
+    item: references.itemsByAnswerId.get(photo?.ownerId ?? entityId) ?? null,
+    changes: listChanges(event, references),
+    errorCode: fieldChanges.errorCode?.newValue ?? null,
+    signedContent: fieldChanges.signedContent?.newValue ?? null,
+    photoOwnerType: photo?.ownerType ?? null,
+    photoCount: entityType === 'photos' ? 1 : 0,
+    photos: photo?.deletedAt === null ? [photo] : [],
+  };
+}
+
+/** A completion that came second also has a 'second_completion' event, which replaces it. */
+function omitReplacedCompletions(events) {
+  const getHash = (event) => event.fieldChanges.contentHash?.newValue;
+  const replacedHashes = events.filter(({ action }) => action === 'second_completion').map(getHash);
+  return events.filter(
+    (event) => event.action !== 'complete' || !replacedHashes.includes(getHash(event)),
+  );
+}
+
+/** Photos that are picked together, and a finding refused with its plan, are one user action. */
+function isSameAction(first, second) {
+  const fieldNames = ['type', 'userId', 'item', 'photoOwnerType', 'errorCode', 'isUnsent'];
+  return (
+    (second.entityType === 'photos' || second.type === 'refusal') &&
+    fieldNames.every((fieldName) => first[fieldName] === second[fieldName]) &&
+    formatTimestamp(first.at) === formatTimestamp(second.at)
+  );
+}
+
+/**
+ * Returns the history entries of the `events` of mergeAuditEvents, newest first. `references` has
+ * the Maps `usersById`, `zonesById`, `photosById` and `itemsByAnswerId`, which may lack any id.
+ * An entry's `photos` are those of its `photoCount` that can still be shown.
+ */
+export function buildHistoryEntries(events, references) {
+  const entries = [];
+  for (const event of omitReplacedCompletions(events)) {
+    const entry = buildEntry(event, references);
+    const previousEntry = entries.at(-1);
+    if (previousEntry && isSameAction(previousEntry, entry)) {
+      previousEntry.photoCount += entry.photoCount;
+      previousEntry.photos.push(...entry.photos);
+    } else if (entry.changes.length > 0 || !EDIT_TYPES.includes(entry.type)) {
+      entries.push(entry);
+    }
+  }
+  return entries.reverse();
+}

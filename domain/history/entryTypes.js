@@ -1,0 +1,73 @@
+// An entry's type says what an AuditEvent means to the user. It selects the entry's title and icon.
+
+const STATUS_TYPES = new Map([
+  ['in_progress', 'findingStarted'],
+  ['done', 'findingDone'],
+  ['closed', 'findingClosed'],
+]);
+
+function getInspectionEntryType({ action }) {
+  switch (action) {
+    case 'create':
+      return 'inspectionStarted';
+    case 'complete':
+      return 'inspectionSigned';
+    case 'second_completion':
+      return 'secondCompletion';
+    case 'delete':
+      return 'draftDeleted';
+    default:
+      return 'inspectionChanged';
+  }
+}
+
+function getAnswerEntryType({ fieldChanges: { value } }) {
+  if (!value) {
+    return 'commentChanged';
+  }
+  if (value.newValue === null) {
+    return 'answerCleared';
+  }
+  return value.oldValue === null ? 'answerChosen' : 'answerChanged';
+}
+
+function getFindingEntryType({ action, fieldChanges: { status, reopenCount } }) {
+  if (action === 'create') {
+    return 'findingRecorded';
+  }
+  if (action === 'delete') {
+    return 'findingDeleted';
+  }
+  if (reopenCount) {
+    return 'findingReopened';
+  }
+  return STATUS_TYPES.get(status?.newValue) ?? 'findingChanged';
+}
+
+function getPlanEntryType({ action, fieldChanges: { dueDate } }) {
+  if (dueDate?.oldValue) {
+    return 'dueDateMoved';
+  }
+  return action === 'create' ? 'planCreated' : 'planChanged';
+}
+
+/** The server stores any `entityType` and `action`, so an unknown one gives a general type. */
+export function getEntryType(auditEvent) {
+  if (auditEvent.action === 'refuse') {
+    return 'refusal';
+  }
+  switch (auditEvent.entityType) {
+    case 'inspections':
+      return getInspectionEntryType(auditEvent);
+    case 'answers':
+      return getAnswerEntryType(auditEvent);
+    case 'findings':
+      return getFindingEntryType(auditEvent);
+    case 'actionPlans':
+      return getPlanEntryType(auditEvent);
+    case 'photos':
+      return auditEvent.action === 'delete' ? 'photosRemoved' : 'photosAdded';
+    default:
+      return 'otherChange';
+  }
+}
