@@ -1,4 +1,5 @@
 import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
+import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -28,13 +29,17 @@ function DrawerEntry({ label, icon, isSelected = false, onPress }) {
   );
 }
 
-/** Lists the drawer's screens by their `title` and `icon` options. */
+/** Lists the drawer's screens by their `title`, `icon` and `isSupervisorOnly` options. */
 export function DrawerContent({ state, descriptors, navigation }) {
   const { t } = useTranslation();
   const profile = useProfile().data;
   const signOut = useSignOut();
   // A closed drawer is only moved off the screen, so it must be hidden from screen readers.
   const isClosed = useDrawerStatus() === 'closed';
+  const hasSupervisorRole = profile && isSupervisor(profile.user);
+  const visibleRoutes = state.routes.filter(
+    (route) => hasSupervisorRole || !descriptors[route.key].options.isSupervisorOnly,
+  );
 
   function openScreen(routeName) {
     navigation.navigate(routeName);
@@ -45,12 +50,12 @@ export function DrawerContent({ state, descriptors, navigation }) {
     <DrawerContentScrollView aria-hidden={isClosed} contentContainerStyle={styles.content}>
       <View style={styles.profile}>{profile && <ProfileHeader {...profile} />}</View>
       <View role="menu" style={styles.entries}>
-        {state.routes.map((route, index) => (
+        {visibleRoutes.map((route) => (
           <DrawerEntry
             key={route.key}
             label={descriptors[route.key].options.title}
             icon={descriptors[route.key].options.icon}
-            isSelected={index === state.index}
+            isSelected={route === state.routes[state.index]}
             onPress={() => openScreen(route.name)}
           />
         ))}
