@@ -38,6 +38,10 @@ export const templateSchema = z.object({
 
 export const templateFieldsSchema = templateSchema.pick({ name: true, type: true, items: true });
 
+export const templateDetailsSchema = templateSchema.pick({ name: true, type: true });
+
+export const itemFieldsSchema = templateItemSchema.omit({ id: true, section: true, order: true });
+
 /** Returns `[{ name, items }]`, with sections in order of their first appearance in `items`. */
 export function groupItemsBySection(items) {
   return Array.from(groupRecordsBy(items, 'section'), ([name, sectionItems]) => ({

@@ -1,4 +1,4 @@
-import { toSearchText } from '@rondalog/domain/text.js';
+import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
 
 import { upsertRows } from './rows.js';
 
@@ -12,6 +12,29 @@ export function listActiveTemplates(database) {
   return database.queryAll(
     'SELECT id, name, type, version, itemCount FROM templates WHERE active ORDER BY searchText',
   );
+}
+
+/**
+ * Returns a page of the templates whose name matches `searchQuery`, without their items: those
+ * that were never saved (`version` is null), then the active ones, then the others.
+ */
+export async function listTemplates(database, searchQuery, { limit, offset }) {
+  const rows = await database.queryAll(
+    `SELECT id, name, type, version, active, itemCount, hasDraft FROM (
+       SELECT id, name, searchText, type, version, active, itemCount,
+         id IN (SELECT id FROM templateDrafts WHERE isEdited) AS hasDraft
+       FROM templates
+       UNION ALL
+       SELECT id, name, searchText, type, NULL, TRUE,
+         (SELECT count(*) FROM templateDraftItems WHERE templateId = templateDrafts.id), TRUE
+       FROM templateDrafts WHERE isEdited AND id NOT IN (SELECT id FROM templates)
+     )
+     WHERE NOT EXISTS (SELECT 1 FROM json_each(?) WHERE NOT instr(searchText, value))
+     ORDER BY version IS NULL DESC, active DESC, searchText, id
+     LIMIT ? OFFSET ?`,
+    [JSON.stringify(splitSearchTerms(searchQuery)), limit, offset],
+  );
+  return rows.map((row) => ({ ...row, active: row.active === 1, hasDraft: row.hasDraft === 1 }));
 }
 
 export function upsertTemplates(database, templates) {

@@ -1,17 +1,22 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
+import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { useTranslation } from 'react-i18next';
 
+import { useProfile } from '../hooks/account.js';
 import { AccountScreen } from '../screens/AccountScreen.js';
 import { FindingsScreen } from '../screens/FindingsScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { InspectionsScreen } from '../screens/InspectionsScreen.js';
 import { SitesScreen } from '../screens/SitesScreen.js';
+import { TemplatesScreen } from '../screens/TemplatesScreen.js';
 import { DrawerContent } from './DrawerContent.js';
 
 const Drawer = createDrawerNavigator();
 
 export function MainDrawer() {
   const { t } = useTranslation();
+  const profile = useProfile().data;
+  const hasSupervisorScreens = profile !== undefined && isSupervisor(profile.user);
   return (
     <Drawer.Navigator
       drawerContent={(drawerProps) => <DrawerContent {...drawerProps} />}
@@ -41,6 +46,13 @@ export function MainDrawer() {
         component={SitesScreen}
         options={{ title: t('locations.title'), icon: 'business' }}
       />
+      {hasSupervisorScreens && (
+        <Drawer.Screen
+          name="Templates"
+          component={TemplatesScreen}
+          options={{ title: t('templates.title'), icon: 'list' }}
+        />
+      )}
       <Drawer.Screen
         name="Account"
         component={AccountScreen}

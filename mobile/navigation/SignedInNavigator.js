@@ -8,9 +8,13 @@ import { CompletedInspectionScreen } from '../screens/CompletedInspectionScreen.
 import { DraftDetailsScreen } from '../screens/DraftDetailsScreen.js';
 import { FindingEditorScreen } from '../screens/FindingEditorScreen.js';
 import { NewInspectionScreen } from '../screens/NewInspectionScreen.js';
+import { NewTemplateItemScreen } from '../screens/NewTemplateItemScreen.js';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen.js';
 import { ReportScreen } from '../screens/ReportScreen.js';
 import { ReviewScreen } from '../screens/ReviewScreen.js';
+import { TemplateEditorScreen } from '../screens/TemplateEditorScreen.js';
+import { TemplateItemScreen } from '../screens/TemplateItemScreen.js';
+import { TemplateSectionScreen } from '../screens/TemplateSectionScreen.js';
 import { MainDrawer } from './MainDrawer.js';
 
 const Stack = createNativeStackNavigator();
@@ -50,6 +54,10 @@ export function SignedInNavigator() {
           component={PhotoViewerScreen}
           options={{ ...NO_BACK_SWIPE, animation: 'fade' }}
         />
+        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+        <Stack.Screen name="TemplateSection" component={TemplateSectionScreen} />
+        <Stack.Screen name="TemplateItem" component={TemplateItemScreen} />
+        <Stack.Screen name="NewTemplateItem" component={NewTemplateItemScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

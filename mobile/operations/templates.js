@@ -1,5 +1,5 @@
 import { isSupervisor } from '@rondalog/domain/permissions.js';
-import { isSameRecord } from '@rondalog/domain/sync/records.js';
+import { hasSameContent } from '@rondalog/domain/templateDrafts.js';
 import { snapshotItems, templateFieldsSchema } from '@rondalog/domain/templates.js';
 
 import { getTemplate } from '../database/templates.js';
@@ -7,9 +7,26 @@ import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
 import { createRecord, runEdit, updateRecords } from './edits.js';
 
-async function assertSupervisor(edit) {
+export async function assertSupervisor(edit) {
   if (!isSupervisor(await getUser(edit, edit.userId))) {
     throw new AppError('supervisor_required', `User ${edit.userId} may not change templates`);
+  }
+}
+
+/**
+ * Creates the template `templateId`, or its next version if the content differs. The last parameter
+ * is an output of templateFieldsSchema.
+ */
+export async function writeTemplateVersion(edit, templateId, { name, type, items }) {
+  const fields = { name, type, items: snapshotItems(items) };
+  const template = await getTemplate(edit, templateId);
+  if (!template) {
+    await createRecord(edit, 'templates', { id: templateId, ...fields, version: 1, active: true });
+  } else if (!hasSameContent(template, fields)) {
+    await updateRecords(edit, 'templates', [template], {
+      ...fields,
+      version: template.version + 1,
+    });
   }
 }
 
@@ -17,22 +34,7 @@ async function assertSupervisor(edit) {
 export function saveTemplate(context, { templateId, fields }) {
   return runEdit(context, async (edit) => {
     await assertSupervisor(edit);
-    const { name, type, items } = templateFieldsSchema.parse(fields);
-    const validFields = { name, type, items: snapshotItems(items) };
-    const template = await getTemplate(edit, templateId);
-    if (!template) {
-      await createRecord(edit, 'templates', {
-        id: templateId,
-        ...validFields,
-        version: 1,
-        active: true,
-      });
-    } else if (!isSameRecord('templates', template, { ...template, ...validFields })) {
-      await updateRecords(edit, 'templates', [template], {
-        ...validFields,
-        version: template.version + 1,
-      });
-    }
+    await writeTemplateVersion(edit, templateId, templateFieldsSchema.parse(fields));
   });
 }
 

@@ -21,6 +21,8 @@ export default {
   duplicate_name: '“{{name}}” already exists. Choose another name.',
   duplicate_archived_name: '“{{name}}” is archived. Restore it on Sites, or choose another name.',
   location_referenced: 'Inspections or findings use this, so it cannot be deleted.',
+  supervisor_required: 'Only a supervisor can do this.',
+  template_item_limit: 'A template can have {{limit, number}} items. Delete one to add another.',
   inspection_locked: 'This inspection is completed or deleted, so it cannot be changed.',
   review_outdated: 'The inspection changed while you were signing. Check it and sign again.',
   signature_missing: 'Sign in the box to complete.',

@@ -14,6 +14,7 @@ import photos from './photos.js';
 import report from './report.js';
 import review from './review.js';
 import signIn from './signIn.js';
+import templates from './templates.js';
 import terms from './terms.js';
 import validation from './validation.js';
 
@@ -34,6 +35,7 @@ export default {
   report,
   review,
   signIn,
+  templates,
   terms,
   validation,
 };

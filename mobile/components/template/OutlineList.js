@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+
+import { layout } from '../../styles/layout.js';
+import { FormScrollView } from '../form/FormScrollView.js';
+
+// The height that stays rendered, in viewports.
+const RENDER_WINDOW_SIZE = 7;
+
+/**
+ * Lists a draft's sections or items below a `header` with form fields. Each of `records` is drawn by
+ * `CardComponent`, and at most one shows its actions.
+ */
+export function OutlineList({ target, records, CardComponent, header, emptyState, ...listProps }) {
+  const [expandedId, setExpandedId] = useState(null);
+  return (
+    <FlatList
+      data={records}
+      renderItem={({ item: record, index }) => (
+        <CardComponent
+          target={target}
+          record={record}
+          index={index}
+          isLast={index === records.length - 1}
+          isExpanded={record.id === expandedId}
+          onExpand={setExpandedId}
+        />
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={layout.column}
+      ListEmptyComponent={emptyState}
+      renderScrollComponent={(scrollViewProps) => <FormScrollView {...scrollViewProps} />}
+      windowSize={RENDER_WINDOW_SIZE}
+      keyboardDismissMode="on-drag"
+      // Android takes the focus from a clipped TextInput.
+      removeClippedSubviews={false}
+      {...listProps}
+    />
+  );
+}

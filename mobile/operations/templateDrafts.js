@@ -1,0 +1,110 @@
+// The template editor writes each change to a template draft, and only Save changes the template.
+import {
+  EMPTY_TEMPLATE_FIELDS,
+  listDraftProblems,
+  toDraftSections,
+  toTemplateFields,
+} from '@rondalog/domain/templateDrafts.js';
+import { snapshotItems, templateFieldsSchema } from '@rondalog/domain/templates.js';
+
+import {
+  copyTemplateToDraftBase,
+  deleteTemplateDraft,
+  getTemplateDraft,
+  insertTemplateDraft,
+} from '../database/templateDrafts.js';
+import { getTemplate } from '../database/templates.js';
+import { runEdit } from './edits.js';
+import {
+  hasDraftChanges,
+  isDraftOutdated,
+  loadSectionsWithItems,
+  matchesDraftBase,
+} from './loadTemplateDraft.js';
+import { assertSupervisor, writeTemplateVersion } from './templates.js';
+
+/**
+ * Creates the draft of a new template and returns its id. `fields` may have a `name`, a `type` and
+ * ordered `items` (`{ section, text, guidance, required, photoRequired }`), valid or not. Each item
+ * gets a new id.
+ */
+export function createTemplateDraft(context, fields) {
+  const { name, type, items } = { ...EMPTY_TEMPLATE_FIELDS, ...fields };
+  return runEdit(context, async (edit) => {
+    await assertSupervisor(edit);
+    const id = edit.createId();
+    const newItems = items.map((item) => ({ ...item, id: edit.createId() }));
+    const sections = toDraftSections(newItems, edit.createId);
+    const isEdited = name !== '' || items.length > 0;
+    await insertTemplateDraft(edit, { id, name, type, isEdited, sections });
+    return id;
+  });
+}
+
+/** Creates a draft named `name` from the saved version of `templateId`, and returns its id. */
+export async function duplicateTemplate(context, { templateId, name }) {
+  const { type, items } = await getTemplate(context.database, templateId);
+  return createTemplateDraft(context, { name, type, items: snapshotItems(items) });
+}
+
+/**
+ * Copies the template into a draft, unless it has an edited one, and returns `templateId`. Copying
+ * at the first edit instead would make that keystroke write every item.
+ */
+export function openTemplateDraft(context, { templateId }) {
+  return runEdit(context, async (edit) => {
+    await assertSupervisor(edit);
+    const draft = await getTemplateDraft(edit, templateId);
+    if (!draft?.isEdited) {
+      const { name, type, items } = await getTemplate(edit, templateId);
+      const sections = toDraftSections(snapshotItems(items), edit.createId);
+      await deleteTemplateDraft(edit, templateId);
+      await insertTemplateDraft(edit, { id: templateId, name, type, isEdited: false, sections });
+      await copyTemplateToDraftBase(edit, templateId);
+    }
+    return templateId;
+  });
+}
+
+/** Deletes the draft if it holds no change. */
+export function closeTemplateDraft(context, { templateId }) {
+  return runEdit(context, async (edit) => {
+    if (!(await hasDraftChanges(edit, templateId))) {
+      await deleteTemplateDraft(edit, templateId);
+    }
+  });
+}
+
+export function discardTemplateDraft(context, { templateId }) {
+  return runEdit(context, (edit) => deleteTemplateDraft(edit, templateId));
+}
+
+/**
+ * Makes the draft the template's next version, if it holds a change, and deletes it. Returns a
+ * `status` of 'saved'; or, with nothing written, 'invalid' or 'conflict'. A conflict comes with the
+ * newer `template`, whose `updatedAt` must be passed as `replacedUpdatedAt` to overwrite it.
+ */
+export function saveTemplateDraft(context, { templateId, replacedUpdatedAt }) {
+  return runEdit(context, async (edit) => {
+    await assertSupervisor(edit);
+    const draft = await getTemplateDraft(edit, templateId);
+    const sections = await loadSectionsWithItems(edit, templateId);
+    const { data: fields } = templateFieldsSchema.safeParse(
+      toTemplateFields({ ...draft, sections }),
+    );
+    if (!fields || listDraftProblems(sections).length > 0) {
+      return { status: 'invalid' };
+    }
+    if (!(await matchesDraftBase(edit, templateId, fields))) {
+      if (await isDraftOutdated(edit, draft)) {
+        const template = await getTemplate(edit, templateId);
+        if (template.updatedAt !== replacedUpdatedAt) {
+          return { status: 'conflict', template };
+        }
+      }
+      await writeTemplateVersion(edit, templateId, fields);
+    }
+    await deleteTemplateDraft(edit, templateId);
+    return { status: 'saved' };
+  });
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SearchField } from '../components/form/SearchField.js';
+import { TemplateCard } from '../components/template/TemplateCard.js';
+import { Button } from '../components/ui/Button.js';
+import { EmptyState } from '../components/ui/EmptyState.js';
+import { PagedList } from '../components/ui/PagedList.js';
+import { Screen } from '../components/ui/Screen.js';
+import { useCreateTemplate, useTemplates } from '../hooks/templates.js';
+
+export function TemplatesScreen() {
+  const { t } = useTranslation();
+  const [searchQuery, setSearchQuery] = useState('');
+  const templates = useTemplates(searchQuery);
+  const createTemplate = useCreateTemplate();
+
+  return (
+    <Screen
+      title={t('templates.title')}
+      footer={
+        <Button icon="add" label={t('templates.new')} onPress={() => createTemplate.mutate()} />
+      }
+    >
+      <PagedList
+        query={templates}
+        ListHeaderComponent={
+          <SearchField
+            label={t('templates.search')}
+            value={searchQuery}
+            onChangeText={setSearchQuery}
+          />
+        }
+        renderItem={({ item }) => <TemplateCard template={item} />}
+        emptyState={
+          searchQuery === '' ? (
+            <EmptyState icon="list-outline" message={t('templates.empty')} />
+          ) : (
+            <EmptyState icon="search-outline" message={t('common.noMatches')} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
