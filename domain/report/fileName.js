@@ -1,5 +1,6 @@
 import removeAccents from 'remove-accents';
 
+import { createI18n } from '../i18n.js';
 import { getLocalDate } from '../time.js';
 import { countUtf8Bytes } from './utf8.js';
 
@@ -32,8 +33,17 @@ function createSlug(name) {
   return characters.join('').replace(/-$/, '');
 }
 
+function buildFileName(names, localTimestamp) {
+  const segments = [...names.map(createSlug), getLocalDate(localTimestamp)];
+  return `${segments.filter(Boolean).join('-')}.pdf`;
+}
+
 /** Returns a name such as Plant-North-Boiler-Room-2027-01-07.pdf, with the date of signing. */
 export function getReportFileName({ site, zone, completedAt }) {
-  const segments = [createSlug(site.name), createSlug(zone.name), getLocalDate(completedAt)];
-  return `${segments.filter(Boolean).join('-')}.pdf`;
+  return buildFileName([site.name, zone.name], completedAt);
+}
+
+/** Returns a name such as Follow-up-Overdue-Plant-North-2027-01-07.pdf. */
+export function getFollowUpFileName({ language, scope, createdAt }) {
+  return buildFileName([createI18n(language).t('followUp.title'), scope], createdAt);
 }

@@ -1,6 +1,6 @@
 import { groupRecordsBy } from '../collections.js';
 import { getItemNumber } from '../templates.js';
-import { prependHeading, renderNote } from './blocks.js';
+import { prependHeading, renderFindingBlocks, renderNote } from './blocks.js';
 import { html } from './markup.js';
 import { listNumberedFindings } from './numbering.js';
 import { renderPhotoRows } from './photoRows.js';
@@ -26,25 +26,18 @@ function renderItemReference({ t }, item) {
   return html`<b>${itemLabel}</b> · <bdi>${item.text}</bdi>`;
 }
 
-/** Returns the finding's blocks: its text with the first row of photos, then each further row. */
 function renderFinding(formatter, finding, item) {
   const { t, formatTime } = formatter;
   const { findingNumber, severity, immediateAction } = finding;
   const label = t('pdf.findingNumber', { findingNumber });
-  const [firstRow = '', ...otherRows] = renderPhotoRows(formatter, finding.photos, label);
-  const firstBlock = html`<div class="finding ${severity}">
-    <div class="columns heading">
+  const body = html`<div class="columns heading">
       <h3><span class="badge">${label} · ${t(`terms.severity.${severity}`)}</span></h3>
       <p class="secondary">${t('pdf.findingTime', { time: formatTime(finding.createdAt) })}</p>
     </div>
     <p class="description user-text">${finding.description}</p>
     <p class="secondary">${renderItemReference(formatter, item)}</p>
-    ${renderNote(t('terms.immediateAction'), immediateAction)} ${firstRow}
-  </div>`;
-  return [
-    firstBlock,
-    ...otherRows.map((row) => html`<div class="finding continuation ${severity}">${row}</div>`),
-  ];
+    ${renderNote(t('terms.immediateAction'), immediateAction)}`;
+  return renderFindingBlocks(severity, body, renderPhotoRows(formatter, finding.photos, label));
 }
 
 export function renderFindingsSection(formatter, content) {

@@ -45,10 +45,22 @@ function renderPhotoOrigin({ t, formatTime }, photo) {
 }
 
 /**
- * Returns one block for each row of `photos`, all of the same height. Each caption starts with
- * `ownerLabel`, because a row can be on a later page than its item or finding.
+ * Returns `photos`, each with a `label` that starts with `ownerLabel`, because a row can be on a
+ * later page than its item or finding.
  */
-export function renderPhotoRows(formatter, photos, ownerLabel) {
+export function labelPhotos({ t }, photos, ownerLabel) {
+  return photos.map((photo, index) => ({
+    ...photo,
+    label: t('pdf.photoNumber', {
+      owner: ownerLabel,
+      photoNumber: index + 1,
+      photoCount: photos.length,
+    }),
+  }));
+}
+
+/** Returns one block for each row of the `photos` of labelPhotos, all of the same height. */
+export function renderLabeledPhotoRows(formatter, photos) {
   const rows = splitIntoRows(photos);
   const rowAspectRatio = Math.max(MIN_ROW_ASPECT_RATIO, ...rows.map(getRowAspectRatio));
 
@@ -56,18 +68,17 @@ export function renderPhotoRows(formatter, photos, ownerLabel) {
     const aspectRatio = getFrameAspectRatio(photo);
     const widthPercent = (aspectRatio / rowAspectRatio) * 100;
     const style = `--width: ${widthPercent.toFixed(2)}%; --aspect-ratio: ${aspectRatio.toFixed(3)}`;
-    const label = formatter.t('pdf.photoNumber', {
-      owner: ownerLabel,
-      photoNumber: photos.indexOf(photo) + 1,
-      photoCount: photos.length,
-    });
     return html`<figure style="${style}">
-      <img src="data:image/jpeg;base64,${photo.id}" alt="${label}" />
-      <figcaption><b>${label}</b> ${renderPhotoOrigin(formatter, photo)}</figcaption>
+      <img src="data:image/jpeg;base64,${photo.id}" alt="${photo.label}" />
+      <figcaption><b>${photo.label}</b> ${renderPhotoOrigin(formatter, photo)}</figcaption>
     </figure>`;
   }
 
   return rows.map((row) => html`<div class="photo-row">${row.map(renderPhoto)}</div>`);
+}
+
+export function renderPhotoRows(formatter, photos, ownerLabel) {
+  return renderLabeledPhotoRows(formatter, labelPhotos(formatter, photos, ownerLabel));
 }
 
 /**

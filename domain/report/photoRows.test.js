@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { buildCompletedContent, buildPhoto } from '../../test/builders.js';
+import { buildPhoto } from '../../test/builders.js';
 import { listEmbeddedJpegs } from '../../test/report/html.js';
 import { createFormatter } from './formatter.js';
 import { html } from './markup.js';
 import { embedPhotos, renderPhotoRows } from './photoRows.js';
 
-const formatter = createFormatter(buildCompletedContent());
+const formatter = createFormatter('en', '2027-01-07T09:41:00.000+01:00');
 
 test.each([
   ['landscape', { width: 1600, height: 1200 }, [3, 3, 3, 1]],

@@ -1,6 +1,6 @@
 import { computeScore, countAnswers } from '../answers.js';
 import { getUtcOffset } from '../time.js';
-import { renderDetailList } from './blocks.js';
+import { renderCount, renderDetailList } from './blocks.js';
 import { html } from './markup.js';
 
 function renderScore({ t }, counts) {
@@ -39,10 +39,6 @@ function listInspectionDetails({ t, formatTime }, content) {
     [t('terms.timeZone'), t('pdf.timeZone', { timeZone, utcOffset: getUtcOffset(completedAt) })],
     [t('terms.equipmentId'), content.equipmentId],
   ];
-}
-
-function renderCount(label, count, className) {
-  return html`<li class="${count > 0 ? className : ''}"><b>${count}</b> ${label}</li>`;
 }
 
 function renderCounts({ t }, counts, findingCount) {

@@ -1,53 +1,20 @@
 // Each build has a directory of its own, with the PDF and its preview. The inspection's
 // `reportPath` changes only when both are written, so a failure never costs the earlier report.
 import { getReportFileName } from '@rondalog/domain/report/fileName.js';
-import { getPaper } from '@rondalog/domain/report/paper.js';
-import { Mutex } from 'async-mutex';
+import { renderReportLayout } from '@rondalog/domain/report/layout.js';
+import { listPhotoReferences } from '@rondalog/domain/report/numbering.js';
+import { listSignedPhotos } from '@rondalog/domain/signedContent.js';
 
 import { getInspection, setReportPath } from '../database/inspections.js';
 import { getSignedContent } from '../database/signedContents.js';
 import { queueFileUpload } from '../database/uploads.js';
-import { getBuildDirectory, getPreviewPath, getReportDirectory } from './mediaFiles.js';
+import { loadSignedContent } from '../sync/downloads.js';
+import { getPreviewPath, getReportDirectory } from './mediaFiles.js';
+import { buildMutex, deleteBuild, getPageSetup, writeBuild } from './printReport.js';
 import { buildReportHtml } from './reportHtml.js';
+import { assertPhotosStored, downloadReportPhotos } from './reportPhotos.js';
 
-export const PRINT_TIMEOUT_MS = 120_000;
-
-// The phone's printer has no lock of its own, and each build holds megabytes of HTML.
-const buildMutex = new Mutex();
-
-/** A failure only wastes space, so it is logged. */
-function deleteBuild({ fileStorage, logger }, reportPath) {
-  const directory = getBuildDirectory(reportPath);
-  return fileStorage
-    .deleteDirectory(directory)
-    .catch((error) => logger.warn(`Failed to delete report directory ${directory}`, error));
-}
-
-async function printWithTimeout(printer, printJob) {
-  let timerId;
-  const timeout = new Promise((resolve, reject) => {
-    timerId = setTimeout(
-      () => reject(new Error(`printToFile timed out after ${PRINT_TIMEOUT_MS} ms`)),
-      PRINT_TIMEOUT_MS,
-    );
-  });
-  try {
-    return await Promise.race([printer.printToFile(printJob), timeout]);
-  } finally {
-    clearTimeout(timerId);
-  }
-}
-
-async function writePdf({ printer, fileStorage, logger }, reportPath, printJob) {
-  const uri = await printWithTimeout(printer, printJob);
-  try {
-    await fileStorage.importFile(uri, reportPath);
-  } finally {
-    await fileStorage
-      .deleteTemporaryFile(uri)
-      .catch((error) => logger.warn(`Failed to delete temporary file ${uri}`, error));
-  }
-}
+export { PRINT_TIMEOUT_MS } from './printReport.js';
 
 /** Only the inspector's first build is uploaded: later ones show the same signed content. */
 async function recordReport(transaction, { userId, inspectionId, contentHash, reportPath }) {
@@ -62,21 +29,23 @@ async function recordReport(transaction, { userId, inspectionId, contentHash, re
 }
 
 async function replaceReport(context, { inspectionId, onProgress }) {
-  const { database, fileStorage, printer, locale, userId, createId } = context;
+  const { database, userId, createId } = context;
   const content = await getSignedContent(database, inspectionId);
   if (!content) {
     throw new Error(`Inspection ${inspectionId} has no signed content`);
   }
   const { contentHash, reportPath: previousPath } = await getInspection(database, inspectionId);
-  const paper = getPaper(locale.getRegionCode());
-  const cssMargin = printer.usesCssMargins ? paper.margin : null;
-  const html = await buildReportHtml(context, { content, contentHash, cssMargin, onProgress });
+  await assertPhotosStored(context, listPhotoReferences(content));
+  const { paper, cssMargin } = getPageSetup(context);
+  const html = await buildReportHtml(context, {
+    layoutHtml: renderReportLayout(content, { contentHash, cssMargin }),
+    photos: listSignedPhotos(content),
+    onProgress,
+  });
 
   const reportPath = `${getReportDirectory(userId, createId())}/${getReportFileName(content)}`;
-  const previewPath = getPreviewPath(reportPath);
+  const build = await writeBuild(context, reportPath, { html, paper });
   try {
-    await writePdf(context, reportPath, { html, paper });
-    await fileStorage.writeText(previewPath, html);
     await database.transact((transaction) =>
       recordReport(transaction, { userId, inspectionId, contentHash, reportPath }),
     );
@@ -87,7 +56,7 @@ async function replaceReport(context, { inspectionId, onProgress }) {
   if (previousPath) {
     await deleteBuild(context, previousPath);
   }
-  return { reportPath, previewPath };
+  return build;
 }
 
 /**
@@ -97,6 +66,16 @@ async function replaceReport(context, { inspectionId, onProgress }) {
  */
 export function generateReport(context, { inspectionId, onProgress }) {
   return buildMutex.runExclusive(() => replaceReport(context, { inspectionId, onProgress }));
+}
+
+/**
+ * As generateReport, but first downloads the signed content and the photos that the phone lacks.
+ * `onProgress` also receives the progress of downloadReportPhotos.
+ */
+export async function downloadAndGenerateReport(context, { inspectionId, onProgress }) {
+  const content = await loadSignedContent(context, inspectionId);
+  await downloadReportPhotos(context, listPhotoReferences(content), onProgress);
+  return generateReport(context, { inspectionId, onProgress });
 }
 
 /** Returns `{ reportPath, previewPath }` of the latest build, or null unless both files exist. */
