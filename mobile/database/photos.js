@@ -8,7 +8,7 @@ export function getPhoto(database, photoId) {
 export function listOwnerPhotos(database, ownerType, ownerId) {
   return database.queryAll(
     `SELECT * FROM photos WHERE ownerId = ? AND ownerType = ? AND deletedAt IS NULL
-     ORDER BY updatedAt, rowid`,
+     ORDER BY rowid`,
     [ownerId, ownerType],
   );
 }
@@ -24,7 +24,7 @@ export function listInspectionPhotos(database, inspectionId) {
        WHERE findings.inspectionId = ? AND findings.deletedAt IS NULL
          AND ownerType = 'finding' AND photos.deletedAt IS NULL
      )
-     ORDER BY updatedAt, rowid`,
+     ORDER BY rowid`,
     [inspectionId, inspectionId],
   );
 }

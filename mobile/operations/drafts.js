@@ -26,6 +26,18 @@ export async function getEditableDraft(edit, inspectionId) {
   return inspection;
 }
 
+/** Returns the inspection, which another phone may have finished; throws unless it is the user's. */
+export async function getOwnInspection(edit, inspectionId) {
+  const inspection = await getInspection(edit, inspectionId);
+  if (inspection?.inspectorId !== edit.userId) {
+    throw new AppError(
+      'inspection_locked',
+      `Inspection ${inspectionId} is not one of user ${edit.userId}`,
+    );
+  }
+  return inspection;
+}
+
 async function assertSiteHasZone(database, siteId, zoneId) {
   const zones = await listSiteZones(database, siteId);
   if (!zones.some((zone) => zone.id === zoneId)) {

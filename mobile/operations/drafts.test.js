@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { buildItems } from '../../test/builders.js';
+import { buildItems, buildUser } from '../../test/builders.js';
 import {
   addFinding,
   addSiteWithZone,
@@ -15,6 +15,7 @@ import {
 } from '../../test/scenarios.js';
 import { listRows, readStoredState, setFindingStatus } from '../../test/storedState.js';
 import { getSetting } from '../database/settings.js';
+import { upsertUsers } from '../database/users.js';
 import { markUnansweredNotApplicable } from './answers.js';
 import { deleteDraft } from './deleteDraft.js';
 import { changeDraftZone, LAST_SITE_SETTING, startInspection } from './drafts.js';
@@ -163,10 +164,16 @@ const DRAFT_EDITS = {
   deletion: (draft) => deleteDraft(context, draft),
 };
 
+async function switchToColleague() {
+  const colleague = buildUser();
+  await upsertUsers(context.database, [colleague]);
+  context.userId = colleague.id;
+}
+
 describe.each([
   ['a completed inspection', (draft) => signDraft(context, draft)],
   ['a deleted draft', (draft) => deleteDraft(context, draft)],
-  ["a colleague's draft", () => Object.assign(context, { userId: context.createId() })],
+  ["a colleague's draft", switchToColleague],
 ])('%s', (_, lockDraft) => {
   test.each(Object.entries(DRAFT_EDITS))('refuses %s', async (_, editDraft) => {
     const draft = await startDraft(context);

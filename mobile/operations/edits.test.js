@@ -42,12 +42,15 @@ describe.each(EDITS)('$name', ({ applyEdit, expectedEvents }) => {
     expect(events.map((event) => `${event.action} ${event.entityType}`)).toEqual(expectedEvents);
   });
 
-  test('marks exactly the audited records as unsent', async () => {
+  test('marks exactly the audited records as unsent, except a new photo', async () => {
     await markAllRecordsSynced();
 
     const events = await captureAuditEvents(context, () => applyEdit(context, fixture));
 
-    expect((await listUnsentIds()).sort()).toEqual(events.map((event) => event.entityId).sort());
+    const expectedIds = events
+      .filter(({ entityType, action }) => entityType !== 'photos' || action !== 'create')
+      .map((event) => event.entityId);
+    expect((await listUnsentIds()).sort()).toEqual(expectedIds.sort());
   });
 });
 

@@ -1,6 +1,6 @@
 // The Finding Editor writes each change to a finding draft, and only Save changes the finding.
 // `target` is `{ findingId, inspectionId, itemId }`; `itemId` is null for a finding with no item.
-import { canDeleteFinding, canEditFinding } from '@rondalog/domain/permissions.js';
+import { canDeleteFinding } from '@rondalog/domain/permissions.js';
 
 import {
   deleteFindingDraft,
@@ -12,13 +12,12 @@ import { getInspectionItem } from '../database/inspectionItems.js';
 import { listOwnerPhotos } from '../database/photos.js';
 import { getSignedContent } from '../database/signedContents.js';
 import { getUser } from '../database/users.js';
-import { AppError } from '../errors.js';
-import { getEditableDraft } from './drafts.js';
+import { getOwnInspection } from './drafts.js';
 import { runEdit } from './edits.js';
 
 const EMPTY_FIELDS = { description: '', severity: null, immediateAction: '' };
 
-function pickFields({ description, severity, immediateAction }) {
+export function pickFields({ description, severity, immediateAction }) {
   return { description, severity, immediateAction };
 }
 
@@ -74,19 +73,19 @@ export async function loadFindingForm(database, userId, target) {
   };
 }
 
-/** Throws unless the finding of `target` can be changed or, if it is new, created. */
-export async function assertFindingEditable(edit, { findingId, inspectionId }) {
-  const finding = await getFinding(edit, findingId);
-  if (!finding) {
-    await getEditableDraft(edit, inspectionId);
-  } else if (!canEditFinding(finding)) {
-    throw new AppError('finding_locked', `Finding ${findingId} is closed or deleted`);
+/**
+ * Throws unless `target` can have a draft. A keystroke or a photo can arrive just after a pull has
+ * locked the finding or finished its inspection, so neither prevents that.
+ */
+export async function assertFindingDraftAllowed(edit, { findingId, inspectionId }) {
+  if (!(await getFinding(edit, findingId))) {
+    await getOwnInspection(edit, inspectionId);
   }
 }
 
 /** Stores `getNextDraft(draft)`. A draft without changes is not kept, so it blocks nothing. */
 export async function updateFindingDraft(edit, target, getNextDraft) {
-  await assertFindingEditable(edit, target);
+  await assertFindingDraftAllowed(edit, target);
   const { finding, draft } = await loadFindingWithDraft(edit, target);
   const nextDraft = getNextDraft(draft);
   if (hasChanges(nextDraft, finding)) {
@@ -105,10 +104,13 @@ export async function discardFindingDraft(edit, findingId) {
   }
 }
 
-/** Stores the typed `fields`, valid or not. */
+/** Stores the typed `fields`, valid or not. An absent field keeps its value. */
 export function saveFindingDraftFields(context, { target, fields }) {
   return runEdit(context, (edit) =>
-    updateFindingDraft(edit, target, (draft) => ({ ...draft, ...pickFields(fields) })),
+    updateFindingDraft(edit, target, (draft) => ({
+      ...draft,
+      ...pickFields({ ...draft, ...fields }),
+    })),
   );
 }
 

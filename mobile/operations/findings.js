@@ -1,12 +1,13 @@
 import { getAnswerId } from '@rondalog/domain/answers.js';
 import { findingFieldsSchema } from '@rondalog/domain/findings.js';
 import { MAX_FINDINGS_PER_INSPECTION } from '@rondalog/domain/limits.js';
+import { canEditFinding } from '@rondalog/domain/permissions.js';
 
 import { deleteFindingDraft } from '../database/findingDrafts.js';
 import { getFinding, listInspectionFindings } from '../database/findings.js';
-import { getInspection } from '../database/inspections.js';
 import { listOwnerPhotos } from '../database/photos.js';
 import { AppError } from '../errors.js';
+import { getOwnInspection } from './drafts.js';
 import {
   createPhoto,
   createRecord,
@@ -16,14 +17,18 @@ import {
   updateRecords,
 } from './edits.js';
 import {
-  assertFindingEditable,
   discardFindingDraft,
   loadFindingForm,
   loadFindingWithDraft,
+  pickFields,
 } from './findingDrafts.js';
 
-async function createFinding(edit, { findingId, inspectionId, itemId }, fields) {
-  const inspection = await getInspection(edit, inspectionId);
+async function createFinding(
+  edit,
+  { findingId, inspectionId, itemId },
+  { siteId, zoneId },
+  fields,
+) {
   const findings = await listInspectionFindings(edit, inspectionId);
   if (findings.length >= MAX_FINDINGS_PER_INSPECTION) {
     throw new AppError(
@@ -37,8 +42,8 @@ async function createFinding(edit, { findingId, inspectionId, itemId }, fields) 
     inspectionId,
     answerId: itemId && getAnswerId(inspectionId, itemId),
     itemId,
-    siteId: inspection.siteId,
-    zoneId: inspection.zoneId,
+    siteId,
+    zoneId,
     reporterId: edit.userId,
     ...fields,
     status: 'open',
@@ -47,16 +52,21 @@ async function createFinding(edit, { findingId, inspectionId, itemId }, fields) 
   });
 }
 
-/** Creates or updates the finding of `target` from `fields` and its draft's photo changes. */
+function parseFields(draft, fields) {
+  return findingFieldsSchema.parse(pickFields({ ...draft, ...fields }));
+}
+
+/** Creates or updates the finding of `target` from its draft, overlaid with the given `fields`. */
 export function saveFinding(context, { target, fields }) {
   return runEdit(context, async (edit) => {
-    await assertFindingEditable(edit, target);
-    const validFields = findingFieldsSchema.parse(fields);
     const { finding, draft } = await loadFindingWithDraft(edit, target);
-    if (finding) {
-      await updateRecords(edit, 'findings', [finding], validFields);
+    if (!finding) {
+      const inspection = await getOwnInspection(edit, target.inspectionId);
+      await createFinding(edit, target, inspection, parseFields(draft, fields));
+    } else if (canEditFinding(finding)) {
+      await updateRecords(edit, 'findings', [finding], parseFields(draft, fields));
     } else {
-      await createFinding(edit, target, validFields);
+      throw new AppError('finding_locked', `Finding ${finding.id} is closed or deleted`);
     }
 
     const savedPhotos = await listOwnerPhotos(edit, 'finding', target.findingId);
@@ -64,6 +74,19 @@ export function saveFinding(context, { target, fields }) {
     await deletePhotos(edit, removedPhotos);
     for (const photo of draft.addedPhotos) {
       await createPhoto(edit, photo);
+    }
+    await deleteFindingDraft(edit, target.findingId);
+  });
+}
+
+/** Saves the draft of a closed or deleted finding, with the photos that it added, as a new finding. */
+export function saveFindingAsNew(context, { target, fields }) {
+  return runEdit(context, async (edit) => {
+    const { finding, draft } = await loadFindingWithDraft(edit, target);
+    const findingId = edit.createId();
+    await createFinding(edit, { ...target, findingId }, finding, parseFields(draft, fields));
+    for (const photo of draft.addedPhotos) {
+      await createPhoto(edit, { ...photo, ownerId: findingId });
     }
     await deleteFindingDraft(edit, target.findingId);
   });

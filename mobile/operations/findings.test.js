@@ -163,16 +163,17 @@ describe('deleteFindings', () => {
 
   const deleteFinding = () => deleteFindings(context, { findingIds: [target.findingId] });
 
-  test('deletes the finding with its saved and unsaved photos', async () => {
+  test('keeps the saved photos, in case the finding is restored, and deletes the unsaved ones', async () => {
+    const [savedPhoto] = await listRows(context, 'photos');
     await addPhotos(context, target);
 
     await deleteFinding();
 
     expect(await readStoredState(context)).toMatchObject({
       findings: [{ deletedAt: expect.any(String) }],
-      photos: [{ deletedAt: expect.any(String) }],
+      photos: [savedPhoto],
       findingDrafts: [],
-      filePaths: [],
+      filePaths: [savedPhoto.localUri],
     });
   });
 

@@ -149,7 +149,7 @@ describe.each([
   ['printer', 'printToFile'],
   ['fileStorage', 'importFile'],
   ['fileStorage', 'writeText'],
-  ['database', 'run'],
+  ['database', 'transact'],
 ])('a disk that is full at %s.%s', (serviceName, methodName) => {
   let earlierReport;
   let buildError;

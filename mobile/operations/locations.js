@@ -39,6 +39,9 @@ export function createLocation(context, { entityType, siteId, name }) {
 export function renameLocation(context, { entityType, id, name }) {
   return runEdit(context, async (edit) => {
     const location = await getLocation(edit, entityType, id);
+    if (location?.deletedAt !== null) {
+      throw new AppError('location_deleted', `${entityType} record ${id} is deleted`);
+    }
     await assertUniqueName(edit, entityType, { ...location, name });
     await updateRecords(edit, entityType, [location], { name: nameSchema.parse(name) });
   });

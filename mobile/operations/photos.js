@@ -7,16 +7,17 @@ import {
   MAX_PHOTOS_PER_OWNER,
   PHOTO_JPEG_QUALITY,
 } from '@rondalog/domain/limits.js';
+import { canEditInspection } from '@rondalog/domain/permissions.js';
 import { countFreePhotoSlots } from '@rondalog/domain/photos.js';
 
 import { listFindingDrafts } from '../database/findingDrafts.js';
 import { listInspectionPhotos, listOwnerPhotos } from '../database/photos.js';
 import { AppError } from '../errors.js';
 import { updateAnswer } from './answers.js';
-import { getEditableDraft } from './drafts.js';
+import { getEditableDraft, getOwnInspection } from './drafts.js';
 import { createPhoto, deletePhotos, runEdit } from './edits.js';
 import {
-  assertFindingEditable,
+  assertFindingDraftAllowed,
   listDraftPhotos,
   loadFindingForm,
   loadFindingWithDraft,
@@ -29,7 +30,7 @@ export async function assertOwnerEditable(edit, owner) {
   if (owner.ownerType === 'answer') {
     await getEditableDraft(edit, owner.inspectionId);
   } else {
-    await assertFindingEditable(edit, owner);
+    await assertFindingDraftAllowed(edit, owner);
   }
 }
 
@@ -72,7 +73,22 @@ export async function requireFreePhotoSlots(database, owner) {
   );
 }
 
-async function recordPhoto(edit, owner, photo) {
+/** If another phone has finished the draft meanwhile, an answer's photo starts an unsaved finding. */
+async function resolveOwner(edit, owner) {
+  const isAnswerGone =
+    owner.ownerType === 'answer' &&
+    !canEditInspection({ id: edit.userId }, await getOwnInspection(edit, owner.inspectionId));
+  if (!isAnswerGone) {
+    return owner;
+  }
+  const drafts = await listFindingDrafts(edit, owner.inspectionId);
+  const findingId = drafts.find(({ itemId }) => itemId === owner.itemId)?.id ?? edit.createId();
+  return { ...owner, ownerType: 'finding', findingId };
+}
+
+async function recordPhoto(edit, requestedOwner, photoFields) {
+  const owner = await resolveOwner(edit, requestedOwner);
+  const photo = { ...photoFields, ownerType: owner.ownerType };
   await requireFreePhotoSlots(edit, owner);
   await markFileUsed(edit, photo.localUri);
   if (owner.ownerType === 'answer') {
@@ -106,7 +122,6 @@ export async function attachPhoto(context, { owner, image }) {
     await importUnusedFile(context, uri, localUri);
     const photo = {
       id,
-      ownerType: owner.ownerType,
       localUri,
       takenAt: image.takenAt,
       captureSource: image.captureSource,

@@ -1,4 +1,4 @@
-import { canEditFinding, canEditInspection } from '@rondalog/domain/permissions.js';
+import { canEditInspection } from '@rondalog/domain/permissions.js';
 
 import { getFinding } from '../database/findings.js';
 import { getInspectionItem } from '../database/inspectionItems.js';
@@ -114,7 +114,7 @@ export async function pickAndAttachPhotos(context, { owner, captureSource }) {
 /**
  * Returns `{ owner, images, isDraft, itemIndex }` of a pick that a killed process interrupted; it
  * stays pending until the result is passed to attachPhotos. Returns null if there was none, or if
- * its owner can no longer take photos.
+ * its owner is no longer on the phone.
  */
 export async function takeInterruptedPick(context) {
   const { database, photoPicker, userId } = context;
@@ -127,8 +127,8 @@ export async function takeInterruptedPick(context) {
   const inspection = await getInspection(database, owner.inspectionId);
   const isDraft = inspection !== null && canEditInspection({ id: userId }, inspection);
   const finding = owner.findingId ? await getFinding(database, owner.findingId) : null;
-  const isEditable = finding ? canEditFinding(finding) : isDraft;
-  if (!isEditable || recoveryCount >= MAX_RECOVERY_COUNT) {
+  const hasOwner = finding !== null || inspection?.inspectorId === userId;
+  if (!hasOwner || recoveryCount >= MAX_RECOVERY_COUNT) {
     await deletePendingPick(context);
     return null;
   }

@@ -3,10 +3,12 @@
 // Invalid text stays a draft, where it blocks completion until the user corrects it.
 import { commentSchema } from '@rondalog/domain/answers.js';
 import { equipmentIdSchema, remarksSchema } from '@rondalog/domain/inspections.js';
+import { canEditInspection } from '@rondalog/domain/permissions.js';
 
 import { deleteTextDraft, listAllTextDrafts, upsertTextDraft } from '../database/textDrafts.js';
+import { recordLateText } from '../sync/storeServerRecords.js';
 import { updateAnswer } from './answers.js';
-import { getEditableDraft } from './drafts.js';
+import { getEditableDraft, getOwnInspection } from './drafts.js';
 import { runEdit, updateRecords } from './edits.js';
 
 const FIELD_SCHEMAS = {
@@ -31,16 +33,25 @@ async function applyText(edit, field, text) {
   return true;
 }
 
-/** `field` is `{ inspectionId, itemId, fieldName }`; `fieldName` is a key of FIELD_SCHEMAS. */
-export function saveTextDraft(context, { field, text }) {
+/** Runs `storeText(edit)`, or keeps `text` as a conflict if another phone has finished the draft. */
+function runTextEdit(context, { field, text }, storeText) {
   return runEdit(context, async (edit) => {
-    await getEditableDraft(edit, field.inspectionId);
-    await upsertTextDraft(edit, field, text);
+    const inspection = await getOwnInspection(edit, field.inspectionId);
+    if (canEditInspection({ id: edit.userId }, inspection)) {
+      await storeText(edit);
+    } else {
+      await recordLateText(edit, { ...field, text }, inspection);
+    }
   });
 }
 
+/** `field` is `{ inspectionId, itemId, fieldName }`; `fieldName` is a key of FIELD_SCHEMAS. */
+export function saveTextDraft(context, { field, text }) {
+  return runTextEdit(context, { field, text }, (edit) => upsertTextDraft(edit, field, text));
+}
+
 export function commitText(context, { field, text }) {
-  return runEdit(context, async (edit) => {
+  return runTextEdit(context, { field, text }, async (edit) => {
     const isApplied = await applyText(edit, field, text);
     if (!isApplied) {
       await upsertTextDraft(edit, field, text);

@@ -1,3 +1,4 @@
+import { mapEntityTypes, PULLED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 import axios from 'axios';
 import { expect, test } from 'vitest';
 
@@ -17,13 +18,16 @@ import { getUser } from '../database/users.js';
 import { pullChanges } from './pull.js';
 
 const CURSOR = '2027-01-07T08:00:00.001Z';
+const CHECKPOINT_ID = '3f1c2b7e-5d4a-4c8b-9e6f-0a1b2c3d4e5f';
 const team = buildTeam();
 
 function replyWithPage({ hasMore = false, ...records } = {}) {
   return replyWith(200, {
-    serverChanges: { teams: [], users: [], templates: [], ...records },
+    serverChanges: { ...mapEntityTypes(PULLED_ENTITY_TYPES, () => []), ...records },
     nextCursor: CURSOR,
     hasMore,
+    role: 'inspector',
+    checkpointId: CHECKPOINT_ID,
     serverTime: '2027-01-07T09:00:00.000Z',
   });
 }
@@ -86,7 +90,7 @@ test('sends the stored cursor after a restart', async () => {
 
   await pullChanges(await restartSession(session));
 
-  expect(requests[1].params).toEqual({ since: CURSOR });
+  expect(requests[1].params).toEqual({ since: CURSOR, checkpointId: CHECKPOINT_ID });
 });
 
 test('follows hasMore and counts the records of all pages', async () => {
@@ -108,7 +112,7 @@ test('resumes after the last stored page when the network fails between pages', 
 
   await pullChanges(session);
 
-  expect(requests[2].params).toEqual({ since: CURSOR });
+  expect(requests[2].params).toEqual({ since: CURSOR, checkpointId: CHECKPOINT_ID });
 });
 
 test.each([

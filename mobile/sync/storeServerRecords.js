@@ -9,6 +9,7 @@ import { listPhotosByColumn, setPhotoLocalUri } from '../database/photos.js';
 import { upsertRecords } from '../database/records.js';
 import { deleteRows } from '../database/rows.js';
 import { getSignedContentText } from '../database/signedContents.js';
+import { getSyncProblem } from '../database/syncProblems.js';
 import { deleteTextDraft, listAllTextDrafts } from '../database/textDrafts.js';
 import { deleteFileUploads, deleteUploads } from '../database/uploads.js';
 import { listInspectionFilePaths } from '../operations/mediaFiles.js';
@@ -35,24 +36,35 @@ async function getTextDraftEntry(database, { itemId }, inspection) {
   if (itemId === null) {
     return { entityType: 'inspections', record: inspection };
   }
-  const { text } = await getInspectionItem(database, inspection.id, itemId);
   const id = getAnswerId(inspection.id, itemId);
+  // After the pull the items are gone, and only a conflict that it recorded has the item's text.
+  const item = await getInspectionItem(database, inspection.id, itemId);
+  const conflict = await getSyncProblem(database, {
+    entityType: 'answers',
+    entityId: id,
+    problemType: 'conflict',
+  });
+  const text = item?.text ?? conflict?.title ?? inspection.templateName;
   return {
     entityType: 'answers',
     record: { id, inspectionId: inspection.id, itemTextSnapshot: text },
   };
 }
 
-/** Moves text that was being typed into a draft that another phone has finished into a conflict. */
+/** Records text that was typed into an `inspection` that another phone has finished as a conflict. */
+export async function recordLateText(edit, textDraft, inspection) {
+  await recordProblem(edit, await getTextDraftEntry(edit, textDraft, inspection), {
+    problemType: 'conflict',
+    errorCode: inspection.deletedAt ? 'inspection_deleted' : 'inspection_completed',
+    lostValues: { [textDraft.fieldName]: { localValue: textDraft.text, serverValue: null } },
+  });
+}
+
 async function preserveTextDrafts(edit, finishedInspectionsById) {
   for (const textDraft of await listAllTextDrafts(edit)) {
     const inspection = finishedInspectionsById.get(textDraft.inspectionId);
     if (inspection) {
-      await recordProblem(edit, await getTextDraftEntry(edit, textDraft, inspection), {
-        problemType: 'conflict',
-        errorCode: inspection.deletedAt ? 'inspection_deleted' : 'inspection_completed',
-        lostValues: { [textDraft.fieldName]: { localValue: textDraft.text, serverValue: null } },
-      });
+      await recordLateText(edit, textDraft, inspection);
       await deleteTextDraft(edit, textDraft);
     }
   }

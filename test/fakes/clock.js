@@ -1,4 +1,6 @@
-/** Returns a clock that stands still until `setTime(localTimestamp, timeZone)` is called. */
+import { getUtcOffset } from '@rondalog/domain/time.js';
+
+/** Returns a clock that stands still until `setTime` or `advanceTime` is called. */
 export function createFakeClock() {
   let currentTimestamp = '2027-01-07T09:00:00.000+01:00';
   let currentTimeZone = 'Europe/Madrid';
@@ -8,6 +10,11 @@ export function createFakeClock() {
     setTime(localTimestamp, timeZone = currentTimeZone) {
       currentTimestamp = localTimestamp;
       currentTimeZone = timeZone;
+    },
+    advanceTime(durationMs) {
+      const utcOffset = getUtcOffset(currentTimestamp);
+      const wallClockMs = Date.parse(currentTimestamp.replace(utcOffset, 'Z')) + durationMs;
+      currentTimestamp = new Date(wallClockMs).toISOString().replace('Z', utcOffset);
     },
   };
 }

@@ -275,6 +275,16 @@ export const INITIAL_SCHEMA = `
     removedPhotoIds TEXT NOT NULL
   ) STRICT;
 
+  -- A draft's fields that the user has not changed follow the finding, so a save undoes no pull.
+  CREATE TRIGGER rebaseFindingDraft AFTER UPDATE OF description, severity, immediateAction
+  ON findings BEGIN
+    UPDATE findingDrafts SET
+      description = iif(description = OLD.description, NEW.description, description),
+      severity = iif(severity = OLD.severity, NEW.severity, severity),
+      immediateAction = iif(immediateAction = OLD.immediateAction, NEW.immediateAction, immediateAction)
+    WHERE id = NEW.id;
+  END;
+
   CREATE TABLE unusedFiles (
     path TEXT PRIMARY KEY
   ) STRICT;

@@ -1,0 +1,35 @@
+// What tests do on a phone of createSyncTeam, and what they read from it.
+import { listSyncProblems } from '../../../mobile/database/syncProblems.js';
+import { createSessionManager } from '../../../mobile/operations/sessions.js';
+import { runSync } from '../../../mobile/sync/runSync.js';
+import { addPhotos, startDraft } from '../../scenarios.js';
+import { listRows } from '../../storedState.js';
+
+/** Syncs each of `phones` in turn. */
+export async function syncPhones(...phones) {
+  for (const phone of phones) {
+    await runSync(phone);
+  }
+}
+
+/** Returns the session that `phone` has after its app restarts. */
+export function restartApp(phone) {
+  return createSessionManager(phone).restoreSession();
+}
+
+/** Starts a draft of the team's template at the team's location. */
+export function startTeamDraft(phone) {
+  const { template, location } = phone.team;
+  return startDraft(phone, { template, location });
+}
+
+/** Attaches a photo to the answer `owner`, and returns its row with its `bytes`. */
+export async function addAnswerPhoto(phone, owner) {
+  await addPhotos(phone, owner);
+  const photo = (await listRows(phone, 'photos')).at(-1);
+  return { ...photo, bytes: phone.disk.readDocument(photo.localUri) };
+}
+
+export function listProblems({ database }) {
+  return listSyncProblems(database, { limit: 1000, offset: 0 });
+}

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import axios from 'axios';
+
+import { saveRecords } from '../../../server/src/sync/syncedTables.js';
+import { runTeamWrite } from '../../../server/src/sync/teamWrite.js';
+import { Team } from '../../../server/src/team/team.entities.js';
+import { startTestServer } from '../../server/testServer.js';
+import { createBackup, restoreBackup } from './backups.js';
+
+const sendOverHttp = axios.getAdapter('http');
+
+/** Starts the real server on PostgreSQL, inside the test's process, as a server for createSyncTeam. */
+export async function startRealServer() {
+  const { url, config, manager, smtpSink, close } = await startTestServer();
+  const mediaDirectory = config.MEDIA_DIRECTORY;
+
+  function writeRecords(teamId, recordsByType) {
+    return runTeamWrite(manager, { teamId }, async (teamWrite) => {
+      for (const [entityType, records] of Object.entries(recordsByType)) {
+        await saveRecords(teamWrite, entityType, records);
+      }
+    });
+  }
+
+  return {
+    apiUrl: url,
+    manager,
+    close,
+    // The headers are copied because the adapter changes them, and a request can be sent twice.
+    httpAdapter: (request) =>
+      sendOverHttp({ ...request, headers: request.headers.concat(), proxy: false, maxRedirects: 0 }),
+    waitForCode: smtpSink.waitForCode,
+    async addTeam(team, recordsByType) {
+      const now = new Date();
+      await manager.insert(Team, {
+        ...team,
+        cursorTimestamp: now,
+        latestCursorTimestamp: now,
+        latestCheckpointId: randomUUID(),
+      });
+      await writeRecords(team.id, recordsByType);
+    },
+    saveUser: (user) => writeRecords(user.teamId, { users: [user] }),
+    createBackup: () => createBackup({ manager, mediaDirectory }),
+    restoreBackup: (backup) => restoreBackup({ manager, mediaDirectory }, backup),
+
+    /** Returns the team's rows of `tableName`, with dates and timestamps as the API writes them. */
+    async listRows(team, tableName) {
+      const extraColumn = tableName === 'action_plans' ? ', "dueDate"::text' : '';
+      const sql = `SELECT *${extraColumn} FROM ${tableName} WHERE "teamId" = $1`;
+      return JSON.parse(JSON.stringify(await manager.query(sql, [team.id])));
+    },
+
+    /** Returns the bytes of each stored file of the photo, signature or report `id`. */
+    readMediaFiles(team, id) {
+      const directory = path.join(mediaDirectory, team.id);
+      return (fs.existsSync(directory) ? fs.readdirSync(directory) : [])
+        .filter((name) => name.startsWith(id))
+        .map((name) => fs.readFileSync(path.join(directory, name)));
+    },
+  };
+}
