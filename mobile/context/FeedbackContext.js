@@ -11,7 +11,7 @@ const FeedbackContext = createContext(null);
 
 /** Shows the latest message. Its buttons act on all of `failures` that have that message. */
 function FailureBanner({ failures, actions }) {
-  const { message } = failures.at(-1);
+  const { message, link } = failures.at(-1);
   const retryableFailures = failures.filter(
     (failure) => failure.message === message && failure.onRetry,
   );
@@ -19,6 +19,7 @@ function FailureBanner({ failures, actions }) {
   return (
     <ErrorBanner
       message={message}
+      link={link}
       onRetry={retryableFailures.length > 0 ? retryFailures : undefined}
       onDismiss={() => actions.dismissFailures(message)}
     />
@@ -38,9 +39,9 @@ export function FeedbackProvider({ children }) {
         Keyboard.dismiss();
         return confirmationActions.requestConfirmation(modalProps);
       },
-      showError(error, { key, onRetry } = {}) {
+      showError(error, { key, onRetry, link } = {}) {
         const message = formatError(t, error);
-        failureActions.addFailure({ message, key, onRetry });
+        failureActions.addFailure({ message, key, onRetry, link });
       },
       clearError: failureActions.clearFailure,
     }),
@@ -60,8 +61,8 @@ export function FeedbackProvider({ children }) {
 
 /**
  * Returns `requestConfirmation(modalProps)`, which resolves to true if the user confirms a
- * ConfirmModal, `showError(error, { key?, onRetry? })` and `clearError(key)`. An error replaces an
- * earlier one with the same `key`.
+ * ConfirmModal, `showError(error, { key?, onRetry?, link? })` and `clearError(key)`. An error
+ * replaces an earlier one with the same `key`. See ErrorBanner for `link`.
  */
 export function useFeedback() {
   return useContext(FeedbackContext);

@@ -24,8 +24,8 @@ export function createConfirmationActions(onChange) {
 }
 
 /**
- * Calls `onChange(failures)` with each unresolved `{ message, key?, onRetry? }`, oldest first. A
- * later failure does not displace an earlier one, whose Retry may hold the only copy of a photo.
+ * Calls `onChange(failures)` with each unresolved `{ message, key?, onRetry?, link? }`, oldest first.
+ * A later failure does not displace an earlier one, whose Retry may hold the only copy of a photo.
  */
 export function createFailureActions(onChange) {
   let failures = [];

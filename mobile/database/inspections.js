@@ -3,6 +3,7 @@ import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
 import { addDays } from '@rondalog/domain/time.js';
 
 import { IN_JSON_ARRAY, upsertRows } from './rows.js';
+import { INSPECTION_SYNC_STATUS } from './syncOverview.js';
 
 // Must equal the expression in the table's indexes.
 const LIST_TIME = 'coalesce(completedAt, startedAt)';
@@ -22,16 +23,14 @@ export async function getInspection(database, inspectionId) {
   return row && { ...row, noncompliantItemIds: JSON.parse(row.noncompliantItemIds) };
 }
 
-function buildListConditions({ status, siteId, fromDate, toDate, searchQuery = '' }) {
+function buildListConditions({ fromDate, toDate, searchQuery = '', ...filter }) {
   const conditions = ['inspections.deletedAt IS NULL'];
   const parameters = [];
-  if (status) {
-    conditions.push('status = ?');
-    parameters.push(status);
-  }
-  if (siteId) {
-    conditions.push('inspections.siteId = ?');
-    parameters.push(siteId);
+  for (const columnName of ['id', 'status', 'siteId', 'inspectorId']) {
+    if (filter[columnName]) {
+      conditions.push(`inspections.${columnName} = ?`);
+      parameters.push(filter[columnName]);
+    }
   }
   if (fromDate) {
     conditions.push(`${LIST_TIME} >= ?`);
@@ -53,15 +52,17 @@ function buildListConditions({ status, siteId, fromDate, toDate, searchQuery = '
 }
 
 /**
- * Returns one page of list rows, newest first. Every key of `filter` is optional: `status`,
- * `siteId`, `searchQuery`, and the inclusive YYYY-MM-DD dates `fromDate` and `toDate`.
+ * Returns one page of list rows, newest first. Every key of `filter` is optional: `id`, `status`,
+ * `siteId`, `inspectorId`, `searchQuery`, and the inclusive YYYY-MM-DD dates `fromDate` and `toDate`.
  */
 export function listInspections(database, filter, { limit, offset }) {
   const { whereClause, parameters } = buildListConditions(filter);
   return database.queryAll(
     `SELECT inspections.id, type, status, templateName, inspectorId, startedAt, completedAt,
-            equipmentId, itemCount, compliantCount, noncompliantCount,
+            equipmentId, itemCount, compliantCount, noncompliantCount, contentHash,
             sites.name AS siteName, zones.name AS zoneName,
+            users.displayName AS inspectorName, users.active AS isInspectorActive,
+            ${INSPECTION_SYNC_STATUS} AS syncStatus,
             coalesce(
               compliantCount + noncompliantCount + notApplicableCount,
               (SELECT count(*) FROM answers
@@ -72,6 +73,7 @@ export function listInspections(database, filter, { limit, offset }) {
      FROM inspections
      LEFT JOIN sites ON sites.id = inspections.siteId
      LEFT JOIN zones ON zones.id = zoneId
+     LEFT JOIN users ON users.id = inspectorId
      WHERE ${whereClause}
      ORDER BY ${LIST_TIME} DESC, inspections.rowid DESC
      LIMIT ? OFFSET ?`,

@@ -1,5 +1,6 @@
 import { addDays, getLocalDate, getLocalTime } from '@rondalog/domain/time.js';
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 
 /** Returns "today", "yesterday", "4 Jan" or "4 Jan 2026". `date` and `today` are YYYY-MM-DD. */
@@ -22,4 +23,9 @@ export function formatDateAndTime(t, localTimestamp, today) {
 /** Returns "January 2027" for the `month` 2027-01. */
 export function formatMonth(month) {
   return format(parseISO(month), 'LLLL yyyy');
+}
+
+/** Returns "12 minutes" or "1 year" for `durationMs`, which may be negative. */
+export function formatDuration(durationMs) {
+  return formatDistanceStrict(0, durationMs);
 }

@@ -15,3 +15,9 @@ export function formatError(t, error) {
   }
   return t('errors.unexpected');
 }
+
+/** Returns why a download failed with `error`. Being offline explains every network error. */
+export function formatDownloadError(t, error, isConnected) {
+  const isOffline = !isConnected && error.code === 'network_unreachable';
+  return isOffline ? t('errors.downloadOffline') : formatError(t, error);
+}

@@ -11,12 +11,18 @@ import { useExclusiveMutation, useOperation } from './mutations.js';
 import { useDatabaseQuery } from './queries.js';
 
 /** `data` is `{ user, team }`; `team` is null until the first sync. */
-export function useProfile() {
+export function useProfile(options) {
   const { userId } = useSession();
-  return useDatabaseQuery(['profile'], async (database) => ({
+  const loadProfile = async (database) => ({
     user: await getUser(database, userId),
     team: await getTeam(database),
-  }));
+  });
+  return useDatabaseQuery(['profile'], loadProfile, options);
+}
+
+/** Returns the signed-in user, or undefined while loading. Each list row can use it at no cost. */
+export function useCurrentUser() {
+  return useProfile({ staleTime: Infinity }).data?.user;
 }
 
 export function useRequestSignInCode() {

@@ -9,7 +9,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useSession } from '../context/SessionContext.js';
+import { getDraftErrorCode } from '../database/finishedDrafts.js';
 import { setCurrentSectionIndex } from '../database/inspections.js';
+import { AppError } from '../errors.js';
 import { markUnansweredNotApplicable, setAnswerValue } from '../operations/answers.js';
 import { loadDraft } from '../operations/loadDraft.js';
 import { useAutosave, useOperation } from './mutations.js';
@@ -19,8 +21,17 @@ function getDraftKey(inspectionId) {
   return [DATABASE_KEY, 'draft', inspectionId];
 }
 
-async function loadDraftWithSections(database, inspectionId) {
-  const draft = await database.transact((transaction) => loadDraft(transaction, inspectionId));
+/** Throws an AppError that says what a pull has done, unless `inspectionId` is a whole draft. */
+export async function assertDraftAvailable(database, inspectionId) {
+  const errorCode = await getDraftErrorCode(database, inspectionId);
+  if (errorCode) {
+    throw new AppError(errorCode, `Inspection ${inspectionId} is not available as a draft`);
+  }
+}
+
+async function loadDraftWithSections(transaction, inspectionId) {
+  await assertDraftAvailable(transaction, inspectionId);
+  const draft = await loadDraft(transaction, inspectionId);
   const sections = groupItemsBySection(draft.items).map(({ name, items }) => ({
     name,
     itemIndexes: items.map((item) => item.order),
@@ -32,7 +43,8 @@ function useDraftQuery(inspectionId, options) {
   const { database } = useSession();
   return useQuery({
     queryKey: getDraftKey(inspectionId),
-    queryFn: () => loadDraftWithSections(database, inspectionId),
+    queryFn: () =>
+      database.transact((transaction) => loadDraftWithSections(transaction, inspectionId)),
     ...options,
   });
 }
@@ -90,7 +102,9 @@ export function useGeneralFindings(inspectionId) {
 export function useAutosavedAnswer(inspectionId, item) {
   const queryClient = useQueryClient();
 
-  function updateCachedAnswer(answer) {
+  // Only the fields that loadDraft reads, so that the reload after a sync finds the item unchanged.
+  function updateCachedAnswer({ id, itemId, value, comment, answeredAt }) {
+    const answer = { id, itemId, value, comment, answeredAt };
     queryClient.setQueryData(getDraftKey(inspectionId), (draft) => {
       if (!draft) {
         return undefined;

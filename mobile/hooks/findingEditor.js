@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useFocusEffect } from '@react-navigation/native';
 import { findingFieldsSchema } from '@rondalog/domain/findings.js';
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { discardFindingChanges, saveFindingDraftFields } from '../operations/findingDrafts.js';
-import { saveFinding } from '../operations/findings.js';
+import { saveFinding, saveFindingAsNew } from '../operations/findings.js';
 import { useDeleteFindings } from './findings.js';
 import { useAutosave, useOperation } from './mutations.js';
 import { useCloseScreen } from './navigation.js';
@@ -52,20 +52,46 @@ function useAutosavedFindingDraft(target) {
   return { saveFields, forgetFailure };
 }
 
+/**
+ * A form whose untouched fields follow `storedFields`, so that a pull shows in them.
+ * `getTouchedFields()` leaves those out, so that a save never writes an outdated value back.
+ */
+function useFindingFields(storedFields) {
+  const [touchedFieldNames] = useState(() => new Set());
+  const { control, formState, getValues, handleSubmit, resetField } = useForm({
+    resolver: zodResolver(findingFieldsSchema),
+    defaultValues: storedFields,
+  });
+
+  useEffect(() => {
+    for (const [fieldName, value] of Object.entries(storedFields)) {
+      if (!touchedFieldNames.has(fieldName) && value !== getValues(fieldName)) {
+        resetField(fieldName, { defaultValue: value });
+      }
+    }
+  }, [storedFields, touchedFieldNames, getValues, resetField]);
+
+  return {
+    control,
+    handleSubmit,
+    isDirty: formState.isDirty,
+    markTouched: (fieldName) => touchedFieldNames.add(fieldName),
+    getTouchedFields: () =>
+      Object.fromEntries(Array.from(touchedFieldNames, (name) => [name, getValues(name)])),
+  };
+}
+
 /** Returns the Finding Editor's form `control` and actions. `form` comes from useFindingForm. */
 export function useFindingEditor(target, form) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
   const closeScreen = useCloseScreen();
   const draft = useAutosavedFindingDraft(target);
-  const saveMutation = useOperation(saveFinding);
+  const saveMutation = useOperation(form.lockReason ? saveFindingAsNew : saveFinding);
   const discardMutation = useOperation(discardFindingChanges);
   const deleteMutation = useDeleteFindings();
-  const { control, formState, getValues, handleSubmit } = useForm({
-    resolver: zodResolver(findingFieldsSchema),
-    defaultValues: form.fields,
-  });
-  const hasChanges = formState.isDirty || form.hasChanges;
+  const fields = useFindingFields(form.fields);
+  const hasChanges = fields.isDirty || form.hasChanges;
   const closeOnSuccess = {
     onSuccess() {
       draft.forgetFailure();
@@ -79,7 +105,7 @@ export function useFindingEditor(target, form) {
       (await requestConfirmation({
         title: form.isNew ? t('findings.discardNewTitle') : t('findings.discardChangesTitle'),
         message: t('findings.discardMessage'),
-        confirmLabel: t('findings.discard'),
+        confirmLabel: t('common.discard'),
         cancelLabel: t('findings.keepEditing'),
         isDestructive: true,
       }));
@@ -100,12 +126,18 @@ export function useFindingEditor(target, form) {
     }
   }
 
+  function saveDraft(fieldName) {
+    fields.markTouched(fieldName);
+    draft.saveFields(fields.getTouchedFields());
+  }
+
   return {
-    control,
+    control: fields.control,
+    hasChanges,
     isSaving: saveMutation.isPending,
-    saveDraft: () => draft.saveFields(getValues()),
-    submitFinding: handleSubmit((fields) =>
-      saveMutation.mutate({ target, fields }, closeOnSuccess),
+    saveDraft,
+    submitFinding: fields.handleSubmit(() =>
+      saveMutation.mutate({ target, fields: fields.getTouchedFields() }, closeOnSuccess),
     ),
     cancelEditing,
     deleteFinding,

@@ -5,18 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useSession } from '../context/SessionContext.js';
 import { countTrackedFindings } from '../database/findings.js';
+import { listUnsignedPhotos } from '../database/finishedDrafts.js';
 import { getOldestInspectionTime, listInspections } from '../database/inspections.js';
 import { hasActiveSites, listSitesWithZones } from '../database/locations.js';
 import { getSetting } from '../database/settings.js';
-import { getSignedContent } from '../database/signedContents.js';
 import { listActiveTemplates } from '../database/templates.js';
 import { getUser } from '../database/users.js';
+import { AppError } from '../errors.js';
 import { completeInspection, loadReview } from '../operations/completeInspection.js';
 import { deleteDraft } from '../operations/deleteDraft.js';
 import { changeDraftZone, LAST_SITE_SETTING, startInspection } from '../operations/drafts.js';
+import { assertDraftAvailable } from './drafts.js';
 import { useOperation } from './mutations.js';
 import { DATABASE_KEY, useDatabaseQuery, usePagedQuery } from './queries.js';
 
+const SINGLE_ROW_PAGE = { limit: 1, offset: 0 };
 const RECENT_INSPECTIONS_PAGE = { limit: 5, offset: 0 };
 
 /** See listInspections for `filter`. */
@@ -30,12 +33,13 @@ export function useOldestInspectionTime() {
   return useDatabaseQuery(['oldestInspectionTime'], getOldestInspectionTime);
 }
 
-/** `data` is `{ openCount, overdueCount, hasSites, recentInspections }`. */
+/** `data` is `{ openCount, overdueCount, hasSites, hasInspections, recentInspections }`. */
 export function useHomeSummary(today) {
   const { userId } = useSession();
   const loadSummary = async (database) => ({
     ...(await countTrackedFindings(database, await getUser(database, userId), today)),
     hasSites: await hasActiveSites(database),
+    hasInspections: (await getOldestInspectionTime(database)) !== null,
     recentInspections: await listInspections(
       database,
       { status: 'completed' },
@@ -62,14 +66,30 @@ export function useReview(inspectionId) {
   const { language } = useTranslation().i18n;
   return useQuery({
     queryKey: [DATABASE_KEY, 'review', inspectionId, language],
-    queryFn: () => loadReview(session, { inspectionId, language }),
+    async queryFn() {
+      await assertDraftAvailable(session.database, inspectionId);
+      return loadReview(session, { inspectionId, language });
+    },
     enabled: useIsFocused(),
   });
 }
 
-export function useSignedContent(inspectionId) {
-  return useDatabaseQuery(['signedContent', inspectionId], (database) =>
-    getSignedContent(database, inspectionId),
+/** `data` is the inspection's row of listInspections. */
+export function useCompletedInspection(inspectionId) {
+  return useDatabaseQuery(['completedInspection', inspectionId], async (database) => {
+    const filter = { id: inspectionId, status: 'completed' };
+    const [inspection] = await listInspections(database, filter, SINGLE_ROW_PAGE);
+    if (!inspection) {
+      throw new AppError('inspection_missing', `No completed inspection has id ${inspectionId}`);
+    }
+    return inspection;
+  });
+}
+
+/** `data` is the photos that one phone added to a draft while another was completing it. */
+export function useUnsignedPhotos(inspectionId) {
+  return useDatabaseQuery(['unsignedPhotos', inspectionId], (database) =>
+    listUnsignedPhotos(database, inspectionId),
   );
 }
 
@@ -90,10 +110,13 @@ export function useCompleteInspection({ onSuccess }) {
 export function useDeleteDraft() {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
-  return useOperation(async (session, { id, zoneName, findingCount }) => {
+  return useOperation(async (session, { id, zoneName, templateName, findingCount }) => {
     const isConfirmed = await requestConfirmation({
       title: t('inspections.deleteDraftTitle'),
-      message: t('inspections.deleteDraftMessage', { zoneName, count: findingCount }),
+      message: t('inspections.deleteDraftMessage', {
+        zoneName: zoneName ?? templateName,
+        count: findingCount,
+      }),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -1,18 +1,27 @@
-import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useIsMutating,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useSession } from '../context/SessionContext.js';
-import { getPhotoPath } from '../operations/mediaFiles.js';
+import { getPhotoUploadStates } from '../database/syncOverview.js';
 import { removePhoto } from '../operations/photos.js';
 import { attachPhotos, pickAndAttachPhotos } from '../operations/pickPhotos.js';
 import { useOperation } from './mutations.js';
-import { invalidateDatabaseQueries } from './queries.js';
+import { invalidateDatabaseQueries, useDatabaseQuery } from './queries.js';
 
 const ADD_PHOTOS_KEY = ['addPhotos'];
 
-export function usePhotoUri(photoId) {
-  const { fileStorage, userId } = useSession();
-  return fileStorage.getUri(getPhotoPath(userId, photoId));
+/** Returns the result of getPhotoUploadStates for `photos`, which is empty while it loads. */
+export function usePhotoUploadStates(photos) {
+  const photoIds = photos.map((photo) => photo.id);
+  const loadStates = (database) => getPhotoUploadStates(database, photoIds);
+  const options = { placeholderData: keepPreviousData };
+  return useDatabaseQuery(['photoUploadStates', photoIds], loadStates, options).data ?? {};
 }
 
 /**

@@ -6,6 +6,9 @@ import { useSession } from '../context/SessionContext.js';
 /** The first element of the key of every query that reads SQLite. */
 export const DATABASE_KEY = 'database';
 
+/** The first element of the key of every query that may have to download its data. */
+export const DOWNLOAD_KEY = 'download';
+
 export const PAGE_SIZE = 30;
 
 /** Reloads the queries of the focused screen. Other screens reload when they regain focus. */

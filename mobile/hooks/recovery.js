@@ -1,3 +1,4 @@
+import { useFeedback } from '../context/FeedbackContext.js';
 import { takeInterruptedPick } from '../operations/pickPhotos.js';
 import { commitTextDrafts } from '../operations/textFields.js';
 import { useOperation } from './mutations.js';
@@ -8,14 +9,20 @@ import { useAttachImages } from './photos.js';
  * the photo of a picker that was open. `onInterruptedPick` gets the result of takeInterruptedPick.
  */
 export function useRecoverInterruptedWork(onInterruptedPick) {
+  const { showError } = useFeedback();
   const attachImages = useAttachImages();
-  const recovery = useOperation(async (session) => {
+
+  async function recoverWork(session) {
     await commitTextDrafts(session);
     const interruptedPick = await takeInterruptedPick(session);
     if (interruptedPick) {
       onInterruptedPick(interruptedPick);
       attachImages.mutate(interruptedPick);
     }
+  }
+
+  const recovery = useOperation(recoverWork, {
+    onError: (error) => showError(error, { onRetry: () => recovery.mutate() }),
   });
   return () => recovery.mutate();
 }

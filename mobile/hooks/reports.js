@@ -1,9 +1,48 @@
+import { listSignedPhotos } from '@rondalog/domain/signedContent.js';
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useSession } from '../context/SessionContext.js';
 import { AppError } from '../errors.js';
 import { findStoredReport, generateReport } from '../operations/generateReport.js';
+import { getPhotoPath } from '../operations/mediaFiles.js';
+import { loadPhotoFile, loadSignedContent } from '../sync/downloads.js';
+import { reportDownloadError } from './downloads.js';
 import { useExclusiveMutation, useOperation } from './mutations.js';
+
+// These concern one photo, so the others are still worth downloading.
+const PHOTO_ERROR_CODES = ['photo_not_uploaded', 'not_found'];
+
+/** Downloads what the report needs. Returns the error that left a photo missing, or null. */
+async function downloadReportInputs(session, { inspectionId, onProgress }) {
+  const photos = listSignedPhotos(await loadSignedContent(session, inspectionId));
+  let downloadError = null;
+  for (const [index, { id }] of photos.entries()) {
+    if (!(await session.fileStorage.hasFile(getPhotoPath(session.userId, id)))) {
+      onProgress({ isDownloading: true, processedPhotoCount: index, photoCount: photos.length });
+    }
+    try {
+      await loadPhotoFile(session, id);
+    } catch (error) {
+      downloadError = error;
+      if (!PHOTO_ERROR_CODES.includes(error.code)) {
+        break;
+      }
+    }
+  }
+  return downloadError;
+}
+
+/** generateReport names the photos that are missing; the `cause` added here says why they are. */
+async function downloadAndGenerateReport(session, input) {
+  const downloadError = await downloadReportInputs(session, input);
+  try {
+    return await generateReport(session, input);
+  } catch (error) {
+    error.cause ??= downloadError;
+    throw error;
+  }
+}
 
 /**
  * Loads the inspection's report, and builds it if the phone has none. `report` is
@@ -11,6 +50,7 @@ import { useExclusiveMutation, useOperation } from './mutations.js';
  */
 export function useReport(inspectionId) {
   const session = useSession();
+  const queryClient = useQueryClient();
   const [report, setReport] = useState(null);
   const [progress, setProgress] = useState(null);
 
@@ -20,8 +60,12 @@ export function useReport(inspectionId) {
     async mutationFn({ isRebuild }) {
       setProgress(null);
       const storedReport = isRebuild ? null : await findStoredReport(session, { inspectionId });
-      return storedReport ?? generateReport(session, { inspectionId, onProgress: setProgress });
+      return (
+        storedReport ??
+        downloadAndGenerateReport(session, { inspectionId, onProgress: setProgress })
+      );
     },
+    onError: (error) => reportDownloadError(queryClient, error.cause ?? error),
     onSuccess({ reportPath, previewPath }) {
       const { getUri } = session.fileStorage;
       setReport({ pdfUri: getUri(reportPath), previewUri: getUri(previewPath) });

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useFeedback } from '../context/FeedbackContext.js';
 
 /**
- * Holds the strokes drawn for `content`; they are dropped when `content` changes. `getStrokes` also
- * returns points that are not rendered yet. A null `point` is ignored.
+ * Holds the strokes drawn for `content`; they are dropped when `content` changes, which sets
+ * `isOutdated`. `getStrokes` also returns points that are not rendered yet. A null `point` is ignored.
  */
 export function useSignatureStrokes(content) {
   const [drawing, setDrawing] = useState({ content, strokes: [] });
@@ -34,6 +34,7 @@ export function useSignatureStrokes(content) {
 
   return {
     strokes: selectStrokes(drawing),
+    isOutdated: drawing.content !== content && drawing.strokes.length > 0,
     getStrokes,
     startStroke,
     extendStroke,

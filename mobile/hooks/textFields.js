@@ -9,15 +9,24 @@ import { invalidateDatabaseQueries, useDatabaseQuery } from './queries.js';
 
 /**
  * Holds the text of a draft inspection's `field` (see operations/textFields.js). Each change is
- * saved at once, and committed when the field, its card or its screen is left.
+ * saved at once, and committed when the field, its card or its screen is left. A new
+ * `storedText`, as from a pull, replaces the text except between a keystroke and its commit.
  */
 export function useAutosavedText(field, storedText) {
   const queryClient = useQueryClient();
   const saveKey = `text/${field.inspectionId}/${field.itemId}/${field.fieldName}`;
   // A field that is reopened while its commit is running would start from outdated `storedText`.
-  const [typedText, setTypedText] = useState(
-    () => findPendingSaveInput(queryClient, saveKey)?.text,
+  const [shownText, setShownText] = useState(
+    () => findPendingSaveInput(queryClient, saveKey)?.text ?? storedText,
   );
+  const [isTyping, setIsTyping] = useState(false);
+  const [previousStoredText, setPreviousStoredText] = useState(storedText);
+  if (storedText !== previousStoredText) {
+    setPreviousStoredText(storedText);
+    if (!isTyping) {
+      setShownText(storedText);
+    }
+  }
   const uncommittedChangeRef = useRef(null);
   const { save: saveChange, isError: hasSaveError } = useAutosave(
     saveKey,
@@ -32,7 +41,8 @@ export function useAutosavedText(field, storedText) {
   );
 
   function changeText(text) {
-    setTypedText(text);
+    setShownText(text);
+    setIsTyping(true);
     uncommittedChangeRef.current = { field, text };
     saveChange({ field, text, isCommit: false });
   }
@@ -44,13 +54,16 @@ export function useAutosavedText(field, storedText) {
     }
     if (change) {
       uncommittedChangeRef.current = null;
-      saveChange({ ...change, isCommit: true }, { onError: restoreChange });
+      saveChange(
+        { ...change, isCommit: true },
+        { onSuccess: () => setIsTyping(false), onError: restoreChange },
+      );
     }
   }, [saveChange]);
 
   useFocusEffect(useCallback(() => commitChanges, [commitChanges]));
 
-  return { text: typedText ?? storedText, hasSaveError, changeText, commitChanges };
+  return { text: shownText, hasSaveError, changeText, commitChanges };
 }
 
 /**

@@ -6,6 +6,7 @@ import { FindingsScreen } from '../screens/FindingsScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { InspectionsScreen } from '../screens/InspectionsScreen.js';
 import { SitesScreen } from '../screens/SitesScreen.js';
+import { SyncScreen } from '../screens/SyncScreen.js';
 import { DrawerContent } from './DrawerContent.js';
 
 const Drawer = createDrawerNavigator();
@@ -40,6 +41,11 @@ export function MainDrawer() {
         name="Sites"
         component={SitesScreen}
         options={{ title: t('locations.title'), icon: 'business' }}
+      />
+      <Drawer.Screen
+        name="Sync"
+        component={SyncScreen}
+        options={{ title: t('sync.title'), icon: 'sync' }}
       />
       <Drawer.Screen
         name="Account"

@@ -1,9 +1,10 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { AutomaticSync } from '../components/syncStatus/AutomaticSync.js';
 import { useRecoverInterruptedWork } from '../hooks/recovery.js';
-import { useAutomaticSync } from '../hooks/sync.js';
 import { ChecklistRunnerScreen } from '../screens/ChecklistRunnerScreen.js';
+import { ColleagueDraftScreen } from '../screens/ColleagueDraftScreen.js';
 import { CompletedInspectionScreen } from '../screens/CompletedInspectionScreen.js';
 import { DraftDetailsScreen } from '../screens/DraftDetailsScreen.js';
 import { FindingEditorScreen } from '../screens/FindingEditorScreen.js';
@@ -11,6 +12,7 @@ import { NewInspectionScreen } from '../screens/NewInspectionScreen.js';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen.js';
 import { ReportScreen } from '../screens/ReportScreen.js';
 import { ReviewScreen } from '../screens/ReviewScreen.js';
+import { SyncScreen } from '../screens/SyncScreen.js';
 import { MainDrawer } from './MainDrawer.js';
 
 const Stack = createNativeStackNavigator();
@@ -20,7 +22,6 @@ const NO_BACK_SWIPE = { gestureEnabled: false };
 
 export function SignedInNavigator() {
   const navigationRef = useNavigationContainerRef();
-  useAutomaticSync();
 
   function openPhotoOwner({ owner, isDraft, itemIndex }) {
     const { ownerType, inspectionId, itemId, findingId } = owner;
@@ -36,6 +37,7 @@ export function SignedInNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} onReady={recoverInterruptedWork}>
+      <AutomaticSync onOpenSync={() => navigationRef.navigate('Sync')} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Main" component={MainDrawer} />
         <Stack.Screen name="NewInspection" component={NewInspectionScreen} />
@@ -44,7 +46,10 @@ export function SignedInNavigator() {
         <Stack.Screen name="FindingEditor" component={FindingEditorScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} options={NO_BACK_SWIPE} />
         <Stack.Screen name="CompletedInspection" component={CompletedInspectionScreen} />
+        <Stack.Screen name="ColleagueDraft" component={ColleagueDraftScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        {/* Sync is in the drawer too. A stacked screen opens this one, so that Back returns to it. */}
+        <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen
           name="PhotoViewer"
           component={PhotoViewerScreen}

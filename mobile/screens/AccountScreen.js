@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { ProfileHeader } from '../components/account/ProfileHeader.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
 import { LabeledValue } from '../components/ui/LabeledValue.js';
@@ -39,6 +40,7 @@ export function AccountScreen() {
   return (
     <Screen
       title={t('account.title')}
+      headerAccessory={<SyncChip />}
       footer={
         <Button
           variant="outline"

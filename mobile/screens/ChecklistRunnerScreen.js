@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { ChecklistProgress } from '../components/checklist/ChecklistProgress.js';
 import { SectionItemList } from '../components/checklist/SectionItemList.js';
+import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { Button } from '../components/ui/Button.js';
 import { ButtonRow } from '../components/ui/ButtonRow.js';
-import { EmptyState } from '../components/ui/EmptyState.js';
-import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
-import { StatusChip } from '../components/ui/StatusChip.js';
 import { useDraftOutline, useSaveSectionIndex } from '../hooks/drafts.js';
 
 /** The route's `targetItemIndex` or `sectionIndex` selects the section; otherwise it resumes. */
@@ -33,13 +32,7 @@ function ChecklistRunner({ navigation, params, outline }) {
     <Screen
       title={zone.name}
       subtitle={inspection.templateName}
-      headerAccessory={
-        <StatusChip
-          label={t('checklist.savedOnPhone')}
-          icon="phone-portrait-outline"
-          tone="warning"
-        />
-      }
+      headerAccessory={<SyncChip />}
       footer={
         <ButtonRow>
           {sectionIndex > 0 && (
@@ -77,16 +70,16 @@ function ChecklistRunner({ navigation, params, outline }) {
 }
 
 export function ChecklistRunnerScreen({ navigation, route }) {
+  const { inspectionId } = route.params;
   const { t } = useTranslation();
-  const outline = useDraftOutline(route.params.inspectionId);
+  const outline = useDraftOutline(inspectionId);
   if (!outline.isSuccess) {
-    return <PendingScreen title={t('checklist.title')} query={outline} />;
-  }
-  if (outline.data.sections.length === 0) {
     return (
-      <Screen title={t('checklist.title')}>
-        <EmptyState icon="lock-closed-outline" message={t('errors.inspection_locked')} />
-      </Screen>
+      <PendingInspectionScreen
+        title={t('checklist.title')}
+        inspectionId={inspectionId}
+        query={outline}
+      />
     );
   }
   return <ChecklistRunner navigation={navigation} params={route.params} outline={outline.data} />;

@@ -1,30 +1,72 @@
+import { getReportNumber } from '@rondalog/domain/inspections.js';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { InspectionLabels } from '../components/inspection/InspectionLabels.js';
+import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { SignedContentList } from '../components/inspection/SignedContentList.js';
+import { PhotoGrid } from '../components/photo/PhotoGrid.js';
+import { DownloadFailure } from '../components/syncStatus/DownloadFailure.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
+import { AppText } from '../components/ui/AppText.js';
 import { Button } from '../components/ui/Button.js';
-import { PendingScreen } from '../components/ui/PendingScreen.js';
+import { Card } from '../components/ui/Card.js';
+import { Chip } from '../components/ui/Chip.js';
+import { LoadingState } from '../components/ui/LoadingState.js';
 import { Screen } from '../components/ui/Screen.js';
-import { StatusChip } from '../components/ui/StatusChip.js';
-import { useSignedContent } from '../hooks/inspections.js';
+import { useSignedContent } from '../hooks/downloads.js';
+import { useCompletedInspection, useUnsignedPhotos } from '../hooks/inspections.js';
+import { layout } from '../styles/layout.js';
+
+function UnsignedPhotos({ inspectionId }) {
+  const { t } = useTranslation();
+  const photos = useUnsignedPhotos(inspectionId).data ?? [];
+  if (photos.length === 0) {
+    return null;
+  }
+  return (
+    <Card tone="warning">
+      <AppText variant="heading">{t('photos.unsigned')}</AppText>
+      <AppText variant="secondary">{t('photos.unsignedExplanation')}</AppText>
+      <PhotoGrid photos={photos} isCompact />
+    </Card>
+  );
+}
+
+function SignedInspection({ inspection }) {
+  const { t } = useTranslation();
+  const content = useSignedContent(inspection);
+  if (content.isError) {
+    return <DownloadFailure message={t('inspections.notDownloaded')} query={content} />;
+  }
+  if (!content.isSuccess) {
+    return <LoadingState />;
+  }
+  const header = (
+    <>
+      <View style={[layout.wrappingRow, layout.spaceBetween]}>
+        <Chip label={t('terms.inspectionStatus.completed')} icon="lock-closed" tone="success" />
+        <InspectionLabels inspection={inspection} />
+      </View>
+      <UnsignedPhotos inspectionId={inspection.id} />
+    </>
+  );
+  return <SignedContentList content={content.data} header={header} />;
+}
 
 export function CompletedInspectionScreen({ navigation, route }) {
   const { inspectionId } = route.params;
   const { t } = useTranslation();
-  const content = useSignedContent(inspectionId);
-  if (!content.isSuccess) {
-    return <PendingScreen title={t('inspections.completedTitle')} query={content} />;
+  const title = t('inspections.completedTitle');
+  const inspection = useCompletedInspection(inspectionId);
+  if (!inspection.isSuccess) {
+    return <PendingInspectionScreen title={title} inspectionId={inspectionId} query={inspection} />;
   }
   return (
     <Screen
-      title={t('inspections.completedTitle')}
-      subtitle={content.data.reportNumber}
-      headerAccessory={
-        <StatusChip
-          label={t('terms.inspectionStatus.completed')}
-          icon="lock-closed"
-          tone="success"
-        />
-      }
+      title={title}
+      subtitle={getReportNumber(inspection.data)}
+      headerAccessory={<SyncChip />}
       footer={
         <Button
           icon="document-text-outline"
@@ -33,7 +75,7 @@ export function CompletedInspectionScreen({ navigation, route }) {
         />
       }
     >
-      <SignedContentList content={content.data} />
+      <SignedInspection inspection={inspection.data} />
     </Screen>
   );
 }

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AutosavedTextField } from '../components/form/AutosavedTextField.js';
 import { FormScrollView } from '../components/form/FormScrollView.js';
+import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { LocationField } from '../components/site/LocationField.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
 import { LabeledValue } from '../components/ui/LabeledValue.js';
-import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useDraftOutline } from '../hooks/drafts.js';
 import { useChangeDraftZone } from '../hooks/inspections.js';
@@ -68,11 +68,18 @@ function NotesCard({ inspection, textDrafts }) {
 }
 
 export function DraftDetailsScreen({ route }) {
+  const { inspectionId } = route.params;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
-  const outline = useDraftOutline(route.params.inspectionId);
+  const outline = useDraftOutline(inspectionId);
   if (!outline.isSuccess) {
-    return <PendingScreen title={t('checklist.details')} query={outline} />;
+    return (
+      <PendingInspectionScreen
+        title={t('checklist.details')}
+        inspectionId={inspectionId}
+        query={outline}
+      />
+    );
   }
   return (
     <Screen

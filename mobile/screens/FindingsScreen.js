@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { FindingCard } from '../components/finding/FindingCard.js';
+import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { PagedList } from '../components/ui/PagedList.js';
 import { Screen } from '../components/ui/Screen.js';
@@ -15,13 +17,17 @@ export function FindingsScreen() {
   const openFindingEditor = useOpenFindingEditor();
 
   return (
-    <Screen title={t('terms.findings')}>
+    <Screen title={t('terms.findings')} headerAccessory={<SyncChip />}>
       <PagedList
         query={findings}
         renderItem={({ item: finding }) => (
           <FindingCard finding={finding} today={today} onPress={() => openFindingEditor(finding)} />
         )}
-        emptyState={<EmptyState icon="shield-checkmark-outline" message={t('findings.empty')} />}
+        emptyState={
+          <FirstSyncGate>
+            <EmptyState icon="shield-checkmark-outline" message={t('findings.empty')} />
+          </FirstSyncGate>
+        }
       />
     </Screen>
   );

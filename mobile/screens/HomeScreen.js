@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SyncNotice } from '../components/account/SyncNotice.js';
 import { FindingCounts } from '../components/finding/FindingCounts.js';
+import { UnsavedFindings } from '../components/finding/UnsavedFindings.js';
 import { InspectionCard } from '../components/inspection/InspectionCard.js';
 import { NewInspectionButton } from '../components/inspection/NewInspectionButton.js';
+import { ClockNotice } from '../components/syncStatus/ClockNotice.js';
+import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
+import { SyncNotice } from '../components/syncStatus/SyncNotice.js';
 import { Button } from '../components/ui/Button.js';
 import { ButtonRow } from '../components/ui/ButtonRow.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
@@ -13,10 +17,10 @@ import { PagedList } from '../components/ui/PagedList.js';
 import { QueryState } from '../components/ui/QueryState.js';
 import { Screen } from '../components/ui/Screen.js';
 import { SectionHeading } from '../components/ui/SectionHeading.js';
-import { StatusChip } from '../components/ui/StatusChip.js';
+import { useSession } from '../context/SessionContext.js';
 import { useToday } from '../hooks/clock.js';
 import { useHomeSummary, useInspections } from '../hooks/inspections.js';
-import { useIsConnected } from '../hooks/network.js';
+import { useIsFirstSyncPending } from '../hooks/sync.js';
 import { layout } from '../styles/layout.js';
 
 function Overview({ summary, hasDrafts }) {
@@ -25,26 +29,30 @@ function Overview({ summary, hasDrafts }) {
   const openFindings = () => navigation.navigate('Findings');
   return (
     <View style={layout.column}>
-      <SyncNotice />
-      <FindingCounts
-        openCount={summary.openCount}
-        overdueCount={summary.overdueCount}
-        onPress={openFindings}
-      />
-      <ButtonRow>
-        <Button
-          variant="outline"
-          icon="warning-outline"
-          label={t('terms.findings')}
+      <ClockNotice />
+      <FirstSyncGate>
+        <SyncNotice />
+        <FindingCounts
+          openCount={summary.openCount}
+          overdueCount={summary.overdueCount}
           onPress={openFindings}
         />
-        <Button
-          variant="outline"
-          icon="business-outline"
-          label={t('locations.title')}
-          onPress={() => navigation.navigate('Sites')}
-        />
-      </ButtonRow>
+        <ButtonRow>
+          <Button
+            variant="outline"
+            icon="warning-outline"
+            label={t('terms.findings')}
+            onPress={openFindings}
+          />
+          <Button
+            variant="outline"
+            icon="business-outline"
+            label={t('locations.title')}
+            onPress={() => navigation.navigate('Sites')}
+          />
+        </ButtonRow>
+      </FirstSyncGate>
+      <UnsavedFindings />
       {hasDrafts && <SectionHeading title={t('home.drafts')} />}
     </View>
   );
@@ -68,19 +76,26 @@ function RecentInspections({ inspections, today }) {
   );
 }
 
-function HomeContent({ summary, today }) {
+function NoInspections({ summary }) {
   const { t } = useTranslation();
-  const drafts = useInspections({ status: 'draft' });
-  const { recentInspections, hasSites } = summary;
+  const emptyTeamMessage = summary.hasSites ? t('inspections.empty') : t('home.empty');
+  const message = summary.hasInspections ? t('home.onlyTeamDrafts') : emptyTeamMessage;
+  return <EmptyState icon="clipboard-outline" message={message} />;
+}
+
+function HomeContent({ summary, today }) {
+  const drafts = useInspections({ status: 'draft', inspectorId: useSession().userId });
+  const { recentInspections } = summary;
+  const isFirstSyncPending = useIsFirstSyncPending();
   const hasRecent = recentInspections.length > 0;
-  const emptyMessage = hasSites ? t('inspections.empty') : t('home.empty');
 
   return (
     <PagedList
       query={drafts}
       ListHeaderComponent={<Overview summary={summary} hasDrafts={drafts.data?.length > 0} />}
+      ListHeaderComponentStyle={isFirstSyncPending && styles.centeredHeader}
       renderItem={({ item }) => <InspectionCard inspection={item} today={today} />}
-      emptyState={!hasRecent && <EmptyState icon="clipboard-outline" message={emptyMessage} />}
+      emptyState={!hasRecent && !isFirstSyncPending && <NoInspections summary={summary} />}
       footer={hasRecent && <RecentInspections inspections={recentInspections} today={today} />}
     />
   );
@@ -89,17 +104,10 @@ function HomeContent({ summary, today }) {
 export function HomeScreen() {
   const { t } = useTranslation();
   const today = useToday();
-  const isConnected = useIsConnected();
   const summary = useHomeSummary(today);
 
   return (
-    <Screen
-      title={t('home.title')}
-      headerAccessory={
-        !isConnected && <StatusChip label={t('home.offline')} icon="cloud-offline" tone="warning" />
-      }
-      footer={<NewInspectionButton />}
-    >
+    <Screen title={t('home.title')} headerAccessory={<SyncChip />} footer={<NewInspectionButton />}>
       {summary.isSuccess ? (
         <HomeContent summary={summary.data} today={today} />
       ) : (
@@ -108,3 +116,7 @@ export function HomeScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centeredHeader: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { InspectionCard } from '../components/inspection/InspectionCard.js';
 import { EMPTY_FILTER, InspectionFilters } from '../components/inspection/InspectionFilters.js';
 import { NewInspectionButton } from '../components/inspection/NewInspectionButton.js';
+import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { PagedList } from '../components/ui/PagedList.js';
@@ -32,7 +34,11 @@ export function InspectionsScreen() {
   const inspections = useInspections({ ...filter, ...periodDates });
 
   return (
-    <Screen title={t('inspections.title')} footer={<NewInspectionButton />}>
+    <Screen
+      title={t('inspections.title')}
+      headerAccessory={<SyncChip />}
+      footer={<NewInspectionButton />}
+    >
       <PagedList
         query={inspections}
         ListHeaderComponent={
@@ -40,10 +46,12 @@ export function InspectionsScreen() {
         }
         renderItem={({ item }) => <InspectionCard inspection={item} today={today} />}
         emptyState={
-          <NoInspections
-            isFiltered={Object.values(filter).some(Boolean)}
-            onClearFilters={() => setFilter(EMPTY_FILTER)}
-          />
+          <FirstSyncGate>
+            <NoInspections
+              isFiltered={Object.values(filter).some(Boolean)}
+              onClearFilters={() => setFilter(EMPTY_FILTER)}
+            />
+          </FirstSyncGate>
         }
       />
     </Screen>

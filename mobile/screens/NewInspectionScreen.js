@@ -10,6 +10,7 @@ import { Field } from '../components/form/Field.js';
 import { FormScrollView } from '../components/form/FormScrollView.js';
 import { TemplateField } from '../components/inspection/TemplateField.js';
 import { LocationField } from '../components/site/LocationField.js';
+import { ClockNotice } from '../components/syncStatus/ClockNotice.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
@@ -29,6 +30,7 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
     defaultValues: { type: null, siteId: lastSite?.id ?? null, zoneId: null, templateId: null },
   });
   const values = useWatch({ control });
+  const zones = sites.find((site) => site.id === values.siteId)?.zones ?? [];
   const { errors, isSubmitted } = formState;
   const getErrorMessage = (fieldName) => errors[fieldName] && t(errors[fieldName].message);
 
@@ -40,12 +42,27 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
     setValue(fieldName, value, { shouldValidate: isSubmitted });
   }
 
-  const submitForm = handleSubmit((fields) =>
+  /** A pull can remove what the user has chosen. Its field then asks for a new choice. */
+  function clearRemovedChoices() {
+    const optionsByFieldName = { siteId: sites, zoneId: zones, templateId: templates };
+    for (const [fieldName, options] of Object.entries(optionsByFieldName)) {
+      if (!options.some(({ id }) => id === values[fieldName])) {
+        setValue(fieldName, null);
+      }
+    }
+  }
+
+  const startIfValid = handleSubmit((fields) =>
     startInspection.mutate(
       { ...fields, inspectionId },
       { onSuccess: () => navigation.replace('ChecklistRunner', { inspectionId }) },
     ),
   );
+
+  function submitForm() {
+    clearRemovedChoices();
+    startIfValid();
+  }
 
   return (
     <Screen
@@ -59,6 +76,7 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
       }
     >
       <FormScrollView>
+        <ClockNotice />
         <Card style={layout.column}>
           <Field label={t('terms.type')} errorMessage={getErrorMessage('type')}>
             <ChoiceGroup
@@ -81,7 +99,7 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
           <LocationField
             entityType="zones"
             siteId={values.siteId}
-            locations={sites.find((site) => site.id === values.siteId)?.zones ?? []}
+            locations={zones}
             value={values.zoneId}
             errorMessage={getErrorMessage('zoneId')}
             onChange={(zoneId) => selectValue('zoneId', zoneId)}

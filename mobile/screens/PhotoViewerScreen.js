@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { ZoomablePhoto } from '../components/photo/ZoomablePhoto.js';
+import { FullScreenPhoto } from '../components/photo/FullScreenPhoto.js';
 import { AppText } from '../components/ui/AppText.js';
 import { IconButton } from '../components/ui/IconButton.js';
 import { useFeedback } from '../context/FeedbackContext.js';
@@ -62,7 +62,7 @@ export function PhotoViewerScreen({ route }) {
           <RemovePhotoButton owner={owner} photoId={photo.id} onRemoved={closeScreen} />
         )}
       </View>
-      <ZoomablePhoto key={photo.id} photo={photo} label={title} />
+      <FullScreenPhoto key={photo.id} photo={photo} label={title} />
       <View style={[layout.row, styles.toolbar]}>
         <IconButton
           icon="chevron-back"

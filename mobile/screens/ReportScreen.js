@@ -1,15 +1,18 @@
+import { getReportNumber } from '@rondalog/domain/inspections.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { ReportFailure, ReportProgress } from '../components/inspection/ReportStatus.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { Button } from '../components/ui/Button.js';
 import { ButtonRow } from '../components/ui/ButtonRow.js';
 import { Card } from '../components/ui/Card.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useServices } from '../context/ServicesContext.js';
-import { useSignedContent } from '../hooks/inspections.js';
+import { useCompletedInspection } from '../hooks/inspections.js';
 import { useOpenReport, useReport, useShareReport } from '../hooks/reports.js';
 import { spacing } from '../styles/theme.js';
 
@@ -29,11 +32,9 @@ function Preview({ uri }) {
   );
 }
 
-export function ReportScreen({ route }) {
-  const { inspectionId } = route.params;
+function Report({ inspection }) {
   const { t } = useTranslation();
-  const reportNumber = useSignedContent(inspectionId).data?.reportNumber;
-  const { report, progress, error, isBuilding, rebuildReport } = useReport(inspectionId);
+  const { report, progress, error, isBuilding, rebuildReport } = useReport(inspection.id);
   const shareReport = useShareReport();
   const openReport = useOpenReport();
   const isPdfReady = report !== null && !isBuilding;
@@ -41,7 +42,8 @@ export function ReportScreen({ route }) {
   return (
     <Screen
       title={t('report.title')}
-      subtitle={reportNumber}
+      subtitle={getReportNumber(inspection)}
+      headerAccessory={<SyncChip />}
       footer={
         <ButtonRow>
           <Button
@@ -79,6 +81,23 @@ export function ReportScreen({ route }) {
       </View>
     </Screen>
   );
+}
+
+export function ReportScreen({ route }) {
+  const { inspectionId } = route.params;
+  const { t } = useTranslation();
+  const inspection = useCompletedInspection(inspectionId);
+  if (!inspection.isSuccess) {
+    return (
+      <PendingInspectionScreen
+        title={t('report.title')}
+        inspectionId={inspectionId}
+        query={inspection}
+      />
+    );
+  }
+  // The key starts a new build if a sync replaces this phone's completion with an earlier one.
+  return <Report key={inspection.data.contentHash} inspection={inspection.data} />;
 }
 
 const styles = StyleSheet.create({

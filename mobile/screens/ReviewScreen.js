@@ -1,31 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
+import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { SignedContentList } from '../components/inspection/SignedContentList.js';
 import { SignaturePanel } from '../components/signature/SignaturePanel.js';
-import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
 import { joinParts } from '../format/text.js';
 import { useReview } from '../hooks/inspections.js';
-import { useOpenFindingEditor } from '../hooks/navigation.js';
+import { useOpenFindingEditor, useReplaceStackedScreens } from '../hooks/navigation.js';
 
-export function ReviewScreen({ navigation, route }) {
+export function ReviewScreen({ route }) {
   const { inspectionId } = route.params;
   const { t } = useTranslation();
   const openFindingEditor = useOpenFindingEditor();
+  const replaceStackedScreens = useReplaceStackedScreens();
   const review = useReview(inspectionId);
   if (!review.isSuccess) {
-    return <PendingScreen title={t('review.title')} query={review} />;
+    return (
+      <PendingInspectionScreen
+        title={t('review.title')}
+        inspectionId={inspectionId}
+        query={review}
+      />
+    );
   }
   const { content, blockers } = review.data;
-
-  /** Replaces the runner and this screen, so that Back from the report leaves the inspection. */
-  function openReport() {
-    const [mainRoute] = navigation.getState().routes;
-    navigation.reset({
-      index: 1,
-      routes: [mainRoute, { name: 'Report', params: { inspectionId } }],
-    });
-  }
+  const openReport = () => replaceStackedScreens('Report', { inspectionId });
 
   return (
     <Screen

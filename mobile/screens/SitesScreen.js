@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { MAX_ENTRIES_WITHOUT_SEARCH, SearchField } from '../components/form/SearchField.js';
 import { LocationNameModal } from '../components/site/LocationNameModal.js';
 import { SiteList } from '../components/site/SiteList.js';
+import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { QueryState } from '../components/ui/QueryState.js';
@@ -43,10 +45,12 @@ function SearchableSites({ sites, onEditName }) {
         )
       }
       ListEmptyComponent={
-        <EmptyState
-          icon="business-outline"
-          message={sites.length === 0 ? t('locations.empty') : t('common.noMatches')}
-        />
+        <FirstSyncGate>
+          <EmptyState
+            icon="business-outline"
+            message={sites.length === 0 ? t('locations.empty') : t('common.noMatches')}
+          />
+        </FirstSyncGate>
       }
     />
   );
@@ -60,6 +64,7 @@ export function SitesScreen() {
   return (
     <Screen
       title={t('locations.title')}
+      headerAccessory={<SyncChip />}
       footer={
         <Button
           icon="add"

@@ -32,6 +32,21 @@ export const severityTones = {
   critical: 'danger',
 };
 
+export const syncStatuses = {
+  synced: { icon: 'cloud-done', tone: 'success' },
+  syncing: { icon: 'sync', tone: 'primary' },
+  waiting: { icon: 'phone-portrait-outline', tone: 'warning' },
+  offline: { icon: 'cloud-offline', tone: 'neutral' },
+  unreachable: { icon: 'warning', tone: 'warning' },
+  failed: { icon: 'alert-circle', tone: 'danger' },
+};
+
+export const uploadStates = {
+  pending: { icon: 'cloud-upload-outline', tone: 'warning' },
+  uploaded: syncStatuses.synced,
+  failed: syncStatuses.failed,
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { control: 8, card: 12, logo: 20, pill: 999 };
@@ -49,6 +64,8 @@ export const sizes = {
   thumbnail: 72,
   multilineInput: 96,
   countCardWidth: 130,
+  statusChipWidth: 144,
+  valueColumnWidth: 110,
   narrowScreenWidth: 360,
   shortScreenHeight: 640,
   maxPanelWidth: 440,

@@ -12,8 +12,10 @@ import {
   chooseOption,
   drawSignature,
   enterText,
+  getControl,
   getItemCard,
   pressButton,
+  setConnected,
   shareReport,
   signIn,
 } from './support/actions.js';
@@ -21,6 +23,7 @@ import { startWebApp } from './support/webApp.js';
 
 const SETUP_TIMEOUT_MS = 420_000;
 const TEST_TIMEOUT_MS = 240_000;
+const DOWNLOAD_TIMEOUT_MS = 30_000;
 
 let backend;
 let webApp;
@@ -44,13 +47,17 @@ async function fillNewInspection(page) {
   await chooseOption(page, /^General area safety/);
 }
 
+async function takePhoto(page, scope, dimensions) {
+  const buffer = await createJpeg(dimensions);
+  await attachPhotos(page, scope, 'Camera', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
+
 async function recordFinding(page, itemNumber) {
-  const buffer = await createJpeg({ width: 800, height: 600 });
   await chooseOption(getItemCard(page, itemNumber), 'Non-compliant');
   await pressButton(page, 'Record finding');
   await enterText(page, 'Description', 'Pallets block the walkway');
   await chooseOption(page, 'Medium');
-  await attachPhotos(page, page, 'Camera', { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+  await takePhoto(page, page, { width: 800, height: 600 });
   await pressButton(page, 'Save finding');
 }
 
@@ -58,6 +65,25 @@ async function answerCompliant(page, itemNumbers) {
   for (const itemNumber of itemNumbers) {
     await chooseOption(getItemCard(page, itemNumber), 'Compliant');
   }
+}
+
+async function completeWithFinding(page) {
+  await recordFinding(page, 1);
+  await answerCompliant(page, [2, 3]);
+  await pressButton(page, 'Next section');
+  await answerCompliant(page, [4, 5, 6]);
+  await pressButton(page, 'Next section');
+  await answerCompliant(page, [7, 8, 9, 10]);
+  await pressButton(page, 'Review & Sign');
+  await drawSignature(page);
+  await pressButton(page, 'Complete');
+}
+
+/** Returns the decoded width in pixels of each thumbnail's image. */
+function listThumbnailWidths(page) {
+  return getControl(page, 'button', /^Photo \d/)
+    .locator('img')
+    .evaluateAll((images) => images.map((image) => image.naturalWidth));
 }
 
 test(
@@ -71,15 +97,7 @@ test(
     await fillNewInspection(page);
     await blockApi(page);
     await pressButton(page, 'Start');
-    await recordFinding(page, 1);
-    await answerCompliant(page, [2, 3]);
-    await pressButton(page, 'Next section');
-    await answerCompliant(page, [4, 5, 6]);
-    await pressButton(page, 'Next section');
-    await answerCompliant(page, [7, 8, 9, 10]);
-    await pressButton(page, 'Review & Sign');
-    await drawSignature(page);
-    await pressButton(page, 'Complete');
+    await completeWithFinding(page);
     const download = await shareReport(page);
 
     const pdf = await readFile(await download.path());
@@ -89,5 +107,39 @@ test(
     expect(pdfText).toContain('Pallets block the walkway');
     expect(await listDrawnImages(pdf)).toEqual([{ width: 800, height: 600 }]);
     expect(await readSignatureStrokes(pdf)).toHaveLength(1);
+  },
+);
+
+test(
+  'an inspection completed offline reaches a supervisor’s phone with its photos',
+  { timeout: TEST_TIMEOUT_MS },
+  async () => {
+    const { team, supervisor } = await backend.createTeam();
+    const inspector = await backend.createUser({
+      teamId: team.id,
+      role: 'inspector',
+      displayName: 'Luis Ortega',
+    });
+    const inspectorPage = await webApp.openPhone();
+    await signIn(inspectorPage, backend, inspector.email);
+    await getControl(inspectorPage, 'button', 'Sync status: Synced').waitFor();
+
+    await setConnected(inspectorPage, false);
+    await fillNewInspection(inspectorPage);
+    await pressButton(inspectorPage, 'Start');
+    await takePhoto(inspectorPage, getItemCard(inspectorPage, 1), { width: 640, height: 480 });
+    await completeWithFinding(inspectorPage);
+    await getControl(inspectorPage, 'button', 'Open PDF').waitFor();
+    await getControl(inspectorPage, 'button', 'Sync status: Saved on phone').waitFor();
+    await setConnected(inspectorPage, true);
+    await getControl(inspectorPage, 'button', 'Sync status: Synced').waitFor();
+
+    const supervisorPage = await webApp.openPhone();
+    await signIn(supervisorPage, backend, supervisor.email);
+    await pressButton(supervisorPage, /^Boiler Room · Plant North.*Luis Ortega/);
+
+    await expect
+      .poll(() => listThumbnailWidths(supervisorPage), { timeout: DOWNLOAD_TIMEOUT_MS })
+      .toEqual([800, 640]);
   },
 );

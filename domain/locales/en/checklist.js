@@ -1,6 +1,5 @@
 export default {
   title: 'Checklist',
-  savedOnPhone: 'Saved on phone',
   sections: 'Sections',
   sectionPosition: 'Section {{number}} of {{total}}',
   answeredCount: '{{answeredCount}} of {{itemCount}} answered',

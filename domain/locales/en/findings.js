@@ -5,6 +5,7 @@ export default {
   noDescription: 'No description yet',
   unsaved: 'Not saved',
   unsavedChanges: 'Unsaved changes',
+  unsavedFindings: 'Findings to finish',
 
   record: 'Record finding',
   edit: 'Edit finding',
@@ -14,11 +15,18 @@ export default {
   immediateActionPlaceholder: 'What did you do right away?',
   save: 'Save finding',
   signedNotice: 'The signed report keeps this finding as it was at signing.',
+  inspectionFinished:
+    'Its inspection was completed or deleted on another phone. You can still save this finding, but it will not be in a signed report.',
+  locked: {
+    closed: 'This finding is closed, so it cannot be changed.',
+    deleted: 'This finding was deleted on another phone.',
+  },
+  lockedWithChanges: '{{reason}} You can save your text and new photos as a new finding.',
+  saveAsNew: 'Save as new',
 
   discardNewTitle: 'Discard this finding?',
   discardChangesTitle: 'Discard your changes?',
   discardMessage: 'The text and photos that you have not saved will be lost.',
-  discard: 'Discard',
   keepEditing: 'Keep editing',
 
   delete: 'Delete finding',

@@ -6,6 +6,5 @@ export default {
   recent: 'Recent inspections',
   allInspections: 'All inspections',
   empty: 'No inspections yet. Add a site to begin.',
-  offline: 'Offline',
-  syncFailed: '{{reason}} Your work is saved on this phone.',
+  onlyTeamDrafts: 'You have no drafts. Your team’s drafts are under Inspections.',
 };

@@ -12,6 +12,7 @@ import photos from './photos.js';
 import report from './report.js';
 import review from './review.js';
 import signIn from './signIn.js';
+import sync from './sync.js';
 import terms from './terms.js';
 import validation from './validation.js';
 
@@ -30,6 +31,7 @@ export default {
   report,
   review,
   signIn,
+  sync,
   terms,
   validation,
 };

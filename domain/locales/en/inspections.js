@@ -10,6 +10,11 @@ export default {
   findingCount_other: '{{count}} findings',
   score: '{{score}}%',
   noScore: 'No score',
+  view: 'View',
+  readOnlyDraft: 'This is {{name}}’s draft. Only they can change it.',
+  notDownloaded: 'This inspection is not on this phone yet.',
+  viewCompleted: 'View inspection',
+  goHome: 'Go to Home',
 
   search: 'Search inspections',
   noMatches: 'No inspection matches your search and filters.',

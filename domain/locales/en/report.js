@@ -3,6 +3,7 @@ export default {
   preview: 'Report preview',
   previewFailed: 'The preview cannot be shown. The PDF is ready to open or share.',
   creating: 'Creating the PDF…',
+  downloadingPhoto: 'Downloading photo {{number}} of {{total}}',
   addingPhoto: 'Adding photo {{number}} of {{total}}',
   open: 'Open PDF',
   regenerate: 'Regenerate',

@@ -17,6 +17,7 @@ export default {
   signedBy: 'Signed by {{name}}',
   resolveBlockers_one: 'Fix the item listed above first.',
   resolveBlockers_other: 'Fix the {{count}} items listed above first.',
+  signAgain: 'The inspection changed. Sign again.',
   nameMissing: 'Check the signer’s name.',
   lockWarning: 'Completing locks the answers.',
   discardTitle: 'Leave without completing?',

@@ -29,5 +29,10 @@ export default {
   remarks: 'General remarks',
   findings: 'Findings',
   immediateAction: 'Immediate action',
+  rootCause: 'Root cause',
+  correctiveAction: 'Corrective action',
+  responsible: 'Responsible',
+  dueDate: 'Committed date',
+  closureNotes: 'Closure notes',
   signature: 'Signature',
 };

@@ -30,7 +30,7 @@ function SeverityField({ control, onChange }) {
 
   function changeSeverity(severity) {
     field.onChange(severity);
-    onChange();
+    onChange('severity');
   }
 
   return (
@@ -48,7 +48,7 @@ function SeverityField({ control, onChange }) {
   );
 }
 
-/** The fields of findingFieldsSchema on a react-hook-form `control`. Each edit calls `onChange`. */
+/** The fields of findingFieldsSchema on a form's `control`. Each edit calls `onChange(fieldName)`. */
 export function FindingFields({ control, onChange }) {
   const { t } = useTranslation();
   return (
@@ -60,7 +60,7 @@ export function FindingFields({ control, onChange }) {
         placeholder={t('findings.descriptionPlaceholder')}
         minLength={MIN_DESCRIPTION_LENGTH}
         maxLength={MAX_DESCRIPTION_LENGTH}
-        onChangeText={onChange}
+        onChangeText={() => onChange('description')}
         multiline
       />
       <SeverityField control={control} onChange={onChange} />
@@ -70,7 +70,7 @@ export function FindingFields({ control, onChange }) {
         label={t('terms.immediateAction')}
         placeholder={t('findings.immediateActionPlaceholder')}
         maxLength={MAX_IMMEDIATE_ACTION_LENGTH}
-        onChangeText={onChange}
+        onChangeText={() => onChange('immediateAction')}
         multiline
       />
     </Card>

@@ -1,10 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
+import { canDeleteDraft } from '@rondalog/domain/permissions.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSession } from '../../context/SessionContext.js';
 import { formatDateAndTime } from '../../format/dates.js';
 import { joinParts } from '../../format/text.js';
+import { useCurrentUser } from '../../hooks/account.js';
 import { useDeleteDraft } from '../../hooks/inspections.js';
+import { useOpenInspection } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
 import { spacing } from '../../styles/theme.js';
 import { AnswerProgress } from '../checklist/AnswerProgress.js';
@@ -12,6 +15,7 @@ import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { Card, LinkCard } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
+import { InspectionLabels } from './InspectionLabels.js';
 import { Score } from './Score.js';
 
 function InspectionDescription({ inspection, statusText }) {
@@ -19,19 +23,38 @@ function InspectionDescription({ inspection, statusText }) {
   const { zoneName, siteName, type, templateName, equipmentId } = inspection;
   return (
     <View style={styles.description}>
-      <AppText variant="heading">{joinParts(zoneName, siteName)}</AppText>
+      <AppText variant="heading">{joinParts(zoneName, siteName) || templateName}</AppText>
       <AppText variant="secondary">
         {joinParts(t(`terms.inspectionType.${type}`), templateName, equipmentId)}
       </AppText>
       <AppText variant="secondary">{statusText}</AppText>
+      <InspectionLabels inspection={inspection} />
     </View>
+  );
+}
+
+function DeleteDraftButton({ inspection }) {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const deleteDraft = useDeleteDraft();
+  const inspector = { active: inspection.isInspectorActive !== 0 };
+  if (!user || !canDeleteDraft(user, inspection, inspector)) {
+    return null;
+  }
+  return (
+    <IconButton
+      icon="trash-outline"
+      tone="neutral"
+      label={t('inspections.deleteDraft')}
+      onPress={() => deleteDraft.mutate(inspection)}
+    />
   );
 }
 
 function DraftCard({ inspection, today }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const deleteDraft = useDeleteDraft();
+  const openInspection = useOpenInspection();
+  const isOwn = inspection.inspectorId === useSession().userId;
   const time = formatDateAndTime(t, inspection.startedAt, today);
 
   return (
@@ -41,12 +64,7 @@ function DraftCard({ inspection, today }) {
           inspection={inspection}
           statusText={t('inspections.startedAt', { time })}
         />
-        <IconButton
-          icon="trash-outline"
-          tone="neutral"
-          label={t('inspections.deleteDraft')}
-          onPress={() => deleteDraft.mutate(inspection)}
-        />
+        <DeleteDraftButton inspection={inspection} />
       </View>
       <View style={layout.wrappingRow}>
         <AnswerProgress
@@ -56,8 +74,8 @@ function DraftCard({ inspection, today }) {
         />
         <Button
           variant="outline"
-          label={t('inspections.continue')}
-          onPress={() => navigation.navigate('ChecklistRunner', { inspectionId: inspection.id })}
+          label={isOwn ? t('inspections.continue') : t('inspections.view')}
+          onPress={() => openInspection(inspection)}
         />
       </View>
     </Card>
@@ -66,16 +84,14 @@ function DraftCard({ inspection, today }) {
 
 function CompletedCard({ inspection, today }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openInspection = useOpenInspection();
   const statusText = joinParts(
     t('inspections.signedAt', { time: formatDateAndTime(t, inspection.completedAt, today) }),
     t('inspections.findingCount', { count: inspection.findingCount }),
   );
 
   return (
-    <LinkCard
-      onPress={() => navigation.navigate('CompletedInspection', { inspectionId: inspection.id })}
-    >
+    <LinkCard onPress={() => openInspection(inspection)}>
       <View style={[layout.wrappingRow, layout.fill]}>
         <InspectionDescription inspection={inspection} statusText={statusText} />
         <Score counts={inspection} />

@@ -1,14 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
 
-import { isStorageFullError } from '../../errors.js';
+import { AppError, isStorageFullError } from '../../errors.js';
+import { formatDownloadError } from '../../format/errors.js';
+import { useIsConnected } from '../../hooks/network.js';
 import { layout } from '../../styles/layout.js';
 import { tones } from '../../styles/theme.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { ErrorState } from '../ui/ErrorState.js';
 import { ProgressBar } from '../ui/ProgressBar.js';
 
-/** `progress` is the last value from generateReport's `onProgress`, or null before the first. */
+/** `progress` is that of useReport, which is null at first. */
 export function ReportProgress({ progress }) {
   const { t } = useTranslation();
   if (!progress || progress.processedPhotoCount === progress.photoCount) {
@@ -18,39 +20,50 @@ export function ReportProgress({ progress }) {
       </EmptyState>
     );
   }
-  const { processedPhotoCount, photoCount } = progress;
-  const message = t('report.addingPhoto', { number: processedPhotoCount + 1, total: photoCount });
+  const { isDownloading, processedPhotoCount, photoCount } = progress;
+  const messageKey = isDownloading ? 'report.downloadingPhoto' : 'report.addingPhoto';
+  const message = t(messageKey, { number: processedPhotoCount + 1, total: photoCount });
   return (
-    <EmptyState icon="images-outline" message={message}>
+    <EmptyState
+      icon={isDownloading ? 'cloud-download-outline' : 'images-outline'}
+      message={message}
+    >
       <ProgressBar value={processedPhotoCount} maxValue={photoCount} label={message} />
     </EmptyState>
   );
 }
 
-function formatCause(t, error) {
-  if (error.code === 'photos_missing') {
-    const { missingPhotos } = error.details;
-    const owners = missingPhotos.map(({ itemNumber, findingNumber }) =>
-      findingNumber === null
-        ? t('report.itemReference', { number: itemNumber })
-        : t('report.findingReference', { number: findingNumber }),
-    );
-    return t('report.photosMissing', {
-      count: missingPhotos.length,
-      owners: Array.from(new Set(owners)).join(', '),
-    });
+function formatMissingPhotos(t, missingPhotos) {
+  const owners = missingPhotos.map(({ itemNumber, findingNumber }) =>
+    findingNumber === null
+      ? t('report.itemReference', { number: itemNumber })
+      : t('report.findingReference', { number: findingNumber }),
+  );
+  return t('report.photosMissing', {
+    count: missingPhotos.length,
+    owners: Array.from(new Set(owners)).join(', '),
+  });
+}
+
+/** Returns the sentences that explain `error`; none if it is null or unexpected. */
+function listCauses(t, error, isConnected) {
+  if (error?.code === 'photos_missing') {
+    const missingPhotosText = formatMissingPhotos(t, error.details.missingPhotos);
+    return [missingPhotosText, ...listCauses(t, error.cause, isConnected)];
   }
-  return isStorageFullError(error) ? t('errors.storageFull') : null;
+  const isExpected = error instanceof AppError || isStorageFullError(error);
+  return isExpected ? [formatDownloadError(t, error, isConnected)] : [];
 }
 
 export function ReportFailure({ error, hasEarlierReport, onRetry }) {
   const { t } = useTranslation();
+  const isConnected = useIsConnected();
   const outcome = hasEarlierReport ? t('report.earlierReportKept') : t('report.inspectionKept');
   return (
     <ScrollView contentContainerStyle={layout.scrollContent}>
       <ErrorState
         message={t('report.failed')}
-        explanation={[formatCause(t, error), outcome].filter(Boolean).join(' ')}
+        explanation={[...listCauses(t, error, isConnected), outcome].join(' ')}
         onRetry={onRetry}
       />
     </ScrollView>

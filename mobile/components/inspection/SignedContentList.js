@@ -2,6 +2,7 @@ import { groupItemsBySection } from '@rondalog/domain/templates.js';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { layout } from '../../styles/layout.js';
 import { spacing } from '../../styles/theme.js';
 import { SignedItemCard } from '../checklist/SignedItemCard.js';
 import { SignedFindingCard } from '../finding/SignedFindingCard.js';
@@ -17,9 +18,9 @@ function RowSeparator() {
 
 /**
  * Shows all of signed `content`: before signing, with its `blockers` and `onEditFinding`, and
- * afterwards with its signature.
+ * afterwards with its signature. `header` is an optional element above it.
  */
-export function SignedContentList({ content, blockers = [], onEditFinding }) {
+export function SignedContentList({ content, blockers = [], header, onEditFinding }) {
   const { t } = useTranslation();
   const sections = [
     {
@@ -65,7 +66,12 @@ export function SignedContentList({ content, blockers = [], onEditFinding }) {
   return (
     <SectionList
       sections={sections.filter((section) => section.data.length > 0)}
-      ListHeaderComponent={<AnswerSummary items={content.items} />}
+      ListHeaderComponent={
+        <View style={layout.column}>
+          {header}
+          <AnswerSummary items={content.items} />
+        </View>
+      }
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>
           <SectionHeading title={section.title} />

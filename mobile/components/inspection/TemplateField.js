@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useSyncStatus } from '../../hooks/sync.js';
+import { useSyncActivity } from '../../hooks/sync.js';
 import { Field } from '../form/Field.js';
 import { PickerButton } from '../form/PickerButton.js';
 import { Button } from '../ui/Button.js';
@@ -8,15 +8,10 @@ import { Notice } from '../ui/Notice.js';
 
 function MissingTemplatesNotice() {
   const { t } = useTranslation();
-  const { isFetching, refetch } = useSyncStatus();
+  const { isSyncing, startSync } = useSyncActivity();
   return (
     <Notice icon="cloud-download-outline" message={t('inspections.templatesMissing')}>
-      <Button
-        variant="text"
-        label={t('common.retry')}
-        isBusy={isFetching}
-        onPress={() => refetch()}
-      />
+      <Button variant="text" label={t('common.retry')} isBusy={isSyncing} onPress={startSync} />
     </Notice>
   );
 }

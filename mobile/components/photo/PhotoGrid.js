@@ -1,50 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { usePhotoUri } from '../../hooks/photos.js';
+import { usePhotoUploadStates } from '../../hooks/photos.js';
 import { layout } from '../../styles/layout.js';
-import { radii, sizes, tones } from '../../styles/theme.js';
-import { Touchable } from '../ui/Touchable.js';
+import { sizes } from '../../styles/theme.js';
+import { FailedUploadsNotice } from './FailedUploadsNotice.js';
+import { PhotoTile } from './PhotoTile.js';
 
-function PhotoTile({ photoId, label, style, onPress }) {
-  const uri = usePhotoUri(photoId);
+function PhotoTiles({ photos, owner, isCompact = false, hasRetry = true }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const statesById = usePhotoUploadStates(photos);
+  const failedIds = photos.map((photo) => photo.id).filter((id) => statesById[id] === 'failed');
+
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.tile, style]}>
-      <Image source={{ uri }} contentFit="cover" cachePolicy="memory" style={layout.fill} />
-    </Touchable>
+    <>
+      <View style={[layout.wrappingRow, !isCompact && styles.twoColumns]}>
+        {photos.map((photo, index) => (
+          <PhotoTile
+            key={photo.id}
+            photo={photo}
+            uploadState={statesById[photo.id]}
+            label={t('photos.position', { number: index + 1, total: photos.length })}
+            style={isCompact ? styles.thumbnail : styles.halfWidthTile}
+            onPress={() =>
+              navigation.navigate('PhotoViewer', { photos, owner, initialIndex: index })
+            }
+          />
+        ))}
+      </View>
+      {hasRetry && failedIds.length > 0 && <FailedUploadsNotice photoIds={failedIds} />}
+    </>
   );
 }
 
 /**
  * Shows `photos` in two columns, or as small thumbnails if `isCompact`. A tap opens the viewer,
- * which can remove a photo if `owner` is given.
+ * which can remove a photo if `owner` is given. Failed uploads get Retry unless `hasRetry` is false.
  */
-export function PhotoGrid({ photos, owner, isCompact = false }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  if (photos.length === 0) {
-    return null;
-  }
-  return (
-    <View style={[layout.wrappingRow, !isCompact && styles.twoColumns]}>
-      {photos.map((photo, index) => (
-        <PhotoTile
-          key={photo.id}
-          photoId={photo.id}
-          label={t('photos.position', { number: index + 1, total: photos.length })}
-          style={isCompact ? styles.thumbnail : styles.halfWidthTile}
-          onPress={() => navigation.navigate('PhotoViewer', { photos, owner, initialIndex: index })}
-        />
-      ))}
-    </View>
-  );
+export function PhotoGrid(gridProps) {
+  return gridProps.photos.length > 0 ? <PhotoTiles {...gridProps} /> : null;
 }
 
 const styles = StyleSheet.create({
   twoColumns: { justifyContent: 'space-between', columnGap: 0 },
-  tile: { overflow: 'hidden', borderRadius: radii.control, backgroundColor: tones.neutral.border },
   thumbnail: { width: sizes.thumbnail, height: sizes.thumbnail },
   halfWidthTile: { width: '48.8%', aspectRatio: 4 / 3 },
 });

@@ -9,15 +9,13 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
-import { usePhotoUri } from '../../hooks/photos.js';
 import { layout } from '../../styles/layout.js';
 import { IDENTITY_TRANSFORM, panTransform, zoomTransform } from './zoomTransform.js';
 
 const DOUBLE_TAP_SCALE = 3;
 
 /** Pinch or double-tap to zoom; drag to move the enlarged photo. */
-export function ZoomablePhoto({ photo, label }) {
-  const uri = usePhotoUri(photo.id);
+export function ZoomablePhoto({ photo, uri, label }) {
   const transform = useSharedValue(IDENTITY_TRANSFORM);
   const aspectRatio = photo.width / photo.height;
   const viewport = useSharedValue({ width: 0, height: 0, aspectRatio });

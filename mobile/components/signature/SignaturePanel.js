@@ -55,7 +55,7 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
       return t('photos.adding');
     }
     if (!isSignatureDrawn(signature.strokes)) {
-      return t('errors.signature_missing');
+      return signature.isOutdated ? t('review.signAgain') : t('errors.signature_missing');
     }
     return nameErrorKey && t('review.nameMissing');
   }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { usePullToRefresh } from '../../hooks/sync.js';
 import { colors, radii, spacing } from '../../styles/theme.js';
 import { Button } from '../ui/Button.js';
 import { LocationRow } from './LocationRow.js';
@@ -8,6 +9,7 @@ import { LocationRow } from './LocationRow.js';
 /** Draws each of `sites` as one card of virtualized rows. `onEditName` takes a modal's target. */
 export function SiteList({ sites, onEditName, ...listProps }) {
   const { t } = useTranslation();
+  const refreshProps = usePullToRefresh();
   return (
     <SectionList
       sections={sites.map((site) => ({ key: site.id, site, data: site.zones }))}
@@ -43,6 +45,7 @@ export function SiteList({ sites, onEditName, ...listProps }) {
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
       ListHeaderComponentStyle={styles.listHeader}
+      {...refreshProps}
       {...listProps}
     />
   );

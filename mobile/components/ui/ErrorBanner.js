@@ -6,27 +6,26 @@ import { spacing } from '../../styles/theme.js';
 import { Button } from './Button.js';
 import { Notice } from './Notice.js';
 
-/** Floats over the top of every screen until it is dismissed. `onRetry` is optional. */
-export function ErrorBanner({ message, onRetry, onDismiss }) {
+/**
+ * Floats over the top of every screen until it is dismissed. Its second button is Retry if it has
+ * `onRetry`, or else the optional `link`: `{ label, onPress }`.
+ */
+export function ErrorBanner({ message, link, onRetry, onDismiss }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const action = onRetry ? { label: t('common.retry'), onPress: onRetry } : link;
 
-  function dismissAndRetry() {
+  function dismissAndRunAction() {
     onDismiss();
-    onRetry();
+    action.onPress();
   }
 
   return (
     <View style={[styles.banner, { top: insets.top + spacing.sm }]}>
       <Notice tone="danger" message={message}>
         <Button variant="text" tone="danger" label={t('common.dismiss')} onPress={onDismiss} />
-        {onRetry && (
-          <Button
-            variant="text"
-            tone="danger"
-            label={t('common.retry')}
-            onPress={dismissAndRetry}
-          />
+        {action && (
+          <Button variant="text" tone="danger" label={action.label} onPress={dismissAndRunAction} />
         )}
       </Notice>
     </View>

@@ -5,10 +5,16 @@ import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { EmptyState } from './EmptyState.js';
 
-export function ErrorState({ message, explanation, onRetry }) {
+export function ErrorState({
+  icon = 'alert-circle-outline',
+  tone = 'danger',
+  message,
+  explanation,
+  onRetry,
+}) {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="alert-circle-outline" tone="danger" message={message}>
+    <EmptyState icon={icon} tone={tone} message={message}>
       {explanation && (
         <AppText variant="secondary" style={layout.centeredText}>
           {explanation}

@@ -25,6 +25,7 @@ import {
   createSignedInPhone,
   killAndRelaunchApp,
   launchApp,
+  setConnected,
 } from '../support/phone.js';
 import {
   getAlert,
@@ -34,6 +35,7 @@ import {
   getTitle,
   listThumbnailUris,
 } from '../support/queries.js';
+import { listPhotoStates } from '../support/sync.js';
 
 const templates = buildStarterTemplates('en', '2027-01-01T00:00:00.000Z');
 
@@ -44,9 +46,10 @@ const ITEM_NUMBERS_BY_SECTION = [
   [7, 8, 9, 10],
 ];
 
-async function startGeneralAreaInspection() {
+async function startGeneralAreaInspection({ isConnected = true } = {}) {
   const phone = await createSignedInPhone({ templates });
   await addSiteWithZone(phone.context);
+  phone.services.networkStatus.setConnected(isConnected);
   await launchApp(phone);
   await pressButton('New inspection');
   await chooseOption('Physical');
@@ -186,6 +189,23 @@ test('7. Completion and report: a PDF with photos, findings and signature is sha
     /F1 · High .* Pallets block the east exit .* Moved the pallets/,
   );
   expect(html).toContain(`d="${toSvgPath(SIGNATURE_STROKES)}"`);
+});
+
+test('8. Offline inspection: its photos are uploaded and it is synced after reconnecting', async () => {
+  const phone = await startGeneralAreaInspection({ isConnected: false });
+  await takePhoto(phone, getItemCard(1));
+  await takePhoto(phone, getItemCard(1));
+  await answerOtherItems();
+  await signAndComplete();
+  await pressButton('Back');
+  await pressButton(/^Signed /);
+  expect(listPhotoStates()).toEqual(['Waiting to upload', 'Waiting to upload']);
+
+  await setConnected(phone, true);
+
+  expect(listPhotoStates()).toEqual(['Uploaded', 'Uploaded']);
+  await pressButton('Back');
+  expect(getButton(/^Signed /)).toHaveTextContent(/Synced/);
 });
 
 test('11. Camera denied: a message links to Settings and the gallery still works', async () => {

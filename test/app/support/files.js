@@ -7,10 +7,11 @@ export function readFile(uri) {
   return fs.readFileSync(fileURLToPath(uri));
 }
 
-/** Presses Share and returns the shared file, in which the fake printer has put the PDF's HTML. */
+/** Presses Share and returns the HTML that the fake printer has put between the PDF's markers. */
 export async function shareReport({ services }) {
   await pressButton('Share');
-  return readFile(services.sharing.sharedFiles.at(-1).uri).toString();
+  const pdfText = readFile(services.sharing.sharedFiles.at(-1).uri).toString();
+  return pdfText.match(/^%PDF-1\.7\n(.*)\n%%EOF\n$/s)[1];
 }
 
 /** Returns the URIs of all photo files in the document directory. */

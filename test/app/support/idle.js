@@ -7,6 +7,10 @@ import { Profiler } from 'react';
 const TIMER_STEP_MS = 50;
 const MAX_STEP_COUNT = 1000;
 
+// React keeps this clock even under fake timers, and captures a stack trace for 10,000 elements in
+// each of its seconds. Stopping it ends that work; warnings are still reported.
+performance.now = () => 0;
+
 const pendingCalls = [];
 let commitCount = 0;
 

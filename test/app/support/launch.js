@@ -29,3 +29,9 @@ export async function launchReport(phone) {
   await launchCompletedInspection(phone);
   await pressButton('Report');
 }
+
+/** Opens Sync from the banner of a refusal or a conflict in the first sync. */
+export async function launchAndReviewProblems(phone) {
+  await launchApp(phone);
+  await pressButton('Review');
+}

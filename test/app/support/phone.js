@@ -1,3 +1,4 @@
+import { toLocalTimestamp } from '@rondalog/domain/time.js';
 import { focusManager } from '@tanstack/react-query';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -8,15 +9,22 @@ import { App } from '../../../mobile/App.js';
 import { createSessionManager } from '../../../mobile/operations/sessions.js';
 import { pullChanges } from '../../../mobile/sync/pull.js';
 import { buildTeam, buildTemplate, buildUser } from '../../builders.js';
+import { createFakeClock } from '../../fakes/clock.js';
 import { createTestServices, disposeTestServices } from '../../fakes/services.js';
 import { answerItems, signDraft, startDraft } from '../../scenarios.js';
-import { monitorCalls, RenderMonitor, runUntilIdle, waitUntilIdle } from './idle.js';
+import { advanceTimers, monitorCalls, RenderMonitor, runUntilIdle, waitUntilIdle } from './idle.js';
+
+const UTC_OFFSET_MINUTES = 60;
 
 const appStateListeners = new Set();
 let runningProcess = null;
 
 beforeEach(() => {
-  jest.useFakeTimers({ doNotFake: ['hrtime', 'nextTick', 'queueMicrotask'] });
+  // The fake API reads Jest's clock, which starts at the same time as each phone's.
+  jest.useFakeTimers({
+    now: Date.parse(createFakeClock().getTimestamp()),
+    doNotFake: ['hrtime', 'nextTick', 'queueMicrotask'],
+  });
   // React Native's mocks would otherwise keep the props of every element ever rendered.
   jest.clearAllMocks();
   focusManager.setFocused(true);
@@ -36,25 +44,34 @@ export function addTeam(server, options = {}) {
   return user;
 }
 
-/** Returns `{ services, server, user }`: a fresh install, and a server that knows the user. */
-export function createPhone(teamOptions) {
-  const server = createFakeApi();
+/** Returns the services of a fresh install that talks to the fake API `server`. */
+export function createPhoneServices(server) {
   const services = createTestServices({ httpAdapter: (config) => server.httpAdapter(config) });
   monitorCalls(services, 'captureView');
   monitorCalls(services.imageResizer, 'resizeToFile');
   monitorCalls(services.imageResizer, 'resizeToBase64');
-  return { services, server, user: addTeam(server, teamOptions) };
+  return services;
 }
 
-/** Returns a phone with a cached session, and the `context` with which a test sets up its data. */
-export async function createSignedInPhone(teamOptions) {
-  const phone = createPhone(teamOptions);
+/** Returns `{ services, server, team, user }`: a fresh install, and a server that knows the user. */
+export function createPhone({ team = buildTeam(), ...teamOptions } = {}) {
+  const server = createFakeApi();
+  const user = addTeam(server, { team, ...teamOptions });
+  return { services: createPhoneServices(server), server, team, user };
+}
+
+/** Returns `phone` with a cached session, and the `context` with which a test sets up its data. */
+export async function startSession(phone) {
   const { email } = phone.user;
   await requestSignInCode(phone.services, { email });
   const code = phone.server.getSignInCode(email);
   const context = await createSessionManager(phone.services).startSession({ email, code });
   await pullChanges(context);
   return { ...phone, context };
+}
+
+export function createSignedInPhone(teamOptions) {
+  return startSession(createPhone(teamOptions));
 }
 
 /** Returns a signed-in phone with a `draft`. See startDraft for `draftOptions`. */
@@ -131,6 +148,12 @@ export function setReadErrors(hasReadErrors) {
 /** `appState` is 'active' or 'background'. */
 export function setAppState(appState) {
   return runUntilIdle(() => appStateListeners.forEach((listener) => listener(appState)));
+}
+
+/** Advances the timers. From this call on, the phone's clock follows them instead of standing still. */
+export async function advanceClock({ services }, durationMs) {
+  services.clock.getTimestamp = () => toLocalTimestamp(Date.now(), UTC_OFFSET_MINUTES);
+  await advanceTimers(durationMs);
 }
 
 export function setConnected({ services }, isConnected) {

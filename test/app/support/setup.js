@@ -25,9 +25,6 @@ jest.mock('i18next', () => {
   return { ...i18next, createInstance: () => i18next.createInstance(strictOptions) };
 });
 
-// React's development build captures a stack for each element; Jest's limit of 100 makes that slow.
-Error.stackTraceLimit = 10;
-
 recordConsoleMessages();
 afterEach(assertNoConsoleMessages);
 // The last test's components unmount after the hook above.

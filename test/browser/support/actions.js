@@ -3,6 +3,8 @@
 // Held for long enough that the app never takes two clicks for a double tap.
 const DELIBERATE_TAP = { delay: 400 };
 
+const API_URL_PATTERN = '**/api/**';
+
 export function getControl(scope, role, name) {
   return scope.getByRole(role, { name, exact: true });
 }
@@ -33,7 +35,14 @@ export async function signIn(page, backend, email) {
 
 /** Cuts the page off from the API. The printer, which a phone has built in, stays reachable. */
 export function blockApi(page) {
-  return page.route('**/api/**', (route) => route.abort());
+  return page.route(API_URL_PATTERN, (route) => route.abort());
+}
+
+/** Like airplane mode: the app is told, and the API is out of reach while `isConnected` is false. */
+export async function setConnected(page, isConnected) {
+  await (isConnected ? page.unroute(API_URL_PATTERN) : blockApi(page));
+  const eventType = isConnected ? 'online' : 'offline';
+  await page.evaluate((type) => window.dispatchEvent(new Event(type)), eventType);
 }
 
 /** Adds a location from New Inspection. `label` is 'Site' or 'Zone'. */

@@ -16,7 +16,7 @@ import {
 } from '../support/actions.js';
 import { runUntilIdle } from '../support/idle.js';
 import { launchFindingEditor, launchReview, launchRunner } from '../support/launch.js';
-import { createPhoneWithDraft, killAndRelaunchApp } from '../support/phone.js';
+import { createPhoneWithDraft, killAndRelaunchApp, setConnected } from '../support/phone.js';
 import {
   getAlert,
   getAnswer,
@@ -137,6 +137,15 @@ describe('a photo on a full disk', () => {
 
   test('is attached at the next start if the process dies before a retry', async () => {
     await killAndRelaunchApp(phone);
+
+    expect(listThumbnailUris()).toHaveLength(1);
+  });
+
+  test('is attached by Retry if the disk is still full at the next start', async () => {
+    await setConnected(phone, false);
+    await runOnFullDisk(() => killAndRelaunchApp(phone));
+
+    await pressButton('Retry');
 
     expect(listThumbnailUris()).toHaveLength(1);
   });

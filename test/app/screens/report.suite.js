@@ -36,7 +36,12 @@ describe('a completed inspection', () => {
 
   test('has no control that changes it, even in the photo viewer', async () => {
     await scrollToRow(12);
-    expect(listLabels(/button|radio/)).toEqual(['Back', 'Photo 1 of 1', 'Report']);
+    expect(listLabels(/button|radio/)).toEqual([
+      'Back',
+      'Sync status: Synced',
+      'Photo 1 of 1',
+      'Report',
+    ]);
 
     await pressButton('Photo 1 of 1');
     expect(queryButton('Remove photo')).not.toBeOnTheScreen();

@@ -66,6 +66,17 @@ describe('a blocker', () => {
     expect(getButton('Complete')).toBeEnabled();
   });
 
+  test('opens a section whose earlier items are one tap away', async () => {
+    const phone = await createPhoneWithDraft();
+    await answerItems(phone.context, phone.draft, ['compliant']);
+    await launchReview(phone);
+    await pressButton('Required item not answered');
+
+    await pressButton('Show 1 earlier item');
+
+    expect(listTexts(/^Item \d$/)).toEqual(['Item 1', 'Item 2']);
+  });
+
   test('asks for the photo of a Non-compliant item that requires one', async () => {
     const phone = await createPhoneWithDraft({ items: [buildItem({ photoRequired: true })] });
     await answerItems(phone.context, phone.draft, ['noncompliant']);

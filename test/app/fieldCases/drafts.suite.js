@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { EDIT_SYNC_DELAY_MS } from '../../../mobile/hooks/automaticSync.js';
 import { buildItems, buildTemplate } from '../../builders.js';
 import { getBodyText } from '../../report/html.js';
 import { addSiteWithZone, addTemplate, signDraft } from '../../scenarios.js';
@@ -17,6 +18,7 @@ import {
   typeText,
 } from '../support/actions.js';
 import { shareReport } from '../support/files.js';
+import { advanceTimers } from '../support/idle.js';
 import { launchFindingEditor, launchReview, launchRunner } from '../support/launch.js';
 import {
   createPhoneWithAnsweredDraft,
@@ -158,19 +160,42 @@ describe('with 1,000 items, 300 in one section', () => {
     return new Map(elements.map((element) => [element, element.props]));
   }
 
-  test('a tap re-renders only its card and the progress bar', async () => {
-    const items = buildItems([300, 175, 175, 175, 175]);
-    await launchRunner(await createPhoneWithDraft({ items }));
+  /** Returns the labels of the elements outside item 2's card that `runAction` re-renders. */
+  async function listOtherRenderedLabels(runAction) {
     const previousPropsByElement = getPropsByElement();
-
-    await answerItem(2, 'Compliant');
-
+    await runAction();
     const cardElements = getItemCard(2).getAllByLabelText(/./);
-    const otherRenderedLabels = screen
+    return screen
       .getAllByLabelText(/./, { includeHiddenElements: true })
       .filter((element) => element.props !== previousPropsByElement.get(element))
       .filter((element) => !cardElements.includes(element))
       .map(getLabel);
-    expect(otherRenderedLabels).toEqual(['1 of 1000 answered']);
+  }
+
+  beforeEach(async () => {
+    const items = buildItems([300, 175, 175, 175, 175]);
+    await launchRunner(await createPhoneWithDraft({ items }));
+  });
+
+  test('a tap re-renders only its card, the progress bar and a sync chip that changes', async () => {
+    const renderedLabels = await listOtherRenderedLabels(() => answerItem(2, 'Compliant'));
+
+    expect(renderedLabels).toEqual(['Sync status: Saved on phone', '1 of 1000 answered']);
+  });
+
+  test('a second tap does not re-render the sync chip', async () => {
+    await answerItem(1, 'Compliant');
+
+    const renderedLabels = await listOtherRenderedLabels(() => answerItem(2, 'Compliant'));
+
+    expect(renderedLabels).toEqual(['2 of 1000 answered']);
+  });
+
+  test('the sync after a tap re-renders only the sync chip', async () => {
+    await answerItem(1, 'Compliant');
+
+    const renderedLabels = await listOtherRenderedLabels(() => advanceTimers(EDIT_SYNC_DELAY_MS));
+
+    expect(renderedLabels).toEqual(['Sync status: Synced']);
   });
 });

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import sharp from 'sharp';
 
 import { buildItems } from '../../builders.js';
+import { suspendNextCall } from '../../fakes/suspension.js';
 import { getBodyText, listEmbeddedJpegs } from '../../report/html.js';
 import { addFinding, addPhotos, getAnswerOwner, signDraft } from '../../scenarios.js';
 import { listRows } from '../../storedState.js';
@@ -14,6 +15,7 @@ import {
   takePhoto,
 } from '../support/actions.js';
 import { listPhotoFileUris, readFile, shareReport } from '../support/files.js';
+import { runUntilIdle } from '../support/idle.js';
 import {
   launchCompletedInspection,
   launchFindingEditor,
@@ -26,6 +28,7 @@ import {
   killAndRelaunchApp,
   killApp,
   setAppState,
+  setConnected,
 } from '../support/phone.js';
 import {
   getButton,
@@ -36,8 +39,7 @@ import {
   listThumbnailUris,
 } from '../support/queries.js';
 import { getList, scrollToRow } from '../support/scroll.js';
-import { suspendNextCall } from '../../fakes/suspension.js';
-import { runUntilIdle } from '../support/idle.js';
+import { getSyncStatus, resumeApp } from '../support/sync.js';
 
 describe('after the document directory moves and the cache is emptied', () => {
   let phone;
@@ -46,6 +48,7 @@ describe('after the document directory moves and the cache is emptied', () => {
     phone = await createPhoneWithAnsweredDraft();
     await addPhotos(phone.context, getAnswerOwner(phone.draft));
     await signDraft(phone.context, phone.draft);
+    phone.services.networkStatus.setConnected(false);
     await launchReport(phone);
     await killApp();
     phone.services.disk.simulateSystemUpdate();
@@ -57,6 +60,13 @@ describe('after the document directory moves and the cache is emptied', () => {
 
     expect(listThumbnailUris()).toEqual([photoUri]);
     expect(screen.getByRole('img', { name: 'Signature' })).toBeOnTheScreen();
+  });
+
+  test('the photo, the signature and the PDF are still uploaded', async () => {
+    await setConnected(phone, true);
+
+    expect(phone.services.uploader.attempts).toHaveLength(3);
+    expect(getSyncStatus()).toBe('Synced');
   });
 
   test('the stored PDF is still shared', async () => {
@@ -136,19 +146,21 @@ test('cancelling an edit that replaced a finding’s photo keeps only the first'
   const phone = await createPhoneWithDraft();
   await addFinding(phone.context, phone.draft, { description: 'Guard missing', photoCount: 1 });
   const [firstPhotoUri] = listPhotoFileUris(phone);
-  const expectedRows = await listRows(phone.context, 'photos');
   await launchRunner(phone);
+  const expectedRows = await listRows(phone.context, 'photos');
   await pressButton('Guard missing');
   await removePhoto('Photo 1 of 1');
   await takePhoto(phone);
 
   await pressButton('Cancel');
   await pressButton('Discard');
+  await resumeApp();
 
   await pressButton('Guard missing');
   expect(listThumbnailUris()).toEqual([firstPhotoUri]);
   expect(listPhotoFileUris(phone)).toEqual([firstPhotoUri]);
   expect(await listRows(phone.context, 'photos')).toEqual(expectedRows);
+  expect(phone.services.uploader.attempts).toMatchObject([{ id: expectedRows[0].id }]);
 });
 
 test.each([

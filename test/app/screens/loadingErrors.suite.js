@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildItems } from '../../builders.js';
 import { startDraft } from '../../scenarios.js';
-import { enterText, pressButton } from '../support/actions.js';
+import { enterText, openDrawerScreen, pressButton } from '../support/actions.js';
 import {
   createPhoneWithCompletedInspection,
   launchApp,
@@ -51,6 +51,16 @@ test.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(screen.queryByText(LOAD_FAILED_MESSAGE)).not.toBeOnTheScreen();
+});
+
+test('Account reports a failed reload, and loads with Retry', async () => {
+  await openDrawerScreen('Account');
+  await failReload();
+  expect(screen.getByText(LOAD_FAILED_MESSAGE)).toBeOnTheScreen();
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Ana Ruiz')).toBeOnTheScreen();
 });
 
 test('a failed reload leaves the text in the Finding Editor', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildTeam } from '../../builders.js';
+import { failWithNetworkError } from '../../fakes/httpAdapter.js';
 import { suspendNextCall } from '../../fakes/suspension.js';
 import {
   enterComment,
@@ -15,9 +16,9 @@ import { launchRunner } from '../support/launch.js';
 import {
   createPhoneWithDraft,
   createSignedInPhone,
+  interceptRequests,
   killAndRelaunchApp,
   launchApp,
-  setAppState,
   setConnected,
 } from '../support/phone.js';
 import {
@@ -29,6 +30,7 @@ import {
   listLabels,
   listThumbnailUris,
 } from '../support/queries.js';
+import { getSyncStatus, resumeApp } from '../support/sync.js';
 
 const EXPIRY_MESSAGE = /^Your sign-in has expired\. Your work is safe on this phone/;
 
@@ -49,7 +51,7 @@ describe('start-up', () => {
     await launchApp(phone);
 
     expect(getButton('Continue')).toBeOnTheScreen();
-    expect(screen.getByRole('status', { name: 'Offline' })).toBeOnTheScreen();
+    expect(getSyncStatus()).toBe('Saved on phone');
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
@@ -92,7 +94,15 @@ describe('the drawer', () => {
 
     await pressButton('Menu');
 
-    const expectedLabels = ['Home', 'Inspections', 'Findings', 'Sites', 'Account', 'Sign out'];
+    const expectedLabels = [
+      'Home',
+      'Inspections',
+      'Findings',
+      'Sites',
+      'Sync',
+      'Account',
+      'Sign out',
+    ];
     expect(listLabels('menuitem')).toEqual(expectedLabels);
   });
 
@@ -123,7 +133,9 @@ describe('sign-out', () => {
   });
 
   test('says that unsent work stays on the phone', async () => {
-    await launchApp(await createPhoneWithDraft());
+    const phone = await createPhoneWithDraft();
+    phone.services.networkStatus.setConnected(false);
+    await launchApp(phone);
 
     await openDrawerScreen('Sign out');
 
@@ -132,6 +144,7 @@ describe('sign-out', () => {
 
   test('keeps unsent work for its author', async () => {
     const phone = await createPhoneWithDraft();
+    interceptRequests(phone, '/sync', failWithNetworkError);
     await launchApp(phone);
 
     await signOut();
@@ -160,11 +173,6 @@ describe('session expiry', () => {
     await launchRunner(phone);
     phone.server.expireAccessTokens();
   });
-
-  async function resumeApp() {
-    await setAppState('background');
-    await setAppState('active');
-  }
 
   test('goes unnoticed if only the access token has expired', async () => {
     const previousTokens = await phone.services.tokenStorage.readTokens();

@@ -1,0 +1,145 @@
+export default {
+  title: 'Sync',
+  statusLabel: 'Sync status: {{status}}',
+  status: {
+    synced: 'Synced',
+    syncing: 'Syncing',
+    waiting: 'Saved on phone',
+    offline: 'Offline',
+    unreachable: 'Not synced',
+    failed: 'Needs attention',
+  },
+  headline: {
+    synced: 'Everything is synced',
+    syncing: 'Syncing',
+    waiting: 'Your work is saved on this phone',
+    offline: 'Nothing is waiting to be sent',
+    unreachable: 'The last sync did not finish',
+    failed: 'Some work needs your attention',
+  },
+  lastSync: 'Last synced {{time}}',
+  neverSynced: 'This phone has not synced yet',
+  syncNow: 'Sync now',
+  offline: 'You are offline. Rondalog syncs by itself when the network is back.',
+  failed: '{{reason}} Your work is saved on this phone.',
+  clockAhead:
+    'At the last sync this phone’s clock was {{duration}} ahead. Reports print the phone’s time, so turn on automatic date and time in Settings.',
+  clockBehind:
+    'At the last sync this phone’s clock was {{duration}} behind. Reports print the phone’s time, so turn on automatic date and time in Settings.',
+
+  progress: {
+    start: 'Contacting the server…',
+    push: 'Sending your changes…',
+    pull: 'Getting your team’s changes…',
+    upload_zero: 'Uploading…',
+    upload_one: 'Uploading, {{count}} file left',
+    upload_other: 'Uploading, {{count}} files left',
+  },
+  first: {
+    title: 'Getting your team’s work…',
+    received_zero: 'This can take a few minutes the first time.',
+    received_one: '{{count}} update received',
+    received_other: '{{count, number}} updates received',
+    pending: 'Your team’s work is not on this phone yet.',
+  },
+
+  waiting: 'Waiting to be sent',
+  nothingQueued: 'All the work that you have saved is safe on your team’s server.',
+  queued: {
+    inspections_one: '{{count}} inspection',
+    inspections_other: '{{count}} inspections',
+    answers_one: '{{count}} answer',
+    answers_other: '{{count}} answers',
+    findings_one: '{{count}} finding',
+    findings_other: '{{count}} findings',
+    actionPlans_one: '{{count}} action plan',
+    actionPlans_other: '{{count}} action plans',
+    sites_one: '{{count}} site',
+    sites_other: '{{count}} sites',
+    zones_one: '{{count}} zone',
+    zones_other: '{{count}} zones',
+    templates_one: '{{count}} template',
+    templates_other: '{{count}} templates',
+    photos_one: '{{count}} photo removal',
+    photos_other: '{{count}} photo removals',
+    photo_one: '{{count}} photo',
+    photo_other: '{{count}} photos',
+    signature_one: '{{count}} signature',
+    signature_other: '{{count}} signatures',
+    report_one: '{{count}} PDF report',
+    report_other: '{{count}} PDF reports',
+    history: 'The history of your changes',
+  },
+  delayedUploads_one: 'An upload did not go through. Rondalog will try again by itself.',
+  delayedUploads_other: '{{count}} uploads did not go through. Rondalog will try again by itself.',
+
+  problems: 'To review',
+  review: 'Review',
+  problemType: { refusal: 'Not accepted', failure: 'Upload failed', conflict: 'Changed elsewhere' },
+  subject: {
+    inspections: 'Inspection',
+    findings: 'Finding',
+    sites: 'Site',
+    zones: 'Zone',
+    templates: 'Template',
+  },
+  failedFiles: 'Not uploaded: {{files}}.',
+  // The keys are the server's `errorCode` values.
+  reason: {
+    outdated: 'A later change from another phone was kept. If yours is right, enter it again.',
+    inspection_completed:
+      'It was signed on another phone first, so these changes are not in the report.',
+    inspection_deleted: 'This draft was deleted on another phone, so your changes were not kept.',
+    second_completion:
+      'It was also signed on another phone, and that report arrived first and stands. The version that you signed is kept in the inspection’s history. If you shared your PDF, share the report again.',
+    finding_closed: 'A supervisor closed this finding before your changes arrived.',
+    finding_protected:
+      'It was not deleted, because work on it has started or it is in a signed report.',
+    photo_protected:
+      'The photo was not removed, because it is in a signed report or a closed finding.',
+    location_referenced:
+      'It was archived instead of deleted, because an inspection or a finding uses it.',
+    close_forbidden: 'Only a supervisor can close a finding. Ask one to close it.',
+    reopen_forbidden: 'Only a supervisor can reopen a finding. Ask one to reopen it.',
+    closure_incomplete: 'A finding needs closure notes before it can be closed.',
+    not_reporter: 'Only the person who recorded a finding, or a supervisor, can delete it.',
+    not_inspector: 'Only its inspector can change this inspection.',
+    supervisor_required: 'Only a supervisor can change a template. Ask one to make this change.',
+    forbidden: 'Your account is not allowed to do this. Ask a supervisor.',
+    invalid_record: 'Something in it is not valid. Correct it if you can, or tell a supervisor.',
+    unsupported_format:
+      'The server is older than this app. Ask a supervisor to have it updated, then try again.',
+    payload_too_large: 'It is too large for the server. Tell a supervisor.',
+    file_missing: 'The file is no longer on this phone. If it was a photo, take it again.',
+    invalid_file: 'The file is damaged. If it is a photo, take it again.',
+  },
+  otherReason: {
+    refusal: 'The server did not accept it. Try again, or tell a supervisor.',
+    failure: 'Several tries did not get through. Try again where the signal is better.',
+    conflict: 'A change from another phone was kept.',
+  },
+  field: { name: 'Name', active: 'In use', deleted: 'Deleted', photoRemoved: 'Photo removed' },
+  itemComment: 'Comment on “{{title}}”',
+  localValue: 'Yours',
+  serverValue: 'Kept',
+  emptyValue: '(empty)',
+  moreChanges: 'Show more ({{count}})',
+  open: 'Open',
+  tryAgain: 'Try again',
+  keep: 'Keep',
+
+  discardTitle: 'Discard for good?',
+  discardMessage: {
+    changes: 'Your changes to “{{name}}” will be lost. This phone will show what your team has.',
+    inspections:
+      'Everything in “{{name}}” that your team does not have yet will be lost: answers, photos, signature and report.',
+    findings:
+      'Everything in the finding “{{name}}” that your team does not have yet will be lost: its text, photos and action plan.',
+    record:
+      '“{{name}}” will be removed from this phone. If your team has a version of it, that one comes back.',
+    files:
+      'These files of “{{name}}” will never reach your team. A report that needs a missing photo cannot be created.',
+  },
+  dismissTitle: 'Dismiss this notice?',
+  dismissMessage: 'Your version will no longer be shown. Note down what you still need first.',
+};

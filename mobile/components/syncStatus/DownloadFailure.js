@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { formatDownloadError } from '../../format/errors.js';
+import { useIsConnected } from '../../hooks/network.js';
+import { layout } from '../../styles/layout.js';
+import { ErrorState } from '../ui/ErrorState.js';
+
+/** `message` says what the phone lacks; `query` is the failed one from hooks/downloads.js. */
+export function DownloadFailure({ message, query }) {
+  const { t } = useTranslation();
+  const isConnected = useIsConnected();
+  return (
+    <ScrollView contentContainerStyle={layout.scrollContent}>
+      <ErrorState
+        icon="cloud-offline-outline"
+        tone="neutral"
+        message={message}
+        explanation={formatDownloadError(t, query.error, isConnected)}
+        onRetry={query.refetch}
+      />
+    </ScrollView>
+  );
+}

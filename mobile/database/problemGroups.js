@@ -1,0 +1,157 @@
+// Read-only view of refusals, failed uploads and conflicts. A group is those of one `problemType`
+// whose records belong to one subject: an inspection, a finding, a site, a zone or a template.
+import { getAnswerId } from '@rondalog/domain/answers.js';
+import { getFieldChanges } from '@rondalog/domain/audit.js';
+import { groupRecordsBy } from '@rondalog/domain/collections.js';
+
+import { getFinding } from './findings.js';
+import { listUnsignedPhotos } from './finishedDrafts.js';
+import { getInspection } from './inspections.js';
+import { getLocation } from './locations.js';
+import { listPhotosByColumn } from './photos.js';
+import { listUnsentRecords } from './records.js';
+import { getSignedContent } from './signedContents.js';
+
+const WITH_PROBLEMS = `WITH problems AS (
+  SELECT syncProblems.rowid AS position, problemType, entityType, entityId, errorCode, title,
+         lostValues, serverRecord,
+         CASE WHEN entityType = 'answers' OR ownerType = 'answer' THEN 'inspections'
+              WHEN entityType IN ('actionPlans', 'photos') THEN 'findings'
+              ELSE entityType END AS subjectType,
+         CASE WHEN entityType = 'answers' OR ownerType = 'answer' THEN syncProblems.inspectionId
+              ELSE coalesce(ownerId, entityId) END AS subjectId
+  FROM syncProblems LEFT JOIN photos ON entityType = 'photos' AND photos.id = entityId
+  UNION ALL
+  SELECT rowid, 'failure', uploadType, id, errorCode, '', '{}', 'null',
+         iif(findingId IS NULL, 'inspections', 'findings'), coalesce(findingId, inspectionId)
+  FROM uploads WHERE uploadState = 'failed'
+)`;
+
+async function listGroupProblems(database, { problemType, subjectType, subjectId }) {
+  const rows = await database.queryAll(
+    `${WITH_PROBLEMS} SELECT entityType, entityId, errorCode, title, lostValues, serverRecord
+     FROM problems WHERE problemType = ? AND subjectType = ? AND subjectId = ?
+     ORDER BY entityType != subjectType, position`,
+    [problemType, subjectType, subjectId],
+  );
+  return rows.map((row) => ({
+    ...row,
+    lostValues: JSON.parse(row.lostValues),
+    serverRecord: JSON.parse(row.serverRecord),
+  }));
+}
+
+async function getLocationName(database, entityType, id) {
+  return id && (await getLocation(database, entityType, id))?.name;
+}
+
+/** Returns the group's inspection or finding, or null if it has none on this phone. */
+async function loadSubject(database, { subjectType, subjectId }) {
+  const getRecord = { inspections: getInspection, findings: getFinding }[subjectType];
+  const record = await getRecord?.(database, subjectId);
+  if (!record) {
+    return null;
+  }
+  return {
+    ...record,
+    siteName: await getLocationName(database, 'sites', record.siteId),
+    zoneName: await getLocationName(database, 'zones', record.zoneId),
+  };
+}
+
+async function listRefusedChanges(database, problems) {
+  const changes = [];
+  for (const [entityType, typeProblems] of groupRecordsBy(problems, 'entityType')) {
+    const problemsById = new Map(typeProblems.map((problem) => [problem.entityId, problem]));
+    const entries = await listUnsentRecords(database, entityType, [...problemsById.keys()]);
+    for (const { record } of entries) {
+      const { entityId, title, serverRecord } = problemsById.get(record.id);
+      const fieldChanges = getFieldChanges(entityType, serverRecord, record);
+      for (const [fieldName, { oldValue, newValue }] of Object.entries(fieldChanges)) {
+        const serverValue = serverRecord ? oldValue : undefined;
+        changes.push({ entityType, entityId, title, fieldName, localValue: newValue, serverValue });
+      }
+    }
+  }
+  return changes;
+}
+
+/** A finished inspection has no answer records, so only its signed `content` has the kept value. */
+function getKeptValue({ entityType, entityId, errorCode, title, lostValues }, fieldName, content) {
+  if (errorCode === 'inspection_deleted') {
+    return undefined;
+  }
+  if (errorCode !== 'inspection_completed') {
+    return lostValues[fieldName].serverValue;
+  }
+  if (entityType === 'inspections') {
+    return lostValues[fieldName].serverValue ?? content?.[fieldName];
+  }
+  const isAnsweredItem = (item) =>
+    item.text === title && getAnswerId(content.inspectionId, item.id) === entityId;
+  return content?.items.find(isAnsweredItem)?.answer[fieldName];
+}
+
+function listLostChanges(problems, content) {
+  return problems.flatMap((problem) => {
+    const { entityType, entityId, title, lostValues } = problem;
+    return Object.entries(lostValues).map(([fieldName, { localValue }]) => {
+      const serverValue = getKeptValue(problem, fieldName, content);
+      return { entityType, entityId, title, fieldName, localValue, serverValue };
+    });
+  });
+}
+
+async function listChanges(database, { problemType, subjectId }, problems) {
+  if (problemType === 'failure') {
+    return [];
+  }
+  const changes =
+    problemType === 'refusal'
+      ? await listRefusedChanges(database, problems)
+      : listLostChanges(problems, await getSignedContent(database, subjectId));
+  for (const change of changes.filter(({ fieldName }) => fieldName === 'zoneId')) {
+    change.localValue = await getLocationName(database, 'zones', change.localValue);
+    change.serverValue = await getLocationName(database, 'zones', change.serverValue);
+  }
+  return changes.filter(({ localValue, serverValue }) => localValue !== serverValue);
+}
+
+/** The photos of a draft that another phone has deleted are on no other screen. */
+function listGroupPhotos(database, { subjectId }, problems) {
+  if (problems.some(({ errorCode }) => errorCode === 'inspection_deleted')) {
+    return listUnsignedPhotos(database, subjectId);
+  }
+  const failedPhotoIds = problems
+    .filter(({ entityType }) => entityType === 'photo')
+    .map(({ entityId }) => entityId);
+  return listPhotosByColumn(database, 'id', failedPhotoIds);
+}
+
+/**
+ * Returns one page of groups: refusals, then failures, then conflicts. A group has `problemType`,
+ * `subjectType`, `subject`, `photos`, `problems` (the subject's own first; a failure's `entityType`
+ * is its upload type) and `changes`. A change is `{ entityType, entityId, title, fieldName,
+ * localValue, serverValue }`; `serverValue` is undefined if the phone knows of no server copy.
+ */
+export async function listProblemGroups(database, { limit, offset }) {
+  const rows = await database.queryAll(
+    `${WITH_PROBLEMS} SELECT problemType, subjectType, subjectId FROM problems
+     GROUP BY problemType, subjectType, subjectId
+     ORDER BY problemType DESC, max(position) DESC LIMIT ? OFFSET ?`,
+    [limit, offset],
+  );
+  const groups = [];
+  for (const row of rows) {
+    const problems = await listGroupProblems(database, row);
+    groups.push({
+      ...row,
+      id: Object.values(row).join('/'),
+      problems,
+      subject: await loadSubject(database, row),
+      changes: await listChanges(database, row, problems),
+      photos: await listGroupPhotos(database, row, problems),
+    });
+  }
+  return groups;
+}

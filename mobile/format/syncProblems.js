@@ -1,0 +1,142 @@
+// The user's words for a `group` of listProblemGroups.
+import { formatDate, formatDateAndTime } from './dates.js';
+import { joinParts } from './text.js';
+
+// Fields that are not listed, such as hashes and counters, mean nothing to the user.
+const FIELD_LABEL_KEYS = {
+  name: 'sync.field.name',
+  archived: 'locations.archived',
+  active: 'sync.field.active',
+  deletedAt: 'sync.field.deleted',
+  type: 'terms.type',
+  zoneId: 'terms.zone',
+  status: 'inspections.status',
+  equipmentId: 'terms.equipmentId',
+  remarks: 'terms.remarks',
+  signerName: 'review.signerName',
+  value: 'checklist.answer',
+  comment: 'checklist.comment',
+  description: 'findings.description',
+  severity: 'findings.severity',
+  immediateAction: 'terms.immediateAction',
+  rootCause: 'terms.rootCause',
+  correctiveAction: 'terms.correctiveAction',
+  responsible: 'terms.responsible',
+  dueDate: 'terms.dueDate',
+  closureNotes: 'terms.closureNotes',
+};
+
+// The card's heading already shows these, so they are listed only beside a server value.
+const HEADING_FIELDS = ['name', 'description', 'zoneId', 'status', 'archived', 'active'];
+
+function formatValue(t, { entityType, fieldName }, value, today) {
+  if (['archived', 'active', 'deletedAt'].includes(fieldName)) {
+    return value ? t('common.yes') : t('common.no');
+  }
+  if (fieldName === 'value') {
+    return t(`terms.answer.${value ?? 'unanswered'}`);
+  }
+  if (!value) {
+    return t('sync.emptyValue');
+  }
+  switch (fieldName) {
+    case 'status':
+      return t(
+        `terms.${entityType === 'findings' ? 'findingStatus' : 'inspectionStatus'}.${value}`,
+      );
+    case 'severity':
+      return t(`terms.severity.${value}`);
+    case 'type':
+      return t(`terms.inspectionType.${value}`);
+    case 'dueDate':
+      return formatDate(t, value, today);
+    default:
+      return value;
+  }
+}
+
+function formatFieldLabel(t, { entityType, title, fieldName }) {
+  if (entityType === 'photos') {
+    return t('sync.field.photoRemoved');
+  }
+  if (entityType === 'answers') {
+    return fieldName === 'comment' ? t('sync.itemComment', { title }) : title;
+  }
+  return t(FIELD_LABEL_KEYS[fieldName]);
+}
+
+function isChangeShown({ fieldName, serverValue }) {
+  const isInHeading = serverValue === undefined && HEADING_FIELDS.includes(fieldName);
+  return fieldName in FIELD_LABEL_KEYS && !isInHeading;
+}
+
+/** Returns `{ key, label, localText, serverText }` for each change; `serverText` may be null. */
+export function formatChanges(t, group, today) {
+  return group.changes.filter(isChangeShown).map((change) => {
+    const { entityId, fieldName, localValue, serverValue } = change;
+    return {
+      key: `${entityId}/${fieldName}`,
+      label: formatFieldLabel(t, change),
+      localText: formatValue(t, change, localValue, today),
+      serverText: serverValue === undefined ? null : formatValue(t, change, serverValue, today),
+    };
+  });
+}
+
+export function formatSubjectName(t, { subjectType, subject, problems }) {
+  const name =
+    subjectType === 'inspections'
+      ? joinParts(subject?.zoneName, subject?.siteName)
+      : subject?.description;
+  return name || problems[0].title || t(`sync.subject.${subjectType}`);
+}
+
+export function formatSubjectDetails(t, { subjectType, subject }, today) {
+  const typeName = t(`sync.subject.${subjectType}`);
+  if (!subject) {
+    return typeName;
+  }
+  if (subjectType === 'findings') {
+    return joinParts(typeName, subject.zoneName, subject.siteName);
+  }
+  const time = formatDateAndTime(t, subject.completedAt ?? subject.startedAt, today);
+  return joinParts(typeName, subject.templateName, time);
+}
+
+function formatFailedFiles(t, problems) {
+  const files = ['photo', 'signature', 'report'].flatMap((uploadType) => {
+    const count = problems.filter(({ entityType }) => entityType === uploadType).length;
+    return count === 0 ? [] : t(`sync.queued.${uploadType}`, { count });
+  });
+  return t('sync.failedFiles', { files: files.join(', ') });
+}
+
+/** Says what happened and what to do, once for each different reason in `group`. */
+export function formatExplanation(t, { problemType, problems }) {
+  // A refusal that loses nothing but a status is stored as a conflict, with the refusal's code.
+  const reasons = problems.map(({ errorCode }) =>
+    t([`sync.reason.${errorCode}`, `sync.otherReason.${problemType}`]),
+  );
+  const sentences = [problemType === 'failure' && formatFailedFiles(t, problems), ...reasons];
+  return Array.from(new Set(sentences)).filter(Boolean).join(' ');
+}
+
+function getDiscardLoss({ problemType, subjectType, subject, problems }) {
+  const [{ entityType, serverRecord }] = problems;
+  if (problemType === 'failure') {
+    return 'files';
+  }
+  if (entityType !== subjectType) {
+    return 'changes';
+  }
+  if (!serverRecord) {
+    return subject ? subjectType : 'record';
+  }
+  const isCompletion = subject?.status === 'completed' && serverRecord.status !== 'completed';
+  return isCompletion ? 'inspections' : 'changes';
+}
+
+/** Says what the user loses by discarding a group of refusals or failures. */
+export function formatDiscardWarning(t, group) {
+  return t(`sync.discardMessage.${getDiscardLoss(group)}`, { name: formatSubjectName(t, group) });
+}

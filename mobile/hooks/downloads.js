@@ -1,0 +1,46 @@
+// Signed content and photo files never change, so each is loaded once while a screen shows it. A
+// failed download is retried after the next successful sync.
+import { useQuery } from '@tanstack/react-query';
+
+import { useSession } from '../context/SessionContext.js';
+import { loadPhotoFile, loadSignedContent } from '../sync/downloads.js';
+import { DOWNLOAD_KEY } from './queries.js';
+import { requestSync } from './sync.js';
+
+/** Only a sync ends an expired session, so a download that meets one requests a sync. */
+export function reportDownloadError(queryClient, error) {
+  if (error.code === 'invalid_token') {
+    requestSync(queryClient);
+  }
+}
+
+function useDownloadQuery(key, loadData, options) {
+  return useQuery({
+    queryKey: [DOWNLOAD_KEY, ...key],
+    async queryFn({ client }) {
+      try {
+        return await loadData();
+      } catch (error) {
+        reportDownloadError(client, error);
+        throw error;
+      }
+    },
+    staleTime: Infinity,
+    ...options,
+  });
+}
+
+/** The key has the `contentHash`, because another phone's earlier completion can replace this one's. */
+export function useSignedContent({ id, contentHash }) {
+  const session = useSession();
+  return useDownloadQuery(['signedContent', id, contentHash], () => loadSignedContent(session, id));
+}
+
+/** `data` is the URI of the photo's file. A photo of signed content has no `localUri`. */
+export function usePhotoFile({ id, localUri }) {
+  const session = useSession();
+  const { getUri } = session.fileStorage;
+  return useDownloadQuery(['photo', id], async () => getUri(await loadPhotoFile(session, id)), {
+    placeholderData: localUri ? getUri(localUri) : undefined,
+  });
+}
