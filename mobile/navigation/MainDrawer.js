@@ -9,6 +9,7 @@ import { HomeScreen } from '../screens/HomeScreen.js';
 import { InspectionsScreen } from '../screens/InspectionsScreen.js';
 import { SitesScreen } from '../screens/SitesScreen.js';
 import { TemplatesScreen } from '../screens/TemplatesScreen.js';
+import { SyncScreen } from '../screens/SyncScreen.js';
 import { DrawerContent } from './DrawerContent.js';
 
 const Drawer = createDrawerNavigator();
@@ -53,6 +54,11 @@ export function MainDrawer() {
           options={{ title: t('templates.title'), icon: 'list' }}
         />
       )}
+      <Drawer.Screen
+        name="Sync"
+        component={SyncScreen}
+        options={{ title: t('sync.title'), icon: 'sync' }}
+      />
       <Drawer.Screen
         name="Account"
         component={AccountScreen}

@@ -4,6 +4,7 @@ export default {
   storageFull: 'The phone’s storage is full, so this was not saved. Free some space and try again.',
   loadFailed: 'This screen could not be loaded.',
   startupFailed: 'Rondalog could not open. Your work is still on this phone.',
+  downloadOffline: 'You are offline. Connect to a network to continue.',
   textNotSaved: 'This text is not saved yet.',
   photoUnreadable: 'The file may not be a picture, or the phone’s storage may be full.',
 
@@ -16,6 +17,16 @@ export default {
   invalid_token: 'Your sign-in has expired.',
   too_many_codes: 'Too many codes were requested. Use the latest one, or wait 10 minutes.',
   too_many_attempts: 'Too many wrong codes were entered for this address. Try again tomorrow.',
+  sync_refusal: 'Some of your changes were not accepted. They are still on this phone.',
+  sync_conflict: 'Some of your changes were not kept, because of a change on another phone.',
+  discard_blocked: 'Work that is not sent yet uses this site or zone, so it cannot be discarded.',
+  not_found: 'It was deleted, or you no longer have access to it.',
+  photo_not_uploaded: 'Photos arrive once the phone that took them has uploaded them.',
+
+  draft_completed: 'This inspection was completed on another phone.',
+  draft_deleted: 'This draft was deleted on another phone.',
+  draft_incomplete: 'This draft is still downloading. It opens when the sync has finished.',
+  inspection_missing: 'This inspection is no longer on this phone.',
 
   app_outdated: 'It was saved by a newer version of Rondalog. Update the app to continue.',
   duplicate_name: '“{{name}}” already exists. Choose another name.',
@@ -23,6 +34,7 @@ export default {
   location_referenced: 'Inspections or findings use this, so it cannot be deleted.',
   supervisor_required: 'Only a supervisor can do this.',
   template_item_limit: 'A template can have {{limit, number}} items. Delete one to add another.',
+  location_deleted: 'This site or zone was deleted on another phone.',
   inspection_locked: 'This inspection is completed or deleted, so it cannot be changed.',
   review_outdated: 'The inspection changed while you were signing. Check it and sign again.',
   signature_missing: 'Sign in the box to complete.',

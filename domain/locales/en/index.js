@@ -15,6 +15,7 @@ import report from './report.js';
 import review from './review.js';
 import signIn from './signIn.js';
 import templates from './templates.js';
+import sync from './sync.js';
 import terms from './terms.js';
 import validation from './validation.js';
 
@@ -36,6 +37,7 @@ export default {
   review,
   signIn,
   templates,
+  sync,
   terms,
   validation,
 };
