@@ -1,59 +1,10 @@
 // The user's words for a `group` of listProblemGroups.
-import { formatDate, formatDateAndTime } from './dates.js';
+import { formatDateAndTime } from './dates.js';
+import { FIELD_LABEL_KEYS, formatFieldValue } from './fields.js';
 import { joinParts } from './text.js';
-
-// Fields that are not listed, such as hashes and counters, mean nothing to the user.
-const FIELD_LABEL_KEYS = {
-  name: 'sync.field.name',
-  archived: 'locations.archived',
-  active: 'sync.field.active',
-  deletedAt: 'sync.field.deleted',
-  type: 'terms.type',
-  zoneId: 'terms.zone',
-  status: 'inspections.status',
-  equipmentId: 'terms.equipmentId',
-  remarks: 'terms.remarks',
-  signerName: 'review.signerName',
-  value: 'checklist.answer',
-  comment: 'checklist.comment',
-  description: 'findings.description',
-  severity: 'findings.severity',
-  immediateAction: 'terms.immediateAction',
-  rootCause: 'terms.rootCause',
-  correctiveAction: 'terms.correctiveAction',
-  responsible: 'terms.responsible',
-  dueDate: 'terms.dueDate',
-  closureNotes: 'terms.closureNotes',
-};
 
 // The card's heading already shows these, so they are listed only beside a server value.
 const HEADING_FIELDS = ['name', 'description', 'zoneId', 'status', 'archived', 'active'];
-
-function formatValue(t, { entityType, fieldName }, value, today) {
-  if (['archived', 'active', 'deletedAt'].includes(fieldName)) {
-    return value ? t('common.yes') : t('common.no');
-  }
-  if (fieldName === 'value') {
-    return t(`terms.answer.${value ?? 'unanswered'}`);
-  }
-  if (!value) {
-    return t('sync.emptyValue');
-  }
-  switch (fieldName) {
-    case 'status':
-      return t(
-        `terms.${entityType === 'findings' ? 'findingStatus' : 'inspectionStatus'}.${value}`,
-      );
-    case 'severity':
-      return t(`terms.severity.${value}`);
-    case 'type':
-      return t(`terms.inspectionType.${value}`);
-    case 'dueDate':
-      return formatDate(t, value, today);
-    default:
-      return value;
-  }
-}
 
 function formatFieldLabel(t, { entityType, title, fieldName }) {
   if (entityType === 'photos') {
@@ -77,8 +28,9 @@ export function formatChanges(t, group, today) {
     return {
       key: `${entityId}/${fieldName}`,
       label: formatFieldLabel(t, change),
-      localText: formatValue(t, change, localValue, today),
-      serverText: serverValue === undefined ? null : formatValue(t, change, serverValue, today),
+      localText: formatFieldValue(t, change, localValue, today),
+      serverText:
+        serverValue === undefined ? null : formatFieldValue(t, change, serverValue, today),
     };
   });
 }

@@ -14,7 +14,7 @@ export function reportDownloadError(queryClient, error) {
   }
 }
 
-function useDownloadQuery(key, loadData, options) {
+export function useDownloadQuery(key, loadData, options) {
   return useQuery({
     queryKey: [DOWNLOAD_KEY, ...key],
     async queryFn({ client }) {

@@ -1,69 +1,31 @@
-import { listSignedPhotos } from '@rondalog/domain/signedContent.js';
+import { sortFindingsBySeverity } from '@rondalog/domain/findings.js';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useSession } from '../context/SessionContext.js';
+import { listInspectionFindings } from '../database/findings.js';
 import { AppError } from '../errors.js';
-import { findStoredReport, generateReport } from '../operations/generateReport.js';
-import { getPhotoPath } from '../operations/mediaFiles.js';
-import { loadPhotoFile, loadSignedContent } from '../sync/downloads.js';
+import { generateFollowUp } from '../operations/generateFollowUp.js';
+import { downloadAndGenerateReport, findStoredReport } from '../operations/generateReport.js';
 import { reportDownloadError } from './downloads.js';
 import { useExclusiveMutation, useOperation } from './mutations.js';
-
-// These concern one photo, so the others are still worth downloading.
-const PHOTO_ERROR_CODES = ['photo_not_uploaded', 'not_found'];
-
-/** Downloads what the report needs. Returns the error that left a photo missing, or null. */
-async function downloadReportInputs(session, { inspectionId, onProgress }) {
-  const photos = listSignedPhotos(await loadSignedContent(session, inspectionId));
-  let downloadError = null;
-  for (const [index, { id }] of photos.entries()) {
-    if (!(await session.fileStorage.hasFile(getPhotoPath(session.userId, id)))) {
-      onProgress({ isDownloading: true, processedPhotoCount: index, photoCount: photos.length });
-    }
-    try {
-      await loadPhotoFile(session, id);
-    } catch (error) {
-      downloadError = error;
-      if (!PHOTO_ERROR_CODES.includes(error.code)) {
-        break;
-      }
-    }
-  }
-  return downloadError;
-}
-
-/** generateReport names the photos that are missing; the `cause` added here says why they are. */
-async function downloadAndGenerateReport(session, input) {
-  const downloadError = await downloadReportInputs(session, input);
-  try {
-    return await generateReport(session, input);
-  } catch (error) {
-    error.cause ??= downloadError;
-    throw error;
-  }
-}
+import { useDatabaseQuery } from './queries.js';
 
 /**
- * Loads the inspection's report, and builds it if the phone has none. `report` is
- * `{ pdfUri, previewUri }` of the last good build, which a failed build leaves as it is.
+ * Runs `buildReport(session, { isRebuild, onProgress })` on mount and at each `rebuildReport()`.
+ * `report` is `{ pdfUri, previewUri }` of the last good build, which a failed build leaves as it is.
  */
-export function useReport(inspectionId) {
+function useReportBuild(buildReport, mutationOptions) {
   const session = useSession();
   const queryClient = useQueryClient();
   const [report, setReport] = useState(null);
   const [progress, setProgress] = useState(null);
 
   const mutation = useExclusiveMutation({
-    // A reopened screen waits for a build that is still running, which deletes the stored report.
-    scope: { id: `report/${inspectionId}` },
-    async mutationFn({ isRebuild }) {
+    ...mutationOptions,
+    mutationFn({ isRebuild }) {
       setProgress(null);
-      const storedReport = isRebuild ? null : await findStoredReport(session, { inspectionId });
-      return (
-        storedReport ??
-        downloadAndGenerateReport(session, { inspectionId, onProgress: setProgress })
-      );
+      return buildReport(session, { isRebuild, onProgress: setProgress });
     },
     onError: (error) => reportDownloadError(queryClient, error.cause ?? error),
     onSuccess({ reportPath, previewPath }) {
@@ -82,6 +44,41 @@ export function useReport(inspectionId) {
     isBuilding: mutation.isIdle || mutation.isPending,
     rebuildReport: () => mutation.mutate({ isRebuild: true }),
   };
+}
+
+/** Loads the inspection's signed report, and builds it if the phone has none. */
+export function useReport(inspectionId) {
+  async function loadOrBuildReport(session, { isRebuild, onProgress }) {
+    const storedReport = isRebuild ? null : await findStoredReport(session, { inspectionId });
+    return storedReport ?? downloadAndGenerateReport(session, { inspectionId, onProgress });
+  }
+
+  // A reopened screen waits for a build that is still running, which deletes the stored report.
+  return useReportBuild(loadOrBuildReport, { scope: { id: `report/${inspectionId}` } });
+}
+
+/** Builds the follow-up of `selection` (`{ findingIds, scope, language }`). Unmounting stops it. */
+export function useFollowUpReport(selection) {
+  const signalRef = useRef(null);
+  useEffect(() => {
+    const abortController = new AbortController();
+    signalRef.current = abortController.signal;
+    return () => abortController.abort();
+  }, []);
+
+  const build = useReportBuild((session, { onProgress }) =>
+    generateFollowUp(session, { ...selection, onProgress, signal: signalRef.current }),
+  );
+  // A failed build may already have deleted the earlier follow-up.
+  return { ...build, report: build.error ? null : build.report };
+}
+
+/** `data` is the ids of the inspection's findings, most severe first as in the signed report. */
+export function useInspectionFindingIds(inspectionId) {
+  return useDatabaseQuery(['inspectionFindingIds', inspectionId], async (database) => {
+    const findings = await listInspectionFindings(database, inspectionId);
+    return sortFindingsBySeverity(findings).map((finding) => finding.id);
+  });
 }
 
 export function useShareReport() {

@@ -8,6 +8,8 @@ import { ColleagueDraftScreen } from '../screens/ColleagueDraftScreen.js';
 import { CompletedInspectionScreen } from '../screens/CompletedInspectionScreen.js';
 import { DraftDetailsScreen } from '../screens/DraftDetailsScreen.js';
 import { FindingEditorScreen } from '../screens/FindingEditorScreen.js';
+import { FollowUpReportScreen } from '../screens/FollowUpReportScreen.js';
+import { HistoryScreen } from '../screens/HistoryScreen.js';
 import { NewInspectionScreen } from '../screens/NewInspectionScreen.js';
 import { NewTemplateItemScreen } from '../screens/NewTemplateItemScreen.js';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen.js';
@@ -16,6 +18,7 @@ import { ReviewScreen } from '../screens/ReviewScreen.js';
 import { TemplateEditorScreen } from '../screens/TemplateEditorScreen.js';
 import { TemplateItemScreen } from '../screens/TemplateItemScreen.js';
 import { TemplateSectionScreen } from '../screens/TemplateSectionScreen.js';
+import { SecondCompletionScreen } from '../screens/SecondCompletionScreen.js';
 import { SyncScreen } from '../screens/SyncScreen.js';
 import { MainDrawer } from './MainDrawer.js';
 
@@ -52,6 +55,9 @@ export function SignedInNavigator() {
         <Stack.Screen name="CompletedInspection" component={CompletedInspectionScreen} />
         <Stack.Screen name="ColleagueDraft" component={ColleagueDraftScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />
+        <Stack.Screen name="FollowUpReport" component={FollowUpReportScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="SecondCompletion" component={SecondCompletionScreen} />
         {/* Sync is in the drawer too. A stacked screen opens this one, so that Back returns to it. */}
         <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen

@@ -14,8 +14,6 @@ import { buildMutex, deleteBuild, getPageSetup, writeBuild } from './printReport
 import { buildReportHtml } from './reportHtml.js';
 import { assertPhotosStored, downloadReportPhotos } from './reportPhotos.js';
 
-export { PRINT_TIMEOUT_MS } from './printReport.js';
-
 /** Only the inspector's first build is uploaded: later ones show the same signed content. */
 async function recordReport(transaction, { userId, inspectionId, contentHash, reportPath }) {
   const inspection = await getInspection(transaction, inspectionId);

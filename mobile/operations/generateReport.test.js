@@ -11,7 +11,8 @@ import {
   startDraft,
 } from '../../test/scenarios.js';
 import { isStorageFullError } from '../errors.js';
-import { findStoredReport, generateReport, PRINT_TIMEOUT_MS } from './generateReport.js';
+import { findStoredReport, generateReport } from './generateReport.js';
+import { PRINT_TIMEOUT_MS } from './printReport.js';
 
 let context;
 let inspection;

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { HistoryButton } from '../components/history/HistoryButton.js';
 import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { SignedContentList } from '../components/inspection/SignedContentList.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
@@ -23,7 +24,12 @@ export function ColleagueDraftScreen({ route }) {
     <Screen title={title} subtitle={content.zone.name} headerAccessory={<SyncChip />}>
       <SignedContentList
         content={content}
-        header={<Notice tone="primary" icon="eye" message={message} />}
+        header={
+          <>
+            <Notice tone="primary" icon="eye" message={message} />
+            <HistoryButton entityType="inspections" entityId={inspectionId} />
+          </>
+        }
       />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { InspectionLabels } from '../components/inspection/InspectionLabels.js';
+import { InspectionLinks } from '../components/inspection/InspectionLinks.js';
 import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { SignedContentList } from '../components/inspection/SignedContentList.js';
 import { PhotoGrid } from '../components/photo/PhotoGrid.js';
@@ -48,6 +49,7 @@ function SignedInspection({ inspection }) {
         <Chip label={t('terms.inspectionStatus.completed')} icon="lock-closed" tone="success" />
         <InspectionLabels inspection={inspection} />
       </View>
+      <InspectionLinks content={content.data} />
       <UnsignedPhotos inspectionId={inspection.id} />
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AutosavedTextField } from '../components/form/AutosavedTextField.js';
 import { FormScrollView } from '../components/form/FormScrollView.js';
+import { HistoryButton } from '../components/history/HistoryButton.js';
 import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { LocationField } from '../components/site/LocationField.js';
 import { Button } from '../components/ui/Button.js';
@@ -89,6 +90,7 @@ export function DraftDetailsScreen({ route }) {
       <FormScrollView>
         <LocationCard {...outline.data} />
         <NotesCard {...outline.data} />
+        <HistoryButton entityType="inspections" entityId={inspectionId} />
       </FormScrollView>
     </Screen>
   );

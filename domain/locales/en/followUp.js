@@ -4,11 +4,12 @@ export default {
   shareTitle: 'Share follow-up report',
   photosMissing_one: 'A photo is not on this phone.',
   photosMissing_other: '{{count}} photos are not on this phone.',
-  missingPhotos: 'Missing photos',
-  beforePhotoCount_one: '{{count}} before photo',
-  beforePhotoCount_other: '{{count}} before photos',
-  afterPhotoCount_one: '{{count}} after photo',
-  afterPhotoCount_other: '{{count}} after photos',
+  missingBefore_one: '{{count}} photo is missing',
+  missingBefore_other: '{{count}} photos are missing',
+  missingAfter_one: '{{count}} closure photo is missing',
+  missingAfter_other: '{{count}} closure photos are missing',
+  findingsKept: 'The findings and their plans are still saved.',
+  inspectionScope: 'Inspection {{reportNumber}}',
   goBack: 'Go back',
   // The keys are the `code` values of AppError.
   refusal: {

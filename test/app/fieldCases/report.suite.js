@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { PRINT_TIMEOUT_MS } from '../../../mobile/operations/generateReport.js';
+import { PRINT_TIMEOUT_MS } from '../../../mobile/operations/printReport.js';
 import { getBodyText, listEmbeddedJpegs } from '../../report/html.js';
 import {
   addFinding,

@@ -39,6 +39,8 @@ describe('a completed inspection', () => {
     expect(listLabels(/button|radio/)).toEqual([
       'Back',
       'Sync status: Synced',
+      'History',
+      'Follow-up PDF',
       'Photo 1 of 1',
       'Report',
     ]);

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView } from 'react-native';
 
-import { AppError, isStorageFullError } from '../../errors.js';
-import { formatDownloadError } from '../../format/errors.js';
+import { formatBuildCause } from '../../format/reports.js';
 import { useIsConnected } from '../../hooks/network.js';
 import { layout } from '../../styles/layout.js';
 import { tones } from '../../styles/theme.js';
@@ -45,25 +44,19 @@ function formatMissingPhotos(t, missingPhotos) {
   });
 }
 
-/** Returns the sentences that explain `error`; none if it is null or unexpected. */
-function listCauses(t, error, isConnected) {
-  if (error?.code === 'photos_missing') {
-    const missingPhotosText = formatMissingPhotos(t, error.details.missingPhotos);
-    return [missingPhotosText, ...listCauses(t, error.cause, isConnected)];
-  }
-  const isExpected = error instanceof AppError || isStorageFullError(error);
-  return isExpected ? [formatDownloadError(t, error, isConnected)] : [];
-}
-
 export function ReportFailure({ error, hasEarlierReport, onRetry }) {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
-  const outcome = hasEarlierReport ? t('report.earlierReportKept') : t('report.inspectionKept');
+  const sentences = [
+    error.code === 'photos_missing' && formatMissingPhotos(t, error.details.missingPhotos),
+    formatBuildCause(t, error, isConnected),
+    hasEarlierReport ? t('report.earlierReportKept') : t('report.inspectionKept'),
+  ];
   return (
     <ScrollView contentContainerStyle={layout.scrollContent}>
       <ErrorState
         message={t('report.failed')}
-        explanation={[...listCauses(t, error, isConnected), outcome].join(' ')}
+        explanation={sentences.filter(Boolean).join(' ')}
         onRetry={onRetry}
       />
     </ScrollView>

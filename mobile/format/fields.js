@@ -1,0 +1,53 @@
+// The user's words for a record's fields and their values.
+import { formatDate } from './dates.js';
+
+// Fields that are not listed, such as hashes and counters, mean nothing to the user.
+export const FIELD_LABEL_KEYS = {
+  name: 'sync.field.name',
+  archived: 'locations.archived',
+  active: 'sync.field.active',
+  deletedAt: 'sync.field.deleted',
+  type: 'terms.type',
+  zoneId: 'terms.zone',
+  status: 'inspections.status',
+  equipmentId: 'terms.equipmentId',
+  remarks: 'terms.remarks',
+  signerName: 'review.signerName',
+  value: 'checklist.answer',
+  comment: 'checklist.comment',
+  description: 'findings.description',
+  severity: 'findings.severity',
+  immediateAction: 'terms.immediateAction',
+  rootCause: 'terms.rootCause',
+  correctiveAction: 'terms.correctiveAction',
+  responsible: 'terms.responsible',
+  dueDate: 'terms.dueDate',
+  closureNotes: 'terms.closureNotes',
+};
+
+/** `today` (YYYY-MM-DD) is needed only for a `dueDate`. */
+export function formatFieldValue(t, { entityType, fieldName }, value, today) {
+  if (['archived', 'active', 'deletedAt'].includes(fieldName)) {
+    return value ? t('common.yes') : t('common.no');
+  }
+  if (fieldName === 'value') {
+    return t(`terms.answer.${value ?? 'unanswered'}`);
+  }
+  if (!value) {
+    return t('sync.emptyValue');
+  }
+  switch (fieldName) {
+    case 'status':
+      return t(
+        `terms.${entityType === 'findings' ? 'findingStatus' : 'inspectionStatus'}.${value}`,
+      );
+    case 'severity':
+      return t(`terms.severity.${value}`);
+    case 'type':
+      return t(`terms.inspectionType.${value}`);
+    case 'dueDate':
+      return formatDate(t, value, today);
+    default:
+      return value;
+  }
+}

@@ -1,0 +1,66 @@
+// The user's words for an `entry` of buildHistoryEntries.
+import { dateField } from '@rondalog/domain/sync/fields.js';
+import { getItemNumber } from '@rondalog/domain/templates.js';
+import { getLocalDate, getLocalTime, getUtcOffset } from '@rondalog/domain/time.js';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+
+import { FIELD_LABEL_KEYS, formatFieldValue } from './fields.js';
+import { joinParts } from './text.js';
+
+const LABEL_KEYS = { ...FIELD_LABEL_KEYS, reason: 'history.reason' };
+
+/** Returns "Thu 7 Jan 2027" for `localTimestamp`. */
+export function formatDayHeading(localTimestamp) {
+  return format(parseISO(getLocalDate(localTimestamp)), 'EEE d MMM yyyy');
+}
+
+function formatValue(t, field, value) {
+  if (field.fieldName !== 'dueDate' || !value) {
+    return formatFieldValue(t, field, value);
+  }
+  // "Today" would be ambiguous in an old entry. The server does not validate an event's values.
+  return dateField.safeParse(value).success ? format(parseISO(value), 'd MMM yyyy') : value;
+}
+
+function formatChange(t, entityType, { fieldName, oldValue, newValue }) {
+  const field = { entityType, fieldName };
+  return {
+    label: t(LABEL_KEYS[fieldName]),
+    oldText: oldValue ? formatValue(t, field, oldValue) : null,
+    newText: formatValue(t, field, newValue),
+  };
+}
+
+function formatTime(t, localTimestamp, phoneUtcOffset) {
+  const time = getLocalTime(localTimestamp);
+  const utcOffset = getUtcOffset(localTimestamp);
+  return utcOffset === phoneUtcOffset ? time : t('pdf.timeWithOffset', { time, utcOffset });
+}
+
+function formatDetail(t, { type, item, errorCode, photoOwnerType }) {
+  if (type === 'refusal') {
+    return t([`history.refusal.${errorCode}`, 'history.refusal.other']);
+  }
+  if (type === 'secondCompletion') {
+    return t('history.secondCompletion');
+  }
+  if (item) {
+    return joinParts(t('pdf.itemNumber', { itemNumber: getItemNumber(item) }), item.text);
+  }
+  return photoOwnerType === 'closure' ? t('history.closurePhotos') : null;
+}
+
+/**
+ * Returns `{ title, byline, detail, changes }`; `detail` may be null. The time is the one that the
+ * author's phone showed, as in the report, with its offset unless that is `phoneUtcOffset`.
+ */
+export function formatHistoryEntry(t, entry, phoneUtcOffset) {
+  const userName = entry.userName ?? t('history.unknownUser');
+  return {
+    title: t(`history.entryType.${entry.type}`, { count: entry.photoCount }),
+    byline: joinParts(userName, formatTime(t, entry.at, phoneUtcOffset)),
+    detail: formatDetail(t, entry),
+    changes: entry.changes.map((change) => formatChange(t, entry.entityType, change)),
+  };
+}
