@@ -1,8 +1,6 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
-import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from '../hooks/account.js';
 import { AccountScreen } from '../screens/AccountScreen.js';
 import { FindingsScreen } from '../screens/FindingsScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
@@ -11,13 +9,12 @@ import { SitesScreen } from '../screens/SitesScreen.js';
 import { TemplatesScreen } from '../screens/TemplatesScreen.js';
 import { SyncScreen } from '../screens/SyncScreen.js';
 import { DrawerContent } from './DrawerContent.js';
+import { SUPERVISOR_GROUP_PROPS } from './supervisorGroup.js';
 
 const Drawer = createDrawerNavigator();
 
 export function MainDrawer() {
   const { t } = useTranslation();
-  const profile = useProfile().data;
-  const hasSupervisorScreens = profile !== undefined && isSupervisor(profile.user);
   return (
     <Drawer.Navigator
       drawerContent={(drawerProps) => <DrawerContent {...drawerProps} />}
@@ -47,13 +44,13 @@ export function MainDrawer() {
         component={SitesScreen}
         options={{ title: t('locations.title'), icon: 'business' }}
       />
-      {hasSupervisorScreens && (
+      <Drawer.Group {...SUPERVISOR_GROUP_PROPS}>
         <Drawer.Screen
           name="Templates"
           component={TemplatesScreen}
           options={{ title: t('templates.title'), icon: 'list' }}
         />
-      )}
+      </Drawer.Group>
       <Drawer.Screen
         name="Sync"
         component={SyncScreen}

@@ -21,6 +21,7 @@ import { TemplateSectionScreen } from '../screens/TemplateSectionScreen.js';
 import { SecondCompletionScreen } from '../screens/SecondCompletionScreen.js';
 import { SyncScreen } from '../screens/SyncScreen.js';
 import { MainDrawer } from './MainDrawer.js';
+import { SUPERVISOR_GROUP_PROPS } from './supervisorGroup.js';
 
 const Stack = createNativeStackNavigator();
 
@@ -65,10 +66,12 @@ export function SignedInNavigator() {
           component={PhotoViewerScreen}
           options={{ ...NO_BACK_SWIPE, animation: 'fade' }}
         />
-        <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
-        <Stack.Screen name="TemplateSection" component={TemplateSectionScreen} />
-        <Stack.Screen name="TemplateItem" component={TemplateItemScreen} />
-        <Stack.Screen name="NewTemplateItem" component={NewTemplateItemScreen} />
+        <Stack.Group {...SUPERVISOR_GROUP_PROPS}>
+          <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
+          <Stack.Screen name="TemplateSection" component={TemplateSectionScreen} />
+          <Stack.Screen name="TemplateItem" component={TemplateItemScreen} />
+          <Stack.Screen name="NewTemplateItem" component={NewTemplateItemScreen} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );
