@@ -17,12 +17,18 @@ export function toServerBackend({ url, waitForCode }) {
 /** Each request resolves to the axios response, whatever its status. `session` is optional. */
 export function createClient({ axiosConfig }, session) {
   const headers = session ? { Authorization: `Bearer ${session.accessToken}` } : {};
-  const { get, post, patch } = createAxios({ ...axiosConfig, headers, validateStatus: null });
+  const {
+    get,
+    post,
+    patch,
+    delete: sendDelete,
+  } = createAxios({ ...axiosConfig, headers, validateStatus: null });
   return {
     ...session,
     get,
     post,
     patch,
+    delete: sendDelete,
     push: (body) => post('/sync', body),
     pull: (params) => get('/sync', { params }),
     upload: (path, fields, content) => post(path, createUploadForm(fields, { content })),

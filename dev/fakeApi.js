@@ -4,6 +4,17 @@ import { addTeamRecords } from './fakeApi/teamStore.js';
 
 const DEFAULT_DELAY_MS = 4000;
 
+function createEmptyDatabase() {
+  return {
+    teamStores: {},
+    sessions: [],
+    signInCodes: [],
+    passkeys: [],
+    sessionIdsByChallenge: {},
+    lastSyncTimesByUserId: {},
+  };
+}
+
 async function readBlobPart(blob) {
   return new Uint8Array(await blob.arrayBuffer());
 }
@@ -22,7 +33,7 @@ export function createFakeApi({
 } = {}) {
   const switches = { slow: false, offline: false, refusing: false, delayMs: DEFAULT_DELAY_MS };
   // Plain JSON, so that a backup is one string.
-  let database = { teamStores: {}, sessions: [], signInCodes: [] };
+  let database = createEmptyDatabase();
 
   async function sendRequest(request) {
     const response = await handleRequest(request, { database, fileStore, switches });
@@ -47,7 +58,7 @@ export function createFakeApi({
       database.sessions.forEach((session) => session.refreshTokens.splice(0)),
     createBackup: () => JSON.stringify(database),
     restoreBackup(backup) {
-      database = JSON.parse(backup);
+      database = { ...createEmptyDatabase(), ...JSON.parse(backup) };
     },
   };
 }

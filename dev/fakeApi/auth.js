@@ -36,6 +36,21 @@ function issueTokens(session, { id, email, displayName, role, teamId }, generati
   return { body: { accessToken, refreshToken, user: { id, email, displayName, role, teamId } } };
 }
 
+export function createSession(database, user) {
+  const { teamId, id: userId } = user;
+  const session = { id: createRandomId(), teamId, userId, accessTokens: [], refreshTokens: [] };
+  database.sessions.push(session);
+  recordUserEvent(database.teamStores[teamId], { actor: user, action: 'sign_in', user });
+  return issueTokens(session, user, 0);
+}
+
+/** Deletes the sign-in codes, sessions and passkeys of `user`. */
+export function revokeCredentials(database, user) {
+  database.signInCodes = database.signInCodes.filter(({ email }) => email !== user.email);
+  database.sessions = database.sessions.filter(({ userId }) => userId !== user.id);
+  database.passkeys = database.passkeys.filter(({ userId }) => userId !== user.id);
+}
+
 export function requestCode({ database, body }) {
   const { email } = parseRequest(codeRequestSchema, body);
   const code = createRandomDigits(SIGN_IN_CODE_LENGTH);
@@ -59,10 +74,7 @@ export function verifyCode({ database, body }) {
   if (!consumeCode(database, attempt) || !user?.active) {
     throw new HttpError(401, 'invalid_code', 'code: is not a valid sign-in code for email');
   }
-  const session = { teamId: user.teamId, userId: user.id, accessTokens: [], refreshTokens: [] };
-  database.sessions.push(session);
-  recordUserEvent(database.teamStores[user.teamId], { actor: user, action: 'sign_in', user });
-  return issueTokens(session, user, 0);
+  return createSession(database, user);
 }
 
 /** Revokes the token's predecessor and siblings. It stays valid until a successor is used. */
@@ -86,7 +98,7 @@ export function signOut({ database, body }) {
   return { status: 204 };
 }
 
-/** Returns the user of the `authorization` header, if still active and in the token's role. */
+/** Returns `{ user, session }` for `authorization`, if the user is active and in the token's role. */
 export function authenticateUser(database, authorization) {
   const accessToken = authorization?.match(/^Bearer (\S+)$/)?.[1];
   const { session, token } = findToken(database, 'accessTokens', accessToken);
@@ -95,5 +107,5 @@ export function authenticateUser(database, authorization) {
     const message = 'Authorization: the access token is missing, expired or revoked';
     throw new HttpError(401, 'invalid_token', message);
   }
-  return user;
+  return { user, session };
 }

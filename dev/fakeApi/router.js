@@ -4,14 +4,24 @@ import { listAuditEvents } from './audit.js';
 import { authenticateUser, refreshSession, requestCode, signOut, verifyCode } from './auth.js';
 import { assertFound, HttpError } from './errors.js';
 import { downloadFile, downloadPhoto, uploadFile, uploadPhoto } from './media.js';
+import {
+  addPasskey,
+  createAuthenticationOptions,
+  createRegistrationOptions,
+  listPasskeys,
+  removePasskey,
+  signInWithPasskey,
+} from './passkeys.js';
 import { getSignedContent, pullChanges, pushChanges } from './sync.js';
-import { createUser, updateUser } from './users.js';
+import { createUser, getLastSync, updateUser } from './users.js';
 
 const PUBLIC_ROUTES = {
   'POST /auth/code': requestCode,
   'POST /auth/verify': verifyCode,
   'POST /auth/refresh': refreshSession,
   'POST /auth/sign-out': signOut,
+  'POST /auth/passkey/authentication/options': createAuthenticationOptions,
+  'POST /auth/passkey/authentication/verify': signInWithPasskey,
   'GET /health': () => ({ body: { status: 'ok' } }),
 };
 
@@ -26,6 +36,11 @@ const TEAM_ROUTES = {
   'GET /audit-events': listAuditEvents,
   'POST /users': createUser,
   'PATCH /users/:id': updateUser,
+  'GET /users/:id/last-sync': getLastSync,
+  'POST /auth/passkey/registration/options': createRegistrationOptions,
+  'POST /auth/passkey/registration/verify': addPasskey,
+  'GET /passkeys': listPasskeys,
+  'DELETE /passkeys/:id': removePasskey,
 };
 
 function parseBody({ json, byteCount }) {
@@ -50,12 +65,15 @@ function routeRequest(request, resources) {
   if (publicRoute) {
     return publicRoute(context);
   }
-  // A path's second segment is always an id.
+  // Only a path's second segment can be an id.
   const id = path.split('/')[2];
-  const teamRoute = TEAM_ROUTES[`${method} ${path.replace(/^(\/[^/]+)\/[^/]+/, '$1/:id')}`];
+  const teamRoute =
+    TEAM_ROUTES[`${method} ${path}`] ??
+    TEAM_ROUTES[`${method} ${path.replace(/^(\/[^/]+)\/[^/]+/, '$1/:id')}`];
   assertFound(teamRoute);
-  const user = authenticateUser(resources.database, authorization);
-  return teamRoute({ ...context, id, user, store: resources.database.teamStores[user.teamId] });
+  const { user, session } = authenticateUser(resources.database, authorization);
+  const store = resources.database.teamStores[user.teamId];
+  return teamRoute({ ...context, id, user, session, store });
 }
 
 /**

@@ -83,9 +83,10 @@ function listVisibleChanges({ store, user }, sinceMs) {
     .sort((first, second) => first.row.cursorMs - second.row.cursorMs);
 }
 
-export function pullChanges({ store, user, query }) {
+export function pullChanges({ database, store, user, query }) {
   const { since, checkpointId } = parseRequest(pullQuerySchema, query);
   assertCheckpointKnown(store, checkpointId);
+  database.lastSyncTimesByUserId[user.id] = new Date().toISOString();
   const changes = listVisibleChanges({ store, user }, since === null ? 0 : Date.parse(since));
   const page = changes.slice(0, MAX_RECORDS_PER_REQUEST);
   const hasMore = changes.length > page.length;

@@ -3,13 +3,14 @@ import { isSameRecord, toRecord } from '@rondalog/domain/sync/records.js';
 import { newUserSchema, userChangesSchema } from '@rondalog/domain/users.js';
 
 import { recordUserEvent } from './audit.js';
+import { revokeCredentials } from './auth.js';
 import { assertFound, HttpError, parseRequest } from './errors.js';
 import { createRandomId } from './random.js';
 import { findUserByEmail, writeRecords } from './teamStore.js';
 
 function assertSupervisor(user) {
   if (!isSupervisor(user)) {
-    throw new HttpError(403, 'supervisor_required', 'Only a supervisor may change a user');
+    throw new HttpError(403, 'supervisor_required', 'Only a supervisor may send this request');
   }
 }
 
@@ -25,7 +26,7 @@ export function createUser({ database, store, user, body }) {
   return { status: 201, body: member };
 }
 
-export function updateUser({ store, user, id, body }) {
+export function updateUser({ database, store, user, id, body }) {
   assertSupervisor(user);
   const changes = parseRequest(userChangesSchema, body);
   assertFound(Object.hasOwn(store.users, id));
@@ -39,5 +40,14 @@ export function updateUser({ store, user, id, body }) {
     writeRecords(store, { users: [member] });
     recordUserEvent(store, { actor: user, action: 'update', user: member, previous });
   }
+  if (member.active !== previous.active) {
+    revokeCredentials(database, member);
+  }
   return { body: member };
+}
+
+export function getLastSync({ database, store, user, id }) {
+  assertSupervisor(user);
+  assertFound(Object.hasOwn(store.users, id));
+  return { body: { lastSyncAt: database.lastSyncTimesByUserId[id] ?? null } };
 }

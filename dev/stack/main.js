@@ -41,6 +41,7 @@ await runStack(async (services, signal) => {
     // All interfaces, because a phone connects over the local network.
     host: '0.0.0.0',
   });
+  serverEnvironment.PASSKEY_ORIGIN = `http://localhost:${settings.DEV_EXPO_PORT}`;
   const apiServer = await startApiServer(serverEnvironment, { signal });
   services.push(apiServer);
 

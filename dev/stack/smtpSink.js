@@ -64,12 +64,18 @@ export async function startSmtpSink() {
     return message;
   }
 
+  /** Returns the next sign-in code mailed to `email`, and discards other mail before it. */
+  async function waitForCode(email) {
+    const { code } = await waitForMessage(email);
+    return code ?? waitForCode(email);
+  }
+
   return {
     url: `smtp://${LOOPBACK_HOST}:${listener.address().port}`,
     subscribe: (listener) => events.on('message', listener),
     takeMessage,
     waitForMessage,
-    waitForCode: async (email) => (await waitForMessage(email)).code,
+    waitForCode,
     close: () => new Promise((resolve) => server.close(resolve)),
   };
 }

@@ -7,6 +7,7 @@ import { DatabaseModule } from './database/database.module.js';
 import { HealthModule } from './health/health.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
 import { MediaModule } from './media/media.module.js';
+import { PasskeysModule } from './passkeys/passkeys.module.js';
 import { PurgeModule } from './purge/purge.module.js';
 import { RateLimitModule } from './rateLimit/rateLimit.module.js';
 import { SyncModule } from './sync/sync.module.js';
@@ -23,6 +24,7 @@ import { UsersModule } from './users/users.module.js';
     MediaModule,
     AuditModule,
     UsersModule,
+    PasskeysModule,
     HealthModule,
     PurgeModule,
   ],

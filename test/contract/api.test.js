@@ -9,6 +9,7 @@ import { describeAuth } from './auth.js';
 import { describeCheckpoints } from './checkpoints.js';
 import { describeFiles } from './files.js';
 import { describeHistory } from './history.js';
+import { describePasskeys } from './passkeys.js';
 import { describePhotos } from './photos.js';
 import { describePull } from './pull.js';
 import { describePush } from './push.js';
@@ -67,4 +68,5 @@ describe.each([
   describeFiles(api);
   describeHistory(api);
   describeUsers(api);
+  describePasskeys(api);
 });

@@ -94,6 +94,15 @@ export function describeUsers(api) {
       expect((await signIn(api.backend, member.user.email)).user).toEqual(member.user);
     });
 
+    test("keeps a reactivated user's old refresh token revoked", async () => {
+      const member = await addMember(api);
+      await readBody(patchUser(api.supervisor, member, { active: false }));
+
+      await readBody(patchUser(api.supervisor, member, { active: true }));
+
+      expect(await postRefresh(member)).toMatchObject(INVALID_TOKEN);
+    });
+
     test.each([{ role: 'inspector' }, { active: false }])(
       'refuses %j for the last supervisor',
       async (changes) => {
@@ -118,6 +127,42 @@ export function describeUsers(api) {
     test('refuses an invalid field', async () => {
       expect(await patchUser(api.supervisor, api.inspector, { active: 'no' })).toMatchObject(
         INVALID_REQUEST,
+      );
+    });
+  });
+
+  describe('GET /users/:id/last-sync', () => {
+    const getLastSync = (client, user) => client.get(`/users/${user.id}/last-sync`);
+
+    test('is null for a user who has never pulled', async () => {
+      const user = await readBody(api.supervisor.post('/users', buildNewUser()));
+
+      expect((await getLastSync(api.supervisor, user)).data).toEqual({ lastSyncAt: null });
+    });
+
+    test("is the time of the user's pull", async () => {
+      const member = await addMember(api);
+      const startMs = Date.now();
+      await readBody(member.pull());
+
+      const { lastSyncAt } = await readBody(getLastSync(api.supervisor, member.user));
+
+      expect(Date.parse(lastSyncAt)).toBeGreaterThanOrEqual(startMs);
+    });
+
+    test('refuses a request without a token', async () => {
+      expect(await getLastSync(api.anonymous, api.inspector.user)).toMatchObject(INVALID_TOKEN);
+    });
+
+    test('refuses an inspector', async () => {
+      expect(await getLastSync(api.inspector, api.colleague.user)).toMatchObject(
+        SUPERVISOR_REQUIRED,
+      );
+    });
+
+    test("does not find another team's user", async () => {
+      expect(await getLastSync(api.outsider, api.inspector.user)).toMatchObject(
+        buildErrorResponse(404, 'not_found'),
       );
     });
   });

@@ -6,7 +6,7 @@ export const IS_PUBLIC_KEY = 'isPublic';
 /** Exempts a controller or a route from AuthGuard, which protects all others. */
 export const Public = () => applyDecorators(SetMetadata(IS_PUBLIC_KEY, true), ApiSecurity({}));
 
-/** Binds a parameter to the `{ id, teamId, role }` that AuthGuard verified. */
+/** Binds a parameter to the `{ id, teamId, role, sessionId }` that AuthGuard verified. */
 export const CurrentUser = createParamDecorator(
   (data, context) => context.switchToHttp().getRequest().user,
 );

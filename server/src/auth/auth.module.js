@@ -33,6 +33,7 @@ const MAX_BODY_BYTES = 4096;
   ],
   controllers: [AuthController],
   providers: [SignInCodeService, SessionService, { provide: APP_GUARD, useClass: AuthGuard }],
+  exports: [SessionService],
 })
 export class AuthModule {
   configure(consumer) {

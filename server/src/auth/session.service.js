@@ -6,7 +6,8 @@ import { EntityManager, LessThanOrEqual, MoreThan, Not } from 'typeorm';
 
 import { recordUserEvent } from '../audit/auditEvents.js';
 import { User } from '../team/team.entities.js';
-import { InvalidTokenException } from './auth.exceptions.js';
+import { InvalidCodeException, InvalidTokenException } from './auth.exceptions.js';
+import { lockUser } from './revocation.js';
 import { RefreshToken, Session } from './session.entities.js';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
@@ -58,9 +59,16 @@ export class SessionService {
     this.jwtService = jwtService;
   }
 
-  /** Returns `{ accessToken, refreshToken, user }` for a new session of `user`. */
-  createSession(user) {
-    return this.manager.transaction(async (transaction) => {
+  /**
+   * Returns `{ accessToken, refreshToken, user }` for a new session of `user`. `manager` may be the
+   * caller's transaction.
+   */
+  createSession(user, manager = this.manager) {
+    return manager.transaction(async (transaction) => {
+      // The address may have changed since the caller verified the code that was sent to it.
+      if ((await lockUser(transaction, user)).email !== user.email) {
+        throw new InvalidCodeException();
+      }
       const sessionId = randomUUID();
       await transaction.insert(Session, {
         id: sessionId,
@@ -106,16 +114,21 @@ export class SessionService {
   }
 
   /**
-   * Returns the `{ id, teamId, role }` in `accessToken`. Throws a 401 unless its session exists and
-   * the user row is active and has that team and role.
+   * Returns the `{ id, teamId, role, sessionId }` in `accessToken`. Throws a 401 unless its session
+   * exists and the user row is active and has that team and role.
    */
   async verifyAccessToken(accessToken) {
     const claims = await this.jwtService.verifyAsync(accessToken).catch(() => {
       throw new InvalidTokenException('Authorization: the access token is malformed or expired');
     });
-    const user = { id: claims.sub, teamId: claims.teamId, role: claims.role };
+    const user = {
+      id: claims.sub,
+      teamId: claims.teamId,
+      role: claims.role,
+      sessionId: claims.sid,
+    };
     const sessions = await this.manager.query(SELECT_CURRENT_SESSION, [
-      claims.sid,
+      user.sessionId,
       user.teamId,
       user.id,
       user.role,

@@ -1,19 +1,18 @@
 import { createI18n } from '@rondalog/domain/i18n.js';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@rondalog/domain/limits.js';
 
+import { buildTextMessage } from '../mail/textMessage.js';
+
 /** Returns the plain-text mail that gives `code` to `user`, in the language of `user.team`. */
 export function buildSignInCodeMessage(user, code) {
   const { t } = createI18n(user.team.language);
-  const paragraphs = [
-    t('mail.signInCode.greeting', { displayName: user.displayName }),
-    t('mail.signInCode.instruction', { teamName: user.team.name }),
-    code,
-    t('mail.signInCode.validity', { minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES }),
-    t('mail.signInCode.warning'),
-  ];
-  return {
-    to: { name: user.displayName, address: user.email },
+  return buildTextMessage(t, user, {
     subject: t('mail.signInCode.subject', { code }),
-    text: paragraphs.join('\n\n'),
-  };
+    paragraphs: [
+      t('mail.signInCode.instruction', { teamName: user.team.name }),
+      code,
+      t('mail.signInCode.validity', { minuteCount: SIGN_IN_CODE_LIFETIME_MINUTES }),
+      t('mail.signInCode.warning'),
+    ],
+  });
 }

@@ -36,15 +36,35 @@ export const portSchema = z.coerce
 
 export const databaseUrlSchema = createUrlSchema(['postgres', 'postgresql']);
 
+/** Returns the schema of a comma-separated list whose entries match `entrySchema`. */
+function createListSchema(entrySchema, message) {
+  return z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    .refine((entries) => entries.every((entry) => entrySchema.safeParse(entry).success), message);
+}
+
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
-const trustedProxiesSchema = z
+const trustedProxiesSchema = createListSchema(
+  proxyAddressSchema,
+  'must be IP addresses or CIDR ranges, separated by commas',
+);
+
+const iosAppIdSchema = z
   .string()
-  .transform((list) => list.split(',').map((address) => address.trim()))
-  .refine(
-    (addresses) => addresses.every((address) => proxyAddressSchema.safeParse(address).success),
-    'must be IP addresses or CIDR ranges, separated by commas',
-  );
+  .trim()
+  .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be the Apple team id, a dot and the bundle id');
+
+const packageNameSchema = z
+  .string()
+  .trim()
+  .regex(/^\w+(\.\w+)+$/, 'must be a package name such as com.example.rondalog');
+
+const fingerprintsSchema = createListSchema(
+  z.string().regex(/^[A-F\d]{2}(:[A-F\d]{2}){31}$/),
+  'must be SHA-256 fingerprints as keytool prints them (14:6D:E9:…), separated by commas',
+);
 
 const databaseConfigSchema = z.object({ DATABASE_URL: databaseUrlSchema });
 
@@ -59,6 +79,10 @@ const serverConfigSchema = databaseConfigSchema.extend({
     .trim()
     .overwrite((directory) => path.resolve(directory)),
   PUBLIC_URL: createUrlSchema(['https', 'http']),
+  PASSKEY_ORIGIN: createUrlSchema(['https', 'http']).optional(),
+  IOS_APP_ID: iosAppIdSchema.optional(),
+  ANDROID_PACKAGE_NAME: packageNameSchema.optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintsSchema.optional(),
   PORT: portSchema.default(DEFAULT_PORT),
   HOST: z.string().trim().optional(),
   TRUSTED_PROXIES: trustedProxiesSchema.default([]),

@@ -40,6 +40,15 @@ test('reads TRUSTED_PROXIES as a list', () => {
   expect(config.TRUSTED_PROXIES).toEqual(['::1', '192.0.2.0/24']);
 });
 
+test.each([
+  ['PASSKEY_ORIGIN', 'example.com'],
+  ['IOS_APP_ID', 'com.example.rondalog'],
+  ['ANDROID_PACKAGE_NAME', 'Rondalog'],
+  ['ANDROID_CERTIFICATE_FINGERPRINTS', Array(20).fill('AB').join(':')],
+])('names the passkey setting %s if it is %s', (name, value) => {
+  expect(() => parseConfigWith({ [name]: value })).toThrow(`${name}: must be`);
+});
+
 test('resolves a relative MEDIA_DIRECTORY against the working directory', () => {
   expect(parseConfigWith({ MEDIA_DIRECTORY: 'files' }).MEDIA_DIRECTORY).toBe(path.resolve('files'));
 });

@@ -7,14 +7,17 @@ import { ActionPlan, Finding } from '../findings/finding.entities.js';
 import { Answer, Inspection, SignedRecord } from '../inspections/inspection.entities.js';
 import { Site, Zone } from '../locations/location.entities.js';
 import { InspectionFile, Photo } from '../media/media.entities.js';
+import { Passkey, PasskeyChallenge } from '../passkeys/passkey.entities.js';
 import { PurgeCandidate } from '../purge/purge.entities.js';
 import { Checkpoint } from '../sync/checkpoint.entities.js';
 import { Team, User } from '../team/team.entities.js';
 import { Template } from '../templates/template.entities.js';
+import { LastSync } from '../users/lastSync.entities.js';
 import { migrateDatabase } from './migrate.js';
 import { CreateTeamsAndSessions1799370910596 } from './migrations/1799370910596-CreateTeamsAndSessions.js';
 import { CreateSyncedRecords1799373007001 } from './migrations/1799373007001-CreateSyncedRecords.js';
 import { AddPurgeAndCodeNonce1799374393070 } from './migrations/1799374393070-AddPurgeAndCodeNonce.js';
+import { AddPasskeysAndLastSyncs1799375255352 } from './migrations/1799375255352-AddPasskeysAndLastSyncs.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -43,12 +46,16 @@ export function getDataSourceOptions(databaseUrl) {
       SignInFailure,
       Session,
       RefreshToken,
+      Passkey,
+      PasskeyChallenge,
+      LastSync,
       PurgeCandidate,
     ],
     migrations: [
       CreateTeamsAndSessions1799370910596,
       CreateSyncedRecords1799373007001,
       AddPurgeAndCodeNonce1799374393070,
+      AddPasskeysAndLastSyncs1799375255352,
     ],
   };
 }

@@ -3,13 +3,14 @@ import {
   Body,
   Controller,
   Dependencies,
+  Get,
   HttpStatus,
   Patch,
   Post,
   UseGuards,
 } from '@nestjs/common';
 import { userSchema } from '@rondalog/domain/team.js';
-import { newUserSchema, userChangesSchema } from '@rondalog/domain/users.js';
+import { lastSyncSchema, newUserSchema, userChangesSchema } from '@rondalog/domain/users.js';
 
 import { CurrentUser } from '../auth/auth.decorators.js';
 import { SupervisorGuard } from '../auth/supervisor.guard.js';
@@ -38,5 +39,13 @@ export class UsersController {
   @Bind(CurrentUser(), IdParam(), Body({ schema: userChangesSchema }))
   updateUser(actor, id, changes) {
     return this.usersService.updateUser(actor, id, changes);
+  }
+
+  @Get(':id/last-sync')
+  @ApiRoute("Get the time of a user's last sync, as a supervisor", { schema: lastSyncSchema })
+  @ApiIdParam()
+  @Bind(CurrentUser(), IdParam())
+  async getLastSync(actor, id) {
+    return { lastSyncAt: await this.usersService.getLastSyncAt(actor, id) };
   }
 }

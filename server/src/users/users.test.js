@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { buildEmail } from '../../../test/server/builders.js';
+import { advanceClock, freezeClock } from '../../../test/server/clock.js';
 import { captureJsonLogs } from '../../../test/server/logs.js';
 import { countStatuses, sendConcurrently } from '../../../test/server/requests.js';
 import { startTestServer } from '../../../test/server/testServer.js';
@@ -63,6 +64,70 @@ describe('POST /users', () => {
     const { body } = await postUser({ displayName: '\u0301'.repeat(2048) });
 
     expect(body).toMatchObject({ statusCode: 413, message: 'body: exceeds 4096 bytes' });
+  });
+});
+
+describe('the welcome mail', () => {
+  test('names the team, the supervisor, the role and the address to sign in with', async () => {
+    const { body: user } = await postUser();
+
+    const { subject, text } = await server.smtpSink.waitForMessage(user.email);
+
+    expect(subject).toBe('You have been added to Acme Steel on Rondalog');
+    expect(text).toContain('Ana Ruiz has added you to Acme Steel as an inspector.');
+    expect(text).toContain(`enter ${user.email}`);
+  });
+
+  test('keeps a name with address and template syntax as text', async () => {
+    const displayName = 'Łukasz "L" <b@example.com>, {{email}} $t(mail.greeting)';
+    const { body: user } = await postUser({ displayName });
+
+    const { recipients, text } = await server.smtpSink.waitForMessage(user.email);
+
+    expect(recipients).toEqual([user.email]);
+    expect(text).toContain(`Hello ${displayName},`);
+  });
+
+  test('is not sent for a duplicate address', async () => {
+    await postUser({ email: client.user.email }).expect(409);
+
+    await server.waitForDeliveries();
+
+    expect(server.smtpSink.takeMessage(client.user.email)).toBeNull();
+  });
+});
+
+describe('the last sync', () => {
+  async function getLastSyncMs() {
+    const { body } = await client.send('get', `/users/${client.user.id}/last-sync`);
+    return Date.parse(body.lastSyncAt);
+  }
+
+  test.each([
+    [59, 0],
+    [60, 60],
+  ])('a pull %i seconds after another advances it by %i', async (seconds, expectedSeconds) => {
+    freezeClock();
+    const startMs = Date.now();
+    await client.pull().expect(200);
+
+    advanceClock({ seconds });
+    await client.pull().expect(200);
+
+    expect(await getLastSyncMs()).toBe(startMs + expectedSeconds * 1000);
+  });
+
+  test("changes neither the team's cursor nor its checkpoint", async () => {
+    const { nextCursor, checkpointId } = (await client.pull()).body;
+
+    expect((await client.pull()).body).toMatchObject({ nextCursor, checkpointId });
+  });
+
+  test('does not fail a pull if it cannot be stored', async () => {
+    await server.manager.query('ALTER TABLE last_syncs RENAME TO hidden');
+    onTestFinished(() => server.manager.query('ALTER TABLE hidden RENAME TO last_syncs'));
+
+    expect((await client.pull()).status).toBe(200);
   });
 });
 
