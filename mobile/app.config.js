@@ -63,11 +63,14 @@ export function buildAppConfig(assetsDirectory) {
   };
 }
 
+function isHttpsUrl(url) {
+  return /^https:\/\/\S+$/.test(url) && URL.canParse(url);
+}
+
 /** Returns EXPO_PUBLIC_API_URL. Expo sets NODE_ENV to production for every release build. */
 function readApiUrl() {
   const apiUrl = process.env.EXPO_PUBLIC_API_URL;
-  const isHttpsUrl = /^https:\/\/\S+$/.test(apiUrl) && URL.canParse(apiUrl);
-  if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
+  if (process.env.NODE_ENV === 'production' && !isHttpsUrl(apiUrl)) {
     throw new Error(
       `EXPO_PUBLIC_API_URL must be the server's https:// URL in a release build, got "${apiUrl ?? ''}".`,
     );
@@ -75,7 +78,23 @@ function readApiUrl() {
   return apiUrl;
 }
 
+/** Returns the host to which the server's passkeys belong, or undefined unless it uses HTTPS. */
+function readPasskeyDomain(apiUrl) {
+  const origin = process.env.PASSKEY_ORIGIN;
+  if (origin && !isHttpsUrl(origin)) {
+    throw new Error(`PASSKEY_ORIGIN must be an https:// URL, got "${origin}".`);
+  }
+  const url = origin || apiUrl;
+  return isHttpsUrl(url) ? new URL(url).hostname : undefined;
+}
+
 export default function getAppConfig() {
-  // Metro caches the environment variables that it inlines, so the URL is passed through `extra`.
-  return { ...buildAppConfig('./assets'), extra: { apiUrl: readApiUrl() } };
+  const appConfig = buildAppConfig('./assets');
+  const apiUrl = readApiUrl();
+  const passkeyDomain = readPasskeyDomain(apiUrl);
+  if (passkeyDomain) {
+    appConfig.ios.associatedDomains = [`webcredentials:${passkeyDomain}`];
+  }
+  // Metro caches the environment variables that it inlines, so these are passed through `extra`.
+  return { ...appConfig, extra: { apiUrl, passkeyDomain } };
 }

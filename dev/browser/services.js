@@ -4,6 +4,7 @@ import { captureRef } from 'react-native-view-shot';
 import { openFileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
 import { createNetworkStatus } from './networkStatus.js';
+import { createPasskeys } from './passkeys.js';
 import { photoPicker } from './photoPicker.js';
 import { createPrinter } from './printer.js';
 import { ReportPreview } from './ReportPreview.js';
@@ -38,6 +39,7 @@ export async function createBrowserServices() {
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'data-uri' }),
     printer: createPrinter(previewServerUrl),
     sharing: createSharing(getFileName),
+    passkeys: createPasskeys(),
     networkStatus: createNetworkStatus(),
     ReportPreview,
   };

@@ -20,6 +20,9 @@ function createSessionActions(services, setState) {
     async signIn(credentials) {
       setState({ status: 'signedIn', session: await sessionManager.startSession(credentials) });
     },
+    async signInWithPasskey() {
+      setState({ status: 'signedIn', session: await sessionManager.startPasskeySession() });
+    },
     async signOut(session) {
       await sessionManager.endSession(session);
       setState({ status: 'signedOut' });

@@ -38,7 +38,10 @@ export function resolveWallClockTime(wallClockTime) {
 
 export const clock = {
   getTimestamp() {
-    const epochMs = Date.now();
+    return clock.toLocalTimestamp(Date.now());
+  },
+
+  toLocalTimestamp(epochMs) {
     return toLocalTimestamp(epochMs, getUtcOffsetMinutes(epochMs));
   },
 

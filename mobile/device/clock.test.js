@@ -104,3 +104,12 @@ describe('resolveWallClockTime', () => {
     expect(resolveWallClockTime('2026-03-29T02:30:00')).toMatch(/^2026-03-29T02:30:00\.000/);
   });
 });
+
+test('toLocalTimestamp uses the offset that applied at the given time', () => {
+  setCurrentTime('2027-01-07T08:20:00.000Z');
+  setPhoneSettings({ timeZone: 'Europe/Madrid' });
+
+  const timestamp = clock.toLocalTimestamp(Date.parse('2026-08-01T10:00:00.000Z'));
+
+  expect(timestamp).toBe('2026-08-01T12:00:00.000+02:00');
+});

@@ -10,6 +10,7 @@ import { imageResizer } from './imageResizer.js';
 import { locale } from './locale.js';
 import { logger } from './logger.js';
 import { createNetworkStatus } from './networkStatus.js';
+import { createPasskeys } from './passkeys.js';
 import { photoPicker } from './photoPicker.js';
 import { printer } from './printer.js';
 import { ReportPreview } from './ReportPreview.js';
@@ -34,6 +35,7 @@ export function createDeviceServices() {
     captureView,
     printer,
     sharing: createSharing(),
+    passkeys: createPasskeys(),
     networkStatus: createNetworkStatus(),
     clock,
     locale,

@@ -25,6 +25,7 @@ test.each([
   'captureView',
   'printer.printToFile',
   'sharing.shareFile',
+  'passkeys.getCredential',
   'networkStatus.subscribe',
   'clock.getTimestamp',
   'locale.getRegionCode',

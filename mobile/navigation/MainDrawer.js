@@ -6,6 +6,7 @@ import { FindingsScreen } from '../screens/FindingsScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { InspectionsScreen } from '../screens/InspectionsScreen.js';
 import { SitesScreen } from '../screens/SitesScreen.js';
+import { TeamScreen } from '../screens/TeamScreen.js';
 import { TemplatesScreen } from '../screens/TemplatesScreen.js';
 import { SyncScreen } from '../screens/SyncScreen.js';
 import { DrawerContent } from './DrawerContent.js';
@@ -49,6 +50,11 @@ export function MainDrawer() {
           name="Templates"
           component={TemplatesScreen}
           options={{ title: t('templates.title'), icon: 'list' }}
+        />
+        <Drawer.Screen
+          name="Team"
+          component={TeamScreen}
+          options={{ title: t('team.title'), icon: 'people' }}
         />
       </Drawer.Group>
       <Drawer.Screen

@@ -10,7 +10,9 @@ import { DraftDetailsScreen } from '../screens/DraftDetailsScreen.js';
 import { FindingEditorScreen } from '../screens/FindingEditorScreen.js';
 import { FollowUpReportScreen } from '../screens/FollowUpReportScreen.js';
 import { HistoryScreen } from '../screens/HistoryScreen.js';
+import { MemberScreen } from '../screens/MemberScreen.js';
 import { NewInspectionScreen } from '../screens/NewInspectionScreen.js';
+import { NewMemberScreen } from '../screens/NewMemberScreen.js';
 import { NewTemplateItemScreen } from '../screens/NewTemplateItemScreen.js';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen.js';
 import { ReportScreen } from '../screens/ReportScreen.js';
@@ -71,6 +73,8 @@ export function SignedInNavigator() {
           <Stack.Screen name="TemplateSection" component={TemplateSectionScreen} />
           <Stack.Screen name="TemplateItem" component={TemplateItemScreen} />
           <Stack.Screen name="NewTemplateItem" component={NewTemplateItemScreen} />
+          <Stack.Screen name="NewMember" component={NewMemberScreen} />
+          <Stack.Screen name="Member" component={MemberScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

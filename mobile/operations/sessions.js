@@ -5,6 +5,7 @@ import { createApiClient } from '../api/client.js';
 import { openUserDatabase } from '../database/connection.js';
 import { getUser, upsertUsers } from '../database/users.js';
 import { deleteUnusedFiles } from './mediaFiles.js';
+import { authenticateWithPasskey } from './passkeys.js';
 
 /** Returns the `database` of `userId`, and a mutex for each kind of work that must not overlap. */
 export async function openUserStorage(services, userId) {
@@ -55,13 +56,20 @@ export function createSessionManager(services) {
     return session;
   }
 
-  async function startSession({ email, code }) {
-    const { accessToken, refreshToken, user } = await verifySignInCode(services, { email, code });
+  async function storeSession({ accessToken, refreshToken, user }) {
     const tokens = { userId: user.id, accessToken, refreshToken };
     const session = await openSession(tokens);
     await upsertUsers(session.database, [{ ...user, active: true }]);
     await services.tokenStorage.writeTokens(tokens);
     return session;
+  }
+
+  async function startSession({ email, code }) {
+    return storeSession(await verifySignInCode(services, { email, code }));
+  }
+
+  async function startPasskeySession() {
+    return storeSession(await authenticateWithPasskey(services));
   }
 
   /** Signs out without waiting for the network. The user's database and files stay. */
@@ -72,5 +80,5 @@ export function createSessionManager(services) {
     await services.tokenStorage.deleteTokens();
   }
 
-  return { restoreSession, startSession, endSession };
+  return { restoreSession, startSession, startPasskeySession, endSession };
 }

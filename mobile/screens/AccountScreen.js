@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { PasskeySection } from '../components/account/PasskeySection.js';
 import { ProfileHeader } from '../components/account/ProfileHeader.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { Button } from '../components/ui/Button.js';
@@ -17,11 +18,12 @@ function AccountDetails({ user, team }) {
   const { t } = useTranslation();
   const { apiUrl, appVersion, clock } = useServices();
   return (
-    <ScrollView contentContainerStyle={layout.scrollContent}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.scrollContent}>
       <Card>
         <ProfileHeader user={user} team={team} />
         <LabeledValue label={t('account.email')} value={user.email} />
       </Card>
+      <PasskeySection />
       <SectionHeading title={t('account.thisPhone')} />
       <Card>
         <LabeledValue label={t('account.reportTimeZone')} value={clock.getTimeZone()} />

@@ -3,6 +3,7 @@ import { codeRequestSchema } from '@rondalog/domain/auth.js';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PasskeySignIn } from '../components/account/PasskeySignIn.js';
 import { SignInLayout } from '../components/account/SignInLayout.js';
 import { FormTextField } from '../components/form/FormTextField.js';
 import { AppText } from '../components/ui/AppText.js';
@@ -41,6 +42,7 @@ export function SignInEmailScreen({ navigation }) {
       />
       <Button label={t('signIn.sendCode')} isBusy={requestCode.isPending} onPress={sendCode} />
       <Button variant="text" label={t('signIn.haveCode')} onPress={skipSending} />
+      <PasskeySignIn />
     </SignInLayout>
   );
 }

@@ -1,19 +1,25 @@
-import { getUtcOffset } from '@rondalog/domain/time.js';
+import { getUtcOffset, toLocalTimestamp } from '@rondalog/domain/time.js';
 
 /** Returns a clock that stands still until `setTime` or `advanceTime` is called. */
 export function createFakeClock() {
   let currentTimestamp = '2027-01-07T09:00:00.000+01:00';
   let currentTimeZone = 'Europe/Madrid';
+  const getWallClockMs = () =>
+    Date.parse(currentTimestamp.replace(getUtcOffset(currentTimestamp), 'Z'));
   return {
     getTimestamp: () => currentTimestamp,
     getTimeZone: () => currentTimeZone,
+    /** Uses the UTC offset of the current time. */
+    toLocalTimestamp(epochMs) {
+      return toLocalTimestamp(epochMs, (getWallClockMs() - Date.parse(currentTimestamp)) / 60_000);
+    },
     setTime(localTimestamp, timeZone = currentTimeZone) {
       currentTimestamp = localTimestamp;
       currentTimeZone = timeZone;
     },
     advanceTime(durationMs) {
       const utcOffset = getUtcOffset(currentTimestamp);
-      const wallClockMs = Date.parse(currentTimestamp.replace(utcOffset, 'Z')) + durationMs;
+      const wallClockMs = getWallClockMs() + durationMs;
       currentTimestamp = new Date(wallClockMs).toISOString().replace('Z', utcOffset);
     },
   };

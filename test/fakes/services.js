@@ -6,6 +6,7 @@ import { createFakeDisk } from './disk.js';
 import { createFakeFileStorage } from './fileStorage.js';
 import { createFakeImageResizer } from './imageResizer.js';
 import { createFakeNetworkStatus } from './networkStatus.js';
+import { createFakePasskeys } from './passkeys.js';
 import { createFakePhotoPicker } from './photoPicker.js';
 import { createFakePrinter } from './printer.js';
 import { createSqliteOpener } from './sqlite.js';
@@ -75,6 +76,7 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
     captureView: async () => disk.writeTemporaryFile(await createPng(), 'png'),
     printer: createFakePrinter(disk),
     sharing: createFakeSharing(),
+    passkeys: createFakePasskeys(),
     networkStatus,
     clock: createFakeClock(),
     locale: { getRegionCode: () => 'ES' },

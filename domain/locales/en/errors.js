@@ -17,6 +17,7 @@ export default {
   invalid_token: 'Your sign-in has expired.',
   too_many_codes: 'Too many codes were requested. Use the latest one, or wait 10 minutes.',
   too_many_attempts: 'Too many wrong codes were entered for this address. Try again tomorrow.',
+  too_many_requests: 'The server is busy. Try again in a minute.',
   sync_refusal: 'Some of your changes were not accepted. They are still on this phone.',
   sync_conflict: 'Some of your changes were not kept, because of a change on another phone.',
   discard_blocked: 'Work that is not sent yet uses this site or zone, so it cannot be discarded.',
@@ -27,6 +28,25 @@ export default {
   draft_deleted: 'This draft was deleted on another phone.',
   draft_incomplete: 'This draft is still downloading. It opens when the sync has finished.',
   inspection_missing: 'This inspection is no longer on this phone.',
+
+  duplicate_member: '{{name}} already has this address.',
+  duplicate_inactive_member:
+    '{{name}} has this address and is deactivated. Reactivate them on Team.',
+  duplicate_email: 'This address already has a Rondalog account, in this team or another.',
+  last_supervisor: 'The team needs one active supervisor. Make someone else a supervisor first.',
+
+  passkey_cancelled: 'The passkey prompt was cancelled.',
+  passkey_missing:
+    'This phone has no Rondalog passkey. Sign in with a code, then add one on Account.',
+  passkey_duplicate: 'This phone already has a passkey for your account.',
+  passkey_unavailable:
+    'To use passkeys, set up a screen lock and a password manager on this phone.',
+  passkey_failed:
+    'The phone could not complete the passkey prompt. Try again; emailed codes still work.',
+  passkey_limit: 'You have as many passkeys as are allowed. Remove one to add another.',
+  invalid_challenge: 'The passkey prompt was open for too long. Try again.',
+  invalid_credential: 'The server could not verify this passkey. Emailed codes still work.',
+  unknown_passkey: 'This passkey no longer works. Sign in with a code, or ask your supervisor.',
 
   app_outdated: 'It was saved by a newer version of Rondalog. Update the app to continue.',
   duplicate_name: '“{{name}}” already exists. Choose another name.',

@@ -9,11 +9,13 @@ import home from './home.js';
 import inspections from './inspections.js';
 import locations from './locations.js';
 import mail from './mail.js';
+import passkeys from './passkeys.js';
 import pdf from './pdf.js';
 import photos from './photos.js';
 import report from './report.js';
 import review from './review.js';
 import signIn from './signIn.js';
+import team from './team.js';
 import templates from './templates.js';
 import sync from './sync.js';
 import terms from './terms.js';
@@ -31,11 +33,13 @@ export default {
   inspections,
   locations,
   mail,
+  passkeys,
   pdf,
   photos,
   report,
   review,
   signIn,
+  team,
   templates,
   sync,
   terms,

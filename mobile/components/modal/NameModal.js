@@ -1,0 +1,100 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
+import { nameSchema } from '@rondalog/domain/text.js';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { z } from 'zod';
+
+import { formatError } from '../../format/errors.js';
+import { useUnsubmittedText } from '../../hooks/textFields.js';
+import { layout } from '../../styles/layout.js';
+import { FormTextField } from '../form/FormTextField.js';
+import { Button } from '../ui/Button.js';
+import { ButtonRow } from '../ui/ButtonRow.js';
+import { ModalCard } from './ModalCard.js';
+
+const resolver = zodResolver(z.object({ name: nameSchema }));
+
+function NameForm({
+  title,
+  initialName = '',
+  submitLabel,
+  storedName,
+  mutation,
+  toInput = (name) => name,
+  onSaved,
+  onClose,
+  children,
+  ...fieldProps
+}) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    resolver,
+    defaultValues: { name: storedName.text ?? initialName },
+  });
+
+  function discardAndClose() {
+    storedName.discardText();
+    onClose();
+  }
+
+  function finishSaving(result) {
+    discardAndClose();
+    onSaved?.(result);
+  }
+
+  function changeName(text) {
+    mutation.reset();
+    storedName.saveText(text);
+  }
+
+  const submitName = handleSubmit(({ name }) =>
+    mutation.mutate(toInput(name), { onSuccess: finishSaving }),
+  );
+
+  return (
+    <ModalCard title={title} onClose={onClose}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={layout.fitContent}
+        contentContainerStyle={layout.column}
+      >
+        <FormTextField
+          control={control}
+          name="name"
+          maxLength={MAX_NAME_LENGTH}
+          errorMessage={mutation.error && formatError(t, mutation.error)}
+          onChangeText={changeName}
+          onSubmitEditing={submitName}
+          autoCapitalize="words"
+          enterKeyHint="done"
+          autoFocus
+          {...fieldProps}
+        />
+        {children}
+      </ScrollView>
+      <ButtonRow>
+        <Button variant="outline" label={t('common.cancel')} onPress={discardAndClose} />
+        <Button
+          label={submitLabel ?? t('common.save')}
+          isBusy={mutation.isPending}
+          onPress={submitName}
+        />
+      </ButtonRow>
+    </ModalCard>
+  );
+}
+
+/**
+ * Asks for a name, runs `mutation` with it or with `toInput(name)`, and passes the result to the
+ * optional `onSaved`. Typed text is kept under `storageKey` until it is saved or cancelled.
+ * `children` go below the field, which takes any other props, such as `label`.
+ */
+export function NameModal({ storageKey, ...formProps }) {
+  const storedName = useUnsubmittedText(storageKey);
+  if (storedName.text === undefined) {
+    return null;
+  }
+  return <NameForm storedName={storedName} {...formProps} />;
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRenameMember } from '../../hooks/members.js';
+import { NameModal } from '../modal/NameModal.js';
+import { AppText } from '../ui/AppText.js';
+
+export function RenameMemberModal({ member, onClose }) {
+  const { t } = useTranslation();
+  const renameMember = useRenameMember(member);
+  return (
+    <NameModal
+      storageKey={`users/${member.id}`}
+      title={t('team.renameTitle')}
+      label={t('team.name')}
+      initialName={member.displayName}
+      autoCorrect={false}
+      mutation={renameMember}
+      onClose={onClose}
+    >
+      <AppText variant="secondary">{t('team.renameEffect')}</AppText>
+    </NameModal>
+  );
+}

@@ -1,0 +1,52 @@
+import { isLastSupervisor } from '@rondalog/domain/users.js';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { MemberAccessButton } from '../components/team/MemberAccessButton.js';
+import { MemberProfileCard } from '../components/team/MemberProfileCard.js';
+import { MemberRoleCard } from '../components/team/MemberRoleCard.js';
+import { RenameMemberModal } from '../components/team/RenameMemberModal.js';
+import { EmptyState } from '../components/ui/EmptyState.js';
+import { Notice } from '../components/ui/Notice.js';
+import { PendingScreen } from '../components/ui/PendingScreen.js';
+import { Screen } from '../components/ui/Screen.js';
+import { SectionHeading } from '../components/ui/SectionHeading.js';
+import { useMembers } from '../hooks/members.js';
+import { layout } from '../styles/layout.js';
+
+export function MemberScreen({ route }) {
+  const { userId, isNew = false } = route.params;
+  const { t } = useTranslation();
+  const members = useMembers();
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  if (!members.isSuccess) {
+    return <PendingScreen title={t('team.member')} query={members} />;
+  }
+  const member = members.data.find(({ id }) => id === userId);
+  // The phone drops its users when the server is restored from a backup.
+  if (!member) {
+    return (
+      <Screen title={t('team.member')}>
+        <EmptyState icon="person-outline" message={t('team.memberMissing')} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('team.member')} footer={<MemberAccessButton member={member} />}>
+      <ScrollView contentContainerStyle={layout.scrollContent}>
+        {isNew && member.active && (
+          <Notice tone="success" icon="mail-outline" message={t('team.added')} />
+        )}
+        {!member.active && (
+          <Notice tone="danger" icon="ban" message={t('team.deactivatedNotice')} />
+        )}
+        <MemberProfileCard member={member} onRename={() => setIsRenaming(true)} />
+        <SectionHeading title={t('team.role')} />
+        <MemberRoleCard member={member} isLastSupervisor={isLastSupervisor(member, members.data)} />
+      </ScrollView>
+      {isRenaming && <RenameMemberModal member={member} onClose={() => setIsRenaming(false)} />}
+    </Screen>
+  );
+}
