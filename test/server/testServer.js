@@ -2,6 +2,7 @@ import supertest from 'supertest';
 import { EntityManager } from 'typeorm';
 
 import { createApplication } from '../../server/src/application.js';
+import { SessionService } from '../../server/src/auth/session.service.js';
 import { parseServerConfig } from '../../server/src/config/config.js';
 // eslint-disable-next-line import/namespace -- The parser of this directory rejects decorators.
 import { MailService } from '../../server/src/mail/mail.service.js';
@@ -41,6 +42,7 @@ export async function startTestServer(environmentOverrides) {
   }
 
   return {
+    url,
     api,
     config,
     manager,
@@ -57,6 +59,8 @@ export async function startTestServer(environmentOverrides) {
     updateUser: ({ teamId, id }, changes) => manager.update(User, { teamId, id }, changes),
     fetchCode,
     signIn,
+    /** As signIn, without the mail and its limits. */
+    createSession: (user) => application.get(SessionService).createSession(user),
     signInToNewTeam: async () => signIn((await createTestTeam()).supervisor.email),
     /** Returns a client for the supervisor of a new team. */
     createTeamClient: async () =>

@@ -14,7 +14,7 @@ const sendOverHttp = axios.getAdapter('http');
 
 /** Starts the real server on PostgreSQL, inside the test's process, as a server for createSyncTeam. */
 export async function startRealServer() {
-  const { url, config, manager, smtpSink, close } = await startTestServer();
+  const { url, config, manager, smtpSink, createSession, close } = await startTestServer();
   const mediaDirectory = config.MEDIA_DIRECTORY;
 
   function writeRecords(teamId, recordsByType) {
@@ -28,6 +28,7 @@ export async function startRealServer() {
   return {
     apiUrl: url,
     manager,
+    createSession,
     close,
     // The headers are copied because the adapter changes them, and a request can be sent twice.
     httpAdapter: (request) =>

@@ -1,0 +1,174 @@
+// What must hold after the quiet period. These checks read the tables directly and share no rule
+// with the code under test.
+import { createHash } from 'node:crypto';
+
+import { expect } from 'vitest';
+
+const SERVER_TABLE_NAMES = {
+  sites: 'sites',
+  zones: 'zones',
+  templates: 'templates',
+  inspections: 'inspections',
+  answers: 'answers',
+  findings: 'findings',
+  actionPlans: 'action_plans',
+  photos: 'photos',
+};
+
+// Only a change of permissions, or a restore, can get an honest phone's record refused.
+const STEPS_THAT_CAUSE_REFUSALS = ['toggleRole', 'setActive', 'restoreBackup'];
+const PERMISSION_ERROR_CODES = [
+  'supervisor_required',
+  'close_forbidden',
+  'reopen_forbidden',
+  'not_reporter',
+  'not_inspector',
+];
+
+async function readServerRows({ server, team }) {
+  const tableNames = { ...SERVER_TABLE_NAMES, auditEvents: 'audit_events' };
+  const serverRows = {};
+  for (const [entityType, tableName] of Object.entries(tableNames)) {
+    const rows = await server.listRows(team, tableName);
+    serverRows[entityType] = new Map(rows.map((row) => [row.id, row]));
+  }
+  return serverRows;
+}
+
+function isVisible(user, entityType, row, serverRows) {
+  const inspectionId = { inspections: row.id, answers: row.inspectionId, photos: row.inspectionId }[
+    entityType
+  ];
+  return (
+    !inspectionId ||
+    user.role === 'supervisor' ||
+    serverRows.inspections.get(inspectionId).inspectorId === user.id
+  );
+}
+
+/** Returns the columns that both tables have, with SQLite's values converted to PostgreSQL's. */
+function pickSharedColumns(phoneRow, serverRow) {
+  const columns = {};
+  for (const [name, value] of Object.entries(phoneRow)) {
+    if (typeof serverRow[name] === 'boolean') {
+      columns[name] = value === 1;
+    } else if (name in serverRow) {
+      columns[name] = Array.isArray(serverRow[name]) ? JSON.parse(value) : value;
+    }
+  }
+  return columns;
+}
+
+async function expectPhoneToMatchServer(phone, serverRows) {
+  for (const entityType of Object.keys(SERVER_TABLE_NAMES)) {
+    const phoneRows = await phone.listRows(entityType);
+    const expectedIds = [...serverRows[entityType].values()]
+      .filter((row) => isVisible(phone.user, entityType, row, serverRows))
+      .map((row) => row.id);
+    expect(phoneRows.map((row) => row.id).sort(), `ids of ${entityType}`).toEqual(
+      expectedIds.sort(),
+    );
+    for (const phoneRow of phoneRows) {
+      const serverRow = serverRows[entityType].get(phoneRow.id);
+      expect(serverRow, entityType).toMatchObject(pickSharedColumns(phoneRow, serverRow));
+    }
+  }
+}
+
+async function expectNothingQueued(phone) {
+  for (const tableName of [...Object.keys(SERVER_TABLE_NAMES), 'auditEvents']) {
+    expect(await phone.listRows(`${tableName} WHERE syncState != 'synced'`), tableName).toEqual([]);
+  }
+  expect(await phone.listRows('uploads'), 'uploads').toEqual([]);
+}
+
+function expectSignedContentsStored({ ledger }, { inspections, auditEvents }) {
+  const storedContents = [
+    ...Array.from(inspections.values(), (inspection) => inspection.signedContent),
+    ...Array.from(auditEvents.values(), (event) => event.fieldChanges.signedContent?.newValue),
+  ];
+  for (const { inspectionId, signedContent } of ledger.signedContents) {
+    expect(inspections.get(inspectionId)?.status, 'a signed inspection').toBe('completed');
+    expect(storedContents.includes(signedContent), 'signed content is stored').toBe(true);
+  }
+}
+
+function isSigned(ledger, id) {
+  return ledger.signedContents.some(({ signedContent }) => signedContent.includes(id));
+}
+
+function listVersions(rows, id) {
+  return rows.filter((row) => row.id === id);
+}
+
+function expectFindingsStored({ ledger }, { findings }) {
+  for (const { id } of ledger.findings) {
+    const versions = listVersions(ledger.findings, id);
+    const isDeletable = !isSigned(ledger, id) && versions.every(({ status }) => status === 'open');
+    expect(findings.has(id), 'a finding is stored').toBe(true);
+    if (!isDeletable || versions.every(({ deletedAt }) => deletedAt === null)) {
+      expect(findings.get(id).deletedAt, 'deletedAt of a finding').toBeNull();
+    }
+  }
+}
+
+function expectPhotosStored({ server, team, ledger }, { photos }) {
+  for (const [id, sha256] of new Map(ledger.photos.map((photo) => [photo.id, photo.sha256]))) {
+    const isRemoved = listVersions(ledger.photos, id).some(({ deletedAt }) => deletedAt !== null);
+    // A signature undoes a removal, unless the user removed the only copy of the file.
+    if (isRemoved && !(isSigned(ledger, id) && photos.get(id)?.remotePath)) {
+      continue;
+    }
+    const fileHashes = server
+      .readMediaFiles(team, id)
+      .map((bytes) => createHash('sha256').update(bytes).digest('hex'));
+    expect(photos.get(id), 'a photo').toMatchObject({ deletedAt: null });
+    expect(fileHashes, 'files of a photo').toEqual([sha256 ?? photos.get(id).sha256]);
+  }
+}
+
+/** No edit is lost to an earlier one. Only a completion, a deletion or a close overrides time. */
+function expectLatestEditsStored({ ledger, refusals }, serverRows) {
+  const isFinal = (row) =>
+    row.deletedAt || row.closedBy || ['completed', 'closed'].includes(row.status);
+  for (const entityType of [
+    'sites',
+    'zones',
+    'inspections',
+    'answers',
+    'findings',
+    'actionPlans',
+  ]) {
+    for (const { id, inspectionId, updatedAt } of ledger[entityType]) {
+      const serverRow = serverRows[entityType].get(id);
+      const decidingRow =
+        entityType === 'answers' ? serverRows.inspections.get(inspectionId) : serverRow;
+      if (!isFinal(decidingRow) && !refusals.some(({ entityId }) => entityId === id)) {
+        expect(serverRow?.updatedAt >= updatedAt, `the latest edit of ${entityType}`).toBe(true);
+      }
+    }
+  }
+  for (const { id } of ledger.auditEvents) {
+    expect(serverRows.auditEvents.has(id), 'an AuditEvent is stored').toBe(true);
+  }
+}
+
+function expectOnlyJustifiedRefusals({ refusals }, history) {
+  const canBeRefused = history.some(({ type }) => STEPS_THAT_CAUSE_REFUSALS.includes(type));
+  for (const { errorCode, serverMessage } of refusals) {
+    expect(canBeRefused ? PERMISSION_ERROR_CODES : [], serverMessage).toContain(errorCode);
+  }
+}
+
+export async function expectInvariants(simulation, history) {
+  const serverRows = await readServerRows(simulation);
+  expectOnlyJustifiedRefusals(simulation, history);
+  for (const phone of simulation.phones) {
+    await expectNothingQueued(phone);
+    await expectPhoneToMatchServer(phone, serverRows);
+  }
+  expectSignedContentsStored(simulation, serverRows);
+  expectFindingsStored(simulation, serverRows);
+  expectPhotosStored(simulation, serverRows);
+  expectLatestEditsStored(simulation, serverRows);
+}
