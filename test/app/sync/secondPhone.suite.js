@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { renameLocation } from '../../../mobile/operations/locations.js';
+import { commitText } from '../../../mobile/operations/textFields.js';
 import { failWithNetworkError } from '../../fakes/httpAdapter.js';
 import { getBodyText, listEmbeddedJpegs } from '../../report/html.js';
-import { addFinding, addPhotos, getAnswerOwner, signDraft } from '../../scenarios.js';
+import { addFinding, addPhotos, getAnswerOwner, getTextField, signDraft } from '../../scenarios.js';
 import { openDrawerScreen, pressButton, signAndComplete, signIn } from '../support/actions.js';
 import { listPhotoFileUris, shareReport } from '../support/files.js';
 import { advanceTimers, runUntilIdle } from '../support/idle.js';
@@ -223,4 +225,39 @@ test('a report says that the inspector’s phone has not uploaded its photos', a
 
   expect(screen.getByText(/item 1\. Photos arrive once the phone that took/)).toBeOnTheScreen();
   expect(getButton('Share')).toBeDisabled();
+});
+
+describe('a colleague’s report', () => {
+  async function signDraftAndShareOnColleaguePhone(editAfterSigning) {
+    await signDraft(firstPhone.context, firstPhone.draft);
+    await editAfterSigning?.();
+    await syncPhones(firstPhone);
+    const phone = await addColleaguePhone(firstPhone, { role: 'supervisor' });
+    await launchReport(phone);
+    return shareReport(phone);
+  }
+
+  function renameSite(name) {
+    const { context, draft } = firstPhone;
+    return renameLocation(context, { entityType: 'sites', id: draft.siteId, name });
+  }
+
+  test('has the same text as on the inspector’s phone', async () => {
+    const ending = `${'a'.repeat(478)}🔥`;
+    const text = `gap < 5 mm & "loose"\n${ending}`;
+    await commitText(firstPhone.context, { field: getTextField(firstPhone.draft), text });
+    await renameSite('Almacén Nº 2 / Łódź');
+
+    const html = await signDraftAndShareOnColleaguePhone();
+
+    expect(html).toContain(`gap &lt; 5 mm &amp; &quot;loose&quot;\n${ending}`);
+    expect(html).toContain('Almacén Nº 2 / Łódź');
+  });
+
+  test('keeps the signed site name after the site is renamed', async () => {
+    const html = await signDraftAndShareOnColleaguePhone(() => renameSite('Plant South'));
+
+    expect(html).toContain('Plant North');
+    expect(html).not.toContain('Plant South');
+  });
 });
