@@ -41,7 +41,8 @@ const faults = fc.array(
 
 const step = fc.oneof(
   createStep(30, 'edit', { phoneIndex, edits: fc.array(edit, { minLength: 1, maxLength: 4 }) }),
-  createStep(22, 'sync', { phoneIndex, faults }),
+  createStep(20, 'sync', { phoneIndex, faults }),
+  createStep(4, 'editAgainDuringPush', { phoneIndex, edit }),
   createStep(5, 'syncConcurrently', { edits: fc.array(edit, { minLength: 4, maxLength: 4 }) }),
   createStep(3, 'killDuringEdit', { phoneIndex, edit, callCount: fc.nat(25) }),
   createStep(4, 'killDuringSync', { phoneIndex, callCount: fc.nat(120) }),

@@ -93,6 +93,12 @@ function expectSignedContentsStored({ ledger }, { inspections, auditEvents }) {
   }
 }
 
+function expectFirstCompletionsRetained({ ledger }, { inspections }) {
+  for (const [id, contentHash] of ledger.firstContentHashes) {
+    expect(inspections.get(id).contentHash, 'the first completion').toBe(contentHash);
+  }
+}
+
 function isSigned(ledger, id) {
   return ledger.signedContents.some(({ signedContent }) => signedContent.includes(id));
 }
@@ -162,6 +168,7 @@ function expectOnlyJustifiedRefusals({ refusals }, history) {
 
 export async function expectInvariants(simulation, history) {
   const serverRows = await readServerRows(simulation);
+  expectFirstCompletionsRetained(simulation, serverRows);
   expectOnlyJustifiedRefusals(simulation, history);
   for (const phone of simulation.phones) {
     await expectNothingQueued(phone);

@@ -13,7 +13,8 @@ const EDITED_TABLE_NAMES = [
 
 export function createLedger() {
   const tableNames = [...EDITED_TABLE_NAMES, 'photos', 'signedContents'];
-  return Object.fromEntries(tableNames.map((tableName) => [tableName, []]));
+  const rowsByTableName = Object.fromEntries(tableNames.map((tableName) => [tableName, []]));
+  return { ...rowsByTableName, firstContentHashes: new Map() };
 }
 
 export async function recordEdits(ledger, phone) {
@@ -24,4 +25,13 @@ export async function recordEdits(ledger, phone) {
     ...(await phone.listRows("photos WHERE syncState = 'local' OR uploadState != 'uploaded'")),
   );
   ledger.signedContents.push(...(await phone.listRows('signedContents')));
+}
+
+/** Notes the first completion of each inspection that the server holds. */
+export async function recordCompletions({ server, team, ledger }) {
+  for (const { id, contentHash } of await server.listRows(team, 'inspections')) {
+    if (contentHash && !ledger.firstContentHashes.has(id)) {
+      ledger.firstContentHashes.set(id, contentHash);
+    }
+  }
 }

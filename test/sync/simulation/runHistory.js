@@ -2,7 +2,7 @@ import { discardRefusedRecord } from '../../../mobile/sync/refusals.js';
 import { retryUploads } from '../../../mobile/sync/uploads.js';
 import { buildItems, buildTeam, buildTemplate, buildUser } from '../../builders.js';
 import { INITIAL_ROLES, PHONE_USER_INDEXES } from './history.js';
-import { createLedger } from './ledger.js';
+import { createLedger, recordCompletions } from './ledger.js';
 import { SimulatedPhone } from './phone.js';
 import { STEPS } from './steps.js';
 
@@ -64,6 +64,7 @@ export async function runHistory(server, history) {
   const simulation = await createSimulation(server);
   for (const step of history) {
     await STEPS[step.type](simulation, { ...step, phone: simulation.phones[step.phoneIndex] });
+    await recordCompletions(simulation);
   }
 
   simulation.phones.forEach((phone) =>

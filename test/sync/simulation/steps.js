@@ -3,7 +3,10 @@ import { AppError } from '../../../mobile/errors.js';
 import { EDITS } from './edits.js';
 import { recordEdits } from './ledger.js';
 
-export async function applyEdit({ ledger }, phone, { name, choice }) {
+// Divisible by every row count up to 10, so the choice selects the same row with another value.
+const SAME_ROW_CHOICE_OFFSET = 2520;
+
+async function applyEdit({ ledger }, phone, { name, choice }) {
   try {
     await EDITS[name](phone.session, choice);
   } catch (error) {
@@ -51,6 +54,12 @@ export const STEPS = {
     phone.interceptors = [];
   },
 
+  async editAgainDuringPush(simulation, { phone, edit }) {
+    await applyEdit(simulation, phone, edit);
+    const secondEdit = { ...edit, choice: edit.choice + SAME_ROW_CHOICE_OFFSET };
+    await STEPS.sync(simulation, { phone, faults: [{ name: 'edit', edit: secondEdit }] });
+  },
+
   async syncConcurrently(simulation, { edits }) {
     for (const [index, phone] of simulation.phones.entries()) {
       await applyEdit(simulation, phone, edits[index]);
@@ -90,7 +99,8 @@ export const STEPS = {
     simulation.backup = await simulation.server.createBackup();
   },
 
-  async restoreBackup({ server, backup, users, delayedRequests }) {
+  async restoreBackup({ server, backup, users, delayedRequests, ledger }) {
+    ledger.firstContentHashes.clear();
     // No request stays in flight while the server is down.
     delayedRequests.splice(0);
     await server.restoreBackup(backup);
