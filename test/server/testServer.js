@@ -4,6 +4,7 @@ import { EntityManager } from 'typeorm';
 import { vi } from 'vitest';
 
 import { createApplication } from '../../server/src/application.js';
+import { SessionService } from '../../server/src/auth/session.service.js';
 import { parseServerConfig } from '../../server/src/config/config.js';
 import { User } from '../../server/src/team/team.entities.js';
 import { createTeam, createUser } from '../../server/src/team/teams.js';
@@ -62,6 +63,8 @@ export async function startTestServer(environmentOverrides) {
     updateUser: ({ teamId, id }, changes) => manager.update(User, { teamId, id }, changes),
     fetchCode,
     signIn,
+    /** As signIn, without the mail and its limits. */
+    createSession: (user) => application.get(SessionService).createSession(user),
     signInToNewTeam: async () => signIn((await createTestTeam()).supervisor.email),
     /** Returns a client for the supervisor of a new team. */
     createTeamClient: async () =>
