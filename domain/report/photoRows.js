@@ -60,9 +60,13 @@ export function labelPhotos({ t }, photos, ownerLabel) {
 }
 
 /** Returns one block for each row of the `photos` of labelPhotos, all of the same height. */
-export function renderLabeledPhotoRows(formatter, photos) {
+export function renderLabeledPhotoRows(
+  formatter,
+  photos,
+  minRowAspectRatio = MIN_ROW_ASPECT_RATIO,
+) {
   const rows = splitIntoRows(photos);
-  const rowAspectRatio = Math.max(MIN_ROW_ASPECT_RATIO, ...rows.map(getRowAspectRatio));
+  const rowAspectRatio = Math.max(minRowAspectRatio, ...rows.map(getRowAspectRatio));
 
   function renderPhoto(photo) {
     const aspectRatio = getFrameAspectRatio(photo);

@@ -28,7 +28,7 @@ export default {
     author: 'Prepared by',
     lastSync: 'Last synced',
     neverSynced: 'Not yet. Plans and photos from other phones may be missing.',
-    overdueCount: 'Of these, overdue',
+    overdueCount: 'Overdue',
     disclaimer:
       'This is not a signed inspection report, and it changes none. It shows the findings as they stood at the time above. “Done” means that the work is finished; “Closed” means that a supervisor has accepted it.',
     overview: 'Overview',

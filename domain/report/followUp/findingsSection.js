@@ -3,6 +3,9 @@ import { html } from '../markup.js';
 import { labelPhotos, renderLabeledPhotoRows } from '../photoRows.js';
 import { renderOverdueBadge, renderStatusBadge } from './badges.js';
 
+// Rows are lower than the signed report's, so that two typical findings fit on a page.
+const MIN_ROW_ASPECT_RATIO = 4;
+
 function renderOrigin({ t, formatTime }, finding) {
   return renderDetailList([
     [t('terms.site'), finding.siteName],
@@ -46,17 +49,18 @@ function renderClosure({ t, formatTime }, { status, closureNotes, closerName, cl
 /** Before and after photos share their rows, so that a pair is side by side. */
 function renderPhotos(formatter, { findingNumber, beforePhotos, afterPhotos }) {
   const { t } = formatter;
-  return renderLabeledPhotoRows(formatter, [
+  const photos = [
     ...labelPhotos(formatter, beforePhotos, t('followUp.pdf.before', { findingNumber })),
     ...labelPhotos(formatter, afterPhotos, t('followUp.pdf.after', { findingNumber })),
-  ]);
+  ];
+  return renderLabeledPhotoRows(formatter, photos, MIN_ROW_ASPECT_RATIO);
 }
 
 function renderFinding(formatter, finding) {
   const { t } = formatter;
   const { findingNumber, severity } = finding;
   const label = t('followUp.pdf.findingNumber', { findingNumber });
-  const unsentNote = html`<p class="note caution">${t('followUp.pdf.unsent')}</p>`;
+  const unsentNote = html`<p class="caution">${t('followUp.pdf.unsent')}</p>`;
   const body = html`<div class="columns heading">
       <h3><span class="badge">${label} · ${t(`terms.severity.${severity}`)}</span></h3>
       <p>${renderOverdueBadge(formatter, finding)} ${renderStatusBadge(formatter, finding)}</p>

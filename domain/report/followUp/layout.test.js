@@ -57,7 +57,7 @@ describe('summary', () => {
   test('counts the findings by status, and those that are overdue', () => {
     const text = renderText({}, { dueDate: '2027-01-01' }, { status: 'closed' });
 
-    expect(text).toContain('2 Open 0 In progress 0 Done 1 Closed 1 Of these, overdue');
+    expect(text).toContain('2 Open 0 In progress 0 Done 1 Closed 1 Overdue');
   });
 
   test('warns that data may be missing before the first sync has finished', () => {

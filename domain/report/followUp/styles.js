@@ -7,7 +7,7 @@ export const FOLLOW_UP_STYLES = `
 
 header.columns { border-bottom: 4px double var(--text); }
 .team-name, h2 { color: var(--text); }
-dt { width: 7.8rem; }
+.counts li:last-child { margin-left: 12px; }
 .disclaimer { margin-top: 12px; }
 
 .status { display: inline-block; padding: 0 8px; border: 1px solid; border-radius: 1rem; color: var(--accent); background: var(--tint); font-size: 0.88rem; font-weight: 700; }
@@ -16,9 +16,15 @@ dt { width: 7.8rem; }
 
 .description { margin-bottom: 3px; }
 .stage { margin-top: 7px; padding-top: 5px; border-top: 1px solid var(--border); }
-.caution { color: #92400e; font-weight: 500; }
+.caution { margin-top: 7px; color: #92400e; font-weight: 500; }
 
+@media print, (min-width: 561px) {
+  .finding dt, .note-label { width: 8.6rem; }
+  .note { margin: 0; padding: 2px 0 2px 8.6rem; }
+  .note-label { float: left; margin: 1px 0 0 -8.6rem; font-size: 0.92rem; font-weight: 400; }
+}
 @media screen and (max-width: 560px) {
+  .counts li:last-child { margin-left: 0; }
   .status-column { display: flex; flex: auto; flex-wrap: wrap; align-items: baseline; gap: 2px 8px; padding: 4px 0 0; text-align: left; }
 }
 `;
