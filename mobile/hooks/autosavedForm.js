@@ -7,14 +7,16 @@ import { useAutosave } from './mutations.js';
 import { invalidateDatabaseQueries } from './queries.js';
 
 /**
- * Returns `saveFields(fields, onSuccess?)`, which runs `operation(session, { ...target, fields })`
- * as useAutosave does. A failed save runs again when the screen is left, unless `forgetFailure` is
- * called first.
+ * Returns `saveFields(fields, onSuccess?)`, which runs `operation` as useAutosave does, with the
+ * input `{ ...target, fields, signal }`. The next save under `saveKey` aborts `signal`, so that
+ * typing builds no queue of writes on slow storage. A failed save runs again when the screen is
+ * left, unless `forgetFailure` is called first.
  */
 export function useAutosavedForm(saveKey, operation, target) {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const { clearError } = useFeedback();
+  const latestSaveRef = useRef(null);
   const failedInputRef = useRef(null);
   const { save } = useAutosave(saveKey, async (session, input) => {
     await operation(session, input);
@@ -23,8 +25,17 @@ export function useAutosavedForm(saveKey, operation, target) {
     }
   });
 
+  /** Returns the AbortSignal of the save that replaces it. */
+  function supersedeLatestSave() {
+    if (latestSaveRef.current?.saveKey === saveKey) {
+      latestSaveRef.current.controller.abort();
+    }
+    latestSaveRef.current = { saveKey, controller: new AbortController() };
+    return latestSaveRef.current.controller.signal;
+  }
+
   function saveFields(fields, onSuccess) {
-    const input = { ...target, fields };
+    const input = { ...target, fields, signal: supersedeLatestSave() };
     function keepFailedInput() {
       failedInputRef.current = input;
     }

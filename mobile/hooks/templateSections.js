@@ -38,7 +38,7 @@ export function useMoveSection(target) {
   return useMoveOperation(moveSection, target);
 }
 
-/** Takes a section of the draft `templateId`, and asks first. */
+/** Takes a section of the draft `templateId`, and asks first. The result is true if it was deleted. */
 export function useDeleteSection(templateId) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
@@ -55,5 +55,6 @@ export function useDeleteSection(templateId) {
     if (isConfirmed) {
       await deleteSection(session, { templateId, sectionId: section.id });
     }
+    return isConfirmed;
   });
 }

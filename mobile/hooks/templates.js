@@ -73,7 +73,7 @@ export function useDiscardTemplateDraft() {
       (await requestConfirmation({
         title: t('templates.discardTitle'),
         message: t('templates.discardMessage'),
-        confirmLabel: t('templates.discard'),
+        confirmLabel: t('common.discard'),
         cancelLabel: t('templates.keepEditing'),
         isDestructive: true,
       }));

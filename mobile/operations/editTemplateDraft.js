@@ -22,37 +22,40 @@ import {
 } from '../database/templateDraftSections.js';
 import { AppError } from '../errors.js';
 
-function editDraft({ database }, templateId, callback) {
+/** Writes nothing if the optional AbortSignal `signal` is aborted while the edit is queued. */
+function editDraft({ database }, { templateId, signal }, callback) {
   return database.transact(async (transaction) => {
-    await callback(transaction);
-    await markDraftEdited(transaction, templateId);
+    if (!signal?.aborted) {
+      await callback(transaction);
+      await markDraftEdited(transaction, templateId);
+    }
   });
 }
 
 /** `fields` is `{ name, type }`. */
-export function saveTemplateDetails(context, { templateId, fields }) {
-  return editDraft(context, templateId, (transaction) =>
+export function saveTemplateDetails(context, { templateId, fields, signal }) {
+  return editDraft(context, { templateId, signal }, (transaction) =>
     updateDraftDetails(transaction, templateId, fields),
   );
 }
 
 /** Renames the section to `fields.name`, or appends it. */
-export function saveSection(context, { templateId, sectionId, fields }) {
-  return editDraft(context, templateId, async (transaction) => {
+export function saveSection(context, { templateId, sectionId, fields, signal }) {
+  return editDraft(context, { templateId, signal }, async (transaction) => {
     await appendDraftSection(transaction, templateId, sectionId);
     await updateDraftSectionName(transaction, sectionId, fields.name);
   });
 }
 
 export function moveSection(context, { templateId, sectionId, targetIndex }) {
-  return editDraft(context, templateId, async (transaction) => {
+  return editDraft(context, { templateId }, async (transaction) => {
     const sections = await listDraftSections(transaction, templateId);
     await updateDraftSectionOrder(transaction, getOrderChanges(sections, sectionId, targetIndex));
   });
 }
 
 export function deleteSection(context, { templateId, sectionId }) {
-  return editDraft(context, templateId, (transaction) =>
+  return editDraft(context, { templateId }, (transaction) =>
     deleteDraftSection(transaction, sectionId),
   );
 }
@@ -74,8 +77,8 @@ async function appendItem(transaction, { templateId, sectionId, itemId, fields }
  * Stores the `fields` (`{ text, guidance, required, photoRequired }`) of the item `itemId`. If it is
  * new, it is appended to the section `sectionId`.
  */
-export function saveItem(context, { templateId, sectionId, itemId, fields }) {
-  return editDraft(context, templateId, async (transaction) => {
+export function saveItem(context, { templateId, sectionId, itemId, fields, signal }) {
+  return editDraft(context, { templateId, signal }, async (transaction) => {
     const item = await getDraftItem(transaction, templateId, itemId);
     if (item) {
       await upsertDraftItem(transaction, templateId, { ...item, ...fields });
@@ -87,7 +90,7 @@ export function saveItem(context, { templateId, sectionId, itemId, fields }) {
 
 /** Moves the item to `targetIndex` in the section `sectionId`, which can be its own. */
 export function moveItem(context, { templateId, itemId, sectionId, targetIndex }) {
-  return editDraft(context, templateId, async (transaction) => {
+  return editDraft(context, { templateId }, async (transaction) => {
     const siblings = await listDraftItemOrder(transaction, sectionId);
     const orderChanges = getOrderChanges(siblings, itemId, targetIndex);
     await updateDraftItemOrder(transaction, { templateId, sectionId, orderChanges });
@@ -95,7 +98,7 @@ export function moveItem(context, { templateId, itemId, sectionId, targetIndex }
 }
 
 export function deleteItem(context, { templateId, itemId }) {
-  return editDraft(context, templateId, (transaction) =>
+  return editDraft(context, { templateId }, (transaction) =>
     deleteDraftItem(transaction, templateId, itemId),
   );
 }

@@ -10,6 +10,7 @@ import { Notice } from '../components/ui/Notice.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
 import { formatItemLimit, formatSectionName } from '../format/templates.js';
+import { joinParts } from '../format/text.js';
 import { useNewItemEditor } from '../hooks/templateItems.js';
 import { useSectionSummary } from '../hooks/templateSections.js';
 
@@ -24,7 +25,10 @@ function NewItemEditor({ target, summary: { section, templateItemCount } }) {
   return (
     <Screen
       title={t('templates.items.new')}
-      subtitle={section && formatSectionName(t, section)}
+      subtitle={joinParts(
+        section ? formatSectionName(t, section) : t('templates.sections.new'),
+        addedItems.length > 0 && t('templates.items.addedCount', { count: addedItems.length }),
+      )}
       footer={
         <>
           <DisabledReason reason={limitMessage} />
@@ -40,16 +44,6 @@ function NewItemEditor({ target, summary: { section, templateItemCount } }) {
       }
     >
       <FormScrollView>
-        {addedItems.length > 0 && (
-          <Notice
-            tone="success"
-            icon="checkmark-circle"
-            message={t('templates.items.added', {
-              count: addedItems.length,
-              text: addedItems.at(-1).text,
-            })}
-          />
-        )}
         <ItemFields
           control={editor.form.control}
           onChange={editor.saveChanges}
@@ -58,6 +52,15 @@ function NewItemEditor({ target, summary: { section, templateItemCount } }) {
           enterKeyHint="next"
           autoFocus
         />
+        {addedItems.length > 0 && (
+          <Notice
+            tone="success"
+            icon="checkmark-circle"
+            message={t('templates.items.added', {
+              text: addedItems.at(-1).text,
+            })}
+          />
+        )}
       </FormScrollView>
     </Screen>
   );

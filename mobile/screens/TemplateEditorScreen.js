@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { SectionMovePicker } from '../components/template/MovePickers.js';
 import { OutlineList } from '../components/template/OutlineList.js';
 import { SectionCard } from '../components/template/SectionCard.js';
 import { TemplateDetailsFields } from '../components/template/TemplateDetailsFields.js';
@@ -54,6 +55,7 @@ function TemplateEditor({ navigation, target, draft }) {
         target={target}
         records={draft.sections}
         CardComponent={SectionCard}
+        MovePickerComponent={SectionMovePicker}
         header={
           <>
             <TemplateProblems templateId={templateId} problems={editor.problems} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { ItemCard } from '../components/template/ItemCard.js';
+import { ItemMovePicker } from '../components/template/MovePickers.js';
 import { OutlineList } from '../components/template/OutlineList.js';
 import { SectionNameField } from '../components/template/SectionNameField.js';
 import { AppText } from '../components/ui/AppText.js';
@@ -12,18 +13,25 @@ import { Screen } from '../components/ui/Screen.js';
 import { SectionHeading } from '../components/ui/SectionHeading.js';
 import { formatItemLimit } from '../format/templates.js';
 import { useCloseScreen } from '../hooks/navigation.js';
-import { useSectionForm } from '../hooks/templateSections.js';
+import { useDeleteSection, useSectionForm } from '../hooks/templateSections.js';
 
 /** The route's params are `{ templateId, sectionId }`. An unknown `sectionId` is a new section. */
 export function TemplateSectionScreen({ navigation, route: { params: target } }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const form = useSectionForm(target);
+  const deleteSection = useDeleteSection(target.templateId);
   if (!form.data) {
     return <PendingScreen title={t('templates.sections.label')} query={form} />;
   }
   const { section, otherSections, items, templateItemCount } = form.data;
   const limitMessage = formatItemLimit(t, templateItemCount);
+
+  function finishDeleting(isDeleted) {
+    if (isDeleted) {
+      closeScreen();
+    }
+  }
 
   return (
     <Screen
@@ -39,7 +47,6 @@ export function TemplateSectionScreen({ navigation, route: { params: target } })
           <ButtonRow>
             <Button variant="outline" label={t('common.done')} onPress={closeScreen} />
             <Button
-              icon="add"
               label={t('templates.items.add')}
               disabled={limitMessage !== null}
               onPress={() => navigation.navigate('NewTemplateItem', target)}
@@ -52,6 +59,7 @@ export function TemplateSectionScreen({ navigation, route: { params: target } })
         target={target}
         records={items}
         CardComponent={ItemCard}
+        MovePickerComponent={ItemMovePicker}
         header={
           <>
             <SectionNameField target={target} section={section} otherSections={otherSections} />
@@ -59,6 +67,17 @@ export function TemplateSectionScreen({ navigation, route: { params: target } })
           </>
         }
         emptyState={<AppText variant="secondary">{t('templates.items.empty')}</AppText>}
+        ListFooterComponent={
+          section && (
+            <Button
+              variant="text"
+              tone="danger"
+              icon="trash-outline"
+              label={t('templates.sections.delete')}
+              onPress={() => deleteSection.mutate(section, { onSuccess: finishDeleting })}
+            />
+          )
+        }
       />
     </Screen>
   );

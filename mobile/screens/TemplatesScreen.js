@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '../components/form/SearchField.js';
+import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
+import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { TemplateCard } from '../components/template/TemplateCard.js';
 import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
@@ -18,6 +20,7 @@ export function TemplatesScreen() {
   return (
     <Screen
       title={t('templates.title')}
+      headerAccessory={<SyncChip />}
       footer={
         <Button icon="add" label={t('templates.new')} onPress={() => createTemplate.mutate()} />
       }
@@ -34,7 +37,9 @@ export function TemplatesScreen() {
         renderItem={({ item }) => <TemplateCard template={item} />}
         emptyState={
           searchQuery === '' ? (
-            <EmptyState icon="list-outline" message={t('templates.empty')} />
+            <FirstSyncGate>
+              <EmptyState icon="list-outline" message={t('templates.empty')} />
+            </FirstSyncGate>
           ) : (
             <EmptyState icon="search-outline" message={t('common.noMatches')} />
           )

@@ -12,11 +12,15 @@ import { Icon } from '../ui/Icon.js';
 import { Touchable } from '../ui/Touchable.js';
 import { ModalCard } from './ModalCard.js';
 
+function getOptionText(option) {
+  return [option.label, option.description].filter(Boolean).join(', ');
+}
+
 function PickerOption({ option, isSelected, onPress }) {
   return (
     <Touchable
       role="radio"
-      aria-label={[option.label, option.description].filter(Boolean).join(', ')}
+      aria-label={getOptionText(option)}
       aria-checked={isSelected}
       onPress={onPress}
       style={[layout.row, styles.option, isSelected && styles.selectedOption]}
@@ -50,7 +54,7 @@ export function PickerModal({ title, options, value, onSelect, onClose }) {
         <SearchField label={t('common.search')} value={searchQuery} onChangeText={setSearchQuery} />
       )}
       <FlatList
-        data={options.filter((option) => matchesSearchQuery(option.label, searchQuery))}
+        data={options.filter((option) => matchesSearchQuery(getOptionText(option), searchQuery))}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item: option }) => (
           <PickerOption

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getItemProblemCode } from '@rondalog/domain/templateDrafts.js';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,31 +10,19 @@ import { useDeleteItem, useMoveItem } from '../../hooks/templateItems.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../ui/AppText.js';
 import { NumberBadge } from '../ui/NumberBadge.js';
-import { ItemMovePicker } from './MovePickers.js';
 import { OutlineActions, OutlineCard } from './OutlineCard.js';
 
-function ItemActions({ target: { templateId, sectionId }, item, index, isLast }) {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+function ItemActions({ target: { templateId, sectionId }, item, index, isLast, onMove }) {
   const moveItem = useMoveItem({ templateId, itemId: item.id });
   const deleteItem = useDeleteItem(templateId);
   return (
-    <>
-      <OutlineActions
-        isFirst={index === 0}
-        isLast={isLast}
-        onStep={(offset) => moveItem.mutate({ sectionId, targetIndex: index + offset })}
-        onMove={() => setIsPickerOpen(true)}
-        onDelete={() => deleteItem.mutate(item)}
-      />
-      {isPickerOpen && (
-        <ItemMovePicker
-          templateId={templateId}
-          item={item}
-          onSelect={moveItem.mutate}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
+    <OutlineActions
+      isFirst={index === 0}
+      isLast={isLast}
+      onStep={(offset) => moveItem.mutate({ sectionId, targetIndex: index + offset })}
+      onMove={() => onMove(item)}
+      onDelete={() => deleteItem.mutate(item)}
+    />
   );
 }
 
@@ -46,6 +34,7 @@ export const ItemCard = memo(function ItemCard({
   isLast,
   isExpanded,
   onExpand,
+  onMove,
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -55,7 +44,9 @@ export const ItemCard = memo(function ItemCard({
     <OutlineCard
       label={t('checklist.item', { number: item.number })}
       actions={
-        isExpanded && <ItemActions target={target} item={item} index={index} isLast={isLast} />
+        isExpanded && (
+          <ItemActions target={target} item={item} index={index} isLast={isLast} onMove={onMove} />
+        )
       }
       onOpen={() =>
         navigation.navigate('TemplateItem', { templateId: target.templateId, itemId: item.id })
@@ -65,7 +56,9 @@ export const ItemCard = memo(function ItemCard({
       <View style={layout.textColumn}>
         <View style={layout.row}>
           <NumberBadge number={item.number} />
-          <AppText variant="heading">{formatItemText(t, item)}</AppText>
+          <AppText variant="heading" numberOfLines={5}>
+            {formatItemText(t, item)}
+          </AppText>
         </View>
         {item.guidance !== '' && (
           <AppText variant="secondary" numberOfLines={2}>

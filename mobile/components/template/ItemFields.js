@@ -2,7 +2,7 @@ import { MAX_ITEM_TEXT_LENGTH, MAX_LONG_TEXT_LENGTH } from '@rondalog/domain/lim
 import { useTranslation } from 'react-i18next';
 
 import { layout } from '../../styles/layout.js';
-import { FormSwitch } from '../form/FormSwitch.js';
+import { FormCheckbox } from '../form/FormCheckbox.js';
 import { FormTextField } from '../form/FormTextField.js';
 import { Card } from '../ui/Card.js';
 
@@ -24,14 +24,14 @@ export function ItemFields({ control, onChange, ...textInputProps }) {
         multiline
         {...textInputProps}
       />
-      <FormSwitch
+      <FormCheckbox
         control={control}
         name="required"
         label={t('checklist.required')}
         hint={t('templates.items.requiredHint')}
         onChange={onChange}
       />
-      <FormSwitch
+      <FormCheckbox
         control={control}
         name="photoRequired"
         label={t('templates.items.photoRequired')}

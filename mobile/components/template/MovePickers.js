@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { formatItemText, formatSectionName } from '../../format/templates.js';
 import { joinParts } from '../../format/text.js';
-import { useSectionsWithItems } from '../../hooks/templateSections.js';
+import { useMoveItem } from '../../hooks/templateItems.js';
+import { useMoveSection, useSectionsWithItems } from '../../hooks/templateSections.js';
 import { PickerModal } from '../modal/PickerModal.js';
 import { QueryState } from '../ui/QueryState.js';
 
-/** `listOptions(sections)` returns `{ label, destination, isCurrent }` objects. */
+/** `listOptions(sections)` returns `{ label, description?, destination, isCurrent }` objects. */
 function MovePicker({ templateId, title, listOptions, onSelect, onClose }) {
   const sections = useSectionsWithItems(templateId);
   if (!sections.data) {
@@ -25,15 +26,15 @@ function MovePicker({ templateId, title, listOptions, onSelect, onClose }) {
   );
 }
 
-/** Calls `onSelect({ targetIndex })`. */
-export function SectionMovePicker({ section, ...pickerProps }) {
+export function SectionMovePicker({ templateId, record: section, onClose }) {
   const { t } = useTranslation();
+  const moveSection = useMoveSection({ templateId, sectionId: section.id });
 
   function listOptions(sections) {
     return listMoveTargets(sections, section.id).map(
       ({ targetIndex, previousSibling, isCurrent }) => ({
         label: previousSibling
-          ? t('templates.after', { name: formatSectionName(t, previousSibling) })
+          ? t('templates.sections.after', { name: formatSectionName(t, previousSibling) })
           : t('templates.sections.first'),
         destination: { targetIndex },
         isCurrent,
@@ -42,29 +43,39 @@ export function SectionMovePicker({ section, ...pickerProps }) {
   }
 
   const title = t('templates.sections.move', { number: section.number });
-  return <MovePicker title={title} listOptions={listOptions} {...pickerProps} />;
+  return (
+    <MovePicker
+      title={title}
+      listOptions={listOptions}
+      templateId={templateId}
+      onSelect={moveSection.mutate}
+      onClose={onClose}
+    />
+  );
 }
 
 /** A section's first and last positions carry its name, so that a search for that finds both. */
-function formatItemTarget(t, section, { previousSibling, isLast }) {
+function describeItemTarget(t, section, { previousSibling, isLast }) {
   const name = formatSectionName(t, section);
   if (!previousSibling) {
-    return t('templates.startOf', { name });
+    return { label: t('templates.items.startOf', { name }) };
   }
-  const label = t('templates.after', {
-    name: joinParts(previousSibling.number, formatItemText(t, previousSibling)),
-  });
-  return isLast ? t('templates.endOf', { position: label, name }) : label;
+  const label = t('templates.items.after', { number: previousSibling.number });
+  return {
+    label: isLast ? joinParts(label, t('templates.items.endOf', { name })) : label,
+    description: formatItemText(t, previousSibling),
+  };
 }
 
-/** Offers every position in every section, and calls `onSelect({ sectionId, targetIndex })`. */
-export function ItemMovePicker({ item, ...pickerProps }) {
+/** Offers every position in every section. */
+export function ItemMovePicker({ templateId, record: item, onClose }) {
   const { t } = useTranslation();
+  const moveItem = useMoveItem({ templateId, itemId: item.id });
 
   function listOptions(sections) {
     return sections.flatMap((section) =>
       listMoveTargets(section.items, item.id).map((moveTarget) => ({
-        label: formatItemTarget(t, section, moveTarget),
+        ...describeItemTarget(t, section, moveTarget),
         destination: { sectionId: section.id, targetIndex: moveTarget.targetIndex },
         isCurrent: moveTarget.isCurrent,
       })),
@@ -72,5 +83,13 @@ export function ItemMovePicker({ item, ...pickerProps }) {
   }
 
   const title = t('templates.items.move', { number: item.number });
-  return <MovePicker title={title} listOptions={listOptions} {...pickerProps} />;
+  return (
+    <MovePicker
+      title={title}
+      listOptions={listOptions}
+      templateId={templateId}
+      onSelect={moveItem.mutate}
+      onClose={onClose}
+    />
+  );
 }

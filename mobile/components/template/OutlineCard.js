@@ -21,7 +21,7 @@ export function OutlineCard({ label, actions, onOpen, onToggle, children }) {
           {children}
         </Touchable>
         <IconButton
-          icon={actions ? 'chevron-up' : 'ellipsis-vertical'}
+          icon={actions ? 'close' : 'ellipsis-vertical'}
           tone="neutral"
           label={t('templates.actionsFor', { name: label })}
           aria-expanded={Boolean(actions)}

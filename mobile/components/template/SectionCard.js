@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,33 +7,23 @@ import { formatItemText, formatSectionName } from '../../format/templates.js';
 import { joinParts } from '../../format/text.js';
 import { useDeleteSection, useMoveSection } from '../../hooks/templateSections.js';
 import { layout } from '../../styles/layout.js';
+import { sizes } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
-import { SectionMovePicker } from './MovePickers.js';
+import { Icon } from '../ui/Icon.js';
 import { OutlineActions, OutlineCard } from './OutlineCard.js';
 
-function SectionActions({ templateId, section, index, isLast }) {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+function SectionActions({ templateId, section, index, isLast, onMove }) {
   const moveSection = useMoveSection({ templateId, sectionId: section.id });
   const deleteSection = useDeleteSection(templateId);
   return (
-    <>
-      <OutlineActions
-        isFirst={index === 0}
-        isLast={isLast}
-        canMove={index > 0 || !isLast}
-        onStep={(offset) => moveSection.mutate({ targetIndex: index + offset })}
-        onMove={() => setIsPickerOpen(true)}
-        onDelete={() => deleteSection.mutate(section)}
-      />
-      {isPickerOpen && (
-        <SectionMovePicker
-          templateId={templateId}
-          section={section}
-          onSelect={moveSection.mutate}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
-    </>
+    <OutlineActions
+      isFirst={index === 0}
+      isLast={isLast}
+      canMove={index > 0 || !isLast}
+      onStep={(offset) => moveSection.mutate({ targetIndex: index + offset })}
+      onMove={() => onMove(section)}
+      onDelete={() => deleteSection.mutate(section)}
+    />
   );
 }
 
@@ -45,6 +35,7 @@ export const SectionCard = memo(function SectionCard({
   isLast,
   isExpanded,
   onExpand,
+  onMove,
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,7 +47,13 @@ export const SectionCard = memo(function SectionCard({
       label={label}
       actions={
         isExpanded && (
-          <SectionActions templateId={templateId} section={section} index={index} isLast={isLast} />
+          <SectionActions
+            templateId={templateId}
+            section={section}
+            index={index}
+            isLast={isLast}
+            onMove={onMove}
+          />
         )
       }
       onOpen={() => navigation.navigate('TemplateSection', { templateId, sectionId: section.id })}
@@ -64,14 +61,17 @@ export const SectionCard = memo(function SectionCard({
     >
       <View style={layout.textColumn}>
         <AppText variant="heading">{formatSectionName(t, section)}</AppText>
-        <AppText variant="label" tone="neutral">
-          {t('templates.items.count', { count: section.itemCount })}
-        </AppText>
         {section.previewTexts.map((text, itemIndex) => (
           <AppText key={itemIndex} variant="secondary" numberOfLines={1} aria-hidden>
             {joinParts(section.firstItemNumber + itemIndex, formatItemText(t, { text }))}
           </AppText>
         ))}
+        <View style={layout.row}>
+          <AppText variant="label" tone="primary">
+            {t('templates.sections.editItems', { count: section.itemCount })}
+          </AppText>
+          <Icon name="chevron-forward" size={sizes.smallIcon} tone="primary" />
+        </View>
       </View>
     </OutlineCard>
   );

@@ -83,7 +83,7 @@ export function TemplateCard({ template }) {
           <CardAction
             icon="trash-outline"
             tone="danger"
-            label={t('templates.discard')}
+            label={t('common.discard')}
             onPress={() => discardDraft.mutate({ templateId })}
           />
         )}

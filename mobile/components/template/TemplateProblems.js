@@ -20,10 +20,6 @@ const MAX_VISIBLE_PROBLEM_COUNT = 5;
 function ProblemCard({ templateId, problem: { code, section, item } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const message = formatTemplateProblem(t, code);
-  if (!section && !item) {
-    return <Notice tone="danger" message={message} />;
-  }
 
   function openProblem() {
     if (item) {
@@ -40,7 +36,7 @@ function ProblemCard({ templateId, problem: { code, section, item } }) {
         <AppText variant="heading" numberOfLines={2}>
           {item ? formatItemText(t, item) : formatSectionName(t, section)}
         </AppText>
-        <AppText variant="secondary">{message}</AppText>
+        <AppText variant="secondary">{formatTemplateProblem(t, code)}</AppText>
       </View>
     </LinkCard>
   );
@@ -51,6 +47,10 @@ export function TemplateProblems({ templateId, problems }) {
   const { t } = useTranslation();
   if (problems.length === 0) {
     return null;
+  }
+  const [{ code, section, item }] = problems;
+  if (!section && !item) {
+    return <Notice tone="danger" message={formatTemplateProblem(t, code)} />;
   }
   return (
     <>

@@ -1,6 +1,4 @@
 import { startInspection } from '../../../mobile/operations/drafts.js';
-import { loadSignedContent } from '../../../mobile/sync/downloads.js';
-import { runSync } from '../../../mobile/sync/runSync.js';
 import { getBodyText } from '../../report/html.js';
 import { addSiteWithZone, answerItems, signDraft } from '../../scenarios.js';
 import {
@@ -13,7 +11,7 @@ import {
 import { shareReport } from '../support/files.js';
 import { killApp, launchApp } from '../support/phone.js';
 import { getButton, listTexts } from '../support/queries.js';
-import { addSecondPhone } from '../support/secondPhone.js';
+import { addSecondPhone, syncPhones } from '../support/sync.js';
 import {
   createPhoneWithTemplate,
   launchTemplateEditor,
@@ -21,7 +19,6 @@ import {
 } from '../support/templates.js';
 
 let phone;
-let completedInspectionId;
 
 async function startAnsweredDraft(location) {
   const { context, template } = phone;
@@ -52,9 +49,8 @@ async function renameSite() {
 
 async function launchSecondPhone() {
   await killApp();
-  await runSync(phone.context);
+  await syncPhones(phone);
   const secondPhone = await addSecondPhone(phone);
-  await loadSignedContent(secondPhone.context, completedInspectionId);
   await launchApp(secondPhone);
   return secondPhone;
 }
@@ -67,9 +63,7 @@ async function returnHome() {
 beforeEach(async () => {
   phone = await createPhoneWithTemplate([3]);
   const location = await addSiteWithZone(phone.context);
-  const draftToSign = await startAnsweredDraft(location);
-  await signDraft(phone.context, draftToSign);
-  completedInspectionId = draftToSign.inspectionId;
+  await signDraft(phone.context, await startAnsweredDraft(location));
   await startAnsweredDraft(location);
   await editTemplate();
   await renameSite();

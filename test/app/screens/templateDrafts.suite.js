@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { saveTemplate } from '../../../mobile/operations/templates.js';
-import { pushChanges } from '../../../mobile/sync/push.js';
 import { buildItems } from '../../builders.js';
 import { enterText, goBackWithSystemControl, pressButton, typeText } from '../support/actions.js';
-import { killApp, setAppState } from '../support/phone.js';
+import { runUntilIdle } from '../support/idle.js';
+import { killApp, suspendDatabase } from '../support/phone.js';
 import { getAlert, getTextInput, getTitle, listTexts } from '../support/queries.js';
-import { addSecondPhone } from '../support/secondPhone.js';
+import { addColleaguePhone, resumeApp, syncPhones } from '../support/sync.js';
 import {
   createPhoneWithTemplate,
   getCard,
@@ -61,8 +61,7 @@ test('a half-typed item survives backgrounding and a killed process', async () =
   await pressButton('Section B');
   await pressButton('Add item');
   await typeText('What to check', 'Gau');
-  await setAppState('background');
-  await setAppState('active');
+  await resumeApp();
   await typeText('What to check', 'ge re');
   await killApp();
 
@@ -81,6 +80,38 @@ test('a new template is listed as not saved after a killed process', async () =>
   await launchTemplates(phone);
 
   expect(getCard('Ladd').getByText('Not saved')).toBeOnTheScreen();
+});
+
+describe('when storage is slower than typing', () => {
+  async function countChangedRows() {
+    return (await phone.context.database.queryOne('SELECT total_changes() AS rowCount')).rowCount;
+  }
+
+  async function typeTwoItems() {
+    await pressButton('Section B');
+    await pressButton('Add item');
+    const resumeDatabase = suspendDatabase();
+    await typeText('What to check', 'Pump 1');
+    await pressButton('Add another');
+    await typeText('What to check', 'Pump 2');
+    await pressButton('Back');
+    await runUntilIdle(resumeDatabase);
+  }
+
+  test('each item is stored whole', async () => {
+    await typeTwoItems();
+
+    expect(listTexts(/^P/)).toEqual(['Pump 1', 'Pump 2']);
+  });
+
+  test('only the last text of each item is written', async () => {
+    await enterText('Template name', 'Edited');
+    const previousRowCount = await countChangedRows();
+
+    await typeTwoItems();
+
+    expect(await countChangedRows()).toBe(previousRowCount + 2);
+  });
 });
 
 describe('when the disk is full', () => {
@@ -110,12 +141,11 @@ describe('when the disk is full', () => {
 describe('when a pull brings a newer version', () => {
   beforeEach(async () => {
     await enterText('Template name', 'My boilers');
-    const { context } = await addSecondPhone(phone);
+    const colleague = await addColleaguePhone(phone, { role: 'supervisor' });
     const fields = { ...phone.template, name: 'Their boilers', items: buildItems([1]) };
-    await saveTemplate(context, { templateId: phone.template.id, fields });
-    await pushChanges(context);
-    await setAppState('background');
-    await setAppState('active');
+    await saveTemplate(colleague.context, { templateId: phone.template.id, fields });
+    await syncPhones(colleague);
+    await resumeApp();
   });
 
   test('the edits stay, under a notice', () => {

@@ -51,8 +51,8 @@ describe('with 5 items in 2 sections', () => {
     await pressButton('Item 1');
     await enterText(TEXT_LABEL, 'Valve is sealed');
     await enterText('Guidance (optional)', 'Check the wire.');
-    await pressControl('switch', 'Required');
-    await pressControl('switch', 'Photo required');
+    await pressControl('checkbox', 'Required');
+    await pressControl('checkbox', 'Photo required');
     await pressButton('Done');
     await pressButton('Done');
 
@@ -88,7 +88,7 @@ describe('with 5 items in 2 sections', () => {
   test('a section moves to a picked position', async () => {
     await pressCardAction('Section 1', 'Move to…');
 
-    await chooseOption('After Section B');
+    await chooseOption('After “Section B”');
 
     expect(listTexts(/^Section [AB]$/)).toEqual(['Section B', 'Section A']);
   });
@@ -103,16 +103,18 @@ describe('with 5 items in 2 sections', () => {
     expect(screen.getByText('Physical · 2 items · version 2')).toBeOnTheScreen();
   });
 
-  test('an empty section blocks saving', async () => {
+  test('an empty section blocks saving until it is deleted', async () => {
     await pressButton('Add section');
     await enterText('Section name', 'Roof');
     await pressButton('Done');
-
     await pressButton('Save');
 
-    expect(
-      getButton('This section is empty. Add an item, or delete the section.'),
-    ).toBeOnTheScreen();
+    await pressButton('This section is empty. Add an item, or delete the section.');
+    await pressButton('Delete section');
+    await pressButton('Delete');
+    await pressButton('Save');
+
+    expect(getTitle()).toBe('Templates');
   });
 
   describe('in a section', () => {
@@ -128,7 +130,7 @@ describe('with 5 items in 2 sections', () => {
 
     test('an item moves to a position in another section', async () => {
       await pressCardAction('Item 1', 'Move to…');
-      await chooseOption('After 4 · Item 4');
+      await chooseOption('After item 4');
       await pressButton('Done');
 
       await pressButton('Section B');
@@ -171,9 +173,9 @@ describe('with 5 items in 2 sections', () => {
       });
     });
 
-    test('Return adds an item and starts the next with the same switches', async () => {
+    test('Return adds an item and starts the next with the same checkboxes', async () => {
       await pressButton('Add item');
-      await pressControl('switch', 'Photo required');
+      await pressControl('checkbox', 'Photo required');
       for (const text of ['Pump 1', 'Pump 2']) {
         await typeText(TEXT_LABEL, text);
         await pressReturnKey();
