@@ -16,6 +16,8 @@ export const EMPTY_ACTION_PLAN = {
   closedAt: null,
 };
 
+export const PLAN_TEXT_FIELDS = ['rootCause', 'correctiveAction', 'responsible', 'closureNotes'];
+
 const planTextSchema = createTextSchema({ maxLength: MAX_LONG_TEXT_LENGTH, isMultiline: true });
 
 export const actionPlanFieldsSchema = z

@@ -13,8 +13,23 @@ export const SEVERITIES = ['low', 'medium', 'high', 'critical'];
 /** In order of progress. */
 export const FINDING_STATUSES = ['open', 'in_progress', 'done', 'closed'];
 
+/** The status filter for every status except closed. */
+export const NOT_CLOSED = 'notClosed';
+
+/** A null value filters nothing. `isMine` keeps the findings that the user is responsible for. */
+export const DEFAULT_FINDING_FILTER = {
+  searchQuery: '',
+  status: NOT_CLOSED,
+  severity: null,
+  siteId: null,
+  isOverdue: false,
+  isMine: false,
+};
+
 const SEVERITIES_REQUIRING_ACTION = ['high', 'critical'];
-const RESOLVED_STATUSES = ['done', 'closed'];
+
+/** A finding with one of these is never overdue. */
+export const RESOLVED_STATUSES = ['done', 'closed'];
 
 export function isImmediateActionMissing({ severity, immediateAction }) {
   return SEVERITIES_REQUIRING_ACTION.includes(severity) && immediateAction.trim() === '';

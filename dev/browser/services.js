@@ -1,6 +1,7 @@
 import { createDeviceServices } from '@rondalog/mobile/device/services.js';
 import { captureRef } from 'react-native-view-shot';
 
+import { DatePicker } from './DatePicker.js';
 import { openFileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
 import { createNetworkStatus } from './networkStatus.js';
@@ -42,5 +43,6 @@ export async function createBrowserServices() {
     passkeys: createPasskeys(),
     networkStatus: createNetworkStatus(),
     ReportPreview,
+    DatePicker,
   };
 }

@@ -1,3 +1,5 @@
+import { toSearchText } from '@rondalog/domain/text.js';
+
 import { upsertRows } from './rows.js';
 
 /** Returns the finding's plan, or null until one of its fields is filled in. */
@@ -5,6 +7,12 @@ export function getActionPlan(database, findingId) {
   return database.queryOne('SELECT * FROM actionPlans WHERE id = ?', [findingId]);
 }
 
+/** Leaves out the generated column. */
+function toRow({ isComplete, ...plan }) {
+  const searchableValues = [plan.responsible, plan.rootCause, plan.correctiveAction];
+  return { ...plan, searchText: toSearchText(searchableValues.join(' ')) };
+}
+
 export function upsertActionPlans(database, actionPlans) {
-  return upsertRows(database, 'actionPlans', actionPlans);
+  return upsertRows(database, 'actionPlans', actionPlans.map(toRow));
 }

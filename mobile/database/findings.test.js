@@ -6,13 +6,9 @@ import { addFinding, createTestContext, FINDING_FIELDS, startDraft } from '../..
 import { setFindingStatus } from '../../test/storedState.js';
 import { saveFindingDraftFields } from '../operations/findingDrafts.js';
 import { deleteFindings } from '../operations/findings.js';
-import {
-  countTrackedFindings,
-  getFinding,
-  listTrackedFindings,
-  upsertFindings,
-} from './findings.js';
+import { getFinding, upsertFindings } from './findings.js';
 import { upsertRows } from './rows.js';
+import { countTrackedFindings, listTrackedFindings } from './trackedFindings.js';
 
 const TODAY = '2027-01-07';
 const YESTERDAY = '2027-01-06';
@@ -42,7 +38,7 @@ function upsertActionPlan(fields) {
 }
 
 function listFindings(user, page = { limit: 30, offset: 0 }) {
-  return listTrackedFindings(context.database, user, page);
+  return listTrackedFindings(context.database, { user, today: TODAY, filter: {} }, page);
 }
 
 function countFindings(user) {
@@ -139,6 +135,7 @@ describe('listTrackedFindings', () => {
   });
 
   test('marks only the finding that has unsaved changes', async () => {
+    context.clock.advanceTime(1000);
     await addFinding(context, draft);
     await saveFindingDraftFields(context, {
       target,

@@ -5,6 +5,7 @@ import { selectionAsync } from 'expo-haptics';
 import { captureView } from './captureView.js';
 import { clock } from './clock.js';
 import { openDatabase } from './database.js';
+import { DatePicker } from './DatePicker.js';
 import { fileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
 import { locale } from './locale.js';
@@ -44,5 +45,6 @@ export function createDeviceServices() {
     splashScreen: createSplashScreen(),
     logger,
     ReportPreview,
+    DatePicker,
   };
 }

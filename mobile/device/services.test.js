@@ -34,6 +34,7 @@ test.each([
   'splashScreen.hide',
   'logger.warn',
   'ReportPreview',
+  'DatePicker',
 ])('provides %s', (propertyPath) => {
   expect(createDeviceServices()).toHaveProperty(propertyPath, expect.any(Function));
 });

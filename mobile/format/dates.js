@@ -3,6 +3,11 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 
+/** Returns "4 Jan 2027" for the `date` 2027-01-04. */
+export function formatFullDate(date) {
+  return format(parseISO(date), 'd MMM yyyy');
+}
+
 /** Returns "today", "yesterday", "4 Jan" or "4 Jan 2026". `date` and `today` are YYYY-MM-DD. */
 export function formatDate(t, date, today) {
   if (date === today) {
@@ -12,7 +17,7 @@ export function formatDate(t, date, today) {
     return t('common.yesterday');
   }
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return format(parseISO(date), isThisYear ? 'd MMM' : 'd MMM yyyy');
+  return isThisYear ? format(parseISO(date), 'd MMM') : formatFullDate(date);
 }
 
 /** Returns the formatDate text of `localTimestamp`, followed by its time. */

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { findingFieldsSchema } from '@rondalog/domain/findings.js';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
@@ -85,6 +85,7 @@ function useFindingFields(storedFields) {
 export function useFindingEditor(target, form) {
   const { t } = useTranslation();
   const { requestConfirmation } = useFeedback();
+  const navigation = useNavigation();
   const closeScreen = useCloseScreen();
   const draft = useAutosavedFindingDraft(target);
   const saveMutation = useOperation(form.lockReason ? saveFindingAsNew : saveFinding);
@@ -114,6 +115,14 @@ export function useFindingEditor(target, form) {
     }
   }
 
+  function closeDeletedFinding() {
+    draft.forgetFailure();
+    const isOverActionPlan = navigation.getState().routes.at(-2)?.name === 'ActionPlan';
+    if (navigation.isFocused()) {
+      navigation.pop(isOverActionPlan ? 2 : 1);
+    }
+  }
+
   async function deleteFinding() {
     const isConfirmed = await requestConfirmation({
       title: t('findings.deleteTitle'),
@@ -122,7 +131,7 @@ export function useFindingEditor(target, form) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      deleteMutation.mutate({ findingIds: [target.findingId] }, closeOnSuccess);
+      deleteMutation.mutate({ findingIds: [target.findingId] }, { onSuccess: closeDeletedFinding });
     }
   }
 

@@ -2,21 +2,13 @@ import { canEditFinding, canEditInspection } from '@rondalog/domain/permissions.
 
 import { useSession } from '../context/SessionContext.js';
 import { listFindingDrafts } from '../database/findingDrafts.js';
-import { getFinding, listTrackedFindings } from '../database/findings.js';
+import { getFinding } from '../database/findings.js';
 import { listInspectionIdsWithOrphanedFindingDrafts } from '../database/finishedDrafts.js';
 import { getInspection } from '../database/inspections.js';
-import { getUser } from '../database/users.js';
 import { loadFindingForm } from '../operations/findingDrafts.js';
 import { deleteFindings } from '../operations/findings.js';
 import { useOperation } from './mutations.js';
-import { useDatabaseQuery, usePagedQuery } from './queries.js';
-
-export function useTrackedFindings() {
-  const { userId } = useSession();
-  return usePagedQuery(['trackedFindings'], async (database, page) =>
-    listTrackedFindings(database, await getUser(database, userId), page),
-  );
-}
+import { useDatabaseQuery } from './queries.js';
 
 function getLockReason(finding) {
   if (!finding || canEditFinding(finding)) {

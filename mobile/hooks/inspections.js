@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useSession } from '../context/SessionContext.js';
-import { countTrackedFindings } from '../database/findings.js';
 import { listUnsignedPhotos } from '../database/finishedDrafts.js';
 import { getOldestInspectionTime, listInspections } from '../database/inspections.js';
 import { hasActiveSites, listSitesWithZones } from '../database/locations.js';
 import { getSetting } from '../database/settings.js';
 import { listActiveTemplates } from '../database/templates.js';
+import { countTrackedFindings } from '../database/trackedFindings.js';
 import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
 import { completeInspection, loadReview } from '../operations/completeInspection.js';

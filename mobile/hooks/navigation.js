@@ -24,6 +24,13 @@ export function useOpenFindingEditor() {
   };
 }
 
+/** Returns a function that opens the Findings Tracker at its top, with `filter` as its filter. */
+export function useOpenFilteredFindings() {
+  const navigation = useNavigation();
+  const { createId } = useServices();
+  return (filter) => navigation.navigate('Findings', { filter, requestId: createId() });
+}
+
 /** Returns a function that opens an inspection on the screen that suits its status and owner. */
 export function useOpenInspection() {
   const navigation = useNavigation();

@@ -1,5 +1,6 @@
 import { useFeedback } from '../context/FeedbackContext.js';
 import { takeInterruptedPick } from '../operations/pickPhotos.js';
+import { commitPlanTextDrafts } from '../operations/planTexts.js';
 import { commitTextDrafts } from '../operations/textFields.js';
 import { useOperation } from './mutations.js';
 import { useAttachImages } from './photos.js';
@@ -14,6 +15,7 @@ export function useRecoverInterruptedWork(onInterruptedPick) {
 
   async function recoverWork(session) {
     await commitTextDrafts(session);
+    await commitPlanTextDrafts(session);
     const interruptedPick = await takeInterruptedPick(session);
     if (interruptedPick) {
       onInterruptedPick(interruptedPick);

@@ -3,18 +3,28 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
 import { deleteSetting, getSetting, setSetting } from '../database/settings.js';
+import { commitPlanText, savePlanTextDraft } from '../operations/planTexts.js';
 import { commitText, saveTextDraft } from '../operations/textFields.js';
 import { findPendingSaveInput, useAutosave } from './mutations.js';
 import { invalidateDatabaseQueries, useDatabaseQuery } from './queries.js';
 
+const INSPECTION_OPERATIONS = { saveDraft: saveTextDraft, commit: commitText };
+const PLAN_OPERATIONS = { saveDraft: savePlanTextDraft, commit: commitPlanText };
+
+export function getFieldSaveKey({ findingId, inspectionId, itemId, fieldName }) {
+  return ['field', findingId ?? inspectionId, itemId, fieldName].join('/');
+}
+
 /**
- * Holds the text of a draft inspection's `field` (see operations/textFields.js). Each change is
- * saved at once, and committed when the field, its card or its screen is left. A new
- * `storedText`, as from a pull, replaces the text except between a keystroke and its commit.
+ * Holds the text of a `field` of a draft inspection (operations/textFields.js) or of an action plan
+ * (operations/planTexts.js). Each change is saved at once, and committed when the field, its card
+ * or its screen is left. A new `storedText`, as from a pull, replaces the text except while
+ * `isTyping`: between a keystroke and its commit.
  */
 export function useAutosavedText(field, storedText) {
   const queryClient = useQueryClient();
-  const saveKey = `text/${field.inspectionId}/${field.itemId}/${field.fieldName}`;
+  const saveKey = getFieldSaveKey(field);
+  const operations = field.findingId ? PLAN_OPERATIONS : INSPECTION_OPERATIONS;
   // A field that is reopened while its commit is running would start from outdated `storedText`.
   const [shownText, setShownText] = useState(
     () => findPendingSaveInput(queryClient, saveKey)?.text ?? storedText,
@@ -32,10 +42,10 @@ export function useAutosavedText(field, storedText) {
     saveKey,
     async (session, { isCommit, ...change }) => {
       if (isCommit) {
-        await commitText(session, change);
+        await operations.commit(session, change);
         await invalidateDatabaseQueries(queryClient);
       } else {
-        await saveTextDraft(session, change);
+        await operations.saveDraft(session, change);
       }
     },
   );
@@ -63,7 +73,7 @@ export function useAutosavedText(field, storedText) {
 
   useFocusEffect(useCallback(() => commitChanges, [commitChanges]));
 
-  return { text: shownText, hasSaveError, changeText, commitChanges };
+  return { text: shownText, isTyping, hasSaveError, changeText, commitChanges };
 }
 
 /**

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { AutomaticSync } from '../components/syncStatus/AutomaticSync.js';
 import { useRecoverInterruptedWork } from '../hooks/recovery.js';
+import { ActionPlanScreen } from '../screens/ActionPlanScreen.js';
 import { ChecklistRunnerScreen } from '../screens/ChecklistRunnerScreen.js';
 import { ColleagueDraftScreen } from '../screens/ColleagueDraftScreen.js';
 import { CompletedInspectionScreen } from '../screens/CompletedInspectionScreen.js';
@@ -35,7 +36,9 @@ export function SignedInNavigator() {
 
   function openPhotoOwner({ owner, isDraft, itemIndex }) {
     const { ownerType, inspectionId, itemId, findingId } = owner;
-    if (isDraft) {
+    if (ownerType === 'closure') {
+      navigationRef.navigate('ActionPlan', { findingId });
+    } else if (isDraft) {
       navigationRef.navigate('ChecklistRunner', { inspectionId, targetItemIndex: itemIndex });
     }
     if (ownerType === 'finding') {
@@ -54,6 +57,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="ChecklistRunner" component={ChecklistRunnerScreen} />
         <Stack.Screen name="DraftDetails" component={DraftDetailsScreen} />
         <Stack.Screen name="FindingEditor" component={FindingEditorScreen} />
+        <Stack.Screen name="ActionPlan" component={ActionPlanScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} options={NO_BACK_SWIPE} />
         <Stack.Screen name="CompletedInspection" component={CompletedInspectionScreen} />
         <Stack.Screen name="ColleagueDraft" component={ColleagueDraftScreen} />

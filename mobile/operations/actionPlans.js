@@ -6,15 +6,17 @@ import {
   reopenReasonSchema,
 } from '@rondalog/domain/actionPlans.js';
 import { canEditFinding } from '@rondalog/domain/permissions.js';
+import { isSameName } from '@rondalog/domain/text.js';
 import { getLocalDate } from '@rondalog/domain/time.js';
 
 import { getActionPlan } from '../database/actionPlans.js';
 import { getFinding } from '../database/findings.js';
-import { getUser } from '../database/users.js';
+import { deletePlanTextDrafts, getPlanDraftTexts } from '../database/planTextDrafts.js';
+import { getUser, listUsers } from '../database/users.js';
 import { AppError } from '../errors.js';
 import { runEdit, saveRecords } from './edits.js';
 
-async function getEditableFinding(edit, findingId) {
+export async function getEditableFinding(edit, findingId) {
   const finding = await getFinding(edit, findingId);
   if (!finding || !canEditFinding(finding)) {
     throw new AppError('finding_locked', `Finding ${findingId} is closed or deleted`);
@@ -26,28 +28,56 @@ async function getEditableFinding(edit, findingId) {
 async function updateActionPlan(edit, findingId, fields) {
   const previous = await getActionPlan(edit, findingId);
   const plan = previous ?? { id: findingId, findingId, ...EMPTY_ACTION_PLAN };
-  await saveRecords(edit, 'actionPlans', [{ previous, next: { ...plan, ...fields } }]);
+  // A field that was never filled in stays null, because '' would replace another phone's value.
+  const changes = Object.entries(fields).filter(([name, value]) => value || plan[name] !== null);
+  if (changes.length > 0) {
+    const next = { ...plan, ...Object.fromEntries(changes) };
+    await saveRecords(edit, 'actionPlans', [{ previous, next }]);
+  }
+}
+
+/** Returns the id of the member whom the typed `name` means, or null for anyone else. */
+async function findResponsibleUserId(edit, findingId, name) {
+  const plan = await getActionPlan(edit, findingId);
+  if (plan?.responsible === name) {
+    return plan.responsibleUserId;
+  }
+  const users = await listUsers(edit);
+  const matches = users.filter((user) => user.active && isSameName(user.displayName, name));
+  return matches.length === 1 ? matches[0].id : null;
 }
 
 /**
- * Saves those `fields` of actionPlanFieldsSchema that are given. A `responsible` name without a
- * `responsibleUserId` is a person outside the team.
+ * Saves those `fields` of actionPlanFieldsSchema that are given, in place of their text drafts. A
+ * `responsible` name without a `responsibleUserId` is looked up in the team.
  */
+export async function applyPlanFields(edit, findingId, fields) {
+  const validFields = actionPlanFieldsSchema.parse(fields);
+  if ('responsible' in validFields) {
+    const { responsible } = validFields;
+    validFields.responsibleUserId ??= await findResponsibleUserId(edit, findingId, responsible);
+  }
+  await updateActionPlan(edit, findingId, validFields);
+  await deletePlanTextDrafts(edit, findingId, Object.keys(validFields));
+}
+
+/** See applyPlanFields for `fields`. */
 export function saveActionPlanFields(context, { findingId, fields }) {
   return runEdit(context, async (edit) => {
     await getEditableFinding(edit, findingId);
-    const validFields = actionPlanFieldsSchema.parse(fields);
-    if ('responsible' in validFields) {
-      validFields.responsibleUserId ??= null;
-    }
-    await updateActionPlan(edit, findingId, validFields);
+    await applyPlanFields(edit, findingId, fields);
   });
 }
 
-/** Applies `transition`, a key of FINDING_TRANSITIONS. Only 'reopen' takes a `reason`. */
-export function changeFindingStatus(context, { findingId, transition, reason }) {
+/**
+ * Applies `transition`, a key of FINDING_TRANSITIONS. Only 'reopen' takes a `reason`. The plan's
+ * text drafts and the optional `typedTexts`, by field name, are saved first.
+ */
+export function changeFindingStatus(context, { findingId, transition, reason, typedTexts }) {
   return runEdit(context, async (edit) => {
     const finding = await getEditableFinding(edit, findingId);
+    const draftTexts = await getPlanDraftTexts(edit, findingId);
+    await applyPlanFields(edit, findingId, { ...draftTexts, ...typedTexts });
     const blockers = listTransitionBlockers(transition, {
       user: await getUser(edit, edit.userId),
       finding,

@@ -1,5 +1,6 @@
 // `owner` is `{ ownerType: 'answer', inspectionId, itemId }`, or a finding's target with
-// `ownerType: 'finding'`. A finding's photo changes stay in its draft until the finding is saved.
+// `ownerType` 'finding' or 'closure'. A finding's photo changes stay in its draft until the finding
+// is saved; the others are saved at once.
 import { getAnswerId } from '@rondalog/domain/answers.js';
 import {
   MAX_PHOTO_EDGE_PIXELS,
@@ -11,8 +12,10 @@ import { canEditInspection } from '@rondalog/domain/permissions.js';
 import { countFreePhotoSlots } from '@rondalog/domain/photos.js';
 
 import { listFindingDrafts } from '../database/findingDrafts.js';
+import { getFinding } from '../database/findings.js';
 import { listInspectionPhotos, listOwnerPhotos } from '../database/photos.js';
 import { AppError } from '../errors.js';
+import { getEditableFinding } from './actionPlans.js';
 import { updateAnswer } from './answers.js';
 import { getEditableDraft, getOwnInspection } from './drafts.js';
 import { createPhoto, deletePhotos, runEdit } from './edits.js';
@@ -29,6 +32,8 @@ import { deleteUnusedFiles, getPhotoPath, importUnusedFile, markFileUsed } from 
 export async function assertOwnerEditable(edit, owner) {
   if (owner.ownerType === 'answer') {
     await getEditableDraft(edit, owner.inspectionId);
+  } else if (owner.ownerType === 'closure') {
+    await getEditableFinding(edit, owner.findingId);
   } else {
     await assertFindingDraftAllowed(edit, owner);
   }
@@ -37,6 +42,9 @@ export async function assertOwnerEditable(edit, owner) {
 async function listCurrentPhotos(database, owner) {
   if (owner.ownerType === 'answer') {
     return listOwnerPhotos(database, 'answer', getAnswerId(owner.inspectionId, owner.itemId));
+  }
+  if (owner.ownerType === 'closure') {
+    return listOwnerPhotos(database, 'closure', owner.findingId);
   }
   const { draft } = await loadFindingWithDraft(database, owner);
   return listDraftPhotos(database, draft);
@@ -56,7 +64,9 @@ async function countInspectionPhotos(database, owner) {
 /** Returns how many more photos `owner` can take; throws if that is 0. */
 export async function requireFreePhotoSlots(database, owner) {
   const ownerPhotoCount = (await listCurrentPhotos(database, owner)).length;
-  const inspectionPhotoCount = await countInspectionPhotos(database, owner);
+  // The inspection's limit bounds its signed report, which has no closure photos.
+  const inspectionPhotoCount =
+    owner.ownerType === 'closure' ? 0 : await countInspectionPhotos(database, owner);
   const freeSlotCount = countFreePhotoSlots({ ownerPhotoCount, inspectionPhotoCount });
   if (freeSlotCount > 0) {
     return freeSlotCount;
@@ -73,8 +83,15 @@ export async function requireFreePhotoSlots(database, owner) {
   );
 }
 
-/** If another phone has finished the draft meanwhile, an answer's photo starts an unsaved finding. */
+/**
+ * If another phone has meanwhile finished an answer's draft, or deleted a closure's finding, the
+ * photo starts an unsaved finding. A finding that was closed meanwhile still takes its photo.
+ */
 async function resolveOwner(edit, owner) {
+  if (owner.ownerType === 'closure') {
+    const finding = await getFinding(edit, owner.findingId);
+    return finding?.deletedAt === null ? owner : { ...owner, ownerType: 'finding' };
+  }
   const isAnswerGone =
     owner.ownerType === 'answer' &&
     !canEditInspection({ id: edit.userId }, await getOwnInspection(edit, owner.inspectionId));
@@ -98,6 +115,8 @@ async function recordPhoto(edit, requestedOwner, photoFields) {
       ownerId: answer.id,
       inspectionId: owner.inspectionId,
     });
+  } else if (owner.ownerType === 'closure') {
+    await createPhoto(edit, { ...photo, ownerId: owner.findingId });
   } else {
     await updateFindingDraft(edit, owner, (draft) => ({
       ...draft,
@@ -160,10 +179,10 @@ export function removePhoto(context, { owner, photoId }) {
     if (!photo) {
       return;
     }
-    if (owner.ownerType === 'answer') {
-      await deletePhotos(edit, [photo]);
-    } else {
+    if (owner.ownerType === 'finding') {
       await removeFindingPhoto(edit, owner, photoId);
+    } else {
+      await deletePhotos(edit, [photo]);
     }
   });
 }

@@ -1,34 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { DEFAULT_FINDING_FILTER } from '@rondalog/domain/findings.js';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { FindingCard } from '../components/finding/FindingCard.js';
+import { FindingFilters } from '../components/finding/FindingFilters.js';
+import { TrackerSummary } from '../components/finding/TrackerSummary.js';
+import { UnsavedFindings } from '../components/finding/UnsavedFindings.js';
 import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
+import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { PagedList } from '../components/ui/PagedList.js';
+import { QueryState } from '../components/ui/QueryState.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useToday } from '../hooks/clock.js';
-import { useTrackedFindings } from '../hooks/findings.js';
-import { useOpenFindingEditor } from '../hooks/navigation.js';
+import { useTrackedFindings, useTrackerSummary } from '../hooks/tracker.js';
+import { layout } from '../styles/layout.js';
 
-export function FindingsScreen() {
+const CLOSED_FILTER = { ...DEFAULT_FINDING_FILTER, status: 'closed' };
+
+function isDefaultFilter(filter) {
+  return Object.entries(DEFAULT_FINDING_FILTER).every(([key, value]) => filter[key] === value);
+}
+
+function NoOpenFindings({ today, onShowClosed }) {
   const { t } = useTranslation();
+  const closedSummary = useTrackerSummary(CLOSED_FILTER, today);
+  if (!closedSummary.isSuccess) {
+    return <QueryState query={closedSummary} />;
+  }
+  if (closedSummary.data.findingCount === 0) {
+    return <EmptyState icon="shield-checkmark-outline" message={t('findings.empty')} />;
+  }
+  return (
+    <EmptyState icon="shield-checkmark-outline" tone="success" message={t('findings.allClosed')}>
+      <Button variant="outline" label={t('findings.showClosed')} onPress={onShowClosed} />
+    </EmptyState>
+  );
+}
+
+function NoMatches({ onClearFilters }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="search-outline" message={t('findings.noMatches')}>
+      <Button variant="outline" label={t('inspections.clearFilters')} onPress={onClearFilters} />
+    </EmptyState>
+  );
+}
+
+function FindingList({ initialFilter = DEFAULT_FINDING_FILTER }) {
+  const navigation = useNavigation();
   const today = useToday();
-  const findings = useTrackedFindings();
-  const openFindingEditor = useOpenFindingEditor();
+  const [filter, setFilter] = useState(initialFilter);
+  const findings = useTrackedFindings(filter, today);
 
   return (
-    <Screen title={t('terms.findings')} headerAccessory={<SyncChip />}>
-      <PagedList
-        query={findings}
-        renderItem={({ item: finding }) => (
-          <FindingCard finding={finding} today={today} onPress={() => openFindingEditor(finding)} />
-        )}
-        emptyState={
+    <PagedList
+      query={findings}
+      ListHeaderComponent={
+        <View style={layout.column}>
+          <UnsavedFindings />
+          <FindingFilters filter={filter} onChange={setFilter} />
+          {findings.isSuccess && <TrackerSummary filter={filter} today={today} />}
+        </View>
+      }
+      renderItem={({ item: finding }) => (
+        <FindingCard
+          finding={finding}
+          today={today}
+          onPress={() => navigation.navigate('ActionPlan', { findingId: finding.id })}
+        />
+      )}
+      emptyState={
+        !findings.isPlaceholderData && (
           <FirstSyncGate>
-            <EmptyState icon="shield-checkmark-outline" message={t('findings.empty')} />
+            {isDefaultFilter(filter) ? (
+              <NoOpenFindings today={today} onShowClosed={() => setFilter(CLOSED_FILTER)} />
+            ) : (
+              <NoMatches onClearFilters={() => setFilter(DEFAULT_FINDING_FILTER)} />
+            )}
           </FirstSyncGate>
-        }
-      />
+        )
+      }
+    />
+  );
+}
+
+/** The route's optional params come from useOpenFilteredFindings. */
+export function FindingsScreen({ route }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('terms.findings')} headerAccessory={<SyncChip />}>
+      <FindingList key={route.params?.requestId} initialFilter={route.params?.filter} />
     </Screen>
   );
 }

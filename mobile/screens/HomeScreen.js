@@ -20,13 +20,14 @@ import { SectionHeading } from '../components/ui/SectionHeading.js';
 import { useSession } from '../context/SessionContext.js';
 import { useToday } from '../hooks/clock.js';
 import { useHomeSummary, useInspections } from '../hooks/inspections.js';
+import { useOpenFilteredFindings } from '../hooks/navigation.js';
 import { useIsFirstSyncPending } from '../hooks/sync.js';
 import { layout } from '../styles/layout.js';
 
 function Overview({ summary, hasDrafts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openFindings = () => navigation.navigate('Findings');
+  const openFilteredFindings = useOpenFilteredFindings();
   return (
     <View style={layout.column}>
       <ClockNotice />
@@ -35,14 +36,14 @@ function Overview({ summary, hasDrafts }) {
         <FindingCounts
           openCount={summary.openCount}
           overdueCount={summary.overdueCount}
-          onPress={openFindings}
+          onOpen={openFilteredFindings}
         />
         <ButtonRow>
           <Button
             variant="outline"
             icon="warning-outline"
             label={t('terms.findings')}
-            onPress={openFindings}
+            onPress={() => navigation.navigate('Findings')}
           />
           <Button
             variant="outline"

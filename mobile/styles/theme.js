@@ -64,6 +64,7 @@ export const sizes = {
   thumbnail: 72,
   multilineInput: 96,
   countCardWidth: 130,
+  halfFieldWidth: 150,
   statusChipWidth: 144,
   valueColumnWidth: 110,
   narrowScreenWidth: 360,

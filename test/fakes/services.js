@@ -84,8 +84,9 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
     haptics: { signalSelection: async () => {} },
     splashScreen: { hide: () => {} },
     logger: createFakeLogger(),
-    // A host component, so that tests can read its props.
+    // Host components, so that tests can read their props.
     ReportPreview: 'ReportPreview',
+    DatePicker: 'DatePicker',
   };
 }
 

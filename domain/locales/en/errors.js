@@ -60,6 +60,7 @@ export default {
   signature_missing: 'Sign in the box to complete.',
   finding_limit: 'An inspection can have {{limit}} findings. Record this one in a new inspection.',
   finding_locked: 'This finding is closed or deleted, so it cannot be changed.',
+  transition_blocked: 'The finding or the date has just changed. Check the plan and try again.',
   finding_not_deletable: 'Only an open finding that is not in a signed report can be deleted.',
   owner_photo_limit: '{{limit}} photos is the limit. Remove one to add another.',
   inspection_photo_limit: 'An inspection can have {{limit}} photos. Remove one to add another.',

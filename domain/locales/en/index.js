@@ -12,6 +12,7 @@ import mail from './mail.js';
 import passkeys from './passkeys.js';
 import pdf from './pdf.js';
 import photos from './photos.js';
+import plans from './plans.js';
 import report from './report.js';
 import review from './review.js';
 import signIn from './signIn.js';
@@ -36,6 +37,7 @@ export default {
   passkeys,
   pdf,
   photos,
+  plans,
   report,
   review,
   signIn,

@@ -20,6 +20,7 @@ export default {
   noMatches: 'No inspection matches your search and filters.',
   clearFilters: 'Clear filters',
   allSites: 'All sites',
+  allInspectors: 'All inspectors',
   status: 'Status',
   anyStatus: 'Any status',
   date: 'Date',

@@ -20,6 +20,7 @@ export default {
   removeTitle: 'Remove photo?',
   removeMessage: {
     answer: 'It will be deleted from this inspection.',
+    closure: 'It will be deleted from this action plan.',
     finding: 'It will no longer be part of this finding.',
   },
   removeConfirm: 'Remove',

@@ -93,6 +93,7 @@ export default {
     second_completion:
       'It was also signed on another phone, and that report arrived first and stands. The version that you signed is kept in the inspection’s history. If you shared your PDF, share the report again.',
     finding_closed: 'A supervisor closed this finding before your changes arrived.',
+    finding_deleted: 'This finding was deleted on another phone, so your changes were not kept.',
     finding_protected:
       'It was not deleted, because work on it has started or it is in a signed report.',
     photo_protected:

@@ -1,37 +1,49 @@
 import { isFindingOverdue } from '@rondalog/domain/findings.js';
-import { getLocalDate } from '@rondalog/domain/time.js';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { formatDate } from '../../format/dates.js';
 import { joinParts } from '../../format/text.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../ui/AppText.js';
-import { LinkCard } from '../ui/Card.js';
+import { TouchableCard } from '../ui/Card.js';
 import { Chip } from '../ui/Chip.js';
+import { IconLabel } from '../ui/IconLabel.js';
+import { DueLabel } from './DueLabel.js';
 import { SeverityChip } from './SeverityChip.js';
 
+function getTone(finding, today) {
+  if (isFindingOverdue(finding, today)) {
+    return 'danger';
+  }
+  return finding.status === 'done' ? 'success' : undefined;
+}
+
+/** `finding` is a row of listTrackedFindings. */
 export function FindingCard({ finding, today, onPress }) {
   const { t } = useTranslation();
-  const isOverdue = isFindingOverdue(finding, today);
-  const recordedDate = formatDate(t, getLocalDate(finding.createdAt), today);
+  const { severity, status, description, zoneName, siteName, responsible } = finding;
 
   return (
-    <LinkCard tone={isOverdue ? 'danger' : undefined} onPress={onPress}>
-      <View style={layout.textColumn}>
-        <View style={layout.wrappingRow}>
-          <SeverityChip severity={finding.severity} />
-          <Chip label={t(`terms.findingStatus.${finding.status}`)} tone="primary" />
-          {isOverdue && <Chip label={t('findings.overdue')} icon="alarm" tone="danger" />}
-          {finding.hasDraft && (
-            <Chip label={t('findings.unsavedChanges')} icon="create-outline" tone="warning" />
-          )}
+    <TouchableCard tone={getTone(finding, today)} onPress={onPress}>
+      <View style={layout.wrappingRow}>
+        <View style={[layout.wrappingRow, styles.chips]}>
+          <SeverityChip severity={severity} />
+          <Chip
+            label={t(`terms.findingStatus.${status}`)}
+            tone={status === 'closed' ? 'neutral' : 'primary'}
+          />
         </View>
-        <AppText variant="heading">{finding.description}</AppText>
-        <AppText variant="secondary">
-          {joinParts(finding.zoneName, finding.siteName, recordedDate)}
-        </AppText>
+        <DueLabel finding={finding} today={today} />
       </View>
-    </LinkCard>
+      <AppText variant="heading">{description}</AppText>
+      <AppText variant="secondary">{joinParts(zoneName, siteName, responsible)}</AppText>
+      {finding.hasDraft && (
+        <IconLabel label={t('findings.unsavedChanges')} icon="create-outline" tone="warning" />
+      )}
+    </TouchableCard>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexGrow: 1, maxWidth: '100%' },
+});

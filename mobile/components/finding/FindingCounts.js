@@ -1,3 +1,4 @@
+import { DEFAULT_FINDING_FILTER } from '@rondalog/domain/findings.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -25,16 +26,21 @@ function CountCard({ count, label, tone, onPress }) {
   );
 }
 
-export function FindingCounts({ openCount, overdueCount, onPress }) {
+/** Calls `onOpen(filter)` with the tracker's filter for the pressed count. */
+export function FindingCounts({ openCount, overdueCount, onOpen }) {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
-      <CountCard count={openCount} label={t('home.openFindings')} onPress={onPress} />
+      <CountCard
+        count={openCount}
+        label={t('home.openFindings')}
+        onPress={() => onOpen(DEFAULT_FINDING_FILTER)}
+      />
       <CountCard
         count={overdueCount}
         label={t('home.overduePlans')}
         tone={overdueCount > 0 ? 'danger' : undefined}
-        onPress={onPress}
+        onPress={() => onOpen({ ...DEFAULT_FINDING_FILTER, isOverdue: true })}
       />
     </View>
   );

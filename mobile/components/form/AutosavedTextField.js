@@ -1,9 +1,9 @@
 import { useAutosavedText } from '../../hooks/textFields.js';
 import { TextField } from './TextField.js';
 
-/** A draft inspection's text `field`, saved at each keystroke and validated with `schema`. */
-export function AutosavedTextField({ field, storedText, schema, ...textFieldProps }) {
-  const { text, hasSaveError, changeText, commitChanges } = useAutosavedText(field, storedText);
+/** A TextField for `autosave`, a result of useAutosavedText, validated with `schema`. */
+export function BoundTextField({ autosave, schema, ...textFieldProps }) {
+  const { text, hasSaveError, changeText, commitChanges } = autosave;
   const validationKey = schema.safeParse(text).error?.issues[0].message;
 
   return (
@@ -15,4 +15,9 @@ export function AutosavedTextField({ field, storedText, schema, ...textFieldProp
       {...textFieldProps}
     />
   );
+}
+
+/** A text `field` that is saved at each keystroke. It takes the other props of BoundTextField. */
+export function AutosavedTextField({ field, storedText, ...fieldProps }) {
+  return <BoundTextField autosave={useAutosavedText(field, storedText)} {...fieldProps} />;
 }

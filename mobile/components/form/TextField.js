@@ -9,7 +9,8 @@ import { Field } from './Field.js';
 /**
  * `errorKey` is a schema's translation key, which may use `minLength` and `maxLength`; without one,
  * `errorMessage` is shown. Longer text is never cut: TextInput's own `maxLength` counts UTF-16
- * units and would drop the end of pasted text.
+ * units and would drop the end of pasted text. A `multiline` field that `isCompact` starts at one
+ * line and grows with its text.
  */
 export function TextField({
   label,
@@ -20,12 +21,13 @@ export function TextField({
   minLength,
   maxLength,
   multiline = false,
+  isCompact = false,
   ...inputProps
 }) {
   const { t } = useTranslation();
   const characterCount = countCharacters(normalizeText(value));
   const message = errorKey ? t(errorKey, { minLength, maxLength }) : errorMessage;
-  const hasCounter = multiline || characterCount > maxLength;
+  const hasCounter = (multiline && !isCompact) || characterCount > maxLength;
 
   return (
     <Field
@@ -44,6 +46,7 @@ export function TextField({
           layout.control,
           typography.body,
           multiline && styles.multiline,
+          isCompact && styles.compact,
           message && styles.invalid,
         ]}
         {...inputProps}
@@ -54,5 +57,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   multiline: { minHeight: sizes.multilineInput, paddingTop: spacing.md, textAlignVertical: 'top' },
+  compact: { minHeight: sizes.touchTarget, paddingBottom: spacing.md },
   invalid: { borderColor: tones.danger.solid },
 });

@@ -1,17 +1,26 @@
 import { INSPECTION_STATUSES } from '@rondalog/domain/inspections.js';
 import { listMonths, RECENT_PERIODS } from '@rondalog/domain/periods.js';
+import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { getLocalDate } from '@rondalog/domain/time.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatMonth } from '../../format/dates.js';
+import { useCurrentUser } from '../../hooks/account.js';
 import { useOldestInspectionTime } from '../../hooks/inspections.js';
 import { useSites } from '../../hooks/locations.js';
+import { useMembers } from '../../hooks/members.js';
 import { layout } from '../../styles/layout.js';
 import { FilterButton } from '../form/FilterButton.js';
 import { SearchField } from '../form/SearchField.js';
 
-export const EMPTY_FILTER = { searchQuery: '', siteId: null, status: null, period: null };
+export const EMPTY_FILTER = {
+  searchQuery: '',
+  siteId: null,
+  status: null,
+  period: null,
+  inspectorId: null,
+};
 
 function PeriodFilter({ today, value, onChange }) {
   const { t } = useTranslation();
@@ -34,10 +43,25 @@ function PeriodFilter({ today, value, onChange }) {
   );
 }
 
+function InspectorFilter({ value, onChange }) {
+  const { t } = useTranslation();
+  const members = useMembers().data ?? [];
+  return (
+    <FilterButton
+      label={t('terms.inspector')}
+      allLabel={t('inspections.allInspectors')}
+      options={members.map((member) => ({ value: member.id, label: member.displayName }))}
+      value={value}
+      onChange={onChange}
+    />
+  );
+}
+
 /** `filter` has the keys of EMPTY_FILTER. */
 export function InspectionFilters({ filter, today, onChange }) {
   const { t } = useTranslation();
   const sites = useSites().data ?? [];
+  const user = useCurrentUser();
   const updateFilter = (changes) => onChange({ ...filter, ...changes });
 
   return (
@@ -70,6 +94,12 @@ export function InspectionFilters({ filter, today, onChange }) {
           value={filter.period}
           onChange={(period) => updateFilter({ period })}
         />
+        {user && isSupervisor(user) && (
+          <InspectorFilter
+            value={filter.inspectorId}
+            onChange={(inspectorId) => updateFilter({ inspectorId })}
+          />
+        )}
       </View>
     </View>
   );

@@ -14,11 +14,10 @@ import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
 import { ModalCard } from './ModalCard.js';
 
-const resolver = zodResolver(z.object({ name: nameSchema }));
-
 function NameForm({
   title,
   initialName = '',
+  schema = nameSchema,
   submitLabel,
   storedName,
   mutation,
@@ -30,7 +29,7 @@ function NameForm({
 }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver,
+    resolver: zodResolver(z.object({ name: schema })),
     defaultValues: { name: storedName.text ?? initialName },
   });
 
@@ -89,7 +88,8 @@ function NameForm({
 /**
  * Asks for a name, runs `mutation` with it or with `toInput(name)`, and passes the result to the
  * optional `onSaved`. Typed text is kept under `storageKey` until it is saved or cancelled.
- * `children` go below the field, which takes any other props, such as `label`.
+ * `children` go below the field, which takes any other props, such as `label`. `schema`
+ * replaces the rules for a name.
  */
 export function NameModal({ storageKey, ...formProps }) {
   const storedName = useUnsubmittedText(storageKey);

@@ -11,20 +11,20 @@ import { PhotoGrid } from './PhotoGrid.js';
 import { PhotoPickerStatus } from './PhotoPickerStatus.js';
 
 /** The `photos` of `owner`, with the buttons of its `picker` (from usePhotoPicker). */
-export function PhotoEditor({ owner, photos, picker }) {
+export function PhotoFields({ title, owner, photos, picker, isCompact }) {
   const { t } = useTranslation();
   const isAtLimit = photos.length >= MAX_PHOTOS_PER_OWNER;
   const buttonProps = { variant: 'outline', disabled: isAtLimit || picker.isSaving };
 
   return (
-    <Card>
+    <>
       <View style={[layout.row, layout.spaceBetween]}>
-        <AppText variant="label">{t('photos.title')}</AppText>
+        <AppText variant="label">{title}</AppText>
         <AppText variant="secondary">
           {t('photos.usage', { photoCount: photos.length, limit: MAX_PHOTOS_PER_OWNER })}
         </AppText>
       </View>
-      <PhotoGrid photos={photos} owner={owner} />
+      <PhotoGrid photos={photos} owner={owner} isCompact={isCompact} />
       <PhotoPickerStatus picker={picker} isAtLimit={isAtLimit} />
       <ButtonRow>
         <Button
@@ -42,6 +42,16 @@ export function PhotoEditor({ owner, photos, picker }) {
           />
         )}
       </ButtonRow>
+    </>
+  );
+}
+
+/** PhotoFields in a card of their own. */
+export function PhotoEditor(fieldProps) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <PhotoFields title={t('photos.title')} {...fieldProps} />
     </Card>
   );
 }

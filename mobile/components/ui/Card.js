@@ -14,13 +14,17 @@ export function Card({ tone, style, ...viewProps }) {
   return <View style={[styles.card, getTintStyle(tone), style]} {...viewProps} />;
 }
 
+export function TouchableCard({ tone, style, ...touchableProps }) {
+  return <Touchable style={[styles.card, getTintStyle(tone), style]} {...touchableProps} />;
+}
+
 /** A card that opens another screen. Its children are laid out in a row, before a chevron. */
-export function LinkCard({ tone, style, children, ...touchableProps }) {
+export function LinkCard({ style, children, ...cardProps }) {
   return (
-    <Touchable style={[styles.card, layout.row, getTintStyle(tone), style]} {...touchableProps}>
+    <TouchableCard style={[layout.row, style]} {...cardProps}>
       {children}
       <Icon name="chevron-forward" />
-    </Touchable>
+    </TouchableCard>
   );
 }
 

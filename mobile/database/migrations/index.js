@@ -1,6 +1,7 @@
 import { INITIAL_SCHEMA } from './001-initialSchema.js';
 import { DOWNLOADED_HISTORIES } from './002-downloadedHistories.js';
 import { TEMPLATE_DRAFTS } from './003-templateDrafts.js';
+import { FINDINGS_TRACKER } from './004-findingsTracker.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
-export const MIGRATIONS = [INITIAL_SCHEMA, DOWNLOADED_HISTORIES, TEMPLATE_DRAFTS];
+export const MIGRATIONS = [INITIAL_SCHEMA, DOWNLOADED_HISTORIES, TEMPLATE_DRAFTS, FINDINGS_TRACKER];

@@ -62,12 +62,12 @@ describe('a plan that is due today', () => {
     await launchWithPlanDueOn('2027-01-07');
     await pressButton('Findings');
     await setAppState('background');
-    expect(screen.queryByText('Overdue')).not.toBeOnTheScreen();
+    expect(screen.queryByText('1 day overdue')).not.toBeOnTheScreen();
 
     clock.setTime('2027-01-08T07:00:00.000+01:00');
     await setAppState('active');
 
-    expect(screen.getByText('Overdue')).toBeOnTheScreen();
+    expect(screen.getByText('1 day overdue')).toBeOnTheScreen();
   });
 });
 

@@ -41,6 +41,7 @@ async function launchEditorFromFindings(description) {
   await launchApp(phone);
   await pressButton('Findings');
   await pressButton(description);
+  await pressButton('Edit finding');
 }
 
 describe('validation', () => {
@@ -186,7 +187,7 @@ describe('a saved finding', () => {
 
     await pressButton('Save finding');
 
-    expect(getButton('Guard bent')).toBeOnTheScreen();
+    expect(screen.getByText('Guard bent')).toBeOnTheScreen();
     expect(await listRows(context, 'findings')).toHaveLength(1);
   });
 
@@ -194,7 +195,9 @@ describe('a saved finding', () => {
     await enterText('Description', 'Guard bent');
 
     await pressButton('Back');
+    await pressButton('Back');
     await pressButton('Unsaved changes');
+    await pressButton('Review changes');
 
     expect(getTextInput('Description')).toHaveDisplayValue('Guard bent');
   });
@@ -234,8 +237,9 @@ describe('a signed finding', () => {
 
     await enterText('Description', 'Guard bent');
     await pressButton('Save finding');
-    expect(getButton('Guard bent')).toBeOnTheScreen();
+    expect(screen.getByText('Guard bent')).toBeOnTheScreen();
 
+    await pressButton('Back');
     await openDrawerScreen('Home');
     await pressButton(/^Signed /);
     expect(screen.getByText('Guard missing')).toBeOnTheScreen();

@@ -101,7 +101,7 @@ test('Inspections loads the next page at the end of the first', async () => {
 });
 
 describe('Findings', () => {
-  test('shows a finding’s severity, status, location and date', async () => {
+  test('shows a finding’s severity, status and location', async () => {
     const phone = await createSignedInPhone();
     const draft = await startDraft(phone.context);
     await addFinding(phone.context, draft, { description: 'Guard missing', severity: 'low' });
@@ -110,7 +110,7 @@ describe('Findings', () => {
     await pressButton('Open findings: 1');
 
     expect(getButton('Guard missing')).toHaveTextContent(
-      /Low.*Open.*Guard missing.*Boiler Room · Plant North · today/,
+      /Low.*Open.*Guard missing.*Boiler Room · Plant North/,
     );
   });
 
@@ -121,6 +121,7 @@ describe('Findings', () => {
     const phone = await createSignedInPhone({ role });
     const ownDraft = await startDraft(phone.context);
     await addFinding(phone.context, ownDraft, { description: 'Own finding' });
+    phone.services.clock.advanceTime(1000);
     const colleagueContext = { ...phone.context, userId: phone.context.createId() };
     const colleagueDraft = await startDraft(colleagueContext, { location: ownDraft });
     await addFinding(colleagueContext, colleagueDraft, { description: 'Colleague’s finding' });

@@ -220,7 +220,8 @@ describe('the editor of a saved finding', () => {
 
   async function openEditor() {
     await openDrawerScreen('Findings');
-    await pressButton(/Pallets block/);
+    await pressButton(/Pallets block the east exit/);
+    await pressButton('Edit finding');
   }
 
   beforeEach(async () => {
@@ -285,9 +286,10 @@ describe('the editor of a saved finding', () => {
 
       await pressButton('Save as new');
 
+      await pressButton('Back');
       await pressButton(/The pallets are back/);
       expect(listThumbnailUris()).toHaveLength(1);
-      expect(getButton('Save finding')).toBeOnTheScreen();
+      expect(getButton('Edit finding')).toBeOnTheScreen();
     });
   });
 });

@@ -1,0 +1,137 @@
+// The queries of the Findings Tracker and of Home's counts. A `selection` is
+// `{ user, today, filter }`, where `filter` has any of the keys of DEFAULT_FINDING_FILTER. A
+// supervisor tracks all findings; an inspector, those that they reported or are responsible for.
+// A condition is `[sql, ...parameters]`.
+import {
+  FINDING_STATUSES,
+  NOT_CLOSED,
+  RESOLVED_STATUSES,
+  SEVERITIES,
+} from '@rondalog/domain/findings.js';
+import { isSupervisor } from '@rondalog/domain/permissions.js';
+import { splitSearchTerms } from '@rondalog/domain/text.js';
+
+const UNRESOLVED_STATUSES = FINDING_STATUSES.filter(
+  (status) => !RESOLVED_STATUSES.includes(status),
+);
+
+function matchesStatus(filter, status) {
+  if (filter.isOverdue && RESOLVED_STATUSES.includes(status)) {
+    return false;
+  }
+  return filter.status === NOT_CLOSED ? status !== 'closed' : status === (filter.status ?? status);
+}
+
+function buildStatusSql(statuses) {
+  return `status IN (${statuses.map((status) => `'${status}'`).join(', ')})`;
+}
+
+function buildSearchCondition(term) {
+  // GLOB scans text faster than instr. Brackets make its wildcards literal.
+  const pattern = `*${term.replace(/[*?[]/g, '[$&]')}*`;
+  const zoneIds = `SELECT zones.id FROM zones JOIN sites ON sites.id = zones.siteId
+                   WHERE zones.searchText || ' ' || sites.searchText GLOB ?`;
+  // EXISTS is evaluated once, and spares each row the lookup if no zone matches.
+  const sql = `(EXISTS (${zoneIds}) AND zoneId IN (${zoneIds})
+                OR searchText || ' ' || planSearchText GLOB ?)`;
+  return [sql, pattern, pattern, pattern];
+}
+
+/** Returns the FROM and WHERE clauses for the findings of `selection` with one of `statuses`. */
+function buildSource({ user, today, filter }, statuses, extraCondition) {
+  const { severity, siteId, isOverdue, isMine, searchQuery = '' } = filter;
+  const searchTerms = splitSearchTerms(searchQuery);
+  const conditions = [
+    ['deletedAt IS NULL'],
+    // The indexes start with the status, so it is constrained even if every status matches.
+    [buildStatusSql(statuses.filter((status) => matchesStatus(filter, status)))],
+    severity && ['severityRank = ?', SEVERITIES.indexOf(severity)],
+    siteId && ['siteId = ?', siteId],
+    isMine && ['responsibleUserId = ?', user.id],
+    !isMine &&
+      !isSupervisor(user) && ['(reporterId = ? OR responsibleUserId = ?)', user.id, user.id],
+    isOverdue && ['dueDate < ?', today],
+    extraCondition,
+    ...searchTerms.map(buildSearchCondition),
+  ].filter(Boolean);
+  // A search reads the rows themselves, which is faster in table order than through an index.
+  const table = searchTerms.length > 0 ? 'findings NOT INDEXED' : 'findings';
+  return {
+    sql: `FROM ${table} WHERE ${conditions.map(([sql]) => sql).join(' AND ')}`,
+    parameters: conditions.flatMap(([, ...parameters]) => parameters),
+  };
+}
+
+async function listRowIds(database, { sql, parameters }, { order, limit }) {
+  const rows = await database.queryAll(
+    `SELECT rowid AS findingRowId ${sql} ORDER BY ${order} LIMIT ?`,
+    [...parameters, limit],
+  );
+  return rows.map((row) => row.findingRowId);
+}
+
+/** Returns the list's first `limit` rowids. Each half has an index in its order, so it ends early. */
+async function listLeadingRowIds(database, selection, limit) {
+  const { today, filter } = selection;
+  const overdueIds = await listRowIds(
+    database,
+    buildSource(selection, UNRESOLVED_STATUSES, ['dueDate < ?', today]),
+    { order: 'severityRank DESC, dueDate, createdAt DESC', limit },
+  );
+  if (filter.isOverdue) {
+    return overdueIds;
+  }
+  const isNotOverdue = `(${buildStatusSql(RESOLVED_STATUSES)} OR dueDate IS NULL OR dueDate >= ?)`;
+  const otherIds = await listRowIds(
+    database,
+    buildSource(selection, FINDING_STATUSES, [isNotOverdue, today]),
+    { order: 'severityRank DESC, createdAt DESC', limit: limit - overdueIds.length },
+  );
+  return [...overdueIds, ...otherIds];
+}
+
+/**
+ * Returns one page of `selection`: overdue first, then by severity. Within a severity, the longest
+ * overdue or else the newest comes first.
+ */
+export async function listTrackedFindings(database, selection, { limit, offset }) {
+  const rowIds = await listLeadingRowIds(database, selection, offset + limit);
+  const rows = await database.queryAll(
+    `SELECT findings.*, plans.responsible, plans.closedAt,
+            sites.name AS siteName, zones.name AS zoneName,
+            findings.id IN (SELECT id FROM findingDrafts UNION SELECT findingId FROM planTextDrafts)
+              AS hasDraft
+     FROM json_each(?) AS page
+     CROSS JOIN findings ON findings.rowid = page.value
+     LEFT JOIN actionPlans AS plans ON plans.id = findings.id
+     LEFT JOIN sites ON sites.id = findings.siteId
+     LEFT JOIN zones ON zones.id = zoneId
+     ORDER BY page.key`,
+    [JSON.stringify(rowIds.slice(offset))],
+  );
+  return rows.map((row) => ({
+    ...row,
+    needsPlan: row.isPlanComplete === 0 && UNRESOLVED_STATUSES.includes(row.status),
+    hasDraft: row.hasDraft === 1,
+  }));
+}
+
+/** Returns `{ findingCount, overdueCount, unplannedCount }` of `selection`. */
+export function summarizeTrackedFindings(database, selection) {
+  const resolved = buildSource(selection, RESOLVED_STATUSES);
+  const unresolved = buildSource(selection, UNRESOLVED_STATUSES);
+  return database.queryOne(
+    `SELECT count(*) + (SELECT count(*) ${resolved.sql}) AS findingCount,
+            count(*) FILTER (WHERE dueDate < ?) AS overdueCount,
+            count(*) FILTER (WHERE NOT isPlanComplete) AS unplannedCount
+     ${unresolved.sql}`,
+    [...resolved.parameters, selection.today, ...unresolved.parameters],
+  );
+}
+
+/** Returns Home's `{ openCount, overdueCount }` for `user` on the date `today`. */
+export async function countTrackedFindings(database, user, today) {
+  const selection = { user, today, filter: { status: NOT_CLOSED } };
+  const { findingCount, overdueCount } = await summarizeTrackedFindings(database, selection);
+  return { openCount: findingCount, overdueCount };
+}

@@ -1,0 +1,54 @@
+import { NOT_CLOSED } from '@rondalog/domain/findings.js';
+import { isSupervisor } from '@rondalog/domain/permissions.js';
+import { normalizeLine } from '@rondalog/domain/text.js';
+
+import { joinParts } from './text.js';
+
+const START_BLOCKERS = [
+  'rootCauseMissing',
+  'correctiveActionMissing',
+  'dueDateMissing',
+  'dueDatePast',
+];
+
+/** `status` is a finding's status or NOT_CLOSED. */
+export function formatStatusFilter(t, status) {
+  return status === NOT_CLOSED ? t('findings.notClosed') : t(`terms.findingStatus.${status}`);
+}
+
+/** Returns "7 findings · 2 overdue · 1 needs a plan", without the parts that are 0. */
+export function formatTrackerSummary(t, { findingCount, overdueCount, unplannedCount }, filter) {
+  return joinParts(
+    t(filter.isMine ? 'findings.mineCount' : 'findings.count', { count: findingCount }),
+    overdueCount > 0 && t('findings.overdueCount', { count: overdueCount }),
+    unplannedCount > 0 && t('findings.unplannedCount', { count: unplannedCount }),
+  );
+}
+
+/** Tells a PDF's reader which findings `user` chose with `filter`. `site` is null for all sites. */
+export function formatFilterScope(t, { user, filter, site }) {
+  const { status, severity, isOverdue, isMine } = filter;
+  const name = user.displayName;
+  const searchQuery = normalizeLine(filter.searchQuery);
+  return joinParts(
+    site?.name ?? t('inspections.allSites'),
+    status && formatStatusFilter(t, status),
+    severity && t(`terms.severity.${severity}`),
+    isOverdue && t('findings.overdue'),
+    isMine && t('findings.scope.responsible', { name }),
+    !isMine && !isSupervisor(user) && t('findings.scope.tracked', { name }),
+    searchQuery && t('findings.scope.search', { searchQuery }),
+  );
+}
+
+/** Returns why a step with `blockers` (see usePlanForm) is unavailable, or null if it has none. */
+export function formatBlockers(t, blockers) {
+  if (blockers.length === 0) {
+    return null;
+  }
+  if (!START_BLOCKERS.includes(blockers[0])) {
+    return t(`plans.blocker.${blockers[0]}`);
+  }
+  const [first, second, third] = blockers.map((blocker) => t(`plans.missingField.${blocker}`));
+  return t(`plans.startNeeds.${blockers.length}`, { first, second, third });
+}

@@ -1,0 +1,48 @@
+import { EMPTY_ACTION_PLAN, PLAN_TEXT_FIELDS } from '@rondalog/domain/actionPlans.js';
+import { canSeeInspection } from '@rondalog/domain/permissions.js';
+
+import { getActionPlan } from '../database/actionPlans.js';
+import { getFindingDraft } from '../database/findingDrafts.js';
+import { getFinding } from '../database/findings.js';
+import { getInspection } from '../database/inspections.js';
+import { getLocation } from '../database/locations.js';
+import { listOwnerPhotos } from '../database/photos.js';
+import { getPlanDraftTexts } from '../database/planTextDrafts.js';
+import { getSyncProblem } from '../database/syncProblems.js';
+import { getUser } from '../database/users.js';
+
+async function getVisibleInspection(database, user, inspectionId) {
+  const inspection = await getInspection(database, inspectionId);
+  const isVisible = inspection && !inspection.deletedAt && canSeeInspection(user, inspection);
+  return isVisible ? inspection : null;
+}
+
+/**
+ * Returns what the Action Plan screen shows, or null if the finding is not on this phone. `texts`
+ * has each of PLAN_TEXT_FIELDS as it was last typed. `inspection` is null unless `user` can open it.
+ */
+export async function loadActionPlan(database, userId, findingId) {
+  const finding = await getFinding(database, findingId);
+  if (!finding) {
+    return null;
+  }
+  const user = await getUser(database, userId);
+  const plan = (await getActionPlan(database, findingId)) ?? EMPTY_ACTION_PLAN;
+  const savedTexts = Object.fromEntries(PLAN_TEXT_FIELDS.map((name) => [name, plan[name] ?? '']));
+  const conflictKey = { entityType: 'actionPlans', entityId: findingId, problemType: 'conflict' };
+  return {
+    user,
+    finding,
+    plan,
+    texts: { ...savedTexts, ...(await getPlanDraftTexts(database, findingId)) },
+    site: await getLocation(database, 'sites', finding.siteId),
+    zone: await getLocation(database, 'zones', finding.zoneId),
+    reporter: await getUser(database, finding.reporterId),
+    closer: await getUser(database, plan.closedBy),
+    inspection: await getVisibleInspection(database, user, finding.inspectionId),
+    photos: await listOwnerPhotos(database, 'finding', findingId),
+    closurePhotos: await listOwnerPhotos(database, 'closure', findingId),
+    hasFindingDraft: (await getFindingDraft(database, findingId)) !== null,
+    hasConflict: (await getSyncProblem(database, conflictKey)) !== null,
+  };
+}
