@@ -1,3 +1,4 @@
+import { isLastSupervisor } from '@rondalog/domain/users.js';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
@@ -10,6 +11,15 @@ import { useServerOperation, useServerQuery } from './server.js';
 
 export function useMembers() {
   return useDatabaseQuery(['members'], listUsers);
+}
+
+/** `data` is `{ member, isLastSupervisor }`, or null if the phone does not have `userId`. */
+export function useMember(userId) {
+  return useDatabaseQuery(['member', userId], async (database) => {
+    const members = await listUsers(database);
+    const member = members.find(({ id }) => id === userId);
+    return member ? { member, isLastSupervisor: isLastSupervisor(member, members) } : null;
+  });
 }
 
 /** Returns a function that fetches a member's last sync, as a sentence. */

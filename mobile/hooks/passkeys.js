@@ -7,6 +7,8 @@ import { addPasskey, removePasskey } from '../operations/passkeys.js';
 import { useExclusiveMutation } from './mutations.js';
 import { useServerOperation, useServerQuery } from './server.js';
 
+const SIGN_IN_ERROR_KEY = 'passkeySignIn';
+
 export function usePasskeys() {
   return useServerQuery(['passkeys'], fetchPasskeys);
 }
@@ -33,7 +35,15 @@ export function useRemovePasskey() {
   });
 }
 
+/** A failure shows in the error banner, because a small phone has no room beside the button. */
 export function usePasskeySignIn() {
   const { signInWithPasskey } = useAuthentication();
-  return useExclusiveMutation({ mutationFn: () => signInWithPasskey() });
+  const { showError, clearError } = useFeedback();
+  return useExclusiveMutation({
+    mutationFn() {
+      clearError(SIGN_IN_ERROR_KEY);
+      return signInWithPasskey();
+    },
+    onError: (error) => showError(error, { key: SIGN_IN_ERROR_KEY }),
+  });
 }

@@ -1,4 +1,3 @@
-import { isLastSupervisor } from '@rondalog/domain/users.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
@@ -12,29 +11,33 @@ import { Notice } from '../components/ui/Notice.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
 import { SectionHeading } from '../components/ui/SectionHeading.js';
-import { useMembers } from '../hooks/members.js';
+import { useMember } from '../hooks/members.js';
 import { layout } from '../styles/layout.js';
 
-export function MemberScreen({ route }) {
+export function MemberScreen({ navigation, route }) {
   const { userId, isNew = false } = route.params;
   const { t } = useTranslation();
-  const members = useMembers();
+  const query = useMember(userId);
   const [isRenaming, setIsRenaming] = useState(false);
 
-  if (!members.isSuccess) {
-    return <PendingScreen title={t('team.member')} query={members} />;
+  if (!query.isSuccess) {
+    return <PendingScreen title={t('team.member')} query={query} />;
   }
-  const member = members.data.find(({ id }) => id === userId);
   // The phone drops its users when the server is restored from a backup.
-  if (!member) {
+  if (!query.data) {
     return (
       <Screen title={t('team.member')}>
         <EmptyState icon="person-outline" message={t('team.memberMissing')} />
       </Screen>
     );
   }
+  const { member, isLastSupervisor } = query.data;
+  const hideAddedNotice = () => navigation.setParams({ isNew: false });
   return (
-    <Screen title={t('team.member')} footer={<MemberAccessButton member={member} />}>
+    <Screen
+      title={t('team.member')}
+      footer={<MemberAccessButton member={member} onReactivated={hideAddedNotice} />}
+    >
       <ScrollView contentContainerStyle={layout.scrollContent}>
         {isNew && member.active && (
           <Notice tone="success" icon="mail-outline" message={t('team.added')} />
@@ -44,7 +47,7 @@ export function MemberScreen({ route }) {
         )}
         <MemberProfileCard member={member} onRename={() => setIsRenaming(true)} />
         <SectionHeading title={t('team.role')} />
-        <MemberRoleCard member={member} isLastSupervisor={isLastSupervisor(member, members.data)} />
+        <MemberRoleCard member={member} isLastSupervisor={isLastSupervisor} />
       </ScrollView>
       {isRenaming && <RenameMemberModal member={member} onClose={() => setIsRenaming(false)} />}
     </Screen>

@@ -2,12 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext.js';
-import { formatError } from '../../format/errors.js';
 import { usePasskeySignIn } from '../../hooks/passkeys.js';
-import { layout } from '../../styles/layout.js';
 import { colors, spacing } from '../../styles/theme.js';
 import { Button } from '../ui/Button.js';
-import { Notice } from '../ui/Notice.js';
 
 /** Renders nothing where the phone or the build has no passkey support. */
 export function PasskeySignIn() {
@@ -18,8 +15,7 @@ export function PasskeySignIn() {
     return null;
   }
   return (
-    <View style={[layout.column, styles.section]}>
-      {signIn.error && <Notice message={formatError(t, signIn.error)} />}
+    <View style={styles.section}>
       <Button
         variant="outline"
         icon="key-outline"

@@ -4,7 +4,7 @@ import { useSession } from '../../context/SessionContext.js';
 import { useDeactivateMember, useReactivateMember } from '../../hooks/members.js';
 import { TeamChangeButton } from './TeamChangeButton.js';
 
-export function MemberAccessButton({ member }) {
+export function MemberAccessButton({ member, onReactivated }) {
   const { t } = useTranslation();
   const { userId } = useSession();
   const deactivateMember = useDeactivateMember(member);
@@ -15,7 +15,7 @@ export function MemberAccessButton({ member }) {
       <TeamChangeButton
         label={t('team.reactivate')}
         isBusy={reactivateMember.isPending}
-        onPress={() => reactivateMember.mutate()}
+        onPress={() => reactivateMember.mutate(undefined, { onSuccess: onReactivated })}
       />
     );
   }
