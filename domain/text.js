@@ -73,7 +73,10 @@ export function createTextSchema({ minLength = 0, maxLength, isMultiline = false
       (text) => countCharacters(text) >= minLength,
       minLength > 1 ? 'validation.tooShort' : 'validation.required',
     )
-    .refine((text) => countCharacters(text) <= maxLength, 'validation.tooLong');
+    .refine((text) => countCharacters(text) <= maxLength, {
+      error: 'validation.tooLong',
+      params: { maxLength },
+    });
 }
 
 export const nameSchema = createTextSchema({ minLength: 1, maxLength: MAX_NAME_LENGTH });

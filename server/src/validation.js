@@ -4,14 +4,17 @@ import { SIGN_IN_CODE_LENGTH } from '@rondalog/domain/limits.js';
 const TRANSLATION_KEY_PREFIX = 'validation.';
 const MESSAGES_BY_TRANSLATION_KEY = {
   'validation.required': 'must not be blank',
-  'validation.tooLong': 'exceeds its maximum length',
   'validation.emailInvalid': 'must be an email address',
   'validation.codeInvalid': `must be ${SIGN_IN_CODE_LENGTH} digits`,
 };
 
-function getIssueMessage({ message }) {
+function getIssueMessage({ message, maximum, params }) {
   if (!message.startsWith(TRANSLATION_KEY_PREFIX)) {
     return message;
+  }
+  const maxLength = maximum ?? params?.maxLength;
+  if (maxLength) {
+    return `must not exceed ${maxLength} characters`;
   }
   return MESSAGES_BY_TRANSLATION_KEY[message] ?? 'is invalid';
 }

@@ -142,7 +142,11 @@ describe('POST /auth/code', () => {
     ['is an array', ['a@example.com'], 'email: Invalid input: expected string, received array'],
     ['has no @', 'name.example.com', 'email: must be an email address'],
     ['holds two addresses', 'a@example.com,b@example.com', 'email: must be an email address'],
-    ['has 255 characters', `${'a'.repeat(243)}@example.com`, 'email: must be an email address'],
+    [
+      'has 255 characters',
+      `${'a'.repeat(243)}@example.com`,
+      'email: must not exceed 254 characters',
+    ],
   ])('refuses an email that %s', async (description, email, message) => {
     const response = await server.postCode(email).expect(400);
 

@@ -34,7 +34,7 @@ test('names each missing option and shows the usage', () => {
 
 test.each([
   ['a blank name', ['--name', ' '], 'name: must not be blank'],
-  ['a name of 81 characters', ['--name', 'a'.repeat(81)], 'name: exceeds its maximum length'],
+  ['a name of 81 characters', ['--name', 'a'.repeat(81)], 'name: must not exceed 80 characters'],
   ['an unquoted name', ['--name', 'Acme', 'Steel'], "Unexpected argument 'Steel'"],
   ['an invalid email', ['--email', 'ana'], 'email: must be an email address'],
   ['a blank display name', ['--display-name', ''], 'display-name: must not be blank'],

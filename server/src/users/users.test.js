@@ -53,7 +53,7 @@ describe('POST /users', () => {
   test.each([
     [{ email: 'luis' }, 'email: must be an email address'],
     [{ displayName: ' ' }, 'displayName: must not be blank'],
-    [{ displayName: 'a'.repeat(81) }, 'displayName: exceeds its maximum length'],
+    [{ displayName: 'a'.repeat(81) }, 'displayName: must not exceed 80 characters'],
   ])('refuses %j', async (fields, message) => {
     const { body } = await postUser(fields);
 
