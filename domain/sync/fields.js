@@ -89,3 +89,19 @@ export function createListField(elementSchema) {
     return elements;
   });
 }
+
+/**
+ * As z.array with a length range, but reports only the first invalid element. Reporting every
+ * element of every list in a push would block the server for seconds.
+ */
+export function createBoundedListField(elementSchema, { minLength = 0, maxLength }) {
+  function truncateAfterInvalidElement(inputs) {
+    if (!Array.isArray(inputs) || inputs.length > maxLength) {
+      return inputs;
+    }
+    const invalidIndex = inputs.findIndex((input) => !z.validate(elementSchema, input));
+    return invalidIndex === -1 ? inputs : inputs.slice(0, invalidIndex + 1);
+  }
+  const listSchema = z.array(elementSchema).min(minLength).max(maxLength);
+  return z.preprocess(truncateAfterInvalidElement, listSchema);
+}

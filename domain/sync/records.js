@@ -22,6 +22,7 @@ import {
   allowNull,
   cleanStringField,
   countField,
+  createBoundedListField,
   createOptionalTextField,
   createRequiredTextField,
   createTextField,
@@ -52,14 +53,10 @@ export const itemSchema = z.object({
 
 /** Returns the schema of a checklist whose items match `schema`. */
 export function createItemsField(schema) {
-  return z
-    .array(schema)
-    .min(1)
-    .max(MAX_ITEMS_PER_TEMPLATE)
-    .refine(
-      (items) => new Set(items.map((item) => item.id)).size === items.length,
-      'must have distinct ids',
-    );
+  return createBoundedListField(schema, { minLength: 1, maxLength: MAX_ITEMS_PER_TEMPLATE }).refine(
+    (items) => new Set(items.map((item) => item.id)).size === items.length,
+    'must have distinct ids',
+  );
 }
 
 const siteSchema = z.object({ ...DELETABLE_FIELDS, name: nameField, archived: z.boolean() });
@@ -110,7 +107,9 @@ export const RECORD_SCHEMAS = {
     compliantCount: allowNull(countField),
     noncompliantCount: allowNull(countField),
     notApplicableCount: allowNull(countField),
-    noncompliantItemIds: allowNull(z.array(idField).max(MAX_ITEMS_PER_TEMPLATE)),
+    noncompliantItemIds: allowNull(
+      createBoundedListField(idField, { maxLength: MAX_ITEMS_PER_TEMPLATE }),
+    ),
   }),
   answers: z.object({
     ...EDITABLE_FIELDS,
