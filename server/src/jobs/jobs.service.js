@@ -3,6 +3,9 @@ import { PgBoss } from 'pg-boss';
 
 import { formatError } from '../logging/logger.js';
 
+// No notification announces a due retry, and by default pg-boss looks for one only every 30 s.
+const POLLING_INTERVAL_SECONDS = 2;
+
 /**
  * Background jobs in PostgreSQL, shared by all instances. A `queue` is `{ name, options }`, with
  * pg-boss's queue options. A job runs at least once.
@@ -21,7 +24,11 @@ export class JobsService {
     await this.boss.createQueue(name);
     // createQueue leaves an existing queue with the options of an earlier release.
     await this.boss.updateQueue(name, { ...options, notify: true });
-    const workOptions = { localConcurrency: concurrency, burstWhenBatchFull: true };
+    const workOptions = {
+      localConcurrency: concurrency,
+      burstWhenBatchFull: true,
+      notifyPollingIntervalSeconds: POLLING_INTERVAL_SECONDS,
+    };
     await this.boss.work(name, workOptions, async ([job]) => {
       try {
         await runJob(job.data);

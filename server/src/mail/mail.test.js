@@ -95,3 +95,13 @@ describe('a sign-in code requested during an SMTP outage', () => {
     expect(smtpSink.takeMessage(email)).toBeNull();
   });
 });
+
+test('retries a sign-in code within seconds of an SMTP outage', async () => {
+  await smtpProxy.stop();
+  await server.postCode(email).expect(204);
+  await server.waitForDeliveries();
+
+  await smtpProxy.start();
+
+  await server.postVerify(email, await smtpSink.waitForCode(email)).expect(200);
+});
