@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+
+import { assertNone } from '../support/assertions.js';
+import { startDeployment } from '../support/deployment.js';
+import {
+  buildLargestInvalidPush,
+  listCountLimits,
+  listOversizedLists,
+  listSizeLimits,
+} from '../support/limitCases.js';
+import { createSupervisorClient } from '../support/requests.js';
+
+const HEAP_LIMIT_MB = 256;
+
+function isAccepted({ status, json }) {
+  const { refused = [], conflicts = [], deferred = [] } = json ?? {};
+  return status < 300 && [...refused, ...conflicts, ...deferred].length === 0;
+}
+
+function isLimitNamed({ limit, reply: { status, json } }) {
+  const message = json?.refused?.[0]?.message ?? json?.message;
+  return status < 500 && new RegExp(`\\b${limit}\\b`).test(message);
+}
+
+function formatResult({ name, reply: { status, bytes, latencyMs } }) {
+  return `${name}: ${status} after ${Math.ceil(latencyMs)} ms, ${bytes.subarray(0, 300)}`;
+}
+
+/** Returns `earlyRefusals`, the unexpected replies within a limit, and `refusals`, the replies past one. */
+async function probeLimits(client, rateLimit) {
+  const earlyRefusals = [];
+  const refusals = [];
+  for (const [name, limit, buildRequest] of listSizeLimits(client)) {
+    const reply = await client.send(await buildRequest(limit));
+    if (!isAccepted(reply)) {
+      earlyRefusals.push({ name, reply });
+    }
+    refusals.push({ name, limit, reply: await client.send(await buildRequest(limit + 1)) });
+  }
+  for (const { name, limit, expectedStatus, sendNext } of listCountLimits(client, rateLimit)) {
+    for (let index = 0; index < limit; index += 1) {
+      const reply = await sendNext();
+      if (reply.status !== expectedStatus) {
+        earlyRefusals.push({ name, reply });
+      }
+    }
+    refusals.push({ name, limit, reply: await sendNext() });
+  }
+  return { earlyRefusals, refusals };
+}
+
+export async function checkLimits(context, { rateLimit, maxRefusalMs }) {
+  const settings = { RATE_LIMIT_PER_MINUTE: rateLimit };
+  const deployment = await startDeployment(context, { heapLimitMb: HEAP_LIMIT_MB, settings });
+  const [instance, secondInstance] = deployment.instances;
+  // Each instance counts the rate limit separately.
+  await secondInstance.stop('SIGTERM');
+  const client = await createSupervisorClient(deployment);
+
+  const { earlyRefusals, refusals } = await probeLimits(client, rateLimit);
+  const limitCount = refusals.length;
+  for (const { name, limit, request } of listOversizedLists(client)) {
+    refusals.push({ name, limit, reply: await client.send(request) });
+  }
+
+  assertNone(earlyRefusals.map(formatResult), 'Requests refused within a limit');
+  const unnamedRefusals = refusals.filter((refusal) => !isLimitNamed(refusal));
+  assertNone(unnamedRefusals.map(formatResult), 'Replies past a limit that do not name it');
+
+  const invalidPush = {
+    name: 'Largest invalid push',
+    reply: await client.send(buildLargestInvalidPush()),
+  };
+  assert.equal(invalidPush.reply.json?.applied?.length, 0, formatResult(invalidPush));
+  refusals.push(invalidPush);
+  const slowRefusals = refusals.filter(({ reply }) => reply.latencyMs > maxRefusalMs);
+  assertNone(slowRefusals.map(formatResult), `Refusals slower than ${maxRefusalMs} ms`);
+  instance.assertRunning();
+
+  const [slowest] = refusals.toSorted(
+    (first, second) => second.reply.latencyMs - first.reply.latencyMs,
+  );
+  return [
+    `${limitCount} limits: each accepted at the limit, and refused past it with its number`,
+    `Slowest refusal: ${Math.ceil(slowest.reply.latencyMs)} ms (${slowest.name})`,
+    `Peak memory with a ${HEAP_LIMIT_MB} MB heap: ${instance.readPeakMemoryMb()} MB`,
+  ];
+}
