@@ -151,17 +151,21 @@ const DRAFT_EDITS = {
   'an answer': (draft) => answerItems(context, draft, ['na']),
   'marking the rest N/A': (draft) =>
     markUnansweredNotApplicable(context, { ...draft, sectionName: 'Section A' }),
+  'a zone change': (draft) => changeDraftZone(context, draft),
+  completion: (draft) => signDraft(context, draft),
+  deletion: (draft) => deleteDraft(context, draft),
+};
+
+// These are kept even after the draft is finished: see ../sync/lateEdits.test.js.
+const TYPED_EDITS = {
   'a keystroke': (draft) => saveTextDraft(context, { field: getTextField(draft), text: 'Late' }),
   remarks: (draft) => commitText(context, { field: getTextField(draft, 'remarks'), text: 'Late' }),
-  'a zone change': (draft) => changeDraftZone(context, draft),
   'a new finding': (draft) => addFinding(context, draft),
   'a keystroke in a new finding': (draft) =>
     saveFindingDraftFields(context, {
       target: createFindingTarget(context, draft),
       fields: FINDING_FIELDS,
     }),
-  completion: (draft) => signDraft(context, draft),
-  deletion: (draft) => deleteDraft(context, draft),
 };
 
 async function switchToColleague() {
@@ -171,11 +175,11 @@ async function switchToColleague() {
 }
 
 describe.each([
-  ['a completed inspection', (draft) => signDraft(context, draft)],
-  ['a deleted draft', (draft) => deleteDraft(context, draft)],
-  ["a colleague's draft", switchToColleague],
-])('%s', (_, lockDraft) => {
-  test.each(Object.entries(DRAFT_EDITS))('refuses %s', async (_, editDraft) => {
+  ['a completed inspection', (draft) => signDraft(context, draft), DRAFT_EDITS],
+  ['a deleted draft', (draft) => deleteDraft(context, draft), DRAFT_EDITS],
+  ["a colleague's draft", switchToColleague, { ...DRAFT_EDITS, ...TYPED_EDITS }],
+])('%s', (_, lockDraft, refusedEdits) => {
+  test.each(Object.entries(refusedEdits))('refuses %s', async (_, editDraft) => {
     const draft = await startDraft(context);
     await answerItems(context, draft);
     await lockDraft(draft);

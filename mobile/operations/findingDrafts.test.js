@@ -117,13 +117,22 @@ describe('saveFindingDraftFields', () => {
     expect((await loadForm(target)).photos).toHaveLength(1);
   });
 
-  test('refuses a deleted finding, whose draft could never be saved', async () => {
+  test('keeps a keystroke that arrives after the finding is deleted', async () => {
     const target = await addFinding(context, draft);
     await deleteFindings(context, { findingIds: [target.findingId] });
 
-    const result = saveFindingDraftFields(context, { target, fields: HALF_TYPED_FIELDS });
+    await saveFindingDraftFields(context, { target, fields: HALF_TYPED_FIELDS });
 
-    await expect(result).rejects.toMatchObject({ code: 'finding_locked' });
+    expect((await loadForm(target)).fields).toEqual(HALF_TYPED_FIELDS);
+  });
+
+  test('keeps the value of an absent field', async () => {
+    const target = createFindingTarget(context, draft);
+    await saveFindingDraftFields(context, { target, fields: HALF_TYPED_FIELDS });
+
+    await saveFindingDraftFields(context, { target, fields: { severity: 'low' } });
+
+    expect((await loadForm(target)).fields).toEqual({ ...HALF_TYPED_FIELDS, severity: 'low' });
   });
 });
 

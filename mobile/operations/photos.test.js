@@ -18,6 +18,7 @@ import {
   startDraft,
 } from '../../test/scenarios.js';
 import { insertPhotoRows, listRows, readStoredState } from '../../test/storedState.js';
+import { listFindingDrafts } from '../database/findingDrafts.js';
 import { deleteDraft } from './deleteDraft.js';
 import { loadFindingForm } from './findingDrafts.js';
 import { attachPhoto, removePhoto, requireFreePhotoSlots } from './photos.js';
@@ -154,13 +155,16 @@ describe.each([
   test.each([
     ['completed', signDraft],
     ['deleted', deleteDraft],
-  ])('takes no photo once the inspection is %s', async (_, endDraft) => {
+  ])('keeps late photos in one unsaved finding once the inspection is %s', async (_, endDraft) => {
+    const owner = getOwner();
     await endDraft(context, draft);
-    const previousState = await readStoredState(context);
 
-    await expect(attachImage(getOwner())).rejects.toMatchObject({ code: 'inspection_locked' });
+    await attachImage(owner);
+    await attachImage(owner);
 
-    expect(await readStoredState(context)).toEqual(previousState);
+    expect(await listFindingDrafts(context.database, draft.inspectionId)).toMatchObject([
+      { itemId: owner.itemId, addedPhotos: [{ ownerType: 'finding' }, { ownerType: 'finding' }] },
+    ]);
   });
 });
 

@@ -109,11 +109,19 @@ describe('pickAndAttachPhotos', () => {
     await expect(openPicker('camera')).rejects.toMatchObject({ code: 'owner_photo_limit' });
   });
 
-  test('refuses before opening the camera for a closed finding', async () => {
+  test('refuses before opening the camera for an answer of a deleted draft', async () => {
+    await deleteDraft(context, draft);
+
+    await expect(openPicker('camera')).rejects.toMatchObject({ code: 'inspection_locked' });
+  });
+
+  test("keeps a closed finding's photo in its draft", async () => {
     owner = await addFinding(context, draft);
     await setFindingStatus(context, owner, 'closed');
 
-    await expect(openPicker('camera')).rejects.toMatchObject({ code: 'finding_locked' });
+    await addPhotos(context, owner);
+
+    expect((await loadFindingForm(context.database, context.userId, owner)).photos).toHaveLength(1);
   });
 
   test('attaches the other photos when one is unreadable', async () => {
@@ -270,10 +278,10 @@ describe('recovery after a killed process', () => {
     expect(await takeInterruptedPick(context)).toBeNull();
   });
 
-  test('finds nothing for a draft that has been deleted', async () => {
+  test('finds the pick of a draft that has been deleted since', async () => {
     await killProcessInCamera();
     await deleteDraft(context, draft);
 
-    expect(await takeInterruptedPick(context)).toBeNull();
+    expect(await takeInterruptedPick(context)).toMatchObject({ owner, isDraft: false });
   });
 });
