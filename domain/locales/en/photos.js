@@ -4,6 +4,7 @@ export default {
   camera: 'Camera',
   gallery: 'Gallery',
   adding: 'Adding photos…',
+  cancelled: 'No photo was added.',
   cameraDenied: 'Rondalog is not allowed to use the camera. You can allow it in Settings.',
   openSettings: 'Open Settings',
   position: 'Photo {{number}} of {{total}}',

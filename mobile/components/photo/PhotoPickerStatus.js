@@ -9,7 +9,7 @@ import { Button } from '../ui/Button.js';
 import { DisabledReason } from '../ui/DisabledReason.js';
 import { Notice } from '../ui/Notice.js';
 
-/** Says why the buttons of `picker` (from usePhotoPicker) cannot add a photo right now. */
+/** Says why the buttons of `picker` (from usePhotoPicker) cannot add a photo, or added none. */
 export function PhotoPickerStatus({ picker, isAtLimit }) {
   const { t } = useTranslation();
   if (picker.isSaving) {
@@ -37,5 +37,5 @@ export function PhotoPickerStatus({ picker, isAtLimit }) {
       </Notice>
     );
   }
-  return null;
+  return picker.isCancelled ? <DisabledReason reason={t('photos.cancelled')} /> : null;
 }
