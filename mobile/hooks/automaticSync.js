@@ -18,17 +18,18 @@ import { createThrottledCall } from './throttle.js';
 
 export const EDIT_SYNC_DELAY_MS = 3000;
 
-/** Syncs when the next one is due and on return to the foreground. Returns the last sync's error. */
+/** Syncs when the next one is due and on return to the foreground. */
 function usePeriodicSync() {
   const isConnected = useIsConnected();
   // Without an observer, the progress would leave the cache before a screen shows it.
   useQuery({ ...SYNC_PROGRESS_OPTIONS, notifyOnChangeProps: [] });
-  return useQuery({
+  useQuery({
     ...useSyncOptions(),
+    notifyOnChangeProps: [],
     refetchOnMount: false,
     refetchOnWindowFocus: isConnected && 'always',
     refetchInterval: ({ state }) => isConnected && (state.error ? SYNC_RETRY_DELAY_MS : state.data),
-  }).error;
+  });
 }
 
 /** At start and on reconnection, resets the upload backoff and syncs. */
@@ -105,17 +106,26 @@ function useProblemBanners(onOpenSync) {
   }, [database, queryClient]);
 }
 
+/** Leads to sign-in when a sync or a download finds the session expired. */
+function useSessionExpiry() {
+  const { session, expireSession } = useAuthentication();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const unsubscribe = queryClient.getQueryCache().subscribe(({ action }) => {
+      if (action?.type === 'error' && action.error.code === 'invalid_token') {
+        unsubscribe();
+        expireSession(session);
+      }
+    });
+    return unsubscribe;
+  }, [queryClient, session, expireSession]);
+}
+
 /** Runs every sync that the user does not ask for. Use it once. `onOpenSync` opens the Sync screen. */
 export function useAutomaticSync(onOpenSync) {
-  const { session, expireSession } = useAuthentication();
-  const isSessionExpired = usePeriodicSync()?.code === 'invalid_token';
+  usePeriodicSync();
   useProblemBanners(onOpenSync);
   useSyncOnConnection();
   useSyncAfterEdits();
-
-  useEffect(() => {
-    if (isSessionExpired) {
-      expireSession(session);
-    }
-  }, [isSessionExpired, session, expireSession]);
+  useSessionExpiry();
 }

@@ -5,26 +5,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext.js';
 import { loadPhotoFile, loadSignedContent } from '../sync/downloads.js';
 import { DOWNLOAD_KEY } from './queries.js';
-import { requestSync } from './sync.js';
-
-/** Only a sync ends an expired session, so a download that meets one requests a sync. */
-export function reportDownloadError(queryClient, error) {
-  if (error.code === 'invalid_token') {
-    requestSync(queryClient);
-  }
-}
 
 function useDownloadQuery(key, loadData, options) {
   return useQuery({
     queryKey: [DOWNLOAD_KEY, ...key],
-    async queryFn({ client }) {
-      try {
-        return await loadData();
-      } catch (error) {
-        reportDownloadError(client, error);
-        throw error;
-      }
-    },
+    queryFn: loadData,
     staleTime: Infinity,
     ...options,
   });

@@ -7,8 +7,8 @@ import { AppError } from '../errors.js';
 import { findStoredReport, generateReport } from '../operations/generateReport.js';
 import { getPhotoPath } from '../operations/mediaFiles.js';
 import { loadPhotoFile, loadSignedContent } from '../sync/downloads.js';
-import { reportDownloadError } from './downloads.js';
 import { useExclusiveMutation, useOperation } from './mutations.js';
+import { requestSync } from './sync.js';
 
 // These concern one photo, so the others are still worth downloading.
 const PHOTO_ERROR_CODES = ['photo_not_uploaded', 'not_found'];
@@ -65,7 +65,12 @@ export function useReport(inspectionId) {
         downloadAndGenerateReport(session, { inspectionId, onProgress: setProgress })
       );
     },
-    onError: (error) => reportDownloadError(queryClient, error.cause ?? error),
+    onError(error) {
+      // The sync fails in the same way, which leads to sign-in.
+      if ([error.code, error.cause?.code].includes('invalid_token')) {
+        requestSync(queryClient);
+      }
+    },
     onSuccess({ reportPath, previewPath }) {
       const { getUri } = session.fileStorage;
       setReport({ pdfUri: getUri(reportPath), previewUri: getUri(previewPath) });
