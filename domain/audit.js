@@ -1,7 +1,7 @@
 const AUDITED_FIELDS = {
   sites: ['name', 'archived', 'deletedAt'],
   zones: ['name', 'archived', 'deletedAt'],
-  templates: ['name', 'type', 'version', 'active'],
+  templates: ['name', 'type', 'version', 'active', 'items'],
   inspections: [
     'zoneId',
     'status',
@@ -33,6 +33,10 @@ const AUDITED_FIELDS = {
   photos: ['sha256', 'deletedAt'],
 };
 
+function toAuditValue(value) {
+  return Array.isArray(value) ? JSON.stringify(value) : (value ?? null);
+}
+
 /**
  * Returns `{ [fieldName]: { oldValue, newValue } }` for each audited field that differs.
  * `previous` is null for a new record. Null, absent and '' are the same empty value.
@@ -40,10 +44,11 @@ const AUDITED_FIELDS = {
 export function getFieldChanges(entityType, previous, next) {
   const fieldChanges = {};
   for (const fieldName of AUDITED_FIELDS[entityType]) {
-    const oldValue = previous?.[fieldName] ?? null;
-    const newValue = next[fieldName] ?? null;
+    const oldValue = toAuditValue(previous?.[fieldName]);
+    const newValue = toAuditValue(next[fieldName]);
     if ((oldValue ?? '') !== (newValue ?? '')) {
-      fieldChanges[fieldName] = { oldValue, newValue };
+      // A template's old items are large, and the previous event already holds them.
+      fieldChanges[fieldName] = { oldValue: fieldName === 'items' ? null : oldValue, newValue };
     }
   }
   return fieldChanges;

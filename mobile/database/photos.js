@@ -43,7 +43,7 @@ export function listPhotosByColumn(database, columnName, values) {
 /** Returns every photo's state, with the `inspectorId` of its inspection if the phone has that. */
 export function listAllPhotos(database) {
   return database.queryAll(
-    `SELECT photos.id, ownerType, localUri, uploadState, photos.deletedAt, inspectorId
+    `SELECT photos.id, ownerType, localUri, photos.deletedAt, inspectorId
      FROM photos LEFT JOIN inspections ON inspections.id = inspectionId`,
   );
 }

@@ -1,3 +1,5 @@
+import { listSignedPhotos } from '@rondalog/domain/signedContent.js';
+
 /** Returns the JSON string, or null if the phone has none for `inspectionId`. */
 export async function getSignedContentText(database, inspectionId) {
   const row = await database.queryOne(
@@ -30,4 +32,19 @@ export async function listLatestIdsWithoutContent(database, inspectionCount) {
     [inspectionCount],
   );
   return rows.map((row) => row.id);
+}
+
+/** Returns the ids of the findings and photos that any completion of `inspectionId` names. */
+export async function listSignedIds(database, inspectionId) {
+  const rows = await database.queryAll(
+    `SELECT signedContent FROM signedContents WHERE inspectionId = ?
+     UNION ALL
+     SELECT fieldChanges ->> '$.signedContent.newValue' FROM auditEvents
+     WHERE entityId = ? AND action = 'second_completion'`,
+    [inspectionId, inspectionId],
+  );
+  return rows
+    .map((row) => JSON.parse(row.signedContent))
+    .flatMap((content) => [...content.findings, ...listSignedPhotos(content)])
+    .map((record) => record.id);
 }

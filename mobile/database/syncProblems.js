@@ -60,3 +60,10 @@ export function deleteConflicts(database, entityType, entityIds) {
 export function deleteAllProblems(database, problemType) {
   return database.run('DELETE FROM syncProblems WHERE problemType = ?', [problemType]);
 }
+
+export async function countRefusals(database) {
+  const row = await database.queryOne(
+    "SELECT count(*) AS refusalCount FROM syncProblems WHERE problemType = 'refusal'",
+  );
+  return row.refusalCount;
+}

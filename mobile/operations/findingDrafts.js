@@ -10,7 +10,7 @@ import {
 import { getFinding } from '../database/findings.js';
 import { getInspectionItem } from '../database/inspectionItems.js';
 import { listOwnerPhotos } from '../database/photos.js';
-import { getSignedContent } from '../database/signedContents.js';
+import { getSignedContent, listSignedIds } from '../database/signedContents.js';
 import { getUser } from '../database/users.js';
 import { getOwnInspection } from './drafts.js';
 import { runEdit } from './edits.js';
@@ -57,19 +57,19 @@ export async function loadFindingForm(database, userId, target) {
   const { finding, draft } = await loadFindingWithDraft(database, target);
   const user = await getUser(database, userId);
   const content = await getSignedContent(database, target.inspectionId);
-  const signedFinding = content?.findings.find(({ id }) => id === target.findingId);
-  const signedPhotoIds = signedFinding?.photos.map((photo) => photo.id) ?? [];
+  const signedIds = await listSignedIds(database, target.inspectionId);
+  const isSigned = signedIds.includes(target.findingId);
   const photos = await listDraftPhotos(database, draft);
   return {
     item:
       content?.items.find(({ id }) => id === target.itemId) ??
       (await getInspectionItem(database, target.inspectionId, target.itemId)),
     fields: pickFields(draft),
-    photos: photos.map((photo) => ({ ...photo, isSigned: signedPhotoIds.includes(photo.id) })),
+    photos: photos.map((photo) => ({ ...photo, isSigned: signedIds.includes(photo.id) })),
     isNew: finding === null,
-    isSigned: signedFinding !== undefined,
+    isSigned,
     hasChanges: hasChanges(draft, finding),
-    canDelete: finding !== null && canDeleteFinding(user, finding, signedFinding !== undefined),
+    canDelete: finding !== null && canDeleteFinding(user, finding, isSigned),
   };
 }
 

@@ -9,14 +9,14 @@ import { dropInspections, dropPhotos } from './dropRecords.js';
 import { requeueRefusedRecords } from './refusals.js';
 
 /**
- * Returns true for a photo on a colleague's answer. If the phone lacks the inspection, only a queued
- * upload shows the photo to be the user's own.
+ * Returns true for a photo on a colleague's answer. If the phone lacks the inspection, a photo with
+ * a file is the user's own: a colleague's is downloaded only from its inspection.
  */
-function isOthersPhoto({ ownerType, inspectorId, uploadState, localUri }, userId) {
+function isOthersPhoto({ ownerType, inspectorId, localUri }, userId) {
   if (ownerType !== 'answer') {
     return false;
   }
-  return inspectorId ? inspectorId !== userId : uploadState === 'uploaded' || !localUri;
+  return inspectorId ? inspectorId !== userId : !localUri;
 }
 
 /** Drops what only the previous role could see, and pulls again what the new `role` can. */

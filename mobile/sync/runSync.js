@@ -1,3 +1,4 @@
+import { countRefusals } from '../database/syncProblems.js';
 import { runEdit } from '../operations/edits.js';
 import { pullChanges } from './pull.js';
 import { pushChanges } from './push.js';
@@ -24,8 +25,10 @@ async function runRound(context, options) {
   try {
     await pushChanges(context, options);
     const hasMoreUploads = await uploadForTimeSlice(context, options);
+    const refusalCount = await countRefusals(context.database);
     await pullChanges(context, options);
-    return hasMoreUploads;
+    // A pull can queue refused records again.
+    return hasMoreUploads || (await countRefusals(context.database)) < refusalCount;
   } catch (error) {
     if (error.code !== 'unknown_checkpoint') {
       throw error;

@@ -1,6 +1,7 @@
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
 
 import { storeReplyPosition } from '../database/syncPosition.js';
+import { deleteRefusals } from '../database/syncProblems.js';
 import { getUpdateTimes, setSyncState } from '../database/syncStates.js';
 import { dropRows } from './dropRecords.js';
 import { recordConflict, recordProblem } from './problems.js';
@@ -60,6 +61,10 @@ export async function storeOutcomes(edit, entries, reply) {
     const syncedIds = [];
     for (const entry of await filterUnchangedEntries(edit, entityType, sentEntries)) {
       const { id } = entry.record;
+      // A refused finding or plan is sent again with the other, and gets a new decision.
+      if (entry.syncState === 'refused' && (applied.has(id) || conflicts.has(id))) {
+        await deleteRefusals(edit, entityType, [id]);
+      }
       if (applied.has(id)) {
         syncedIds.push(id);
       } else if (conflicts.has(id)) {

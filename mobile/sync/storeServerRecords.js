@@ -3,20 +3,26 @@ import { buildSecondCompletionEvent } from '@rondalog/domain/sync/auditEvents.js
 
 import { deleteObsoleteAnswers } from '../database/answers.js';
 import { insertAuditEvents } from '../database/auditEvents.js';
+import { getFinding } from '../database/findings.js';
 import { getInspectionItem, upsertInspectionItems } from '../database/inspectionItems.js';
-import { listInspectionsWithContent, clearFilePaths } from '../database/inspections.js';
+import {
+  clearFilePaths,
+  getInspection,
+  listInspectionsWithContent,
+} from '../database/inspections.js';
 import { listPhotosByColumn, setPhotoLocalUri } from '../database/photos.js';
 import { upsertRecords } from '../database/records.js';
 import { deleteRows } from '../database/rows.js';
-import { getSignedContentText } from '../database/signedContents.js';
+import { getSignedContentText, listSignedIds } from '../database/signedContents.js';
 import { getSyncProblem } from '../database/syncProblems.js';
 import { deleteTextDraft, listAllTextDrafts } from '../database/textDrafts.js';
-import { deleteFileUploads, deleteUploads } from '../database/uploads.js';
+import { deleteFileUploads, deleteUploads, queuePhotoUploads } from '../database/uploads.js';
 import { listInspectionFilePaths } from '../operations/mediaFiles.js';
 import { recordProblem } from './problems.js';
 
-/** Moves each local signed content that the server's completion replaces into an AuditEvent. */
-async function preserveSecondCompletions(edit, inspectionsById) {
+/** Moves each local signed content that the server's copy replaces into an AuditEvent. */
+async function preserveSecondCompletions(edit, inspections) {
+  const inspectionsById = new Map(inspections.map((inspection) => [inspection.id, inspection]));
   const localInspections = await listInspectionsWithContent(edit, [...inspectionsById.keys()]);
   for (const inspection of localInspections) {
     const { id, contentHash } = inspection;
@@ -78,7 +84,7 @@ async function storeInspections(edit, inspections) {
       .map((inspection) => [inspection.id, inspection]),
   );
   const finishedIds = [...finishedInspectionsById.keys()];
-  await preserveSecondCompletions(edit, finishedInspectionsById);
+  await preserveSecondCompletions(edit, inspections);
   await preserveTextDrafts(edit, finishedInspectionsById);
   await upsertRecords(edit, 'inspections', inspections);
   for (const draft of drafts) {
@@ -95,12 +101,33 @@ async function storeAnswers(edit, answers) {
   await deleteObsoleteAnswers(edit, [...new Set(answers.map((answer) => answer.inspectionId))]);
 }
 
+/** The server may have purged a deleted photo before this phone's completion named it. */
+async function queuePurgedSignedPhotos(edit, photosWithoutFile) {
+  const ids = photosWithoutFile.map((photo) => photo.id);
+  for (const { id, ownerId, inspectionId, localUri } of await listPhotosByColumn(edit, 'id', ids)) {
+    const signedInspectionId = inspectionId ?? (await getFinding(edit, ownerId))?.inspectionId;
+    const inspection = signedInspectionId && (await getInspection(edit, signedInspectionId));
+    if (
+      localUri &&
+      inspection?.inspectorId === edit.userId &&
+      (await listSignedIds(edit, inspection.id)).includes(id)
+    ) {
+      await queuePhotoUploads(edit, [id]);
+    }
+  }
+}
+
 async function storePhotos(edit, photos) {
   const rows = photos.map((photo) => ({
     ...photo,
     uploadState: photo.remotePath ? 'uploaded' : 'pending',
   }));
   await upsertRecords(edit, 'photos', rows);
+
+  await queuePurgedSignedPhotos(
+    edit,
+    photos.filter((photo) => !photo.remotePath),
+  );
 
   // A deleted photo's file is kept until the server has it, in case a completion names the photo.
   const uploadedPhotos = photos.filter((photo) => photo.remotePath);

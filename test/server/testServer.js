@@ -2,6 +2,7 @@ import supertest from 'supertest';
 import { EntityManager } from 'typeorm';
 
 import { createApplication } from '../../server/src/application.js';
+// eslint-disable-next-line import/namespace -- The parser of this directory rejects decorators.
 import { SessionService } from '../../server/src/auth/session.service.js';
 import { parseServerConfig } from '../../server/src/config/config.js';
 // eslint-disable-next-line import/namespace -- The parser of this directory rejects decorators.

@@ -145,6 +145,12 @@ export const EDITS = {
     saveActionPlanFields(session, { findingId, fields: { responsible: `Person ${choice}` } }),
   ),
   advanceFinding: editRow(UNCLOSED_FINDINGS, advanceFinding),
+  advanceFindingToEnd: editRow(UNCLOSED_FINDINGS, async (session, finding, choice) => {
+    const statuses = ['open', 'in_progress', 'done'];
+    for (const status of statuses.slice(statuses.indexOf(finding.status))) {
+      await advanceFinding(session, { ...finding, status }, choice);
+    }
+  }),
 };
 
 export const EDIT_WEIGHTS = {
@@ -156,5 +162,6 @@ export const EDIT_WEIGHTS = {
   addFinding: 2,
   editFinding: 2,
   deleteFinding: 2,
-  advanceFinding: 6,
+  advanceFinding: 3,
+  advanceFindingToEnd: 2,
 };

@@ -1,5 +1,5 @@
 // A history is a list of steps. Its numbers choose among whatever exists when the step runs.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { EDIT_WEIGHTS } from './edits.js';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { afterAll, afterEach, beforeAll, test } from 'vitest';
 
 import { disposeTestServices } from '../../fakes/services.js';
