@@ -7,9 +7,9 @@ import { listInspectionFindings } from '../database/findings.js';
 import { AppError } from '../errors.js';
 import { generateFollowUp } from '../operations/generateFollowUp.js';
 import { downloadAndGenerateReport, findStoredReport } from '../operations/generateReport.js';
-import { reportDownloadError } from './downloads.js';
 import { useExclusiveMutation, useOperation } from './mutations.js';
 import { useDatabaseQuery } from './queries.js';
+import { requestSync } from './sync.js';
 
 /**
  * Runs `buildReport(session, { isRebuild, onProgress })` on mount and at each `rebuildReport()`.
@@ -27,7 +27,12 @@ function useReportBuild(buildReport, mutationOptions) {
       setProgress(null);
       return buildReport(session, { isRebuild, onProgress: setProgress });
     },
-    onError: (error) => reportDownloadError(queryClient, error.cause ?? error),
+    onError(error) {
+      // The sync fails in the same way, which leads to sign-in.
+      if ([error.code, error.cause?.code].includes('invalid_token')) {
+        requestSync(queryClient);
+      }
+    },
     onSuccess({ reportPath, previewPath }) {
       const { getUri } = session.fileStorage;
       setReport({ pdfUri: getUri(reportPath), previewUri: getUri(previewPath) });
