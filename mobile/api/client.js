@@ -6,11 +6,15 @@ import { sendRequest } from './sendRequest.js';
  * Returns the client of one signed-in user. `send(request)` is sendRequest with the bearer token.
  * A rejected token is refreshed once; if that is rejected too, it throws 'invalid_token' and the
  * user must sign in again. Any other failure leaves the tokens as they are.
+ * After an error with `details.retryAtMs`, `send` throws that error and sends nothing until then.
  */
 export function createApiClient(services, initialTokens) {
   let tokens = initialTokens;
   let pendingRefresh = null;
   let isClosed = false;
+  let pause = null;
+
+  const getNowMs = () => Date.parse(services.clock.getTimestamp());
 
   function assertOpen() {
     if (isClosed) {
@@ -18,7 +22,15 @@ export function createApiClient(services, initialTokens) {
     }
   }
 
+  /** A clock that is set back ends the pause, which would otherwise last as much longer. */
+  function assertNotPaused() {
+    if (pause && getNowMs() >= pause.startMs && getNowMs() < pause.error.details.retryAtMs) {
+      throw pause.error;
+    }
+  }
+
   async function refreshTokens() {
+    assertNotPaused();
     const { accessToken, refreshToken } = await exchangeRefreshToken(services, tokens.refreshToken);
     // After a sign-out the storage may already hold the next user's tokens.
     assertOpen();
@@ -40,22 +52,34 @@ export function createApiClient(services, initialTokens) {
 
   function sendWithToken(request) {
     assertOpen();
+    assertNotPaused();
     const headers = { ...request.headers, Authorization: `Bearer ${tokens.accessToken}` };
     return sendRequest(services, { ...request, headers });
   }
 
+  async function sendWithRefresh(request) {
+    const { accessToken } = tokens;
+    try {
+      return await sendWithToken(request);
+    } catch (error) {
+      if (error.code !== 'invalid_token') {
+        throw error;
+      }
+    }
+    await replaceAccessToken(accessToken);
+    return sendWithToken(request);
+  }
+
   return {
     async send(request) {
-      const { accessToken } = tokens;
       try {
-        return await sendWithToken(request);
+        return await sendWithRefresh(request);
       } catch (error) {
-        if (error.code !== 'invalid_token') {
-          throw error;
+        if (error.details?.retryAtMs) {
+          pause = { error, startMs: getNowMs() };
         }
+        throw error;
       }
-      await replaceAccessToken(accessToken);
-      return sendWithToken(request);
     },
 
     /** Stops all further requests, and asks the server to end the session. */

@@ -5,6 +5,7 @@ import { AppError } from '../errors.js';
 export const REQUEST_TIMEOUT_MS = 20_000;
 
 const CAPTIVE_PORTAL_STATUSES = [401, 403, 407, 511];
+const RETRY_AFTER_STATUSES = [429, 503];
 
 /** An error's body is JSON even if the request asked for bytes. */
 function readErrorBody({ data, headers }) {
@@ -20,6 +21,25 @@ function getErrorCode(response) {
     return data.errorCode;
   }
   return CAPTIVE_PORTAL_STATUSES.includes(status) ? 'unexpected_response' : 'server_unavailable';
+}
+
+/** Returns the delay that Retry-After asks for, in seconds or as a date; NaN if there is none. */
+function getRetryDelayMs(headers, nowMs) {
+  const retryAfter = headers['retry-after'];
+  if (/^\d+$/.test(retryAfter)) {
+    return Number(retryAfter) * 1000;
+  }
+  // A date is on the sender's clock, which can differ from the phone's.
+  return Date.parse(retryAfter) - (headers.date ? Date.parse(headers.date) : nowMs);
+}
+
+function getErrorDetails({ clock }, { status: statusCode, headers }) {
+  if (!RETRY_AFTER_STATUSES.includes(statusCode)) {
+    return { statusCode };
+  }
+  const nowMs = Date.parse(clock.getTimestamp());
+  const delayMs = getRetryDelayMs(headers, nowMs);
+  return delayMs > 0 ? { statusCode, retryAtMs: nowMs + delayMs } : { statusCode };
 }
 
 /** Aborts the request after REQUEST_TIMEOUT_MS without progress, however long it takes in all. */
@@ -64,6 +84,7 @@ async function sendWithTimeout({ apiUrl, httpAdapter, uploader }, { upload, ...c
  * Sends an axios request and returns its body, parsed with `responseSchema`. Without a schema the
  * response must be 204. Throws an AppError whose `code` is the server's `errorCode`, or
  * 'network_unreachable', 'request_timeout', 'server_unavailable' or 'unexpected_response'.
+ * After a 429 or 503 with Retry-After, its `details.retryAtMs` is that time by `services.clock`.
  * With `upload` (`{ fields, file }`) the body is multipart.
  */
 export async function sendRequest(services, { responseSchema, ...config }) {
@@ -74,7 +95,7 @@ export async function sendRequest(services, { responseSchema, ...config }) {
     throw new AppError(
       getErrorCode(response),
       `${config.method} ${config.url} returned status ${response.status}`,
-      { details: { statusCode: response.status } },
+      { details: getErrorDetails(services, response) },
     );
   }
   if (!result.success) {

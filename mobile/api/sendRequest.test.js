@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 
+import { createFakeClock } from '../../test/fakes/clock.js';
 import {
   failWithNetworkError,
   replyWith,
@@ -14,7 +15,10 @@ const REQUEST = { method: 'GET', url: '/health', responseSchema: z.object({ stat
 const REQUEST_WITHOUT_SCHEMA = { method: 'POST', url: '/auth/code' };
 
 function sendTo(httpAdapter, request = REQUEST) {
-  return sendRequest({ apiUrl: 'https://api.test', httpAdapter }, request);
+  return sendRequest(
+    { apiUrl: 'https://api.test', httpAdapter, clock: createFakeClock() },
+    request,
+  );
 }
 
 function getErrorCode(promise) {
@@ -98,6 +102,18 @@ describe('the timeout', () => {
     await vi.advanceTimersByTimeAsync(20_000);
 
     expect(await errorCode).toBe('request_timeout');
+  });
+
+  test.each(['onUploadProgress', 'onDownloadProgress'])('restarts at %s', async (callbackName) => {
+    vi.useFakeTimers({ now: 0 });
+    const abortTime = sendTo((config) => {
+      setTimeout(() => config[callbackName]({ loaded: 1 }), 15_000);
+      return waitForAbort(config);
+    }).catch(() => Date.now());
+
+    await vi.runAllTimersAsync();
+
+    expect(await abortTime).toBe(35_000);
   });
 
   test('is cancelled by a response', async () => {

@@ -9,7 +9,6 @@ import { AppError } from '../errors.js';
 
 export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 
-// These concern the whole sync, not one file.
 const SYNC_ERROR_CODES = ['invalid_token', 'signed_out', 'unknown_checkpoint'];
 // Sending the same file again cannot succeed.
 const PERMANENT_ERROR_CODES = [
@@ -22,6 +21,15 @@ const PERMANENT_ERROR_CODES = [
 
 function getNowMs({ clock }) {
   return Date.parse(clock.getTimestamp());
+}
+
+/** Returns true if `error` concerns the whole sync, not one file. */
+function isSyncError(error) {
+  return (
+    !(error instanceof AppError) ||
+    SYNC_ERROR_CODES.includes(error.code) ||
+    error.details.retryAtMs !== undefined
+  );
 }
 
 /** Returns the `url`, the file's `path` and the form `fields` of `upload`. */
@@ -103,7 +111,7 @@ export async function uploadNextFile(context, { onProgress } = {}) {
     const reply = await sendFile(context, upload, onProgress);
     await database.transact((transaction) => storeUploadReply(transaction, upload, reply));
   } catch (error) {
-    if (!(error instanceof AppError) || SYNC_ERROR_CODES.includes(error.code)) {
+    if (isSyncError(error)) {
       throw error;
     }
     logger.warn(`Upload ${upload.id} failed`, error);

@@ -1,12 +1,12 @@
-// A handler takes an axios request config and returns `{ status, data }`.
+// A handler takes an axios request config and returns `{ status, data, headers? }`.
 
-export function replyWith(status, data) {
-  return async () => ({ status, data });
+export function replyWith(status, data, headers) {
+  return async () => ({ status, data, headers });
 }
 
 /** Returns a handler that refuses as Rondalog's server does. */
-export function replyWithError(statusCode, errorCode) {
-  return replyWith(statusCode, { statusCode, errorCode, message: errorCode });
+export function replyWithError(statusCode, errorCode, headers) {
+  return replyWith(statusCode, { statusCode, errorCode, message: errorCode }, headers);
 }
 
 /** Returns a handler that answers as a proxy or a captive portal does. */
