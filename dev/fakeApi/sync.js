@@ -21,7 +21,8 @@ function getReplyFields(store) {
 }
 
 /** Reads only the rows that the server would read, so that a missing read fails here too. */
-function readStoredRecords(store, records) {
+function readStoredRecords(store, push) {
+  const { records } = push;
   const deletedIds = listDeletedIds([...records.findings, ...records.photos]);
   const stored = {
     signedIds: new Set(deletedIds.filter((id) => store.signedIds.includes(id))),
@@ -30,7 +31,7 @@ function readStoredRecords(store, records) {
     ),
   };
   for (const entityType of PUSH_READ_ORDER) {
-    const ids = listIdsToRead(entityType, records, stored);
+    const ids = listIdsToRead(entityType, push, stored);
     const rows = ids.flatMap((id) => store[entityType][id] ?? []);
     stored[entityType] = new Map(rows.map((row) => [row.id, toRecord(entityType, row)]));
   }
@@ -55,7 +56,7 @@ export function pushChanges({ store, user, body, switches }) {
   const decision = decidePush({
     user,
     push,
-    stored: readStoredRecords(store, push.records),
+    stored: readStoredRecords(store, push),
     receivedAt: new Date().toISOString(),
   });
 

@@ -1,9 +1,12 @@
 import { groupRecordsBy } from '../collections.js';
+import { canSeeInspection } from '../permissions.js';
 import { buildRefusalEvent, buildSecondCompletionEvent } from './auditEvents.js';
 import { indexClosures } from './decideFinding.js';
 import { decideRecord, isRecordVisible } from './decideRecord.js';
 import { archiveReferencedLocations } from './locationReferences.js';
+import { listRefusedIds } from './pushReads.js';
 import { EDITABLE_ENTITY_TYPES, isSameRecord, mapEntityTypes, toRecord } from './records.js';
+import { getAuditInspectionId } from './visibility.js';
 
 function isFinished(inspection) {
   return inspection.status === 'completed' || inspection.deletedAt !== null;
@@ -58,13 +61,32 @@ function dropFinishedAnswers({ answers, inspections }) {
   }
 }
 
+/** Returns the refusal of an event for the history of a user or of a hidden inspection, or null. */
+function checkAuditEvent(auditEvent, { user, current }) {
+  const inspection = current.inspections.get(getAuditInspectionId(auditEvent));
+  const entry = { entityType: 'auditEvents', id: auditEvent.id, statusCode: 403 };
+  if (auditEvent.entityType === 'users' || auditEvent.action === 'refuse') {
+    return { ...entry, errorCode: 'forbidden', message: 'Only the server writes this event' };
+  }
+  if (inspection && !canSeeInspection(user, inspection)) {
+    const message = "Only its inspector or a supervisor may add to an inspection's history";
+    return { ...entry, errorCode: 'not_inspector', message };
+  }
+  return null;
+}
+
 function buildReply(results, invalidEntries, state) {
   const reply = {
-    applied: state.records.auditEvents.map(({ id }) => ({ entityType: 'auditEvents', id })),
+    applied: state.allowedAuditEvents.map(({ id }) => ({ entityType: 'auditEvents', id })),
     conflicts: [],
     refused: [...invalidEntries],
     deferred: [],
-    serverChanges: mapEntityTypes(EDITABLE_ENTITY_TYPES, () => []),
+    serverChanges: mapEntityTypes(EDITABLE_ENTITY_TYPES, (entityType) =>
+      listRefusedIds(entityType, invalidEntries)
+        .flatMap((id) => state.current[entityType].get(id) ?? [])
+        .filter((serverCopy) => isRecordVisible(entityType, serverCopy, state))
+        .map((serverCopy) => toRecord(entityType, serverCopy)),
+    ),
   };
   for (const { entityType, record, decision } of results) {
     const serverCopy = state.current[entityType].get(record.id);
@@ -96,14 +118,14 @@ function listChangedRecords(entityType, stored, current) {
 }
 
 /** Of the events with one id the first is kept, and the server's own come first. */
-function listAuditEvents({ results, refused, state: { user, records }, receivedAt }) {
+function listAuditEvents({ results, refused, state: { user, allowedAuditEvents }, receivedAt }) {
   const secondCompletions = results.filter(
     ({ decision }) => decision.errorCode === 'second_completion',
   );
   const auditEvents = [
     ...secondCompletions.map(({ record }) => buildSecondCompletionEvent(record)),
     ...refused.flatMap((refusal) => buildRefusalEvent(refusal, user, receivedAt) ?? []),
-    ...records.auditEvents,
+    ...allowedAuditEvents,
   ];
   return Array.from(groupRecordsBy(auditEvents, 'id').values(), ([auditEvent]) => ({
     ...auditEvent,
@@ -137,7 +159,10 @@ export function decidePush({ user, push, stored, receivedAt }) {
   archiveReferencedLocations(stored, current);
   dropFinishedAnswers(current);
 
-  const reply = buildReply(results, push.refused, state);
+  const auditRefusals = records.auditEvents.map((auditEvent) => checkAuditEvent(auditEvent, state));
+  state.allowedAuditEvents = records.auditEvents.filter((_, index) => !auditRefusals[index]);
+
+  const reply = buildReply(results, [...push.refused, ...auditRefusals.filter(Boolean)], state);
   const { applied, conflicts, deferred, refused } = reply;
   const isAllForbidden =
     applied.length + conflicts.length + deferred.length === 0 &&

@@ -1,4 +1,7 @@
-// What a store must read before decidePush. `records` is the result of parsePush.
+// What a store must read before decidePush. `records` and `refused` come from parsePush.
+import { validate as isUuid } from 'uuid';
+
+import { getAuditInspectionId } from './visibility.js';
 
 /** The ids to read from a table depend on the rows already read from the tables before it. */
 export const PUSH_READ_ORDER = [
@@ -31,7 +34,10 @@ function listReferencedIds(entityType, records, stored) {
         ...listValues(listKnown('photos'), 'ownerId'),
       ];
     case 'inspections':
-      return listValues([...listKnown('answers'), ...listKnown('photos')], 'inspectionId');
+      return [
+        ...listValues([...listKnown('answers'), ...listKnown('photos')], 'inspectionId'),
+        ...records.auditEvents.flatMap((auditEvent) => getAuditInspectionId(auditEvent) ?? []),
+      ];
     case 'users':
       return records.inspections
         .filter((inspection) => inspection.deletedAt)
@@ -48,9 +54,19 @@ function listReferencedIds(entityType, records, stored) {
   }
 }
 
+/** Returns the well-formed ids of `entityType` among the `refused` entries of parsePush. */
+export function listRefusedIds(entityType, refused) {
+  return refused
+    .filter((entry) => entry.entityType === entityType && isUuid(entry.id))
+    .map((entry) => entry.id.toLowerCase());
+}
+
 /** `stored` has a Map from id to record for each entity type earlier in PUSH_READ_ORDER. */
-export function listIdsToRead(entityType, records, stored) {
-  const pushedIds = listValues(records[entityType] ?? [], 'id');
+export function listIdsToRead(entityType, { records, refused }, stored) {
+  const pushedIds = [
+    ...listValues(records[entityType] ?? [], 'id'),
+    ...listRefusedIds(entityType, refused),
+  ];
   return Array.from(new Set([...pushedIds, ...listReferencedIds(entityType, records, stored)]));
 }
 

@@ -9,12 +9,17 @@ export function getRestrictingInspectionId(entityType, record) {
   return entityType === 'answers' || record.ownerType === 'answer' ? record.inspectionId : null;
 }
 
+/** Returns the id under which `auditEvent` would be in an inspection's history, or null. */
+export function getAuditInspectionId({ entityType, entityId, parentId }) {
+  return entityType === 'inspections' ? entityId : parentId;
+}
+
 /**
  * `inspections` and `findings` are Maps by id, with those that the event's `entityId` and `parentId`
  * name. An event can arrive before its inspection; until then no other inspector sees it.
  */
 export function canSeeAuditEvent(user, auditEvent, { inspections, findings }) {
-  const { entityType, entityId, parentId, userId } = auditEvent;
+  const { entityType, parentId, userId } = auditEvent;
   const isRestricted =
     entityType === 'inspections' ||
     entityType === 'answers' ||
@@ -22,6 +27,6 @@ export function canSeeAuditEvent(user, auditEvent, { inspections, findings }) {
   if (!isRestricted || isSupervisor(user)) {
     return true;
   }
-  const inspection = inspections.get(entityType === 'inspections' ? entityId : parentId);
+  const inspection = inspections.get(getAuditInspectionId(auditEvent));
   return inspection ? canSeeInspection(user, inspection) : userId === user.id;
 }

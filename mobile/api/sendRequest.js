@@ -5,6 +5,8 @@ import { AppError } from '../errors.js';
 export const REQUEST_TIMEOUT_MS = 20_000;
 
 const CAPTIVE_PORTAL_STATUSES = [401, 403, 407, 511];
+// A proxy's Retry-After must not stop sync for days.
+const MAX_RETRY_DELAY_MS = 600_000;
 const RETRY_AFTER_STATUSES = [429, 503];
 
 /** An error's body is JSON even if the request asked for bytes. */
@@ -38,7 +40,7 @@ function getErrorDetails({ clock }, { status: statusCode, headers }) {
     return { statusCode };
   }
   const nowMs = Date.parse(clock.getTimestamp());
-  const delayMs = getRetryDelayMs(headers, nowMs);
+  const delayMs = Math.min(getRetryDelayMs(headers, nowMs), MAX_RETRY_DELAY_MS);
   return delayMs > 0 ? { statusCode, retryAtMs: nowMs + delayMs } : { statusCode };
 }
 

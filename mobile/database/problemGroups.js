@@ -61,7 +61,8 @@ async function loadSubject(database, { subjectType, subjectId }) {
 
 async function listRefusedChanges(database, problems) {
   const changes = [];
-  for (const [entityType, typeProblems] of groupRecordsBy(problems, 'entityType')) {
+  const recordProblems = problems.filter(({ entityType }) => entityType !== 'auditEvents');
+  for (const [entityType, typeProblems] of groupRecordsBy(recordProblems, 'entityType')) {
     const problemsById = new Map(typeProblems.map((problem) => [problem.entityId, problem]));
     const entries = await listUnsentRecords(database, entityType, [...problemsById.keys()]);
     for (const { record } of entries) {

@@ -2,15 +2,17 @@ import { getSetting, setSetting } from './settings.js';
 
 const SETTING_KEY = 'syncPosition';
 
+const MAX_ROUND_TRIP_MS = 20_000;
+
 const INITIAL_POSITION = {
   // The `nextCursor` of the last stored page, and the role whose view the pulled pages are.
   cursor: null,
   role: null,
-  // False from an empty cursor until the last page is stored.
-  isPullComplete: false,
   checkpointId: null,
   // The server's clock minus the phone's.
   clockOffsetMs: 0,
+  // True from a sync that could not reach the server until one that does.
+  isServerUnreachable: false,
   // A local timestamp.
   lastSyncAt: null,
 };
@@ -27,12 +29,15 @@ export async function updateSyncPosition(transaction, changes) {
   });
 }
 
-/** Stores the checkpoint and the clock offset of a `reply` that `edit` is storing. */
-export function storeReplyPosition(edit, { checkpointId, serverTime }) {
-  const clockOffsetMs = Date.parse(serverTime) - Date.parse(edit.timestamp);
-  return updateSyncPosition(edit, { checkpointId, clockOffsetMs });
+/** Stores the checkpoint and the clock offset of the reply to a request made at `sentAt`. */
+export function storeReplyPosition(edit, { checkpointId, serverTime, sentAt }) {
+  const nowMs = Date.parse(edit.timestamp);
+  // A reply that waited while the app was suspended says nothing about the clocks.
+  const isPrompt = Math.abs(nowMs - Date.parse(sentAt)) <= MAX_ROUND_TRIP_MS;
+  const clockOffsetMs = Date.parse(serverTime) - nowMs;
+  return updateSyncPosition(edit, { checkpointId, ...(isPrompt && { clockOffsetMs }) });
 }
 
 export function restartPull(transaction) {
-  return updateSyncPosition(transaction, { cursor: null, isPullComplete: false });
+  return updateSyncPosition(transaction, { cursor: null });
 }

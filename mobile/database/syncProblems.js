@@ -67,3 +67,11 @@ export async function countRefusals(database) {
   );
   return row.refusalCount;
 }
+
+export function deleteAnswerRefusals(database, inspectionId) {
+  return database.run(
+    `DELETE FROM syncProblems
+     WHERE entityType = 'answers' AND problemType = 'refusal' AND inspectionId = ?`,
+    [inspectionId],
+  );
+}

@@ -12,7 +12,11 @@ const INSERT_UPLOAD = `INSERT OR REPLACE INTO uploads
 const IS_WAITING = '(retryAtMs - ? BETWEEN 1 AND 600000)';
 
 // The server refuses a file whose owner it does not have, so the upload waits for the push.
-const IS_OWNER_PUSHED = `NOT CASE WHEN findingId IS NULL
+const IS_OWNER_PUSHED = `NOT EXISTS (
+    SELECT 1 FROM syncProblems WHERE entityType IN ('inspections', 'findings')
+      AND entityId = coalesce(findingId, uploads.inspectionId)
+      AND problemType = 'refusal' AND serverRecord = 'null'
+  ) AND NOT CASE WHEN findingId IS NULL
   THEN EXISTS (SELECT 1 FROM inspections WHERE id = uploads.inspectionId AND ${IS_QUEUED})
   ELSE EXISTS (SELECT 1 FROM findings WHERE id = uploads.findingId AND ${IS_QUEUED}) END`;
 

@@ -60,7 +60,7 @@ export function changeFindingStatus(context, { findingId, transition, reason }) 
     }
 
     const next = { ...finding, status: FINDING_TRANSITIONS[transition].toStatus };
-    const change = { previous: finding, next };
+    const change = { previous: finding, next, isBackdated: true };
     if (transition === 'reopen') {
       next.reopenCount += 1;
       change.reason = reopenReasonSchema.parse(reason);

@@ -21,7 +21,9 @@ export async function updateAnswer(edit, { inspectionId, itemId }, getNextAnswer
   const item = await getInspectionItem(edit, inspectionId, itemId);
   const previous = await getAnswer(edit, inspectionId, itemId);
   const next = getNextAnswer(previous ?? buildEmptyAnswer(inspectionId, item));
-  await saveRecords(edit, 'answers', [{ previous, next }]);
+  // Attaching a photo creates an empty answer.
+  const isBackdated = previous === null && next.value === null && next.comment === '';
+  await saveRecords(edit, 'answers', [{ previous, next, isBackdated }]);
   return next;
 }
 

@@ -7,6 +7,7 @@ import { deleteInspectionItems, upsertInspectionItems } from '../database/inspec
 import { getInspection } from '../database/inspections.js';
 import { listSiteZones } from '../database/locations.js';
 import { setSetting } from '../database/settings.js';
+import { deleteAnswerRefusals } from '../database/syncProblems.js';
 import { getTemplate } from '../database/templates.js';
 import { deleteTextDrafts } from '../database/textDrafts.js';
 import { AppError } from '../errors.js';
@@ -87,6 +88,7 @@ export function changeDraftZone(context, { inspectionId, zoneId }) {
 /** Deletes the rows that exist only while an inspection is a draft. */
 export async function deleteDraftRows(database, inspectionId) {
   await deleteAnswers(database, inspectionId);
+  await deleteAnswerRefusals(database, inspectionId);
   await deleteInspectionItems(database, inspectionId);
   await deleteTextDrafts(database, inspectionId);
 }

@@ -9,6 +9,8 @@ import { insertUnusedFilePaths } from '../database/unusedFiles.js';
 import { deleteUploads, queuePhotoUploads } from '../database/uploads.js';
 import { deleteUnusedFiles } from './mediaFiles.js';
 
+const EARLIEST_TIMESTAMP = '1970-01-01T00:00:00.000Z';
+
 /**
  * Runs `callback(edit)` in one transaction. `edit` is the transaction, with the `userId` and the
  * local `timestamp` of the user's action. Files whose paths `callback` adds to
@@ -43,19 +45,22 @@ function getAuditAction(previous, next) {
 /**
  * Writes each `next` record of `changes` as unsent, with its AuditEvent. `previous` is the stored
  * record, or null for a new one. A record in which no audited field differs is not written.
- * The optional `reason` is kept in the AuditEvent.
+ * The optional `reason` is kept in the AuditEvent. A change that edits no text `isBackdated`: it
+ * gets the earliest `updatedAt` possible, so its stale text cannot win over another phone's edit.
  */
 export async function saveRecords(edit, entityType, changes) {
   const records = [];
   const auditEvents = [];
   const correctedIds = [];
   const { clockOffsetMs } = await getSyncPosition(edit);
-  for (const { previous, next, reason } of changes) {
+  for (const { previous, next, reason, isBackdated } of changes) {
     const fieldChanges = getFieldChanges(entityType, previous, next);
     if (previous !== null && Object.keys(fieldChanges).length === 0) {
       continue;
     }
-    const updatedAt = getNextUpdatedAt(previous?.updatedAt, edit.timestamp, clockOffsetMs);
+    const updatedAt = isBackdated
+      ? getNextUpdatedAt(previous?.updatedAt, EARLIEST_TIMESTAMP)
+      : getNextUpdatedAt(previous?.updatedAt, edit.timestamp, clockOffsetMs);
     // Its upload creates a photo on the server, so only a photo's deletion is pushed.
     const syncState = entityType === 'photos' && !next.deletedAt ? 'synced' : 'local';
     records.push({ ...next, updatedAt, syncState });

@@ -108,7 +108,8 @@ export async function loadPhotoFile(context, photoId) {
 
 /** One missing or damaged file must not stop the others; a failing network stops them all. */
 function skipUnavailableFile({ logger }, error) {
-  if (!UNAVAILABLE_FILE_CODES.includes(error.code)) {
+  // The server answers 500 for a file that is missing on its disk.
+  if (!UNAVAILABLE_FILE_CODES.includes(error.code) && error.details?.statusCode !== 500) {
     throw error;
   }
   logger.warn('Skipped a prefetch', error);

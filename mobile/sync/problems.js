@@ -3,7 +3,7 @@ import { getFieldChanges } from '@rondalog/domain/audit.js';
 
 import { listEditedFieldNames } from '../database/auditEvents.js';
 import { getFinding } from '../database/findings.js';
-import { saveSyncProblem } from '../database/syncProblems.js';
+import { getSyncProblem, saveSyncProblem } from '../database/syncProblems.js';
 
 /** Returns the `title` and `inspectionId` that name a record, even after its row is deleted. */
 async function describeRecord(database, entityType, record) {
@@ -44,13 +44,22 @@ export async function recordConflict(edit, entry, { errorCode, serverRecord }) {
   // The list is empty if the AuditEvents were pushed while the record was deferred or refused.
   const editedFieldNames = await listEditedFieldNames(edit, entityType, record.id);
   const differences = Object.entries(getFieldChanges(entityType, serverRecord, record))
-    .filter(([fieldName]) => editedFieldNames.length === 0 || editedFieldNames.includes(fieldName))
+    .filter(([fieldName, { newValue }]) =>
+      editedFieldNames.length === 0 ? Boolean(newValue) : editedFieldNames.includes(fieldName),
+    )
     .map(([fieldName, { oldValue, newValue }]) => [
       fieldName,
       { localValue: newValue, serverValue: oldValue },
     ]);
   if (differences.length > 0) {
-    const lostValues = Object.fromEntries(differences);
+    // Text that recordLateText has saved is newer than the record's.
+    const earlier = await getSyncProblem(edit, {
+      entityType,
+      entityId: record.id,
+      problemType: 'conflict',
+    });
+    const lateTexts = !serverRecord && earlier?.errorCode === errorCode ? earlier.lostValues : {};
+    const lostValues = { ...Object.fromEntries(differences), ...lateTexts };
     await recordProblem(edit, entry, { problemType: 'conflict', errorCode, lostValues });
   }
 }

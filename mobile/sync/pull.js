@@ -12,6 +12,7 @@ import { setSyncState } from '../database/syncStates.js';
 import { upsertTeams } from '../database/teams.js';
 import { upsertUsers } from '../database/users.js';
 import { runEdit } from '../operations/edits.js';
+import { dropOrphans } from './dropRecords.js';
 import { isSuperseded } from './refusals.js';
 import { resetForRole } from './resets.js';
 import { storeServerRecords } from './storeServerRecords.js';
@@ -68,11 +69,14 @@ async function storePage(edit, page, since) {
       await storeUneditedRecords(edit, entityType, serverChanges[entityType]);
     }
   }
+  if (!hasMore) {
+    await dropOrphans(edit);
+  }
   await storeReplyPosition(edit, page);
   await updateSyncPosition(edit, {
     cursor: nextCursor,
     role,
-    ...(!hasMore && { isPullComplete: true, lastSyncAt: edit.timestamp }),
+    ...(!hasMore && { lastSyncAt: edit.timestamp }),
   });
   return !hasMore;
 }
@@ -83,13 +87,14 @@ export async function pullChanges(context, { onProgress } = {}) {
   let isComplete = false;
   while (!isComplete) {
     const { cursor: since, checkpointId } = await getSyncPosition(context.database);
+    const sentAt = context.clock.getTimestamp();
     const page = await context.api.send({
       method: 'GET',
       url: '/sync',
       params: { since, checkpointId },
       responseSchema: pullResponseSchema,
     });
-    isComplete = await runEdit(context, (edit) => storePage(edit, page, since));
+    isComplete = await runEdit(context, (edit) => storePage(edit, { ...page, sentAt }, since));
     const pageRecordCount = Object.values(page.serverChanges).flat().length;
     recordCount += pageRecordCount;
     onProgress?.({ stage: 'pull', recordCount, hasChangedData: pageRecordCount > 0 });

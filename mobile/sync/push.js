@@ -16,6 +16,8 @@ import { storeOutcomes, storePushReply } from './storePushReply.js';
 const FULL_BATCH_LIMITS = { recordCount: MAX_RECORDS_PER_REQUEST, byteCount: 1_000_000 };
 // Holds the halved limits from a timeout until a later push has emptied the queue.
 const BATCH_LIMITS_SETTING = 'pushBatchLimits';
+// Beyond this many, the fault is not in single records.
+const MAX_REJECTION_COUNT = 10;
 const ENVELOPE_BYTES = 300;
 // Templates and inspections can each be hundreds of kilobytes, so few are read at a time.
 const READ_CHUNK_SIZES = { templates: 10, inspections: 10 };
@@ -74,7 +76,8 @@ async function sendEntries(context, entries) {
     data[entityType] = typeEntries.map(({ record }) => record);
   }
   const request = { method: 'POST', url: '/sync', data, responseSchema: pushResponseSchema };
-  const reply = await context.api.send(request);
+  const sentAt = context.clock.getTimestamp();
+  const reply = { ...(await context.api.send(request)), sentAt };
   await runEdit(context, (edit) => storePushReply(edit, entries, reply));
 }
 
@@ -90,11 +93,43 @@ function refuseOversizedEntries(context, entries, { message }) {
   return runEdit(context, (edit) => storeOutcomes(edit, entries, reply));
 }
 
+/** Returns true if a proxy or the server answered a request without deciding it. */
+export function isRequestRejected({ code, details }) {
+  return ['server_unavailable', 'unexpected_response'].includes(code) && !details.retryAtMs;
+}
+
+/** Bisects rejected batches, and adds to `rejections` the error of each group that it leaves queued. */
+async function sendAroundRejections(context, groups, rejections) {
+  try {
+    await sendEntries(
+      context,
+      groups.flatMap((group) => group.entries),
+    );
+  } catch (error) {
+    if (
+      !isRequestRejected(error) ||
+      error.details.statusCode === 413 ||
+      rejections.length === MAX_REJECTION_COUNT
+    ) {
+      throw error;
+    }
+    if (groups.length === 1) {
+      rejections.push(error);
+      return;
+    }
+    for (const half of splitIntoChunks(groups, Math.ceil(groups.length / 2))) {
+      await sendAroundRejections(context, half, rejections);
+    }
+  }
+}
+
 /** Returns false if `groups` must be sent again in smaller batches. */
-async function sendBatch(context, groups) {
+async function sendBatch(context, groups, rejections) {
   const entries = groups.flatMap((group) => group.entries);
   try {
-    await sendEntries(context, entries);
+    await (rejections
+      ? sendAroundRejections(context, groups, rejections)
+      : sendEntries(context, entries));
     return true;
   } catch (error) {
     const isTooLarge = error.details?.statusCode === 413;
@@ -113,22 +148,25 @@ async function sendBatch(context, groups) {
 }
 
 /** Sends and removes the first of `groups`: all of them if `isLast`, otherwise only full batches. */
-async function sendGroups(context, groups, { isLast, onProgress }) {
+async function sendGroups(context, groups, { isLast, onProgress, rejections }) {
   while (groups.length > 0) {
     const limits = (await getSetting(context.database, BATCH_LIMITS_SETTING)) ?? FULL_BATCH_LIMITS;
     const groupCount = countFittingGroups(groups, limits);
     if (groupCount === groups.length && !isLast) {
       return;
     }
-    if (await sendBatch(context, groups.slice(0, groupCount))) {
+    if (await sendBatch(context, groups.slice(0, groupCount), rejections)) {
       groups.splice(0, groupCount);
       onProgress?.({ stage: 'push', hasChangedData: true });
     }
   }
 }
 
-/** Sends each record that is queued at the time of the call. */
-export async function pushChanges(context, { onProgress } = {}) {
+/**
+ * Sends each record that is queued at the time of the call. If `options.rejections` is an array, a
+ * record whose request is rejected is skipped, and its error is added there.
+ */
+export async function pushChanges(context, options) {
   const { database } = context;
   const groups = [];
   for (const [entityType, ids] of await database.transact(listQueue)) {
@@ -137,9 +175,9 @@ export async function pushChanges(context, { onProgress } = {}) {
       groups.push(
         ...(await database.transact((transaction) => loadGroups(transaction, entityType, chunk))),
       );
-      await sendGroups(context, groups, { isLast: false, onProgress });
+      await sendGroups(context, groups, { isLast: false, ...options });
     }
   }
-  await sendGroups(context, groups, { isLast: true, onProgress });
+  await sendGroups(context, groups, { isLast: true, ...options });
   await deleteSetting(database, BATCH_LIMITS_SETTING);
 }

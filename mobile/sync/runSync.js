@@ -1,9 +1,10 @@
+import { getSyncPosition, updateSyncPosition } from '../database/syncPosition.js';
 import { countRefusals } from '../database/syncProblems.js';
 import { runEdit } from '../operations/edits.js';
 import { pullChanges } from './pull.js';
-import { pushChanges } from './push.js';
+import { isRequestRejected, pushChanges } from './push.js';
 import { resetForRestoredServer } from './resets.js';
-import { uploadNextFile } from './uploads.js';
+import { retryUploads, uploadNextFile } from './uploads.js';
 
 // No upload starts after this long, so a slow one delays the next pull and push by one file at most.
 const UPLOAD_TIME_SLICE_MS = 2000;
@@ -20,22 +21,68 @@ async function uploadForTimeSlice(context, options) {
   return false;
 }
 
-/** Returns true if another round is needed. */
-async function runRound(context, options) {
+/** Returns false if a push request was rejected, which must not stop the uploads and the pull. */
+async function tryPush(context, options) {
   try {
     await pushChanges(context, options);
-    const hasMoreUploads = await uploadForTimeSlice(context, options);
-    const refusalCount = await countRefusals(context.database);
-    await pullChanges(context, options);
-    // A pull can queue refused records again.
-    return hasMoreUploads || (await countRefusals(context.database)) < refusalCount;
+    return true;
   } catch (error) {
-    if (error.code !== 'unknown_checkpoint') {
+    if (!isRequestRejected(error)) {
       throw error;
     }
+    return false;
+  }
+}
+
+/** Sends all but the records whose content a proxy or the server rejects, then throws their error. */
+async function pushAroundRejections(context, options) {
+  const rejections = [];
+  await pushChanges(context, { ...options, rejections });
+  if (rejections.length > 0) {
+    throw rejections[0];
+  }
+}
+
+function setServerUnreachable({ database }, isServerUnreachable) {
+  return database.transact((transaction) =>
+    updateSyncPosition(transaction, { isServerUnreachable }),
+  );
+}
+
+/** Resets the upload backoff if the server is reachable again, and returns true if so. */
+async function handleReconnection(context) {
+  const { isServerUnreachable } = await getSyncPosition(context.database);
+  if (isServerUnreachable) {
+    await retryUploads(context);
+    await setServerUnreachable(context, false);
+  }
+  return isServerUnreachable;
+}
+
+/** Returns true if another round is needed. */
+async function runRound(context, options) {
+  const isPushed = await tryPush(context, options);
+  const hasMoreUploads = await uploadForTimeSlice(context, options);
+  const refusalCount = await countRefusals(context.database);
+  await pullChanges(context, options);
+  // The pull has shown that the server works, so the cause is in the batch.
+  if (!isPushed) {
+    await pushAroundRejections(context, options);
+  }
+  const hasRequeuedRecords = (await countRefusals(context.database)) < refusalCount;
+  return (await handleReconnection(context)) || hasMoreUploads || hasRequeuedRecords;
+}
+
+/** Returns true if another round can follow `error`; otherwise throws it. */
+async function recoverFromError(context, error) {
+  if (error.code === 'unknown_checkpoint') {
     await runEdit(context, resetForRestoredServer);
     return true;
   }
+  if (['network_unreachable', 'request_timeout'].includes(error.code)) {
+    await setServerUnreachable(context, true);
+  }
+  throw error;
 }
 
 /**
@@ -47,7 +94,9 @@ export function runSync(context, options) {
   return context.syncMutex.runExclusive(async () => {
     let isRoundNeeded = true;
     while (isRoundNeeded) {
-      isRoundNeeded = await runRound(context, options);
+      isRoundNeeded = await runRound(context, options).catch((error) =>
+        recoverFromError(context, error),
+      );
     }
   });
 }

@@ -19,6 +19,7 @@ export default {
   too_many_attempts: 'Too many wrong codes were entered for this address. Try again tomorrow.',
   sync_refusal: 'Some of your changes were not accepted. They are still on this phone.',
   sync_conflict: 'Some of your changes were not kept, because of a change on another phone.',
+  discard_signed: 'This finding is in a signed report, so it cannot be discarded.',
   discard_blocked: 'Work that is not sent yet uses this site or zone, so it cannot be discarded.',
   not_found: 'It was deleted, or you no longer have access to it.',
   photo_not_uploaded: 'Photos arrive once the phone that took them has uploaded them.',

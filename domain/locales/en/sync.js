@@ -82,6 +82,7 @@ export default {
     sites: 'Site',
     zones: 'Zone',
     templates: 'Template',
+    auditEvents: 'History entry',
   },
   failedFiles: 'Not uploaded: {{files}}.',
   // The keys are the server's `errorCode` values.

@@ -39,14 +39,14 @@ async function deleteAnswers({ manager, teamId }, inspectionIds) {
   }
 }
 
-/** Returns the `stored` parameter of decidePush for the pushed `records`. */
-async function readStoredData(scope, records) {
+/** Returns the `stored` parameter of decidePush for the parsed `push`. */
+async function readStoredData(scope, push) {
   const stored = {};
   for (const entityType of PUSH_READ_ORDER) {
-    const ids = listIdsToRead(entityType, records, stored);
+    const ids = listIdsToRead(entityType, push, stored);
     stored[entityType] = await findRecords(scope, entityType, ids);
   }
-  const { findings, photos, sites, zones } = records;
+  const { findings, photos, sites, zones } = push.records;
   return {
     ...stored,
     signedIds: await findSignedIds(scope, listDeletedIds([...findings, ...photos])),
@@ -73,7 +73,7 @@ export function applyPush(manager, user, body) {
   const push = parsePush(body);
   const { checkpointId } = body;
   return runTeamWrite(manager, { teamId: user.teamId, checkpointId }, async (teamWrite) => {
-    const stored = await readStoredData(teamWrite, push.records);
+    const stored = await readStoredData(teamWrite, push);
     const receivedAt = new Date().toISOString();
     const decision = decidePush({ user, push, stored, receivedAt });
     await writeDecision(teamWrite, decision, stored);
