@@ -1,4 +1,4 @@
-import { EMPTY_ANSWER } from '@rondalog/domain/answers.js';
+import { EMPTY_ANSWER, getAnswerId } from '@rondalog/domain/answers.js';
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
 
 import { getAnswerSummariesByItemId } from '../database/answers.js';
@@ -9,6 +9,12 @@ import { getInspection } from '../database/inspections.js';
 import { getLocation } from '../database/locations.js';
 import { listInspectionPhotos } from '../database/photos.js';
 import { listTextDrafts } from '../database/textDrafts.js';
+
+/** A photo outlives its answer's row if the user discards a refused answer or completion. */
+function hasPhotoWithoutAnswer(photos, answersByItemId) {
+  const answerIds = new Set(Array.from(answersByItemId.values(), (answer) => answer.id));
+  return photos.some(({ ownerType, ownerId }) => ownerType === 'answer' && !answerIds.has(ownerId));
+}
 
 /**
  * Returns all that a draft inspection holds: `{ inspection, site, zone, items, findings,
@@ -32,12 +38,15 @@ export async function loadDraft(database, inspectionId) {
 
   const findingsByItemId = groupRecordsBy(findings, 'itemId');
   const findingDraftsByItemId = groupRecordsBy(findingDrafts, 'itemId');
+  // getAnswerId hashes its input, which is too slow to do for each item of every draft.
+  const needsAnswerIds = hasPhotoWithoutAnswer(photos, answersByItemId);
   const items = (await listInspectionItems(database, inspectionId)).map((item) => {
     const answer = answersByItemId.get(item.id) ?? EMPTY_ANSWER;
+    const answerId = needsAnswerIds ? getAnswerId(inspectionId, item.id) : answer.id;
     return {
       ...item,
       answer,
-      photos: photosByOwnerId.get(answer.id) ?? [],
+      photos: photosByOwnerId.get(answerId) ?? [],
       findings: findingsByItemId.get(item.id) ?? [],
       findingDrafts: findingDraftsByItemId.get(item.id) ?? [],
       commentDraft: textDrafts.find((draft) => draft.itemId === item.id)?.text ?? null,

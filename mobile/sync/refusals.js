@@ -9,7 +9,7 @@ import { deleteAllProblems, deleteRefusals, getSyncProblem } from '../database/s
 import { replaceSyncState } from '../database/syncStates.js';
 import { AppError } from '../errors.js';
 import { runEdit } from '../operations/edits.js';
-import { dropUnknownRecord } from './dropRecords.js';
+import { dropDiscardedRecord } from './dropRecords.js';
 import { storeServerRecords } from './storeServerRecords.js';
 
 /** Returns true if the server would keep `serverRecord` unchanged even if it accepted `record`. */
@@ -37,7 +37,7 @@ async function discardRefusal(edit, entityType, id) {
   } else if (await hasUnsentDependents(edit, entityType, id)) {
     throw new AppError('discard_blocked', `Unsent records reference ${entityType} record ${id}`);
   } else {
-    await dropUnknownRecord(edit, entityType, id);
+    await dropDiscardedRecord(edit, entityType, id);
   }
 }
 

@@ -13,6 +13,7 @@ export function createFakeServer() {
 
   return {
     ...fakeApi,
+    saveRecords,
     waitForCode: fakeApi.getSignInCode,
     addTeam(team, recordsByType) {
       fakeApi.addTeam({ team });

@@ -1,9 +1,17 @@
 // What tests do on a phone of createSyncTeam, and what they read from it.
 import { listSyncProblems } from '../../../mobile/database/syncProblems.js';
 import { createSessionManager } from '../../../mobile/operations/sessions.js';
+import { loadPhotoFile } from '../../../mobile/sync/downloads.js';
 import { runSync } from '../../../mobile/sync/runSync.js';
-import { addPhotos, startDraft } from '../../scenarios.js';
+import { addFinding, addPhotos, startDraft } from '../../scenarios.js';
 import { listRows } from '../../storedState.js';
+
+const TEXT_COLUMNS = {
+  sites: 'name',
+  inspections: 'remarks',
+  answers: 'comment',
+  findings: 'immediateAction',
+};
 
 /** Syncs each of `phones` in turn. */
 export async function syncPhones(...phones) {
@@ -32,4 +40,20 @@ export async function addAnswerPhoto(phone, owner) {
 
 export function listProblems({ database }) {
   return listSyncProblems(database, { limit: 1000, offset: 0 });
+}
+
+/** Starts a draft with one finding, and returns the finding's target. */
+export async function addTeamFinding(phone, options) {
+  return addFinding(phone, await startTeamDraft(phone), options);
+}
+
+/** Returns the bytes of a photo, which `phone` downloads if it has to. */
+export async function readPhotoBytes(phone, { id }) {
+  return phone.disk.readDocument(await loadPhotoFile(phone, id));
+}
+
+/** Gives an unsent row a text that the server refuses, as a faulty version of the app could. */
+export function invalidateRow({ database }, entityType, id) {
+  const columnName = TEXT_COLUMNS[entityType];
+  return database.run(`UPDATE ${entityType} SET ${columnName} = char(3) WHERE id = ?`, [id]);
 }
