@@ -7,6 +7,7 @@ import { buildTemplate } from '../builders.js';
 import { listOutcomes } from '../pushes.js';
 import {
   buildClosure,
+  buildAuditEventRecord,
   buildCompletionRecord,
   buildFindingRecord,
   buildPlanRecord,
@@ -53,6 +54,37 @@ export function describePush(api) {
 
       expect(listOutcomes(data)).toEqual(['conflicts outdated']);
       expect(data.serverChanges.sites).toEqual([stored.site]);
+    });
+
+    test('returns the stored copy with an invalid record', async () => {
+      const { data } = await api.colleague.push({
+        sites: [editRecord(stored.site, { name: ' ' })],
+      });
+
+      expect(listOutcomes(data)).toEqual(['refused 400 invalid_record']);
+      expect(data.serverChanges.sites).toEqual([stored.site]);
+    });
+
+    test("returns nothing of a colleague's inspection for an invalid record with its id", async () => {
+      const { data } = await api.colleague.push({ inspections: [{ id: stored.draft.id }] });
+
+      expect(data.serverChanges.inspections).toEqual([]);
+    });
+
+    test("refuses an inspector's AuditEvent on a colleague's inspection", async () => {
+      const auditEvent = buildAuditEventRecord('inspections', stored.draft);
+
+      const { data } = await api.colleague.push({ auditEvents: [auditEvent] });
+
+      expect(listOutcomes(data)).toEqual(['refused 403 not_inspector']);
+    });
+
+    test('refuses an AuditEvent that only the server writes', async () => {
+      const auditEvent = buildAuditEventRecord('users', { id: randomUUID() });
+
+      const { data } = await api.colleague.push({ auditEvents: [auditEvent] });
+
+      expect(listOutcomes(data)).toEqual(['refused 403 forbidden']);
     });
 
     test('applies a completion and a retry that overlaps it', async () => {
