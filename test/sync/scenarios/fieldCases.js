@@ -1,0 +1,115 @@
+import { expect, test } from 'vitest';
+
+import { discardFindingChanges } from '../../../mobile/operations/findingDrafts.js';
+import { loadDraft } from '../../../mobile/operations/loadDraft.js';
+import { renameLocation } from '../../../mobile/operations/locations.js';
+import { removePhoto } from '../../../mobile/operations/photos.js';
+import { saveTemplate } from '../../../mobile/operations/templates.js';
+import { commitText } from '../../../mobile/operations/textFields.js';
+import { loadSignedContent } from '../../../mobile/sync/downloads.js';
+import { addFinding, addPhotos, getTextField, signDraft } from '../../scenarios.js';
+import { listRows } from '../../storedState.js';
+import { completeFullInspection, expectServerToHoldPhoneData } from '../support/evidence.js';
+import { addTeamFinding, restartApp, startTeamDraft, syncPhones } from '../support/phones.js';
+
+function renameSite(phone, name) {
+  return renameLocation(phone, { entityType: 'sites', id: phone.team.location.siteId, name });
+}
+
+export function describeFieldCases() {
+  test('files upload after the document directory has moved', async ({ server, team }) => {
+    const phone = await team.addPhone(team.inspector);
+    await completeFullInspection(phone);
+    phone.disk.simulateSystemUpdate();
+
+    await syncPhones(await restartApp(phone));
+
+    await expectServerToHoldPhoneData(server, phone);
+  });
+
+  test("a cancelled edit neither removes nor uploads a finding's photo", async ({
+    server,
+    team,
+  }) => {
+    const phone = await team.addPhone(team.inspector);
+    const owner = await addTeamFinding(phone, { photoCount: 1 });
+    const [{ id }] = await listRows(phone, 'photos');
+    await removePhoto(phone, { owner, photoId: id });
+    await addPhotos(phone, owner);
+    await syncPhones(phone);
+
+    await discardFindingChanges(phone, owner);
+    await syncPhones(phone);
+
+    expect(phone.uploader.attempts).toMatchObject([{ id }]);
+    expect(await server.listRows(team, 'photos')).toMatchObject([{ id, deletedAt: null }]);
+  });
+
+  test('a second phone shows the original items and signed site name after both are edited', async ({
+    team,
+  }) => {
+    const { template } = team;
+    const phone = await team.addPhone(team.supervisor);
+    const draft = await startTeamDraft(phone);
+    const completed = await startTeamDraft(phone);
+    await signDraft(phone, completed);
+    const items = [{ ...template.items[1], order: 0, section: 'Renamed' }];
+    await saveTemplate(phone, { templateId: template.id, fields: { ...template, items } });
+    await renameSite(phone, 'Plant South');
+
+    await syncPhones(phone);
+
+    const tablet = await team.addPhone(team.supervisor);
+    expect(await loadDraft(tablet.database, draft.inspectionId)).toMatchObject({
+      items: template.items,
+      site: { name: 'Plant South' },
+    });
+    expect(await loadSignedContent(tablet, completed.inspectionId)).toMatchObject({
+      items: template.items.map(({ id, section, text }) => ({ id, section, text })),
+      site: { name: 'Plant North' },
+    });
+  });
+
+  test('text is identical on a second phone', async ({ team }) => {
+    const name = 'Almacén Nº 2 / Łódź';
+    const comment = `${'gap < 5 mm & "loose"\n'.padEnd(499, 'x')}🔥`;
+    const description = '=SUM(A1)';
+    const phone = await team.addPhone(team.inspector);
+    const supervisorPhone = await team.addPhone(team.supervisor);
+    const draft = await startTeamDraft(phone);
+    await renameSite(phone, name);
+    await commitText(phone, { field: getTextField(draft), text: comment });
+    await addFinding(phone, draft, { description });
+    const expected = {
+      site: { name },
+      items: [{ answer: { comment } }, {}],
+      findings: [{ description }],
+    };
+
+    await syncPhones(phone, supervisorPhone);
+    expect(await loadDraft(supervisorPhone.database, draft.inspectionId)).toMatchObject(expected);
+    await signDraft(phone, draft);
+    await syncPhones(phone, supervisorPhone);
+
+    expect(await loadSignedContent(supervisorPhone, draft.inspectionId)).toMatchObject(expected);
+  });
+
+  test('an inspection with pasted control characters and half a surrogate pair is accepted', async ({
+    server,
+    team,
+  }) => {
+    const phone = await team.addPhone(team.inspector);
+    const draft = await startTeamDraft(phone);
+    await commitText(phone, {
+      field: getTextField(draft, 'remarks'),
+      text: 'Oil\u0000 le\u0003ak\ud83d',
+    });
+    await signDraft(phone, draft);
+
+    await syncPhones(phone);
+
+    expect(await server.listRows(team, 'inspections')).toMatchObject([
+      { status: 'completed', remarks: 'Oil leak' },
+    ]);
+  });
+}
