@@ -75,6 +75,14 @@ test.each([
   expect(requests).toHaveLength(2);
 });
 
+test('a pause lasts at most 10 minutes', async () => {
+  const { error, clock } = await sendFailingRequest([
+    replyWith(503, '', { 'retry-after': '86400' }),
+  ]);
+
+  expect(error.details.retryAtMs).toBe(Date.parse(clock.getTimestamp()) + 600_000);
+});
+
 test('setting the clock back does not prolong the pause', async () => {
   const { client, requests, clock } = await sendFailingRequest([limitRate]);
   clock.advanceTime(-3_600_000);

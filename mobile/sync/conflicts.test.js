@@ -4,6 +4,7 @@ import { runBeforeReply } from '../../test/fakes/network.js';
 import {
   addFinding,
   addPhotos,
+  advanceFinding,
   answerItems,
   getAnswerOwner,
   signDraft,
@@ -107,6 +108,31 @@ test('a conflict omits the fields that only the other phone edited', async () =>
 
   const [{ lostValues }] = await listProblems(phone);
   expect(Object.keys(lostValues)).toEqual(['description']);
+});
+
+test("a later status change does not revert another phone's text", async () => {
+  phone.clock.advanceTime(30_000);
+  await saveFinding(phone, { target, fields: { description: 'Oil leak' } });
+  await advanceFinding(laterPhone, target, ['start']);
+
+  await syncPhones(phone, laterPhone);
+
+  expect(await readStoredState(laterPhone)).toMatchObject({
+    findings: [{ description: 'Oil leak', status: 'in_progress' }],
+    syncProblems: [],
+  });
+});
+
+test("a later photo does not clear another phone's answer", async () => {
+  await answerItems(phone, draft, ['na']);
+  await addPhotos(laterPhone, getAnswerOwner(draft));
+
+  await syncPhones(phone, laterPhone);
+
+  expect(await readStoredState(laterPhone)).toMatchObject({
+    answers: [{ value: 'na' }],
+    syncProblems: [],
+  });
 });
 
 test('an answer that arrives after the completion moves from its row to a conflict', async () => {

@@ -162,11 +162,14 @@ describe('prefetchFiles', () => {
     expect(await listDownloadedOwnerIds(colleaguePhone)).toEqual([findingId]);
   });
 
-  test('continues after a file that the server does not have', async () => {
+  test.each([
+    [404, 'not_found'],
+    [500, 'internal_server_error'],
+  ])('continues after a %i for one file', async (statusCode, errorCode) => {
     const [id] = await pullCompletions([{}]);
     tablet.network.interceptNext(
       `GET /inspections/${id}/content`,
-      replyWithError(404, 'not_found'),
+      replyWithError(statusCode, errorCode),
     );
 
     await prefetchFiles(tablet);

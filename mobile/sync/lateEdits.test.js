@@ -21,6 +21,7 @@ import { deleteFindings, saveFinding, saveFindingAsNew } from '../operations/fin
 import { loadDraft } from '../operations/loadDraft.js';
 import { createLocation, deleteLocation, renameLocation } from '../operations/locations.js';
 import { commitText, commitTextDrafts, saveTextDraft } from '../operations/textFields.js';
+import { pullChanges } from './pull.js';
 
 let phone;
 let tablet;
@@ -95,6 +96,17 @@ describe.each([
     await syncPhones(tablet, phone);
 
     await saveText(phone, { field: getTextField(draft), text: 'Oil leak' });
+
+    expect(await listProblems(phone)).toMatchObject([lostComment]);
+  });
+
+  test('keeps the typed comment rather than the unsent one that preceded it', async () => {
+    await commitText(phone, { field: getTextField(draft), text: 'Oil' });
+    await saveTextDraft(phone, { field: getTextField(draft), text: 'Oil leak' });
+    await syncPhones(tablet);
+    await pullChanges(phone);
+
+    await syncPhones(phone);
 
     expect(await listProblems(phone)).toMatchObject([lostComment]);
   });

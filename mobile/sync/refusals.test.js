@@ -50,6 +50,34 @@ async function syncAsInvalid(entityType, id) {
   await syncPhones(phone);
 }
 
+/** Has the one queued record refused by a proxy, so that the refusal has no server copy. */
+function pushAsOversized() {
+  // The first batch also has the record's AuditEvents.
+  phone.network.interceptNext('POST /sync', replyWithHtml(413));
+  phone.network.interceptNext('POST /sync', replyWithHtml(413));
+  return pushChanges(phone);
+}
+
+test('signing removes the refusal of an answer, whose row is gone', async () => {
+  const draft = await startTeamDraft(phone);
+  await syncPhones(phone);
+  await answerItems(phone, draft, ['na']);
+  await pushAsOversized();
+  expect(await listProblems(phone)).toHaveLength(1);
+
+  await signDraft(phone, draft);
+
+  expect(await listProblems(phone)).toEqual([]);
+});
+
+test('the photo of a refused finding that the server lacks is not sent', async () => {
+  const { findingId } = await addTeamFinding(phone, { photoCount: 1 });
+
+  await syncAsInvalid('findings', findingId);
+
+  expect(phone.uploader.attempts).toEqual([]);
+});
+
 describe('a refused record', () => {
   let target;
 
@@ -127,10 +155,10 @@ describe('discarding a record that the server has', () => {
   test("keeps a finding's unsent plan and photo", async () => {
     const target = await addTeamFinding(phone);
     await syncPhones(phone);
-    await addPhotos(phone, target);
     await saveFinding(phone, { target, fields: { severity: 'low' } });
-    await invalidateRow(phone, 'findings', target.findingId);
-    await pushChanges(phone);
+    await pushAsOversized();
+    await addPhotos(phone, target);
+    await saveFinding(phone, { target, fields: {} });
     await advanceFinding(phone, target, []);
 
     await discardRecord('findings', target.findingId);
@@ -147,7 +175,7 @@ describe('discarding a record that the server has', () => {
     const draft = await startTeamDraft(phone);
     await syncPhones(phone);
     await commitText(phone, { field: getTextField(draft, 'remarks'), text: 'Night shift' });
-    await syncAsInvalid('inspections', draft.inspectionId);
+    await pushAsOversized();
     await answerItems(phone, draft, ['na']);
     const photo = await addAnswerPhoto(phone, getAnswerOwner(draft));
 
@@ -175,9 +203,7 @@ describe('discarding a record that the server has', () => {
 
   async function refuseWithoutCopy(draft) {
     await signDraft(phone, draft);
-    phone.network.interceptNext('POST /sync', replyWithHtml(413));
-    phone.network.interceptNext('POST /sync', replyWithHtml(413));
-    await syncPhones(phone);
+    await pushAsOversized();
   }
 
   async function refuseWithCopy(draft) {
@@ -238,6 +264,16 @@ describe('discarding a record that the server lacks', () => {
       photos: [],
       uploads: [],
       filePaths: [],
+    });
+  });
+
+  test('fails for a finding that a completion names', async () => {
+    const target = await addTeamFinding(phone);
+    await signDraft(phone, target);
+    await syncAsInvalid('findings', target.findingId);
+
+    await expect(discardRecord('findings', target.findingId)).rejects.toMatchObject({
+      code: 'discard_signed',
     });
   });
 

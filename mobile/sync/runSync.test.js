@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
+import { failWithNetworkError } from '../../test/fakes/httpAdapter.js';
 import { runBeforeReply } from '../../test/fakes/network.js';
 import { addPhotos, getAnswerOwner } from '../../test/scenarios.js';
 import { listRows, readStoredState } from '../../test/storedState.js';
@@ -56,6 +57,17 @@ test('pulls after a slow upload, before the next file', async () => {
   ]);
 });
 
+test('resets the upload backoff when it reaches the server after a network failure', async () => {
+  await addPhotos(phone, owner);
+  phone.network.interceptNext('POST /photos', failWithNetworkError);
+  phone.network.interceptNext('GET /sync', failWithNetworkError);
+  await expect(runSync(phone)).rejects.toMatchObject({ code: 'network_unreachable' });
+
+  await runSync(phone);
+
+  expect(await listRows(phone, 'photos')).toMatchObject([{ uploadState: 'uploaded' }]);
+});
+
 test('changes nothing if the session has expired', async () => {
   await runSync(phone);
   await addPhotos(phone, owner);
@@ -110,6 +122,17 @@ describe('a phone whose clock is an hour behind', () => {
   });
 
   test('stores the offset', async () => {
+    expect(await getSyncOverview(phone.database)).toMatchObject({ clockOffsetMs: 3_600_000 });
+  });
+
+  test('keeps the offset after a reply that took over 20 s', async () => {
+    phone.network.interceptNext(
+      'GET /sync',
+      runBeforeReply(() => phone.clock.advanceTime(20_001)),
+    );
+
+    await runSync(phone);
+
     expect(await getSyncOverview(phone.database)).toMatchObject({ clockOffsetMs: 3_600_000 });
   });
 
