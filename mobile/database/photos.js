@@ -48,22 +48,6 @@ export function listAllPhotos(database) {
   );
 }
 
-/** Returns the ids of the photos, not yet downloaded, of the user's unclosed findings and drafts. */
-export async function listPhotoIdsToPrefetch(database, userId) {
-  const rows = await database.queryAll(
-    `SELECT photos.id FROM findings CROSS JOIN photos ON ownerId = findings.id
-     WHERE status IN ('open', 'in_progress', 'done') AND findings.deletedAt IS NULL
-       AND (reporterId = ? OR responsibleUserId = ?)
-       AND photos.deletedAt IS NULL AND localUri IS NULL
-     UNION ALL
-     SELECT photos.id FROM inspections CROSS JOIN photos ON inspectionId = inspections.id
-     WHERE status = 'draft' AND inspections.deletedAt IS NULL AND inspectorId = ?
-       AND photos.deletedAt IS NULL AND localUri IS NULL`,
-    [userId, userId, userId],
-  );
-  return rows.map((row) => row.id);
-}
-
 // The columns below belong to this phone, so changing them is not an edit to sync or audit.
 
 export function setPhotoLocalUri(database, photoId, localUri) {

@@ -7,7 +7,8 @@ import { contentResponseSchema } from '@rondalog/domain/sync/messages.js';
 import { z } from 'zod';
 
 import { getInspection } from '../database/inspections.js';
-import { getPhoto, listPhotoIdsToPrefetch, setPhotoLocalUri } from '../database/photos.js';
+import { getPhoto, setPhotoLocalUri } from '../database/photos.js';
+import { listPhotoIdsToPrefetch, prunePrefetchCandidates } from '../database/prefetchCandidates.js';
 import {
   getSignedContent,
   getSignedContentText,
@@ -122,6 +123,7 @@ export async function prefetchFiles(context) {
   for (const id of await listLatestIdsWithoutContent(database, PREFETCHED_CONTENT_COUNT)) {
     await downloadSignedContent(context, id).catch(handleError);
   }
+  await prunePrefetchCandidates(database, userId);
   for (const id of await listPhotoIdsToPrefetch(database, userId)) {
     await loadPhotoFile(context, id).catch(handleError);
   }

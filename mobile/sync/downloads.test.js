@@ -2,7 +2,13 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { failWithNetworkError, replyWith, replyWithError } from '../../test/fakes/httpAdapter.js';
 import { buildCompletionRecord, buildDraftRecord } from '../../test/records.js';
-import { addFinding, advanceFinding, getAnswerOwner, signDraft } from '../../test/scenarios.js';
+import {
+  addFinding,
+  addPhotos,
+  advanceFinding,
+  getAnswerOwner,
+  signDraft,
+} from '../../test/scenarios.js';
 import { listRows } from '../../test/storedState.js';
 import { createFakeServer } from '../../test/sync/support/fakeServer.js';
 import {
@@ -13,6 +19,7 @@ import {
 } from '../../test/sync/support/phones.js';
 import { createSyncTeam } from '../../test/sync/support/team.js';
 import { saveActionPlanFields } from '../operations/actionPlans.js';
+import { saveFinding } from '../operations/findings.js';
 import { loadPhotoFile, loadSignedContent, prefetchFiles } from './downloads.js';
 
 let server;
@@ -145,6 +152,19 @@ describe('prefetchFiles', () => {
     await prefetchFiles(tablet);
 
     expect(await listDownloadedOwnerIds(tablet)).toEqual([photo.ownerId, findingId]);
+  });
+
+  test('fetches a photo that is added to a finding after an earlier prefetch', async () => {
+    const target = await addFinding(phone, draft);
+    await syncPhones(phone, tablet);
+    await prefetchFiles(tablet);
+    await addPhotos(phone, target);
+    await saveFinding(phone, { target, fields: {} });
+    await syncPhones(phone, tablet);
+
+    await prefetchFiles(tablet);
+
+    expect(await listDownloadedOwnerIds(tablet)).toContain(target.findingId);
   });
 
   test("fetches a colleague's photo only once the user is responsible for its finding", async () => {

@@ -11,6 +11,7 @@ import {
   listInspectionsWithContent,
 } from '../database/inspections.js';
 import { listPhotosByColumn, setPhotoLocalUri } from '../database/photos.js';
+import { insertPrefetchCandidates } from '../database/prefetchCandidates.js';
 import { upsertRecords } from '../database/records.js';
 import { deleteRows } from '../database/rows.js';
 import { getSignedContentText, listSignedIds } from '../database/signedContents.js';
@@ -160,5 +161,9 @@ export async function storeServerRecords(edit, entityType, records) {
     await STORE_FUNCTIONS[entityType](edit, syncedRecords);
   } else {
     await upsertRecords(edit, entityType, syncedRecords);
+  }
+  if (['findings', 'actionPlans', 'photos'].includes(entityType)) {
+    const findingIds = records.map((record) => record.ownerId ?? record.id);
+    await insertPrefetchCandidates(edit, findingIds);
   }
 }

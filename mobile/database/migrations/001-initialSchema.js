@@ -242,6 +242,8 @@ export const INITIAL_SCHEMA = `
   ) STRICT;
   CREATE INDEX uploadsByInspection ON uploads (inspectionId);
 
+  CREATE TABLE prefetchCandidates (findingId TEXT PRIMARY KEY) STRICT;
+
   CREATE TABLE syncProblems (
     entityType TEXT NOT NULL,
     entityId TEXT NOT NULL,
