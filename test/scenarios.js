@@ -2,6 +2,7 @@
 import { upsertTeams } from '../mobile/database/teams.js';
 import { upsertTemplates } from '../mobile/database/templates.js';
 import { upsertUsers } from '../mobile/database/users.js';
+import { changeFindingStatus, saveActionPlanFields } from '../mobile/operations/actionPlans.js';
 import { setAnswerValue } from '../mobile/operations/answers.js';
 import { completeInspection, loadReview } from '../mobile/operations/completeInspection.js';
 import { startInspection } from '../mobile/operations/drafts.js';
@@ -45,12 +46,14 @@ export async function addTemplate(context, overrides) {
 }
 
 /**
- * Starts a draft with `items` at `location` (`{ siteId, zoneId }`; by default a new Plant North and
- * Boiler Room). Returns `{ inspectionId, siteId, zoneId, template, items }`.
+ * Starts a draft of the stored `template`, or of a new one with `items`, at `location`
+ * (`{ siteId, zoneId }`; by default a new Plant North and Boiler Room).
+ * Returns `{ inspectionId, siteId, zoneId, template, items }`.
  */
-export async function startDraft(context, { items = buildItems([2]), location } = {}) {
+export async function startDraft(context, options = {}) {
+  const { items = options.template?.items ?? buildItems([2]), location } = options;
   const { siteId, zoneId } = location ?? (await addSiteWithZone(context));
-  const template = await addTemplate(context, { items });
+  const template = options.template ?? (await addTemplate(context, { items }));
   const inspectionId = context.createId();
   await startInspection(context, { inspectionId, siteId, zoneId, templateId: template.id });
   return { inspectionId, siteId, zoneId, template, items };
@@ -101,6 +104,26 @@ export async function addFinding(context, draft, options = {}) {
   await addPhotos(context, target, { count: photoCount });
   await saveFinding(context, { target, fields: { ...FINDING_FIELDS, ...fields } });
   return target;
+}
+
+export const PLAN_FIELDS = {
+  rootCause: 'The marked bay is too small',
+  correctiveAction: 'Extend the bay',
+  dueDate: '2027-01-07',
+  closureNotes: 'Checked on site',
+};
+
+/** Applies each of `transitions`, the keys of FINDING_TRANSITIONS, to the finding. */
+export async function applyTransitions(context, { findingId }, transitions) {
+  for (const transition of transitions) {
+    await changeFindingStatus(context, { findingId, transition, reason: 'Still blocked' });
+  }
+}
+
+/** Fills in the finding's plan with PLAN_FIELDS, and then applies `transitions`. */
+export async function advanceFinding(context, target, transitions) {
+  await saveActionPlanFields(context, { findingId: target.findingId, fields: PLAN_FIELDS });
+  await applyTransitions(context, target, transitions);
 }
 
 /** Signs `draft` as it stands. */
