@@ -60,3 +60,18 @@ export function deleteConflicts(database, entityType, entityIds) {
 export function deleteAllProblems(database, problemType) {
   return database.run('DELETE FROM syncProblems WHERE problemType = ?', [problemType]);
 }
+
+export async function countRefusals(database) {
+  const row = await database.queryOne(
+    "SELECT count(*) AS refusalCount FROM syncProblems WHERE problemType = 'refusal'",
+  );
+  return row.refusalCount;
+}
+
+export function deleteAnswerRefusals(database, inspectionId) {
+  return database.run(
+    `DELETE FROM syncProblems
+     WHERE entityType = 'answers' AND problemType = 'refusal' AND inspectionId = ?`,
+    [inspectionId],
+  );
+}

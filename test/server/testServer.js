@@ -4,6 +4,7 @@ import { EntityManager } from 'typeorm';
 import { vi } from 'vitest';
 
 import { createApplication } from '../../server/src/application.js';
+// eslint-disable-next-line import/namespace -- The parser of this directory rejects decorators.
 import { SessionService } from '../../server/src/auth/session.service.js';
 import { parseServerConfig } from '../../server/src/config/config.js';
 import { User } from '../../server/src/team/team.entities.js';
