@@ -5,7 +5,7 @@ import { snapshotItems, templateFieldsSchema } from '@rondalog/domain/templates.
 import { getTemplate } from '../database/templates.js';
 import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
-import { createRecord, runEdit, updateRecords } from './edits.js';
+import { createRecord, runEdit, saveRecords, updateRecords } from './edits.js';
 
 export async function assertSupervisor(edit) {
   if (!isSupervisor(await getUser(edit, edit.userId))) {
@@ -41,6 +41,9 @@ export function saveTemplate(context, { templateId, fields }) {
 export function setTemplateActive(context, { templateId, active }) {
   return runEdit(context, async (edit) => {
     await assertSupervisor(edit);
-    await updateRecords(edit, 'templates', [await getTemplate(edit, templateId)], { active });
+    const previous = await getTemplate(edit, templateId);
+    await saveRecords(edit, 'templates', [
+      { previous, next: { ...previous, active }, isBackdated: true },
+    ]);
   });
 }

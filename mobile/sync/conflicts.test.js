@@ -21,7 +21,7 @@ import {
 import { createSyncTeam } from '../../test/sync/support/team.js';
 import { saveFinding } from '../operations/findings.js';
 import { removePhoto } from '../operations/photos.js';
-import { saveTemplate } from '../operations/templates.js';
+import { saveTemplate, setTemplateActive } from '../operations/templates.js';
 import { pullChanges } from './pull.js';
 
 let phone;
@@ -171,6 +171,19 @@ test('a photo that only a second completion names cannot be removed', async () =
   await expect(removePhoto(laterPhone, { owner: target, photoId })).rejects.toMatchObject({
     code: 'photo_signed',
   });
+});
+
+test("deactivating a stale template does not undo a colleague's newer version", async () => {
+  const templateId = draft.template.id;
+  await saveTemplate(phone, { templateId, fields: { ...draft.template, name: 'Revised' } });
+  await setTemplateActive(laterPhone, { templateId, active: false });
+
+  await syncPhones(phone, laterPhone);
+
+  expect(await getTemplate(laterPhone.database, templateId)).toMatchObject({ name: 'Revised' });
+  expect(await listProblems(laterPhone)).toMatchObject([
+    { lostValues: { active: { localValue: false } } },
+  ]);
 });
 
 test('a template that loses only its items is a conflict that holds them', async () => {
