@@ -19,6 +19,7 @@ import {
   syncPhones,
 } from '../../test/sync/support/phones.js';
 import { createSyncTeam } from '../../test/sync/support/team.js';
+import { getTemplate } from '../database/templates.js';
 import { saveFinding } from '../operations/findings.js';
 import { removePhoto } from '../operations/photos.js';
 import { saveTemplate, setTemplateActive } from '../operations/templates.js';

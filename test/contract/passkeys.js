@@ -233,12 +233,12 @@ export function describePasskeys(api) {
     });
 
     test("keeps the user's other passkeys", async () => {
-      const kept = await registerPasskey(member.client);
+      const remainingPasskey = await registerPasskey(member.client);
       const removed = await registerPasskey(member.client);
 
       await readBody(deletePasskey(member.client, removed.passkey));
 
-      expect((await signInWithPasskey(api.anonymous, kept.passkeys)).status).toBe(200);
+      expect((await signInWithPasskey(api.anonymous, remainingPasskey.passkeys)).status).toBe(200);
     });
 
     test("does not find another user's passkey", async () => {

@@ -22,15 +22,15 @@ export async function startTcpProxy(targetUrl) {
     pipeline(socket, targetSocket, socket, () => sockets.delete(socket));
   });
 
-  async function start() {
+  async function startProxy() {
     await once(server.listen(url.port, LOOPBACK_HOST), 'listening');
   }
 
-  async function stop() {
+  async function stopProxy() {
     sockets.forEach((socket) => socket.destroy());
     await new Promise((resolve) => server.close(resolve));
   }
 
-  await start();
-  return { url: url.href, start, stop };
+  await startProxy();
+  return { url: url.href, start: startProxy, stop: stopProxy };
 }

@@ -3,16 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatStatusFilter } from '../../format/findings.js';
-import { useSites } from '../../hooks/locations.js';
 import { layout } from '../../styles/layout.js';
 import { FilterButton } from '../form/FilterButton.js';
 import { FilterToggle } from '../form/FilterToggle.js';
 import { SearchField } from '../form/SearchField.js';
+import { SiteFilter } from '../site/SiteFilter.js';
 
 /** `filter` has the keys of DEFAULT_FINDING_FILTER. */
 export function FindingFilters({ filter, onChange }) {
   const { t } = useTranslation();
-  const sites = useSites().data ?? [];
   const updateFilter = (changes) => onChange({ ...filter, ...changes });
 
   return (
@@ -43,13 +42,7 @@ export function FindingFilters({ filter, onChange }) {
           value={filter.severity}
           onChange={(severity) => updateFilter({ severity })}
         />
-        <FilterButton
-          label={t('terms.site')}
-          allLabel={t('inspections.allSites')}
-          options={sites.map((site) => ({ value: site.id, label: site.name }))}
-          value={filter.siteId}
-          onChange={(siteId) => updateFilter({ siteId })}
-        />
+        <SiteFilter value={filter.siteId} onChange={(siteId) => updateFilter({ siteId })} />
         <FilterToggle
           label={t('findings.overdue')}
           value={filter.isOverdue}

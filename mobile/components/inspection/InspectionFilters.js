@@ -8,11 +8,11 @@ import { View } from 'react-native';
 import { formatMonth } from '../../format/dates.js';
 import { useCurrentUser } from '../../hooks/account.js';
 import { useOldestInspectionTime } from '../../hooks/inspections.js';
-import { useSites } from '../../hooks/locations.js';
 import { useMembers } from '../../hooks/members.js';
 import { layout } from '../../styles/layout.js';
 import { FilterButton } from '../form/FilterButton.js';
 import { SearchField } from '../form/SearchField.js';
+import { SiteFilter } from '../site/SiteFilter.js';
 
 export const EMPTY_FILTER = {
   searchQuery: '',
@@ -60,7 +60,6 @@ function InspectorFilter({ value, onChange }) {
 /** `filter` has the keys of EMPTY_FILTER. */
 export function InspectionFilters({ filter, today, onChange }) {
   const { t } = useTranslation();
-  const sites = useSites().data ?? [];
   const user = useCurrentUser();
   const updateFilter = (changes) => onChange({ ...filter, ...changes });
 
@@ -72,13 +71,7 @@ export function InspectionFilters({ filter, today, onChange }) {
         onChangeText={(searchQuery) => updateFilter({ searchQuery })}
       />
       <View style={layout.wrappingRow}>
-        <FilterButton
-          label={t('terms.site')}
-          allLabel={t('inspections.allSites')}
-          options={sites.map((site) => ({ value: site.id, label: site.name }))}
-          value={filter.siteId}
-          onChange={(siteId) => updateFilter({ siteId })}
-        />
+        <SiteFilter value={filter.siteId} onChange={(siteId) => updateFilter({ siteId })} />
         <FilterButton
           label={t('inspections.status')}
           allLabel={t('inspections.anyStatus')}
