@@ -3,12 +3,11 @@ import { canSeeInspection } from '@rondalog/domain/permissions.js';
 
 import { getActionPlan } from '../database/actionPlans.js';
 import { getFindingDraft } from '../database/findingDrafts.js';
-import { getFinding } from '../database/findings.js';
+import { getFinding, listFindingProblemTypes } from '../database/findings.js';
 import { getInspection } from '../database/inspections.js';
 import { getLocation } from '../database/locations.js';
 import { listOwnerPhotos } from '../database/photos.js';
 import { getPlanDraftTexts } from '../database/planTextDrafts.js';
-import { getSyncProblem } from '../database/syncProblems.js';
 import { getUser } from '../database/users.js';
 
 async function getVisibleInspection(database, user, inspectionId) {
@@ -29,7 +28,6 @@ export async function loadActionPlan(database, userId, findingId) {
   const user = await getUser(database, userId);
   const plan = (await getActionPlan(database, findingId)) ?? EMPTY_ACTION_PLAN;
   const savedTexts = Object.fromEntries(PLAN_TEXT_FIELDS.map((name) => [name, plan[name] ?? '']));
-  const conflictKey = { entityType: 'actionPlans', entityId: findingId, problemType: 'conflict' };
   return {
     user,
     finding,
@@ -43,6 +41,6 @@ export async function loadActionPlan(database, userId, findingId) {
     photos: await listOwnerPhotos(database, 'finding', findingId),
     closurePhotos: await listOwnerPhotos(database, 'closure', findingId),
     hasFindingDraft: (await getFindingDraft(database, findingId)) !== null,
-    hasConflict: (await getSyncProblem(database, conflictKey)) !== null,
+    problemTypes: await listFindingProblemTypes(database, findingId),
   };
 }

@@ -16,8 +16,11 @@ export default {
   closurePhotos: 'Closure photos',
   unsavedFinding: 'You have unsaved changes to this finding.',
   reviewChanges: 'Review changes',
-  conflict: 'Some of what you entered is not in this plan, because of a change on another phone.',
-  showConflict: 'Show what I entered',
+  problem: {
+    conflict: 'Some of what you entered is not in this plan, because of a change on another phone.',
+    refusal: 'The server did not accept your changes, so only this phone has them.',
+  },
+  showProblem: 'Show what I entered',
   closedBy: 'Closed {{time}} by {{name}}. It can no longer be changed.',
   deleted: 'This finding was deleted.',
   missing: 'This finding is no longer on this phone.',

@@ -29,5 +29,5 @@ export function TrackerSummary({ filter, today }) {
 const styles = StyleSheet.create({
   // The button's touch target already keeps the text apart from its neighbours.
   row: { marginVertical: -spacing.sm, rowGap: 0 },
-  text: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.xs },
+  text: { flexGrow: 1, flexBasis: '60%', paddingVertical: spacing.xs },
 });

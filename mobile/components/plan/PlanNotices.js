@@ -21,7 +21,7 @@ function ClosedNotice({ plan, closer }) {
 }
 
 /** Says why the plan is read-only, and leads to what the user entered that it does not hold. */
-export function PlanNotices({ details: { finding, plan, closer, hasFindingDraft, hasConflict } }) {
+export function PlanNotices({ details: { finding, plan, closer, hasFindingDraft, problemTypes } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openFindingEditor = useOpenFindingEditor();
@@ -29,15 +29,15 @@ export function PlanNotices({ details: { finding, plan, closer, hasFindingDraft,
     <>
       {finding.status === 'closed' && <ClosedNotice plan={plan} closer={closer} />}
       {finding.deletedAt && <Notice icon="trash" message={t('plans.deleted')} />}
-      {hasConflict && (
-        <Notice message={t('plans.conflict')}>
+      {problemTypes.map((problemType) => (
+        <Notice key={problemType} message={t(`plans.problem.${problemType}`)}>
           <Button
             variant="text"
-            label={t('plans.showConflict')}
+            label={t('plans.showProblem')}
             onPress={() => navigation.navigate('Sync')}
           />
         </Notice>
-      )}
+      ))}
       {hasFindingDraft && (
         <Notice icon="create-outline" message={t('plans.unsavedFinding')}>
           <Button

@@ -61,5 +61,10 @@ export function ResponsibleField({ form, memberId }) {
 }
 
 const styles = StyleSheet.create({
-  memberButton: { justifyContent: 'flex-start', paddingHorizontal: 0, gap: spacing.xs },
+  memberButton: {
+    justifyContent: 'flex-start',
+    marginBottom: -spacing.xs,
+    paddingHorizontal: 0,
+    gap: spacing.xs,
+  },
 });

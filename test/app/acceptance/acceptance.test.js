@@ -1,11 +1,18 @@
 import { toSvgPath } from '@rondalog/domain/signature.js';
 import { screen } from '@testing-library/react-native';
 
+import { tones } from '../../../mobile/styles/theme.js';
 import { buildStarterTemplates } from '../../../server/src/templates/starterTemplates.js';
 import { SIGNATURE_STROKES } from '../../builders.js';
 import { getBodyText, listEmbeddedJpegs } from '../../report/html.js';
 import { addSiteWithZone } from '../../scenarios.js';
-import { listRows } from '../../storedState.js';
+import { captureAuditEvents, listRows } from '../../storedState.js';
+import {
+  createPhoneWithFinding,
+  getFindingStatus,
+  launchActionPlan,
+  launchNewActionPlan,
+} from '../support/actionPlans.js';
 import {
   answerItem,
   chooseOption,
@@ -24,6 +31,7 @@ import {
   createPhone,
   createSignedInPhone,
   killAndRelaunchApp,
+  killApp,
   launchApp,
   setConnected,
 } from '../support/phone.js';
@@ -35,7 +43,7 @@ import {
   getTitle,
   listThumbnailUris,
 } from '../support/queries.js';
-import { listPhotoStates } from '../support/sync.js';
+import { addColleaguePhone, listPhotoStates } from '../support/sync.js';
 
 const templates = buildStarterTemplates('en', '2027-01-01T00:00:00.000Z');
 
@@ -206,6 +214,41 @@ test('8. Offline inspection: its photos are uploaded and it is synced after reco
   expect(listPhotoStates()).toEqual(['Uploaded', 'Uploaded']);
   await pressButton('Back');
   expect(getButton(/^Signed /)).toHaveTextContent(/Synced/);
+});
+
+test('9. Overdue finding: it is highlighted in the tracker and counted on Home', async () => {
+  const phone = await createPhoneWithFinding({ transitions: ['start'] });
+  phone.services.clock.setTime('2027-01-08T09:00:00.000+01:00');
+  await launchApp(phone);
+  expect(getButton('Overdue action plans: 1')).toBeOnTheScreen();
+
+  await pressButton('Findings');
+
+  expect(getButton(/Pallets block/)).toHaveTextContent(/In progress.*1 day overdue/);
+  expect(getButton(/Pallets block/)).toHaveStyle({ backgroundColor: tones.danger.tint });
+});
+
+test('10. Closure permission: only a supervisor closes, and an AuditEvent records it', async () => {
+  const phone = await launchNewActionPlan({ transitions: ['start', 'markDone'] });
+  expect(getButton('Close')).toBeDisabled();
+  expect(screen.getByText('Only a supervisor can close or reopen a finding.')).toBeOnTheScreen();
+  await killApp();
+  const supervisorPhone = await addColleaguePhone(phone, { role: 'supervisor' });
+  await launchActionPlan(supervisorPhone);
+
+  const events = await captureAuditEvents(supervisorPhone.context, async () => {
+    await enterText('Closure notes', 'The exit is clear');
+    await pressButton('Close');
+    await pressButton('Close finding');
+  });
+
+  expect(getFindingStatus()).toBe('Closed');
+  expect(events.filter(({ entityType }) => entityType === 'findings')).toMatchObject([
+    {
+      userId: supervisorPhone.user.id,
+      fieldChanges: { status: { oldValue: 'done', newValue: 'closed' } },
+    },
+  ]);
 });
 
 test('11. Camera denied: a message links to Settings and the gallery still works', async () => {

@@ -2,8 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { getBodyText } from '../../report/html.js';
 import { addFinding, answerItems, signDraft } from '../../scenarios.js';
-import { addActionPlan } from '../support/actionPlans.js';
-import { pressButton } from '../support/actions.js';
+import {
+  addActionPlan,
+  getFindingStatus,
+  launchActionPlan,
+  pickCommittedDate,
+  readPlan,
+} from '../support/actionPlans.js';
+import { enterText, pressButton } from '../support/actions.js';
 import { shareReport } from '../support/files.js';
 import { advanceTimers } from '../support/idle.js';
 import { launchReport } from '../support/launch.js';
@@ -70,6 +76,50 @@ describe('a plan that is due today', () => {
     expect(screen.getByText('1 day overdue')).toBeOnTheScreen();
   });
 });
+
+test.each([
+  [
+    'America/Los_Angeles',
+    '2027-01-07T23:30:00.000-08:00',
+    '7 Jan 2027',
+    '2027-01-08T00:00:00.000-08:00',
+  ],
+  [
+    'Pacific/Auckland',
+    '2027-01-07T00:30:00.000+13:00',
+    '7 Jan 2027',
+    '2027-01-08T00:00:00.000+13:00',
+  ],
+  [
+    'America/Santiago',
+    '2027-09-05T01:00:00.000-03:00',
+    '5 Sep 2027',
+    '2027-09-06T00:00:00.000-03:00',
+  ],
+])(
+  'today, picked in %s at %s, allows Start and is overdue the next day',
+  async (timeZone, now, dateText, nextDayStart) => {
+    clock.setTime(now, timeZone);
+    await addFinding(phone.context, phone.draft);
+    await launchActionPlan(phone);
+    await enterText('Root cause', 'No bay');
+    await enterText('Corrective action', 'Paint one');
+
+    await pickCommittedDate();
+    await pressButton('Start');
+
+    expect(getFindingStatus()).toBe('In progress');
+    expect(getButton(`Committed date: ${dateText}`)).toBeOnTheScreen();
+    expect(await readPlan(phone)).toMatchObject({ dueDate: now.slice(0, 10) });
+    await pressButton('Back');
+    expect(screen.getByText('Due today')).toBeOnTheScreen();
+
+    clock.setTime(nextDayStart);
+    await advanceTimers(MINUTE_MS);
+
+    expect(screen.getByText('1 day overdue')).toBeOnTheScreen();
+  },
+);
 
 test('Home keeps its list, and so its position, when the date changes', async () => {
   await launchApp(phone);

@@ -1,0 +1,114 @@
+import {
+  FINDING_STATUSES,
+  isFindingOverdue,
+  NOT_CLOSED,
+  SEVERITIES,
+} from '@rondalog/domain/findings.js';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { addFinding, createTestContext, PLAN_FIELDS, startDraft } from '../../test/scenarios.js';
+import { setFindingStatus } from '../../test/storedState.js';
+import { saveActionPlanFields } from '../operations/actionPlans.js';
+import { listTrackedFindings, summarizeTrackedFindings } from './trackedFindings.js';
+
+const TODAY = '2027-01-07';
+
+let context;
+let draft;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  draft = await startDraft(context);
+});
+
+function buildSelection(filter) {
+  return { user: { id: context.userId, role: 'inspector' }, today: TODAY, filter };
+}
+
+function listFindings(filter, page = { limit: 100, offset: 0 }) {
+  return listTrackedFindings(context.database, buildSelection(filter), page);
+}
+
+test.each([
+  ['the description, without its accent', 'VALVULA', 1],
+  ['the immediate action', 'isolated', 1],
+  ['the plan', 'extend', 1],
+  ['the responsible person', 'wojcik', 1],
+  ['the site, the zone and the description together', 'north boiler leaks', 1],
+  ['a bracket as text', '[3]', 1],
+  ['no wildcard', 'le*s', 0],
+  ['nothing if one word is absent', 'leaks turbine', 0],
+])('a search matches %s', async (_name, searchQuery, expectedCount) => {
+  const target = await addFinding(context, draft, {
+    description: 'Válvula [3] leaks',
+    immediateAction: 'Isolated it',
+  });
+  await saveActionPlanFields(context, {
+    ...target,
+    fields: { ...PLAN_FIELDS, responsible: 'Wójcik' },
+  });
+
+  expect(await listFindings({ searchQuery })).toHaveLength(expectedCount);
+});
+
+describe('with every status, severity and kind of date', () => {
+  const isOverdue = (finding) => isFindingOverdue(finding, TODAY);
+
+  beforeEach(async () => {
+    for (const status of FINDING_STATUSES) {
+      for (const severity of SEVERITIES) {
+        for (const dueDate of [null, '2027-01-01', '2027-01-06', TODAY]) {
+          const target = await addFinding(context, draft, {
+            severity,
+            immediateAction: 'Fenced off',
+          });
+          await saveActionPlanFields(context, {
+            ...target,
+            fields: dueDate ? { ...PLAN_FIELDS, dueDate } : {},
+          });
+          await setFindingStatus(context, target, status);
+        }
+      }
+    }
+  });
+
+  test('the overdue come first, and each half is ordered by severity', async () => {
+    const ranks = (await listFindings({})).map(
+      (finding) => `${Number(isOverdue(finding))}${SEVERITIES.indexOf(finding.severity)}`,
+    );
+
+    expect(ranks).toEqual([...ranks].sort().reverse());
+  });
+
+  test('the longest overdue of a severity comes first', async () => {
+    const findings = await listFindings({ status: 'open', severity: 'low', isOverdue: true });
+
+    expect(findings.map(({ dueDate }) => dueDate)).toEqual(['2027-01-01', '2027-01-06']);
+  });
+
+  test('consecutive pages make up the whole list', async () => {
+    const pages = [];
+    for (let offset = 0; offset < 64; offset += 7) {
+      pages.push(await listFindings({}, { limit: 7, offset }));
+    }
+
+    expect(pages.flat()).toEqual(await listFindings({}));
+  });
+
+  test.each([
+    [{}, 64],
+    [{ status: NOT_CLOSED }, 48],
+    [{ status: NOT_CLOSED, isOverdue: true }, 16],
+    [{ status: 'done', isOverdue: true }, 0],
+    [{ status: 'open', severity: 'high', searchQuery: 'pallets' }, 4],
+  ])('the summary of %j agrees with its %i rows', async (filter, findingCount) => {
+    const findings = await listFindings(filter);
+
+    expect(findings).toHaveLength(findingCount);
+    expect(await summarizeTrackedFindings(context.database, buildSelection(filter))).toEqual({
+      findingCount,
+      overdueCount: findings.filter(isOverdue).length,
+      unplannedCount: findings.filter(({ needsPlan }) => needsPlan).length,
+    });
+  });
+});
