@@ -11,6 +11,11 @@ import {
 import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { splitSearchTerms } from '@rondalog/domain/text.js';
 
+import { IN_JSON_ARRAY } from './rows.js';
+
+// With no more matches than this, looking each one up is faster than scanning again for a page.
+const MAX_LOOKUP_COUNT = 1000;
+const UNINDEXED_TABLE = 'findings NOT INDEXED';
 const UNRESOLVED_STATUSES = FINDING_STATUSES.filter(
   (status) => !RESOLVED_STATUSES.includes(status),
 );
@@ -37,29 +42,61 @@ function buildSearchCondition(term) {
   return [sql, pattern, pattern, pattern];
 }
 
-/** Returns the FROM and WHERE clauses for the findings of `selection` with one of `statuses`. */
-function buildSource({ user, today, filter }, statuses, extraCondition) {
-  const { severity, siteId, isOverdue, isMine, searchQuery = '' } = filter;
-  const searchTerms = splitSearchTerms(searchQuery);
+/** Returns the conditions that no index can seek, so that each finding is tested in turn. */
+function listScannedConditions({ user, filter: { isMine, searchQuery = '' } }) {
+  return [
+    isMine && ['responsibleUserId = ?', user.id],
+    !isMine &&
+      !isSupervisor(user) && ['(reporterId = ? OR responsibleUserId = ?)', user.id, user.id],
+    ...splitSearchTerms(searchQuery).map(buildSearchCondition),
+  ].filter(Boolean);
+}
+
+/**
+ * Returns the FROM and WHERE clauses for the findings of `selection` with one of `statuses`. They
+ * are looked up by `selection.rowIds`, if scanSelection has found those.
+ */
+function buildSource(selection, statuses, { condition, table = 'findings' }) {
+  const { today, filter, rowIds } = selection;
+  const { severity, siteId, isOverdue } = filter;
   const conditions = [
     ['deletedAt IS NULL'],
     // The indexes start with the status, so it is constrained even if every status matches.
     [buildStatusSql(statuses.filter((status) => matchesStatus(filter, status)))],
     severity && ['severityRank = ?', SEVERITIES.indexOf(severity)],
     siteId && ['siteId = ?', siteId],
-    isMine && ['responsibleUserId = ?', user.id],
-    !isMine &&
-      !isSupervisor(user) && ['(reporterId = ? OR responsibleUserId = ?)', user.id, user.id],
     isOverdue && ['dueDate < ?', today],
-    extraCondition,
-    ...searchTerms.map(buildSearchCondition),
+    condition,
+    ...(rowIds ? [[`rowid ${IN_JSON_ARRAY}`, rowIds]] : listScannedConditions(selection)),
   ].filter(Boolean);
-  // A search reads the rows themselves, which is faster in table order than through an index.
-  const table = searchTerms.length > 0 ? 'findings NOT INDEXED' : 'findings';
   return {
-    sql: `FROM ${table} WHERE ${conditions.map(([sql]) => sql).join(' AND ')}`,
+    sql: `FROM ${rowIds ? UNINDEXED_TABLE : table} WHERE ${conditions.map(([sql]) => sql).join(' AND ')}`,
     parameters: conditions.flatMap(([, ...parameters]) => parameters),
   };
+}
+
+/**
+ * Returns the `summary` of `selection`: `{ findingCount, overdueCount, unplannedCount }`. If
+ * `needsRowIds` is set and few findings match, `rowIds` is their JSON array; otherwise it is null.
+ */
+async function scanSelection(database, selection, { needsRowIds }) {
+  // A search reads the rows themselves, which is faster in table order than through an index.
+  const table = selection.filter.searchQuery ? UNINDEXED_TABLE : 'findings';
+  const resolved = buildSource(selection, RESOLVED_STATUSES, { table });
+  const unresolved = buildSource(selection, UNRESOLVED_STATUSES, { table });
+  const idsSql = needsRowIds ? 'group_concat(rowid)' : 'NULL';
+  const { rowIds, ...summary } = await database.queryOne(
+    `SELECT resolvedCount + unresolvedCount AS findingCount, overdueCount, unplannedCount,
+            iif(? AND resolvedCount + unresolvedCount <= ${MAX_LOOKUP_COUNT},
+                '[' || concat_ws(',', resolvedIds, unresolvedIds) || ']', NULL) AS rowIds
+     FROM (SELECT count(*) AS resolvedCount, ${idsSql} AS resolvedIds ${resolved.sql}),
+          (SELECT count(*) AS unresolvedCount, ${idsSql} AS unresolvedIds,
+                  count(*) FILTER (WHERE dueDate < ?) AS overdueCount,
+                  count(*) FILTER (WHERE NOT isPlanComplete) AS unplannedCount
+           ${unresolved.sql})`,
+    [needsRowIds, ...resolved.parameters, selection.today, ...unresolved.parameters],
+  );
+  return { summary, rowIds };
 }
 
 async function listRowIds(database, { sql, parameters }, { order, limit }) {
@@ -75,7 +112,7 @@ async function listLeadingRowIds(database, selection, limit) {
   const { today, filter } = selection;
   const overdueIds = await listRowIds(
     database,
-    buildSource(selection, UNRESOLVED_STATUSES, ['dueDate < ?', today]),
+    buildSource(selection, UNRESOLVED_STATUSES, { condition: ['dueDate < ?', today] }),
     { order: 'severityRank DESC, dueDate, createdAt DESC', limit },
   );
   if (filter.isOverdue) {
@@ -84,7 +121,7 @@ async function listLeadingRowIds(database, selection, limit) {
   const isNotOverdue = `(${buildStatusSql(RESOLVED_STATUSES)} OR dueDate IS NULL OR dueDate >= ?)`;
   const otherIds = await listRowIds(
     database,
-    buildSource(selection, FINDING_STATUSES, [isNotOverdue, today]),
+    buildSource(selection, FINDING_STATUSES, { condition: [isNotOverdue, today] }),
     { order: 'severityRank DESC, createdAt DESC', limit: limit - overdueIds.length },
   );
   return [...overdueIds, ...otherIds];
@@ -92,10 +129,12 @@ async function listLeadingRowIds(database, selection, limit) {
 
 /**
  * Returns one page of `selection`: overdue first, then by severity. Within a severity, the longest
- * overdue or else the newest comes first.
+ * overdue or else the newest comes first. Each row has the `summary` of the whole selection.
  */
 export async function listTrackedFindings(database, selection, { limit, offset }) {
-  const rowIds = await listLeadingRowIds(database, selection, offset + limit);
+  const needsRowIds = listScannedConditions(selection).length > 0;
+  const { summary, rowIds } = await scanSelection(database, selection, { needsRowIds });
+  const leadingIds = await listLeadingRowIds(database, { ...selection, rowIds }, offset + limit);
   const rows = await database.queryAll(
     `SELECT findings.*, plans.responsible, plans.closedAt,
             sites.name AS siteName, zones.name AS zoneName,
@@ -107,31 +146,19 @@ export async function listTrackedFindings(database, selection, { limit, offset }
      LEFT JOIN sites ON sites.id = findings.siteId
      LEFT JOIN zones ON zones.id = zoneId
      ORDER BY page.key`,
-    [JSON.stringify(rowIds.slice(offset))],
+    [JSON.stringify(leadingIds.slice(offset))],
   );
   return rows.map((row) => ({
     ...row,
+    summary,
     needsPlan: row.isPlanComplete === 0 && UNRESOLVED_STATUSES.includes(row.status),
     hasDraft: row.hasDraft === 1,
   }));
 }
 
-/** Returns `{ findingCount, overdueCount, unplannedCount }` of `selection`. */
-export function summarizeTrackedFindings(database, selection) {
-  const resolved = buildSource(selection, RESOLVED_STATUSES);
-  const unresolved = buildSource(selection, UNRESOLVED_STATUSES);
-  return database.queryOne(
-    `SELECT count(*) + (SELECT count(*) ${resolved.sql}) AS findingCount,
-            count(*) FILTER (WHERE dueDate < ?) AS overdueCount,
-            count(*) FILTER (WHERE NOT isPlanComplete) AS unplannedCount
-     ${unresolved.sql}`,
-    [...resolved.parameters, selection.today, ...unresolved.parameters],
-  );
-}
-
 /** Returns Home's `{ openCount, overdueCount }` for `user` on the date `today`. */
 export async function countTrackedFindings(database, user, today) {
   const selection = { user, today, filter: { status: NOT_CLOSED } };
-  const { findingCount, overdueCount } = await summarizeTrackedFindings(database, selection);
-  return { openCount: findingCount, overdueCount };
+  const { summary } = await scanSelection(database, selection, { needsRowIds: false });
+  return { openCount: summary.findingCount, overdueCount: summary.overdueCount };
 }

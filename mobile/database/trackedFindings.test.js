@@ -9,7 +9,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { addFinding, createTestContext, PLAN_FIELDS, startDraft } from '../../test/scenarios.js';
 import { setFindingStatus } from '../../test/storedState.js';
 import { saveActionPlanFields } from '../operations/actionPlans.js';
-import { listTrackedFindings, summarizeTrackedFindings } from './trackedFindings.js';
+import { listTrackedFindings } from './trackedFindings.js';
 
 const TODAY = '2027-01-07';
 
@@ -21,8 +21,8 @@ beforeEach(async () => {
   draft = await startDraft(context);
 });
 
-function buildSelection(filter) {
-  return { user: { id: context.userId, role: 'inspector' }, today: TODAY, filter };
+function buildSelection(filter, role = 'inspector') {
+  return { user: { id: context.userId, role }, today: TODAY, filter };
 }
 
 function listFindings(filter, page = { limit: 100, offset: 0 }) {
@@ -67,6 +67,7 @@ describe('with every status, severity and kind of date', () => {
             fields: dueDate ? { ...PLAN_FIELDS, dueDate } : {},
           });
           await setFindingStatus(context, target, status);
+          context.clock.advanceTime(1000);
         }
       }
     }
@@ -86,6 +87,22 @@ describe('with every status, severity and kind of date', () => {
     expect(findings.map(({ dueDate }) => dueDate)).toEqual(['2027-01-01', '2027-01-06']);
   });
 
+  test('no done finding is overdue', async () => {
+    expect(await listFindings({ status: 'done', isOverdue: true })).toEqual([]);
+  });
+
+  test('a supervisor gets the same list as the reporter', async () => {
+    const page = { limit: 100, offset: 0 };
+
+    const findings = await listTrackedFindings(
+      context.database,
+      buildSelection({}, 'supervisor'),
+      page,
+    );
+
+    expect(findings).toEqual(await listFindings({}));
+  });
+
   test('consecutive pages make up the whole list', async () => {
     const pages = [];
     for (let offset = 0; offset < 64; offset += 7) {
@@ -99,13 +116,13 @@ describe('with every status, severity and kind of date', () => {
     [{}, 64],
     [{ status: NOT_CLOSED }, 48],
     [{ status: NOT_CLOSED, isOverdue: true }, 16],
-    [{ status: 'done', isOverdue: true }, 0],
+    [{ status: 'done' }, 16],
     [{ status: 'open', severity: 'high', searchQuery: 'pallets' }, 4],
   ])('the summary of %j agrees with its %i rows', async (filter, findingCount) => {
     const findings = await listFindings(filter);
 
     expect(findings).toHaveLength(findingCount);
-    expect(await summarizeTrackedFindings(context.database, buildSelection(filter))).toEqual({
+    expect(findings[0].summary).toEqual({
       findingCount,
       overdueCount: findings.filter(isOverdue).length,
       unplannedCount: findings.filter(({ needsPlan }) => needsPlan).length,

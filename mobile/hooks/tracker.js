@@ -1,16 +1,15 @@
 // `filter` has the keys of DEFAULT_FINDING_FILTER, and `today` is YYYY-MM-DD.
 import { useNavigation } from '@react-navigation/native';
 import { MAX_FOLLOW_UP_FINDINGS } from '@rondalog/domain/report/followUp/limits.js';
-import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useSession } from '../context/SessionContext.js';
 import { getLocation } from '../database/locations.js';
-import { listTrackedFindings, summarizeTrackedFindings } from '../database/trackedFindings.js';
+import { listTrackedFindings } from '../database/trackedFindings.js';
 import { getUser } from '../database/users.js';
 import { formatFilterScope } from '../format/findings.js';
 import { useOperation } from './mutations.js';
-import { useDatabaseQuery, usePagedQuery } from './queries.js';
+import { usePagedQuery } from './queries.js';
 
 // One row more than fits, so that the follow-up refuses a longer list instead of cutting it.
 const FOLLOW_UP_PAGE = { limit: MAX_FOLLOW_UP_FINDINGS + 1, offset: 0 };
@@ -26,16 +25,6 @@ export function useTrackedFindings(filter, today) {
     database.transact(async (transaction) =>
       listTrackedFindings(transaction, await loadSelection(transaction), page),
     ),
-  );
-}
-
-/** `data` is the result of summarizeTrackedFindings. */
-export function useTrackerSummary(filter, today) {
-  const loadSelection = useLoadSelection(filter, today);
-  return useDatabaseQuery(
-    ['trackerSummary', filter, today],
-    async (database) => summarizeTrackedFindings(database, await loadSelection(database)),
-    { placeholderData: keepPreviousData },
   );
 }
 

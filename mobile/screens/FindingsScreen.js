@@ -16,7 +16,7 @@ import { PagedList } from '../components/ui/PagedList.js';
 import { QueryState } from '../components/ui/QueryState.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useToday } from '../hooks/clock.js';
-import { useTrackedFindings, useTrackerSummary } from '../hooks/tracker.js';
+import { useTrackedFindings } from '../hooks/tracker.js';
 import { layout } from '../styles/layout.js';
 
 const CLOSED_FILTER = { ...DEFAULT_FINDING_FILTER, status: 'closed' };
@@ -27,11 +27,11 @@ function isDefaultFilter(filter) {
 
 function NoOpenFindings({ today, onShowClosed }) {
   const { t } = useTranslation();
-  const closedSummary = useTrackerSummary(CLOSED_FILTER, today);
-  if (!closedSummary.isSuccess) {
-    return <QueryState query={closedSummary} />;
+  const closedFindings = useTrackedFindings(CLOSED_FILTER, today);
+  if (!closedFindings.isSuccess) {
+    return <QueryState query={closedFindings} />;
   }
-  if (closedSummary.data.findingCount === 0) {
+  if (closedFindings.data.length === 0) {
     return <EmptyState icon="shield-checkmark-outline" message={t('findings.empty')} />;
   }
   return (
@@ -55,6 +55,7 @@ function FindingList({ initialFilter = DEFAULT_FINDING_FILTER }) {
   const today = useToday();
   const [filter, setFilter] = useState(initialFilter);
   const findings = useTrackedFindings(filter, today);
+  const summary = findings.data?.[0]?.summary;
 
   return (
     <PagedList
@@ -63,7 +64,7 @@ function FindingList({ initialFilter = DEFAULT_FINDING_FILTER }) {
         <View style={layout.column}>
           <UnsavedFindings />
           <FindingFilters filter={filter} onChange={setFilter} />
-          {findings.isSuccess && <TrackerSummary filter={filter} today={today} />}
+          {summary && <TrackerSummary summary={summary} filter={filter} today={today} />}
         </View>
       }
       renderItem={({ item: finding }) => (

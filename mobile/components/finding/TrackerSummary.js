@@ -2,24 +2,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatTrackerSummary } from '../../format/findings.js';
-import { useOpenFollowUp, useTrackerSummary } from '../../hooks/tracker.js';
+import { useOpenFollowUp } from '../../hooks/tracker.js';
 import { layout } from '../../styles/layout.js';
 import { spacing } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 
-/** Counts the findings that match `filter`, and offers their PDF. Renders nothing without any. */
-export function TrackerSummary({ filter, today }) {
+/** Shows the `summary` of the findings that match `filter`, and offers their PDF. */
+export function TrackerSummary({ summary, filter, today }) {
   const { t } = useTranslation();
-  const summary = useTrackerSummary(filter, today);
   const openFollowUp = useOpenFollowUp(filter, today);
-  if (!summary.isSuccess || summary.data.findingCount === 0) {
-    return null;
-  }
   return (
     <View style={[layout.wrappingRow, styles.row]}>
       <AppText variant="secondary" aria-live="polite" style={styles.text}>
-        {formatTrackerSummary(t, summary.data, filter)}
+        {formatTrackerSummary(t, summary, filter)}
       </AppText>
       <Button variant="text" label={t('followUp.open')} onPress={() => openFollowUp.mutate()} />
     </View>
