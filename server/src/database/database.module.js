@@ -1,13 +1,26 @@
 import { Module } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { TypeOrmModule } from '@nestjs/typeorm';
+import { Client } from 'pg';
 
 import { getDataSourceOptions, openDataSource } from './dataSource.js';
 
+// Just below the phone's 20 s timeout, so that a database that does not answer gives a 503.
+const CONNECT_TIMEOUT_MS = 15_000;
+// Longer, because a burst of requests that queue for the pool is not an outage.
+const POOL_WAIT_TIMEOUT_MS = 60_000;
+
+/** pg's pool would otherwise apply one timeout to both. */
+class ClientWithConnectTimeout extends Client {
+  constructor(options) {
+    super({ ...options, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  }
+}
+
 const POOL_OPTIONS = {
-  // Also limits the wait for a free connection, so it is just below the phone's 20 s timeout.
-  connectTimeoutMS: 15_000,
+  connectTimeoutMS: POOL_WAIT_TIMEOUT_MS,
   extra: {
+    Client: ClientWithConnectTimeout,
     // Detects a database host that has gone without closing its connections.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

@@ -6,7 +6,7 @@ import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedErro
 const OUTAGE_SQLSTATE_PATTERN = /^(08|28|53|57|58|3D000|55000|25006)/;
 // pg gives these errors no code.
 const LOST_CONNECTION_PATTERN =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable)/;
+  /^(Connection terminated|timeout exceeded when trying to connect|timeout expired|Client .* is not queryable)/;
 // PostgreSQL is the only peer to which a request connects.
 const CONNECT_SYSCALLS = ['connect', 'getaddrinfo'];
 const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EHOSTUNREACH', 'EPIPE', 'ETIMEDOUT'];

@@ -1,0 +1,48 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
+
+import { DataSource } from 'typeorm';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
+
+import { LOOPBACK_HOST } from '../../../dev/stack/ports.js';
+import { sendConcurrently } from '../../../test/server/requests.js';
+import { startTestServer } from '../../../test/server/testServer.js';
+import { toOutageException } from '../http/outages.js';
+import { openDataSource } from './dataSource.js';
+
+const POOL_SIZE = 10;
+// Longer than the timeout for connecting.
+const BUSY_DURATION_MS = 17_000;
+const TEST_OPTIONS = { timeout: 55_000 };
+
+let server;
+
+beforeAll(async () => {
+  server = await startTestServer();
+  return server.close;
+});
+
+test('serves a request that has waited long for a free connection', TEST_OPTIONS, async () => {
+  const client = await server.createTeamClient();
+  const holdConnection = () => server.manager.transaction(() => delay(BUSY_DURATION_MS));
+
+  const [, response] = await Promise.all([
+    sendConcurrently(POOL_SIZE, holdConnection),
+    client.pull(),
+  ]);
+
+  expect(response.status).toBe(200);
+});
+
+test('takes a database that accepts but never answers for an outage', TEST_OPTIONS, async () => {
+  const silentServer = createServer((socket) => socket.resume()).listen(0, LOOPBACK_HOST);
+  await once(silentServer, 'listening');
+  onTestFinished(() => silentServer.close());
+  const url = `postgres://user@${LOOPBACK_HOST}:${silentServer.address().port}/rondalog`;
+  const { options } = server.application.get(DataSource);
+
+  const error = await openDataSource({ ...options, url }).catch(({ cause }) => cause);
+
+  expect(toOutageException(error).errorCode).toBe('database_unavailable');
+});
