@@ -22,12 +22,12 @@ function runDocumentedScript({ releaseDirectory }, heading) {
   return runCommand('bash', ['-c', readCodeBlock(heading)], releaseDirectory);
 }
 
-/** Returns the number of files that the server acknowledged while the backup ran. */
+/** Returns the number of files that phones sent while the backup ran. */
 async function backUpDuringUploads({ deployment, network }) {
   await network.waitForRequest('POST /photos');
-  const previousCount = network.acknowledgedFiles.size;
+  const previousCount = network.sentFiles.size;
   await runDocumentedScript(deployment, 'Backup');
-  return network.acknowledgedFiles.size - previousCount;
+  return network.sentFiles.size - previousCount;
 }
 
 async function addMemberPhone({ deployment, network }, { api, team }) {

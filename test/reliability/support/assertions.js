@@ -60,9 +60,9 @@ async function assertContentsStored({ manager }, phones, expectedCount) {
 }
 
 /** Downloads each file as its uploader, and returns their total size in bytes. */
-async function assertFilesServed({ acknowledgedFiles }, phones) {
+async function assertFilesServed({ sentFiles }, phones) {
   let byteCount = 0;
-  for (const [url, { sha256, userId }] of acknowledgedFiles) {
+  for (const [url, { sha256, userId }] of sentFiles) {
     const { api } = phones.find((phone) => phone.userId === userId);
     const bytes = await api.send({
       method: 'GET',
@@ -77,16 +77,16 @@ async function assertFilesServed({ acknowledgedFiles }, phones) {
 }
 
 /**
- * Throws unless the server has the `inspectionCount` inspections that `phones` signed, and every
- * record and file that it ever acknowledged. Returns a line for the table.
+ * Throws unless the server has the `inspectionCount` inspections that `phones` signed, every
+ * file that they sent, and every record that it acknowledged. Returns a line for the table.
  */
 export async function assertNothingLost({ deployment, network, phones, inspectionCount }) {
-  const fileCount = network.acknowledgedFiles.size;
+  const fileCount = network.sentFiles.size;
   const expectedFileCount = inspectionCount * FILES_PER_INSPECTION;
   assert.equal(
     fileCount,
     expectedFileCount,
-    `${fileCount} of ${expectedFileCount} files were acknowledged`,
+    `${fileCount} of ${expectedFileCount} files were sent`,
   );
   await assertContentsStored(deployment, phones, inspectionCount);
   const recordCount = await assertRecordsStored(deployment, network);
