@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 
-import axios from 'axios';
+import { getAdapter } from 'axios';
 
 import { saveRecords } from '../../../server/src/sync/syncedTables.js';
 import { runTeamWrite } from '../../../server/src/sync/teamWrite.js';
@@ -10,7 +10,7 @@ import { Team } from '../../../server/src/team/team.entities.js';
 import { startTestServer } from '../../server/testServer.js';
 import { createBackup, restoreBackup } from './backups.js';
 
-const sendOverHttp = axios.getAdapter('http');
+const sendOverHttp = getAdapter('http');
 
 /** Starts the real server on PostgreSQL, inside the test's process, as a server for createSyncTeam. */
 export async function startRealServer() {
