@@ -44,12 +44,19 @@ export const FINDING_TRANSITIONS = {
   close: { fromStatus: 'done', toStatus: 'closed', isSupervisorOnly: true },
 };
 
-function listStartBlockers({ rootCause, correctiveAction, dueDate }, today) {
+/** A field can be emptied after Start, so every step forward checks the plan again. */
+function listPlanBlockers(
+  transition,
+  { rootCause, correctiveAction, dueDate, closureNotes },
+  today,
+) {
+  const isStart = transition === 'start';
   return [
     !rootCause && 'rootCauseMissing',
     !correctiveAction && 'correctiveActionMissing',
-    !dueDate && 'dueDateMissing',
-    dueDate && dueDate < today && 'dueDatePast',
+    isStart && !dueDate && 'dueDateMissing',
+    isStart && dueDate && dueDate < today && 'dueDatePast',
+    transition === 'close' && !closureNotes && 'closureNotesMissing',
   ].filter(Boolean);
 }
 
@@ -65,8 +72,5 @@ export function listTransitionBlockers(transition, { user, finding, plan, today 
   if (isSupervisorOnly && !isSupervisor(user)) {
     return ['supervisorRequired'];
   }
-  if (transition === 'close' && !plan.closureNotes) {
-    return ['closureNotesMissing'];
-  }
-  return transition === 'start' ? listStartBlockers(plan, today) : [];
+  return transition === 'reopen' ? [] : listPlanBlockers(transition, plan, today);
 }

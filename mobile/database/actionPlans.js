@@ -16,3 +16,7 @@ function toRow({ isComplete, ...plan }) {
 export function upsertActionPlans(database, actionPlans) {
   return upsertRows(database, 'actionPlans', actionPlans.map(toRow));
 }
+
+export function markAllPlanFieldsEdited(database) {
+  return database.run('UPDATE actionPlans SET editedFields = NULL WHERE editedFields IS NOT NULL');
+}

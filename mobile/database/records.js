@@ -48,7 +48,7 @@ async function buildRecord(database, entityType, row) {
 
 /**
  * Returns `{ entityType, syncState, record }` for each of `ids` that is not synced. `record` is in
- * the form that a push sends.
+ * the form that a push sends. A plan of which only some fields were edited also has `editedFields`.
  */
 export async function listUnsentRecords(database, entityType, ids) {
   const rows = await database.queryAll(
@@ -58,7 +58,12 @@ export async function listUnsentRecords(database, entityType, ids) {
   const entries = [];
   for (const row of rows) {
     const record = await buildRecord(database, entityType, row);
-    entries.push({ entityType, syncState: row.syncState, record });
+    entries.push({
+      entityType,
+      syncState: row.syncState,
+      record,
+      editedFields: row.editedFields?.split(','),
+    });
   }
   return entries;
 }

@@ -4,7 +4,8 @@ import { normalizeLine } from '@rondalog/domain/text.js';
 
 import { joinParts } from './text.js';
 
-const START_BLOCKERS = [
+const MISSING_FIELD_BLOCKERS = [
+  'closureNotesMissing',
   'rootCauseMissing',
   'correctiveActionMissing',
   'dueDateMissing',
@@ -41,14 +42,15 @@ export function formatFilterScope(t, { user, filter, site }) {
   );
 }
 
-/** Returns why a step with `blockers` (see usePlanForm) is unavailable, or null if it has none. */
-export function formatBlockers(t, blockers) {
+/** Returns why a `transition` with `blockers` (see usePlanForm) is unavailable, or null if it has none. */
+export function formatBlockers(t, transition, blockers) {
   if (blockers.length === 0) {
     return null;
   }
-  if (!START_BLOCKERS.includes(blockers[0])) {
+  if (!MISSING_FIELD_BLOCKERS.includes(blockers[0])) {
     return t(`plans.blocker.${blockers[0]}`);
   }
   const [first, second, third] = blockers.map((blocker) => t(`plans.missingField.${blocker}`));
-  return t(`plans.startNeeds.${blockers.length}`, { first, second, third });
+  const goal = t(`plans.goal.${transition}`);
+  return t(`plans.missingFields.${blockers.length}`, { goal, first, second, third });
 }

@@ -1,3 +1,5 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { fetchPasskeys } from '../api/passkeys.js';
@@ -39,6 +41,7 @@ export function useRemovePasskey() {
 export function usePasskeySignIn() {
   const { signInWithPasskey } = useAuthentication();
   const { showError, clearError } = useFeedback();
+  useFocusEffect(useCallback(() => () => clearError(SIGN_IN_ERROR_KEY), [clearError]));
   return useExclusiveMutation({
     mutationFn() {
       clearError(SIGN_IN_ERROR_KEY);

@@ -24,6 +24,16 @@ export async function getEditableFinding(edit, findingId) {
   return finding;
 }
 
+/** Returns the `editedFields` column of the stored plan `previous` after an edit of `fieldNames`. */
+function getEditedFields(previous, fieldNames) {
+  if (previous?.syncState === 'synced') {
+    return fieldNames.join();
+  }
+  return previous?.editedFields
+    ? [...new Set([...previous.editedFields.split(','), ...fieldNames])].join()
+    : null;
+}
+
 /** Assigns `fields` to the finding's plan, whose row is created at its first edit. */
 async function updateActionPlan(edit, findingId, fields) {
   const previous = await getActionPlan(edit, findingId);
@@ -31,7 +41,8 @@ async function updateActionPlan(edit, findingId, fields) {
   // A field that was never filled in stays null, because '' would replace another phone's value.
   const changes = Object.entries(fields).filter(([name, value]) => value || plan[name] !== null);
   if (changes.length > 0) {
-    const next = { ...plan, ...Object.fromEntries(changes) };
+    const editedFields = getEditedFields(previous, Object.keys(fields));
+    const next = { ...plan, ...Object.fromEntries(changes), editedFields };
     await saveRecords(edit, 'actionPlans', [{ previous, next }]);
   }
 }

@@ -19,7 +19,9 @@ import {
   syncPhones,
 } from '../../test/sync/support/phones.js';
 import { createSyncTeam } from '../../test/sync/support/team.js';
+import { getActionPlan } from '../database/actionPlans.js';
 import { getTemplate } from '../database/templates.js';
+import { saveActionPlanFields } from '../operations/actionPlans.js';
 import { saveFinding } from '../operations/findings.js';
 import { removePhoto } from '../operations/photos.js';
 import { saveTemplate, setTemplateActive } from '../operations/templates.js';
@@ -185,6 +187,22 @@ test("deactivating a stale template does not undo a colleague's newer version", 
   expect(await listProblems(laterPhone)).toMatchObject([
     { lostValues: { active: { localValue: false } } },
   ]);
+});
+
+test("a later edit of one plan field keeps a colleague's change to another", async () => {
+  const savePlan = (context, fields) => saveActionPlanFields(context, { ...target, fields });
+  await savePlan(phone, { correctiveAction: 'Weld the rung' });
+  await syncPhones(phone, laterPhone);
+  await savePlan(phone, { correctiveAction: 'Scrap the ladder' });
+  laterPhone.clock.advanceTime(60_000);
+  await savePlan(laterPhone, { closureNotes: 'Checked on site' });
+
+  await syncPhones(phone, laterPhone);
+
+  expect(await getActionPlan(laterPhone.database, target.findingId)).toMatchObject({
+    correctiveAction: 'Scrap the ladder',
+    closureNotes: 'Checked on site',
+  });
 });
 
 test('a template that loses only its items is a conflict that holds them', async () => {

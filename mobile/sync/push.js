@@ -1,5 +1,6 @@
 // A group is the entries of listUnsentRecords that must share a request: one record, or a finding
 // with its plan.
+import { EMPTY_ACTION_PLAN } from '@rondalog/domain/actionPlans.js';
 import { groupRecordsBy, splitIntoChunks } from '@rondalog/domain/collections.js';
 import { MAX_RECORDS_PER_REQUEST } from '@rondalog/domain/limits.js';
 import { countUtf8Bytes } from '@rondalog/domain/report/utf8.js';
@@ -69,11 +70,24 @@ function getHalvedLimits(groups) {
   };
 }
 
+/**
+ * A plan's unedited fields are sent as null, which replaces nothing, so that their stale values
+ * cannot undo a colleague's edit. A close is checked against its own closure notes.
+ */
+function toPushedRecord({ record, editedFields }) {
+  if (!editedFields) {
+    return record;
+  }
+  const sentFields = record.closedBy ? [...editedFields, 'closureNotes'] : editedFields;
+  const omittedFields = Object.keys(EMPTY_ACTION_PLAN).filter((name) => !sentFields.includes(name));
+  return { ...record, ...Object.fromEntries(omittedFields.map((name) => [name, null])) };
+}
+
 async function sendEntries(context, entries) {
   const { checkpointId } = await getSyncPosition(context.database);
   const data = { checkpointId };
   for (const [entityType, typeEntries] of groupRecordsBy(entries, 'entityType')) {
-    data[entityType] = typeEntries.map(({ record }) => record);
+    data[entityType] = typeEntries.map(toPushedRecord);
   }
   const request = { method: 'POST', url: '/sync', data, responseSchema: pushResponseSchema };
   const sentAt = context.clock.getTimestamp();

@@ -1,3 +1,4 @@
+import { markAllPlanFieldsEdited } from '../database/actionPlans.js';
 import { deleteOthersAnswers } from '../database/answers.js';
 import { listInspectionHeaders } from '../database/inspections.js';
 import { listAllPhotos, markLivePhotosSynced } from '../database/photos.js';
@@ -83,6 +84,7 @@ export async function resetForRestoredServer(edit) {
   await deleteOtherUsers(edit, edit.userId);
   await requeueRefusedRecords(edit);
   await replaceSyncState(edit, 'synced', 'resend');
+  await markAllPlanFieldsEdited(edit);
   // An upload, not a push, restores a photo that is not deleted.
   await markLivePhotosSynced(edit);
   await restartPull(edit);

@@ -26,21 +26,22 @@ export default {
   missing: 'This finding is no longer on this phone.',
 
   transition: { start: 'Start', markDone: 'Mark done', reopen: 'Reopen', close: 'Close' },
+  goal: { start: 'To start', markDone: 'To mark it done', close: 'To close' },
   // A list of one, two or three of `missingField`.
-  startNeeds: {
-    1: 'To start, add {{first}}.',
-    2: 'To start, add {{first}} and {{second}}.',
-    3: 'To start, add {{first}}, {{second}} and {{third}}.',
+  missingFields: {
+    1: '{{goal}}, add {{first}}.',
+    2: '{{goal}}, add {{first}} and {{second}}.',
+    3: '{{goal}}, add {{first}}, {{second}} and {{third}}.',
   },
   missingField: {
     rootCauseMissing: 'a root cause',
     correctiveActionMissing: 'a corrective action',
     dueDateMissing: 'a committed date',
+    closureNotesMissing: 'closure notes',
     dueDatePast: 'a committed date of today or later',
   },
   blocker: {
     supervisorRequired: 'Only a supervisor can close or reopen a finding.',
-    closureNotesMissing: 'To close, add closure notes.',
     textTooLong: 'Shorten the text that is too long.',
     photosSaving: 'Wait until the photos are added.',
   },

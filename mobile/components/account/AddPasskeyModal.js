@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext.js';
 import { useAddPasskey } from '../../hooks/passkeys.js';
-import { NameModal } from '../modal/NameModal.js';
+import { TextPromptModal } from '../modal/TextPromptModal.js';
 import { AppText } from '../ui/AppText.js';
 
 export function AddPasskeyModal({ onClose }) {
@@ -10,7 +10,7 @@ export function AddPasskeyModal({ onClose }) {
   const { deviceName } = useServices().passkeys;
   const addPasskey = useAddPasskey();
   return (
-    <NameModal
+    <TextPromptModal
       storageKey="passkeys"
       title={t('passkeys.add')}
       label={t('passkeys.name')}
@@ -21,6 +21,6 @@ export function AddPasskeyModal({ onClose }) {
       onClose={onClose}
     >
       <AppText variant="secondary">{t('passkeys.sharedPhoneWarning')}</AppText>
-    </NameModal>
+    </TextPromptModal>
   );
 }

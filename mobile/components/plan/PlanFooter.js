@@ -43,7 +43,7 @@ export function PlanFooter({ form, status }) {
   return (
     <>
       <DisabledReason
-        reason={formatBlockers(t, blockers)}
+        reason={formatBlockers(t, transition, blockers)}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       />
       <ButtonRow>

@@ -3,7 +3,7 @@ import { MAX_LONG_TEXT_LENGTH } from '@rondalog/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 
 import { useChangeFindingStatus } from '../../hooks/actionPlans.js';
-import { NameModal } from '../modal/NameModal.js';
+import { TextPromptModal } from '../modal/TextPromptModal.js';
 import { AppText } from '../ui/AppText.js';
 
 /** Asks why the finding of a usePlanForm `form` is reopened, and reopens it. */
@@ -11,7 +11,7 @@ export function ReopenModal({ form, onClose }) {
   const { t } = useTranslation();
   const changeStatus = useChangeFindingStatus(form, { onError: undefined });
   return (
-    <NameModal
+    <TextPromptModal
       storageKey={`reopenReason/${form.findingId}`}
       title={t('plans.reopenTitle')}
       label={t('plans.reopenReason')}
@@ -27,6 +27,6 @@ export function ReopenModal({ form, onClose }) {
       onClose={onClose}
     >
       <AppText variant="secondary">{t('plans.reopenMessage')}</AppText>
-    </NameModal>
+    </TextPromptModal>
   );
 }

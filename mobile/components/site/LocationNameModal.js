@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSaveLocationName } from '../../hooks/locations.js';
-import { NameModal } from '../modal/NameModal.js';
+import { TextPromptModal } from '../modal/TextPromptModal.js';
 
 /**
  * Asks for a location's name. `target` is `{ entityType, id, name }` to rename one, or
@@ -12,7 +12,7 @@ export function LocationNameModal({ target, onSaved, onClose }) {
   const { entityType, id, siteId } = target;
   const saveName = useSaveLocationName();
   return (
-    <NameModal
+    <TextPromptModal
       storageKey={`${entityType}/${id ?? siteId ?? ''}`}
       title={t(`locations.${entityType}.${id ? 'rename' : 'add'}`)}
       label={t(`locations.${entityType}.name`)}

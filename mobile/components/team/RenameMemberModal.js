@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRenameMember } from '../../hooks/members.js';
-import { NameModal } from '../modal/NameModal.js';
+import { TextPromptModal } from '../modal/TextPromptModal.js';
 import { AppText } from '../ui/AppText.js';
 
 export function RenameMemberModal({ member, onClose }) {
   const { t } = useTranslation();
   const renameMember = useRenameMember(member);
   return (
-    <NameModal
+    <TextPromptModal
       storageKey={`users/${member.id}`}
       title={t('team.renameTitle')}
       label={t('team.name')}
@@ -18,6 +18,6 @@ export function RenameMemberModal({ member, onClose }) {
       onClose={onClose}
     >
       <AppText variant="secondary">{t('team.renameEffect')}</AppText>
-    </NameModal>
+    </TextPromptModal>
   );
 }

@@ -1,5 +1,7 @@
 export const FINDINGS_TRACKER = `
   ALTER TABLE actionPlans ADD COLUMN searchText TEXT NOT NULL DEFAULT '';
+  -- The fields edited since the row was last synced, comma-separated. NULL means all of them.
+  ALTER TABLE actionPlans ADD COLUMN editedFields TEXT;
   ALTER TABLE actionPlans ADD COLUMN isComplete INTEGER
     AS (coalesce(rootCause != '' AND correctiveAction != '' AND dueDate IS NOT NULL, 0));
 

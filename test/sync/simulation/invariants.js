@@ -145,7 +145,11 @@ function expectLatestEditsStored({ ledger, refusals }, serverRows) {
     'findings',
     'actionPlans',
   ]) {
-    for (const { id, inspectionId, updatedAt } of ledger[entityType]) {
+    // A role change or a restore drops a supervisor's unsent deletion of a colleague's draft.
+    const versions = ledger[entityType].filter(
+      ({ inspectorId, editorId }) => !inspectorId || inspectorId === editorId,
+    );
+    for (const { id, inspectionId, updatedAt } of versions) {
       const serverRow = serverRows[entityType].get(id);
       const decidingRow =
         entityType === 'answers' ? serverRows.inspections.get(inspectionId) : serverRow;

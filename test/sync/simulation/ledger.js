@@ -19,7 +19,8 @@ export function createLedger() {
 
 export async function recordEdits(ledger, phone) {
   for (const tableName of EDITED_TABLE_NAMES) {
-    ledger[tableName].push(...(await phone.listRows(`${tableName} WHERE syncState = 'local'`)));
+    const rows = await phone.listRows(`${tableName} WHERE syncState = 'local'`);
+    ledger[tableName].push(...rows.map((row) => ({ ...row, editorId: phone.user.id })));
   }
   ledger.photos.push(
     ...(await phone.listRows("photos WHERE syncState = 'local' OR uploadState != 'uploaded'")),

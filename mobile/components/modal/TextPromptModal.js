@@ -14,12 +14,12 @@ import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
 import { ModalCard } from './ModalCard.js';
 
-function NameForm({
+function TextPromptForm({
   title,
   initialName = '',
   schema = nameSchema,
   submitLabel,
-  storedName,
+  storedText,
   mutation,
   toInput = (name) => name,
   onSaved,
@@ -30,11 +30,11 @@ function NameForm({
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ name: schema })),
-    defaultValues: { name: storedName.text ?? initialName },
+    defaultValues: { name: storedText.text ?? initialName },
   });
 
   function discardAndClose() {
-    storedName.discardText();
+    storedText.discardText();
     onClose();
   }
 
@@ -43,12 +43,12 @@ function NameForm({
     onSaved?.(result);
   }
 
-  function changeName(text) {
+  function changeText(text) {
     mutation.reset();
-    storedName.saveText(text);
+    storedText.saveText(text);
   }
 
-  const submitName = handleSubmit(({ name }) =>
+  const submitText = handleSubmit(({ name }) =>
     mutation.mutate(toInput(name), { onSuccess: finishSaving }),
   );
 
@@ -64,8 +64,8 @@ function NameForm({
           name="name"
           maxLength={MAX_NAME_LENGTH}
           errorMessage={mutation.error && formatError(t, mutation.error)}
-          onChangeText={changeName}
-          onSubmitEditing={submitName}
+          onChangeText={changeText}
+          onSubmitEditing={submitText}
           autoCapitalize="words"
           enterKeyHint="done"
           autoFocus
@@ -78,7 +78,7 @@ function NameForm({
         <Button
           label={submitLabel ?? t('common.save')}
           isBusy={mutation.isPending}
-          onPress={submitName}
+          onPress={submitText}
         />
       </ButtonRow>
     </ModalCard>
@@ -91,10 +91,10 @@ function NameForm({
  * `children` go below the field, which takes any other props, such as `label`. `schema`
  * replaces the rules for a name.
  */
-export function NameModal({ storageKey, ...formProps }) {
-  const storedName = useUnsubmittedText(storageKey);
-  if (storedName.text === undefined) {
+export function TextPromptModal({ storageKey, ...formProps }) {
+  const storedText = useUnsubmittedText(storageKey);
+  if (storedText.text === undefined) {
     return null;
   }
-  return <NameForm storedName={storedName} {...formProps} />;
+  return <TextPromptForm storedText={storedText} {...formProps} />;
 }
