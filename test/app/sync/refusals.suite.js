@@ -48,11 +48,16 @@ describe('refused answers', () => {
     expect(listTexts('Needs attention')).toHaveLength(2);
   });
 
-  test('read as one entry, with the user’s values', async () => {
+  test('read as one entry, with the user’s and the kept values', async () => {
     await pressButton('Review');
 
     expect(listProblemLabels()).toEqual(['Not accepted: Boiler Room · Plant North']);
-    expect(listComparedValues()).toEqual(['Yours: N/A', 'Yours: Non-compliant']);
+    expect(listComparedValues()).toEqual([
+      'Yours: N/A',
+      'Kept: Compliant',
+      'Yours: Non-compliant',
+      'Kept: Compliant',
+    ]);
   });
 
   test('are sent again by Try again', async () => {

@@ -60,7 +60,7 @@ export async function attachPhotos(page, scope, buttonName, files) {
   await scope.getByText('Adding photos…').waitFor({ state: 'hidden' });
 }
 
-export async function drawSignature(page) {
+async function drawStroke(page) {
   const { x, y, width, height } = await getControl(page, 'img', 'Signature pad').boundingBox();
   const pointCount = 60;
   for (let index = 0; index <= pointCount; index += 1) {
@@ -74,6 +74,14 @@ export async function drawSignature(page) {
     }
   }
   await page.mouse.up();
+}
+
+/** A browser reports the pad's size after showing it, and the pad ignores touches until then. */
+export async function drawSignature(page) {
+  const path = getControl(page, 'img', 'Signature pad').locator('path');
+  for (let attemptIndex = 0; attemptIndex < 3 && (await path.count()) === 0; attemptIndex += 1) {
+    await drawStroke(page);
+  }
 }
 
 /** Presses Share and returns Playwright's download. */
