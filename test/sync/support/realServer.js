@@ -32,7 +32,12 @@ export async function startRealServer() {
     close,
     // The headers are copied because the adapter changes them, and a request can be sent twice.
     httpAdapter: (request) =>
-      sendOverHttp({ ...request, headers: request.headers.concat(), proxy: false, maxRedirects: 0 }),
+      sendOverHttp({
+        ...request,
+        headers: request.headers.concat(),
+        proxy: false,
+        maxRedirects: 0,
+      }),
     waitForCode: smtpSink.waitForCode,
     async addTeam(team, recordsByType) {
       const now = new Date();
