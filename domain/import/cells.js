@@ -1,0 +1,77 @@
+import { normalizeLine } from '../text.js';
+import { getHeadingRole, isFormLabel, toPhrase } from './vocabulary.js';
+
+// Longer text is neither a heading nor a label, so it is not looked up.
+const MAX_PHRASE_LENGTH = 60;
+
+const WORD_PATTERN = /\p{L}{2}/u;
+const CODE_PATTERN = /^([A-Za-z]{1,6}[-_.]){0,3}[A-Za-z]{0,3}\d[\d._-]*[a-z]?\)?$/;
+
+// List markers by style. Each is a whole cell, or the start of one.
+const MARKER_PATTERNS = {
+  heading: /^#{1,6} /,
+  bullet: /^(([-*+–—] |[•·●○◦▪■□☐☑☒✓✔➢➤►\uE000-\uF8FF] ?|\[[ xX]?\] ?)+|[-*+–—]$)/,
+  level3: /^\d{1,2}(\.\d{1,2}){2,}[.)-]*( |$)/,
+  level1: /^\(?\d{1,4}(\.0$|\.0 |$|[.)]-? ?(?!\d)| ?[-–] (?!\d))/,
+  // "1.5 m clearance" and "2.5 kg" start with a measure, not a marker.
+  level2: /^\d{1,2}[.,]\d{1,2}([.)]-? ?|$| (?=[¿¡]|\p{Lu}\p{L}))/u,
+  upperCase: /^([IVX]{1,5}|[A-Z])([.)]-?( |$)|$)/,
+  lowerCase: /^\(?([ivx]{1,5}|[a-z])([.)]-?( |$)|$)/,
+};
+
+function splitMarker(line) {
+  for (const [markerStyle, pattern] of Object.entries(MARKER_PATTERNS)) {
+    const marker = pattern.exec(line)?.[0];
+    if (marker) {
+      return { markerStyle, text: line.slice(marker.length).trim() };
+    }
+  }
+  return CODE_PATTERN.test(line)
+    ? { markerStyle: 'code', text: '' }
+    : { markerStyle: null, text: line };
+}
+
+function toShortPhrase(text) {
+  return text.length > MAX_PHRASE_LENGTH ? '' : toPhrase(text);
+}
+
+function describeCell(value, index) {
+  const line = normalizeLine(value);
+  const { markerStyle, text } = splitMarker(line);
+  const phrase = toShortPhrase(line);
+  return {
+    index,
+    value,
+    line,
+    text,
+    markerStyle,
+    phrase,
+    headingRole: getHeadingRole(phrase),
+    hasWords: WORD_PATTERN.test(text),
+  };
+}
+
+/**
+ * Returns the non-blank `values` of a row as cells. Each has its column `index`, its `value`, that
+ * value as one `line`, the line's `text` after any list marker, the `markerStyle`, the `phrase` and
+ * `headingRole` from the vocabulary, and `hasWords`, which is false for numbers, codes and ticks.
+ */
+export function describeCells(values) {
+  return values
+    .flatMap((value, index) => (value === '' ? [] : describeCell(value, index)))
+    .filter((cell) => cell.line !== '');
+}
+
+export function getCell(row, columnIndex) {
+  return row.cells.find((cell) => cell.index === columnIndex);
+}
+
+/** Returns true if `cell` has words other than an answer such as "Yes" or "N/A". */
+export function isProse(cell) {
+  return cell.hasWords && cell.headingRole !== 'answer';
+}
+
+/** Returns true for a field of a printed form, such as "Signature", "Date: 3 May" or "Shift ____". */
+export function isFormField({ text }) {
+  return isFormLabel(toShortPhrase(text.split(/:|_{3}/)[0])) || /^[^?]{0,30}: ?[_.]{4}/.test(text);
+}

@@ -1,0 +1,109 @@
+// The English and Spanish words that the import recognizes, in lower case and without accents.
+import { toSearchText } from '../text.js';
+
+function toWordSet(words) {
+  return new Set(words.trim().split(/\s+/));
+}
+
+// In order of precedence: "Item no." names a number column, and "Photo required" no required one.
+const HEADING_WORDS_BY_ROLE = {
+  number: toWordSet(
+    `# nr nro num numero number numeral id ref code codigo sl sr sn sno serial seq`,
+  ),
+  photoRequired: toWordSet(`photo photos picture foto fotos fotografia fotografica`),
+  guidance: toWordSet(`
+    guidance guide guideline guidelines help hint hints tip tips instruction instructions how method
+    explanation guia ayuda orientacion indicacion indicaciones instruccion instrucciones como metodo
+    modo explicacion`),
+  other: toWordSet(`
+    comment comments remark remarks note notes observation observations action actions corrective
+    finding findings responsible owner date due priority severity weight evidence reference initials
+    frequency type recommendation recommendations comentario comentarios observacion observaciones
+    obs nota notas accion acciones correctiva correctivas hallazgo hallazgos responsable fecha plazo
+    prioridad peso evidencia evidencias referencia frecuencia tipo recomendacion recomendaciones
+    cantidad quantity qty`),
+  section: toWordSet(`
+    section sections category categories group topic theme heading chapter seccion categoria grupo
+    tema capitulo apartado rubro bloque`),
+  required: toWordSet(`required mandatory obligatorio obligatoria requerido requerida requiere`),
+  optional: toWordSet(`optional opcional`),
+  text: toWordSet(`question questions text checkpoint checkpoints pregunta preguntas texto`),
+  description: toWordSet(`description descriptions detail details descripcion detalle detalles`),
+  item: toWordSet(`
+    item items check checks checklist point points requirement requirements criteria criterion task
+    tasks activity aspect aspects parameter parameters particulars element elements aspecto aspectos
+    criterio criterios requisito requisitos requerimiento punto puntos elemento elementos actividad
+    actividades tarea tareas concepto conceptos parametro parametros condiciones verificacion`),
+  area: toWordSet(`area areas zone location system component zona ubicacion sistema componente`),
+  answer: toWordSet(`
+    yes y no n na a ok nok not pass fail good fair poor bad safe unsafe satisfactory unsatisfactory
+    sat unsat compliant non compliance applicable acceptable done status result results answer
+    response score rating condition si s c nc cp b r m cumple cumplimiento aplica parcial
+    parcialmente conforme bueno buena bien regular malo mala mal estado resultado respuesta puntaje
+    calificacion condicion`),
+};
+
+const FILLER_WORDS = toWordSet(`
+  to be of the for or and if any what look name title inspect inspected inspection checked verify
+  verified audit safety needed taken de del la el los las por o e que se nombre titulo inspeccion
+  inspeccionar verificar evaluar revisar observar comprobar evaluado evaluados evaluacion revision
+  control chequeo lista`);
+
+const NUMBER_HEADING_PATTERN = /^(n|no|(s|sl|sr|item|question) no?|no? (de )?(item|pregunta))$/;
+
+const FORM_LABEL_PATTERN = new RegExp(
+  `^(${[
+    '(\\w+ ){0,2}(signatures?|signed|date|name|comments?|remarks|observations|notes?)',
+    '(\\w+ ){1,2}(by|por)',
+    '(firmas?|fecha|nombres?|observacion(es)?|comentarios|notas?)( (y|de|del) .*| \\w+)?',
+    'inspector|auditor|supervisor|location|site|time|key|legend|instructions',
+    'responsable|cargo|lugar|hora|elaboro|reviso|aprobo|vo bo|leyenda|convenciones|instrucciones',
+    '(sub ?)?total( \\w+)?|(\\w+ )?score|puntaje( \\w+)?',
+  ].join('|')})$`,
+);
+
+const YES_WORDS = toWordSet(`
+  yes y si s true verdadero 1 x ✓ ✔ ☑ required mandatory obligatorio obligatoria requerido`);
+const NO_WORDS = toWordSet(`no n false falso 0 optional opcional`);
+
+export const NAME_LABELS = toWordSet('template plantilla');
+
+export const INSPECTION_TYPES_BY_WORD = new Map([
+  ['physical', 'physical'],
+  ['fisica', 'physical'],
+  ['walkthrough', 'walkthrough'],
+  ['recorrido', 'walkthrough'],
+]);
+
+/** Returns the words of `text` as the vocabulary spells them, without any part in parentheses. */
+export function toPhrase(text) {
+  return toSearchText(text.replace(/([a-z]{2})([A-Z])/g, '$1 $2'))
+    .replace(/\(.*\)|[\s!-"$-/:-@[-`{-~¿¡°º–—☐□]+/g, ' ')
+    .replace(/ +/g, ' ')
+    .trim();
+}
+
+/** Returns the role of a column that `phrase` heads, or null unless all its words are known. */
+export function getHeadingRole(phrase) {
+  if (NUMBER_HEADING_PATTERN.test(phrase) && phrase.includes(' ')) {
+    return 'number';
+  }
+  const wordSets = Object.entries(HEADING_WORDS_BY_ROLE);
+  const words = phrase.split(' ').filter((word) => !FILLER_WORDS.has(word));
+  if (!words.every((word) => wordSets.some(([, wordSet]) => wordSet.has(word)))) {
+    return null;
+  }
+  return wordSets.find(([, wordSet]) => words.some((word) => wordSet.has(word)))?.[0] ?? null;
+}
+
+export function isFormLabel(phrase) {
+  return FORM_LABEL_PATTERN.test(phrase);
+}
+
+/** Returns true for a word that means yes, false for one that means no, and otherwise null. */
+export function parseYesNo(phrase) {
+  if (YES_WORDS.has(phrase)) {
+    return true;
+  }
+  return NO_WORDS.has(phrase) ? false : null;
+}
