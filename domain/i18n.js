@@ -1,10 +1,11 @@
 import { createInstance } from 'i18next';
 
 import en from './locales/en/index.js';
+import es from './locales/es/index.js';
 
 export const DEFAULT_LANGUAGE = 'en';
 
-const resources = { en: { translation: en } };
+const resources = { en: { translation: en }, es: { translation: es } };
 
 export const LANGUAGES = Object.keys(resources);
 

@@ -4,7 +4,7 @@ import en from './starter/en/index.js';
 
 // A definition is `{ name, type, sections: [{ name, items }] }`. An item is required, needs no
 // photo and has no guidance unless it says otherwise.
-const DEFINITIONS_BY_LANGUAGE = { en };
+const DEFINITIONS_BY_LANGUAGE = { en, es: en };
 
 function buildItems(sections) {
   return sections

@@ -1,0 +1,49 @@
+import account from './account.js';
+import checklist from './checklist.js';
+import common from './common.js';
+import errors from './errors.js';
+import findings from './findings.js';
+import followUp from './followUp.js';
+import history from './history.js';
+import home from './home.js';
+import inspections from './inspections.js';
+import locations from './locations.js';
+import mail from './mail.js';
+import passkeys from './passkeys.js';
+import pdf from './pdf.js';
+import photos from './photos.js';
+import plans from './plans.js';
+import report from './report.js';
+import review from './review.js';
+import signIn from './signIn.js';
+import team from './team.js';
+import templates from './templates.js';
+import sync from './sync.js';
+import terms from './terms.js';
+import validation from './validation.js';
+
+export default {
+  account,
+  checklist,
+  common,
+  errors,
+  findings,
+  followUp,
+  history,
+  home,
+  inspections,
+  locations,
+  mail,
+  passkeys,
+  pdf,
+  photos,
+  plans,
+  report,
+  review,
+  signIn,
+  team,
+  templates,
+  sync,
+  terms,
+  validation,
+};
