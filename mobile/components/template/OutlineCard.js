@@ -9,32 +9,48 @@ import { IconButton } from '../ui/IconButton.js';
 import { Touchable } from '../ui/Touchable.js';
 
 /**
- * The card of a section or an item, which a tap opens. Its "more" button calls `onToggle`; while
- * `actions` is set, the card shows them and is tinted, so that the eye can follow it as it moves.
+ * The card of a section or an item, which a tap opens. While it `isExpanded`, it is tinted, so that
+ * the eye can follow it as it moves, and shows `ActionsComponent` with the props from OutlineList.
  */
-export function OutlineCard({ label, actions, onOpen, onToggle, children }) {
+export function OutlineCard({
+  label,
+  ActionsComponent,
+  isExpanded,
+  onExpand,
+  onOpen,
+  children,
+  ...actionsProps
+}) {
   const { t } = useTranslation();
   return (
-    <Card role="group" aria-label={label} tone={actions ? 'primary' : undefined}>
+    <Card role="group" aria-label={label} tone={isExpanded ? 'primary' : undefined}>
       <View style={styles.header}>
         <Touchable onPress={onOpen} style={[layout.row, styles.summary]}>
-          {children}
+          <View style={layout.textColumn}>{children}</View>
         </Touchable>
         <IconButton
-          icon={actions ? 'close' : 'ellipsis-vertical'}
+          icon={isExpanded ? 'close' : 'ellipsis-vertical'}
           tone="neutral"
           label={t('templates.actionsFor', { name: label })}
-          aria-expanded={Boolean(actions)}
-          onPress={onToggle}
+          aria-expanded={isExpanded}
+          onPress={() => onExpand(isExpanded ? null : actionsProps.record.id)}
         />
       </View>
-      {actions}
+      {isExpanded && <ActionsComponent {...actionsProps} />}
     </Card>
   );
 }
 
-/** Buttons instead of dragging, which gloves and screen readers make hard. `onStep` gets -1 or 1. */
-export function OutlineActions({ isFirst, isLast, canMove = true, onStep, onMove, onDelete }) {
+/** Buttons instead of dragging, which gloves and screen readers make hard. */
+export function OutlineActions({
+  record,
+  index,
+  isLast,
+  canMove = true,
+  onMoveToIndex,
+  onMove,
+  onDelete,
+}) {
   const { t } = useTranslation();
   return (
     <CardActions>
@@ -42,27 +58,27 @@ export function OutlineActions({ isFirst, isLast, canMove = true, onStep, onMove
         icon="arrow-up"
         label={t('templates.up')}
         aria-label={t('templates.moveUp')}
-        disabled={isFirst}
-        onPress={() => onStep(-1)}
+        disabled={index === 0}
+        onPress={() => onMoveToIndex(index - 1)}
       />
       <CardAction
         icon="arrow-down"
         label={t('templates.down')}
         aria-label={t('templates.moveDown')}
         disabled={isLast}
-        onPress={() => onStep(1)}
+        onPress={() => onMoveToIndex(index + 1)}
       />
       <CardAction
         icon="swap-vertical"
         label={t('templates.moveTo')}
         disabled={!canMove}
-        onPress={onMove}
+        onPress={() => onMove(record)}
       />
       <CardAction
         icon="trash-outline"
         tone="danger"
         label={t('common.delete')}
-        onPress={onDelete}
+        onPress={() => onDelete(record)}
       />
     </CardActions>
   );

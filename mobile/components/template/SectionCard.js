@@ -12,66 +12,47 @@ import { AppText } from '../ui/AppText.js';
 import { Icon } from '../ui/Icon.js';
 import { OutlineActions, OutlineCard } from './OutlineCard.js';
 
-function SectionActions({ templateId, section, index, isLast, onMove }) {
+function SectionActions({ target: { templateId }, ...actionsProps }) {
+  const { record: section, index, isLast } = actionsProps;
   const moveSection = useMoveSection({ templateId, sectionId: section.id });
   const deleteSection = useDeleteSection(templateId);
   return (
     <OutlineActions
-      isFirst={index === 0}
-      isLast={isLast}
+      {...actionsProps}
       canMove={index > 0 || !isLast}
-      onStep={(offset) => moveSection.mutate({ targetIndex: index + offset })}
-      onMove={() => onMove(section)}
-      onDelete={() => deleteSection.mutate(section)}
+      onMoveToIndex={(targetIndex) => moveSection.mutate({ targetIndex })}
+      onDelete={deleteSection.mutate}
     />
   );
 }
 
 /** The CardComponent of an OutlineList whose `records` come from listDraftSections. */
-export const SectionCard = memo(function SectionCard({
-  target,
-  record: section,
-  index,
-  isLast,
-  isExpanded,
-  onExpand,
-  onMove,
-}) {
+export const SectionCard = memo(function SectionCard(cardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { templateId } = target;
-  const label = t('templates.sections.title', { number: section.number });
+  const {
+    target: { templateId },
+    record: section,
+  } = cardProps;
 
   return (
     <OutlineCard
-      label={label}
-      actions={
-        isExpanded && (
-          <SectionActions
-            templateId={templateId}
-            section={section}
-            index={index}
-            isLast={isLast}
-            onMove={onMove}
-          />
-        )
-      }
+      {...cardProps}
+      label={t('templates.sections.title', { number: section.number })}
+      ActionsComponent={SectionActions}
       onOpen={() => navigation.navigate('TemplateSection', { templateId, sectionId: section.id })}
-      onToggle={() => onExpand(isExpanded ? null : section.id)}
     >
-      <View style={layout.textColumn}>
-        <AppText variant="heading">{formatSectionName(t, section)}</AppText>
-        {section.previewTexts.map((text, itemIndex) => (
-          <AppText key={itemIndex} variant="secondary" numberOfLines={1} aria-hidden>
-            {joinParts(section.firstItemNumber + itemIndex, formatItemText(t, { text }))}
-          </AppText>
-        ))}
-        <View style={layout.row}>
-          <AppText variant="label" tone="primary">
-            {t('templates.sections.editItems', { count: section.itemCount })}
-          </AppText>
-          <Icon name="chevron-forward" size={sizes.smallIcon} tone="primary" />
-        </View>
+      <AppText variant="heading">{formatSectionName(t, section)}</AppText>
+      {section.previewTexts.map((text, itemIndex) => (
+        <AppText key={itemIndex} variant="secondary" numberOfLines={1} aria-hidden>
+          {joinParts(section.firstItemNumber + itemIndex, formatItemText(t, { text }))}
+        </AppText>
+      ))}
+      <View style={layout.row}>
+        <AppText variant="label" tone="primary">
+          {t('templates.sections.editItems', { count: section.itemCount })}
+        </AppText>
+        <Icon name="chevron-forward" size={sizes.smallIcon} tone="primary" />
       </View>
     </OutlineCard>
   );

@@ -1,0 +1,41 @@
+import { getItemProblemCode } from '@rondalog/domain/templateDrafts.js';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { formatItemText, formatTemplateProblem } from '../../format/templates.js';
+import { joinParts } from '../../format/text.js';
+import { layout } from '../../styles/layout.js';
+import { AppText } from '../ui/AppText.js';
+import { NumberBadge } from '../ui/NumberBadge.js';
+
+/** The lines of a card that shows a draft's `item`, which has its `number`. */
+export function ItemSummary({ item }) {
+  const { t } = useTranslation();
+  const problemCode = getItemProblemCode(item);
+  return (
+    <>
+      <View style={layout.row}>
+        <NumberBadge number={item.number} />
+        <AppText variant="heading" numberOfLines={5}>
+          {formatItemText(t, item)}
+        </AppText>
+      </View>
+      {Boolean(item.guidance) && (
+        <AppText variant="secondary" numberOfLines={2}>
+          {item.guidance}
+        </AppText>
+      )}
+      <AppText variant="label" tone="neutral">
+        {joinParts(
+          item.required ? t('checklist.required') : t('checklist.optional'),
+          item.photoRequired && t('checklist.photoRequired'),
+        )}
+      </AppText>
+      {problemCode && (
+        <AppText variant="secondary" tone="danger">
+          {formatTemplateProblem(t, problemCode)}
+        </AppText>
+      )}
+    </>
+  );
+}
