@@ -2,6 +2,7 @@ import { createDeviceServices } from '@rondalog/mobile/device/services.js';
 import { captureRef } from 'react-native-view-shot';
 
 import { DatePicker } from './DatePicker.js';
+import { documentPicker } from './documentPicker.js';
 import { openFileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
 import { createNetworkStatus } from './networkStatus.js';
@@ -36,6 +37,7 @@ export async function createBrowserServices() {
     tokenStorage,
     fileStorage,
     photoPicker,
+    documentPicker,
     imageResizer,
     captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'data-uri' }),
     printer: createPrinter(previewServerUrl),

@@ -6,6 +6,7 @@ import { captureView } from './captureView.js';
 import { clock } from './clock.js';
 import { openDatabase } from './database.js';
 import { DatePicker } from './DatePicker.js';
+import { documentPicker } from './documentPicker.js';
 import { fileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
 import { locale } from './locale.js';
@@ -32,6 +33,7 @@ export function createDeviceServices() {
     tokenStorage,
     fileStorage,
     photoPicker,
+    documentPicker,
     imageResizer,
     captureView,
     printer,

@@ -21,6 +21,7 @@ test.each([
   'tokenStorage.readTokens',
   'fileStorage.importFile',
   'photoPicker.takePhoto',
+  'documentPicker.pickDocument',
   'imageResizer.resizeToFile',
   'captureView',
   'printer.printToFile',

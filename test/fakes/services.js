@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createPng } from '../images.js';
 import { createFakeClock } from './clock.js';
 import { createFakeDisk } from './disk.js';
+import { createFakeDocumentPicker } from './documentPicker.js';
 import { createFakeFileStorage } from './fileStorage.js';
 import { createFakeImageResizer } from './imageResizer.js';
 import { createFakeNetworkStatus } from './networkStatus.js';
@@ -72,6 +73,7 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
     tokenStorage: createFakeTokenStorage(),
     fileStorage: createFakeFileStorage(disk),
     photoPicker: createFakePhotoPicker(disk),
+    documentPicker: createFakeDocumentPicker(disk),
     imageResizer: createFakeImageResizer(disk),
     captureView: async () => disk.writeTemporaryFile(await createPng(), 'png'),
     printer: createFakePrinter(disk),
