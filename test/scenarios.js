@@ -6,10 +6,16 @@ import { changeFindingStatus, saveActionPlanFields } from '../mobile/operations/
 import { setAnswerValue } from '../mobile/operations/answers.js';
 import { completeInspection, loadReview } from '../mobile/operations/completeInspection.js';
 import { startInspection } from '../mobile/operations/drafts.js';
+import {
+  deleteItem,
+  saveItem,
+  saveTemplateDetails,
+} from '../mobile/operations/editTemplateDraft.js';
 import { saveFinding } from '../mobile/operations/findings.js';
 import { createLocation } from '../mobile/operations/locations.js';
 import { pickAndAttachPhotos } from '../mobile/operations/pickPhotos.js';
 import { createSessionManager, openUserStorage } from '../mobile/operations/sessions.js';
+import { openTemplateDraft, saveTemplateDraft } from '../mobile/operations/templateDrafts.js';
 import { buildItems, buildTeam, buildTemplate, buildUser, SIGNATURE_STROKES } from './builders.js';
 import { createTestServices } from './fakes/services.js';
 
@@ -43,6 +49,23 @@ export async function addTemplate(context, overrides) {
   const template = buildTemplate(overrides);
   await upsertTemplates(context.database, [{ ...template, syncState: 'synced' }]);
   return template;
+}
+
+/** Saves the next version of `template`. `itemTexts` maps an item's id to its new text. */
+export async function reviseTemplate(context, template, changes) {
+  const { name = template.name, itemTexts = {}, deletedItemIds = [] } = changes;
+  const templateId = await openTemplateDraft(context, { templateId: template.id });
+  await saveTemplateDetails(context, { templateId, fields: { name, type: template.type } });
+  for (const [itemId, text] of Object.entries(itemTexts)) {
+    await saveItem(context, { templateId, itemId, fields: { text } });
+  }
+  for (const itemId of deletedItemIds) {
+    await deleteItem(context, { templateId, itemId });
+  }
+  const { status } = await saveTemplateDraft(context, { templateId });
+  if (status !== 'saved') {
+    throw new Error(`saveTemplateDraft returned status "${status}" for template ${templateId}`);
+  }
 }
 
 /**

@@ -1,6 +1,7 @@
 // The template editor writes each change to a template draft, and only Save changes the template.
 import {
   EMPTY_TEMPLATE_FIELDS,
+  hasSameContent,
   listDraftProblems,
   toDraftSections,
   toTemplateFields,
@@ -14,14 +15,14 @@ import {
   insertTemplateDraft,
 } from '../database/templateDrafts.js';
 import { getTemplate } from '../database/templates.js';
-import { runEdit } from './edits.js';
+import { createRecord, runEdit, updateRecords } from './edits.js';
 import {
   hasDraftChanges,
   isDraftOutdated,
   loadSectionsWithItems,
   matchesDraftBase,
 } from './loadTemplateDraft.js';
-import { assertSupervisor, writeTemplateVersion } from './templates.js';
+import { assertSupervisor } from './templates.js';
 
 /**
  * Creates the draft of a new template and returns its id. `fields` may have a `name`, a `type` and
@@ -77,6 +78,23 @@ export function closeTemplateDraft(context, { templateId }) {
 
 export function discardTemplateDraft(context, { templateId }) {
   return runEdit(context, (edit) => deleteTemplateDraft(edit, templateId));
+}
+
+/**
+ * Creates the template `templateId`, or its next version if the content differs. The last parameter
+ * is an output of templateFieldsSchema.
+ */
+async function writeTemplateVersion(edit, templateId, { name, type, items }) {
+  const fields = { name, type, items: snapshotItems(items) };
+  const template = await getTemplate(edit, templateId);
+  if (!template) {
+    await createRecord(edit, 'templates', { id: templateId, ...fields, version: 1, active: true });
+  } else if (!hasSameContent(template, fields)) {
+    await updateRecords(edit, 'templates', [template], {
+      ...fields,
+      version: template.version + 1,
+    });
+  }
 }
 
 /**

@@ -7,6 +7,7 @@ import {
   advanceFinding,
   answerItems,
   getAnswerOwner,
+  reviseTemplate,
   signDraft,
 } from '../../test/scenarios.js';
 import { listRows, readStoredState } from '../../test/storedState.js';
@@ -24,7 +25,7 @@ import { getTemplate } from '../database/templates.js';
 import { saveActionPlanFields } from '../operations/actionPlans.js';
 import { saveFinding } from '../operations/findings.js';
 import { removePhoto } from '../operations/photos.js';
-import { saveTemplate, setTemplateActive } from '../operations/templates.js';
+import { setTemplateActive } from '../operations/templates.js';
 import { pullChanges } from './pull.js';
 
 let phone;
@@ -178,7 +179,7 @@ test('a photo that only a second completion names cannot be removed', async () =
 
 test("deactivating a stale template does not undo a colleague's newer version", async () => {
   const templateId = draft.template.id;
-  await saveTemplate(phone, { templateId, fields: { ...draft.template, name: 'Revised' } });
+  await reviseTemplate(phone, draft.template, { name: 'Revised' });
   await setTemplateActive(laterPhone, { templateId, active: false });
 
   await syncPhones(phone, laterPhone);
@@ -208,10 +209,7 @@ test("a later edit of one plan field keeps a colleague's change to another", asy
 test('a template that loses only its items is a conflict that holds them', async () => {
   const { template } = draft;
   const saveFirstItem = (context, text) =>
-    saveTemplate(context, {
-      templateId: template.id,
-      fields: { ...template, items: [{ ...template.items[0], text }, template.items[1]] },
-    });
+    reviseTemplate(context, template, { itemTexts: { [template.items[0].id]: text } });
   await saveFirstItem(phone, 'Exits are lit');
   await saveFirstItem(laterPhone, 'Exits are clear');
 

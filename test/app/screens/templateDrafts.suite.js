@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { saveTemplate } from '../../../mobile/operations/templates.js';
-import { buildItems } from '../../builders.js';
+import { reviseTemplate } from '../../scenarios.js';
 import { enterText, goBackWithSystemControl, pressButton, typeText } from '../support/actions.js';
 import { runUntilIdle } from '../support/idle.js';
 import { killApp, suspendDatabase } from '../support/phone.js';
@@ -142,8 +141,10 @@ describe('when a pull brings a newer version', () => {
   beforeEach(async () => {
     await enterText('Template name', 'My boilers');
     const colleague = await addColleaguePhone(phone, { role: 'supervisor' });
-    const fields = { ...phone.template, name: 'Their boilers', items: buildItems([1]) };
-    await saveTemplate(colleague.context, { templateId: phone.template.id, fields });
+    await reviseTemplate(colleague.context, phone.template, {
+      name: 'Their boilers',
+      deletedItemIds: [phone.template.items[0].id],
+    });
     await syncPhones(colleague);
     await resumeApp();
   });

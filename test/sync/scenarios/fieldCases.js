@@ -4,10 +4,9 @@ import { discardFindingChanges } from '../../../mobile/operations/findingDrafts.
 import { loadDraft } from '../../../mobile/operations/loadDraft.js';
 import { renameLocation } from '../../../mobile/operations/locations.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
-import { saveTemplate } from '../../../mobile/operations/templates.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
 import { loadSignedContent } from '../../../mobile/sync/downloads.js';
-import { addFinding, addPhotos, getTextField, signDraft } from '../../scenarios.js';
+import { addFinding, addPhotos, getTextField, reviseTemplate, signDraft } from '../../scenarios.js';
 import { listRows } from '../../storedState.js';
 import { completeFullInspection, expectServerToHoldPhoneData } from '../support/evidence.js';
 import { addTeamFinding, restartApp, startTeamDraft, syncPhones } from '../support/phones.js';
@@ -53,8 +52,10 @@ export function describeFieldCases() {
     const draft = await startTeamDraft(phone);
     const completed = await startTeamDraft(phone);
     await signDraft(phone, completed);
-    const items = [{ ...template.items[1], order: 0, section: 'Renamed' }];
-    await saveTemplate(phone, { templateId: template.id, fields: { ...template, items } });
+    await reviseTemplate(phone, template, {
+      deletedItemIds: [template.items[0].id],
+      itemTexts: { [template.items[1].id]: 'Reworded' },
+    });
     await renameSite(phone, 'Plant South');
 
     await syncPhones(phone);

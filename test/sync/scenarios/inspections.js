@@ -7,16 +7,15 @@ import { startInspection } from '../../../mobile/operations/drafts.js';
 import { deleteFindings } from '../../../mobile/operations/findings.js';
 import { loadDraft } from '../../../mobile/operations/loadDraft.js';
 import { deleteLocation } from '../../../mobile/operations/locations.js';
-import { saveTemplate } from '../../../mobile/operations/templates.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
 import { loadSignedContent } from '../../../mobile/sync/downloads.js';
-import { buildItems } from '../../builders.js';
 import { ARRIVAL_ORDERS } from '../../pushes.js';
 import {
   addFinding,
   answerItems,
   getAnswerOwner,
   getTextField,
+  reviseTemplate,
   signDraft,
   startDraft,
 } from '../../scenarios.js';
@@ -38,9 +37,9 @@ async function shareDraft(team) {
   return { phone, tablet: await team.addPhone(team.inspector), draft, photo };
 }
 
-async function saveItems(phone, items) {
+async function rewordFirstItem(phone, text) {
   const { template } = phone.team;
-  await saveTemplate(phone, { templateId: template.id, fields: { ...template, items } });
+  await reviseTemplate(phone, template, { itemTexts: { [template.items[0].id]: text } });
   return getTemplate(phone.database, template.id);
 }
 
@@ -124,17 +123,17 @@ export function describeInspections() {
   }) => {
     const { location } = team;
     const phone = await team.addPhone(team.supervisor);
-    await saveItems(phone, buildItems([1]));
+    await rewordFirstItem(phone, 'Exits are marked');
     await syncPhones(phone);
     const laterPhone = await team.addPhone(team.secondSupervisor);
     laterPhone.clock.advanceTime(60_000);
     const draft = await startDraft(phone, {
       location,
-      template: await saveItems(phone, buildItems([3])),
+      template: await rewordFirstItem(phone, 'Exits are lit'),
     });
     const laterDraft = await startDraft(laterPhone, {
       location,
-      template: await saveItems(laterPhone, buildItems([4])),
+      template: await rewordFirstItem(laterPhone, 'Exits are clear'),
     });
 
     await syncPhones(laterPhone, phone);

@@ -18,9 +18,14 @@ import {
   renameLocation,
 } from '../../../mobile/operations/locations.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
-import { saveTemplate } from '../../../mobile/operations/templates.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
-import { addPhotos, addSiteWithZone, FINDING_FIELDS, signDraft } from '../../scenarios.js';
+import {
+  addPhotos,
+  addSiteWithZone,
+  FINDING_FIELDS,
+  reviseTemplate,
+  signDraft,
+} from '../../scenarios.js';
 
 const OWN_DRAFT_ITEMS = `
   SELECT 'answer' AS ownerType, inspectionId, inspectionItems.id AS itemId, siteId
@@ -70,10 +75,7 @@ export const EDITS = {
   deleteLocation: editRow(LOCATIONS, deleteLocation),
   editTemplate: editRow('SELECT id FROM templates', async (session, { id }, choice) => {
     const template = await getTemplate(session.database, id);
-    await saveTemplate(session, {
-      templateId: id,
-      fields: { ...template, name: `List ${choice}` },
-    });
+    await reviseTemplate(session, template, { name: `List ${choice}` });
   }),
   startInspection: editRow(
     `SELECT siteId, zones.id AS zoneId, templates.id AS templateId
