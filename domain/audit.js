@@ -2,6 +2,15 @@ const AUDITED_FIELDS = {
   sites: ['name', 'archived', 'deletedAt'],
   zones: ['name', 'archived', 'deletedAt'],
   templates: ['name', 'type', 'version', 'active', 'items'],
+  schedules: [
+    'zoneId',
+    'templateId',
+    'inspectorId',
+    'interval',
+    'firstDueDate',
+    'pauses',
+    'deletedAt',
+  ],
   inspections: [
     'zoneId',
     'status',

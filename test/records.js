@@ -47,6 +47,20 @@ export function buildZoneRecord(site, overrides) {
   });
 }
 
+/** Returns a weekly schedule for which `inspection` would count, assigned to its inspector. */
+export function buildScheduleRecord({ siteId, zoneId, templateId, inspectorId }, overrides) {
+  return buildRecord('schedules', {
+    siteId,
+    zoneId,
+    templateId,
+    inspectorId,
+    interval: 'weekly',
+    firstDueDate: '2027-01-07',
+    pauses: [],
+    ...overrides,
+  });
+}
+
 export function buildDraftRecord({ zone, inspector }, overrides) {
   const items = overrides?.items ?? buildItems([2]);
   return buildRecord('inspections', {

@@ -14,6 +14,7 @@ import {
 import { getRestrictingInspectionId } from '@rondalog/domain/sync/visibility.js';
 
 import { assertFound, parseRequest, SWITCH_REFUSAL } from './errors.js';
+import { updateLastCompletions } from './schedules.js';
 import { assertCheckpointKnown, getLatestCheckpointId, writeRecords } from './teamStore.js';
 
 function getReplyFields(store) {
@@ -62,6 +63,7 @@ export function pushChanges({ store, user, body, switches }) {
 
   const auditEvents = decision.auditEvents.filter(({ id }) => !store.auditEvents[id]);
   writeRecords(store, { ...decision.writes, auditEvents });
+  updateLastCompletions(store, decision.scheduleZoneIds);
   store.signedIds = [...new Set([...store.signedIds, ...decision.signedIds])];
   for (const answer of Object.values(store.answers)) {
     if (decision.finishedInspectionIds.includes(answer.inspectionId)) {

@@ -22,6 +22,7 @@ import {
   buildFindingRecord,
   buildPhotoRecord,
   buildPlanRecord,
+  buildScheduleRecord,
   buildTombstone,
   editRecord,
   UPDATED_AT,
@@ -64,6 +65,7 @@ function listValidEntries({ site, zone, draft, supervisor }) {
     sites: [site, buildTombstone(site)],
     zones: [zone, buildTombstone(zone)],
     templates: [buildTemplate()],
+    schedules: [buildScheduleRecord(draft)],
     inspections: [
       draft,
       buildTombstone(draft),

@@ -117,6 +117,11 @@ function listChangedRecords(entityType, stored, current) {
   });
 }
 
+function listScheduleZoneIds({ schedules, inspections }) {
+  const completions = inspections.filter((inspection) => inspection.status === 'completed');
+  return Array.from(new Set([...schedules, ...completions].map((record) => record.zoneId)));
+}
+
 /** Of the events with one id the first is kept, and the server's own come first. */
 function listAuditEvents({ results, refused, state: { user, allowedAuditEvents }, receivedAt }) {
   const secondCompletions = results.filter(
@@ -145,7 +150,8 @@ function listAuditEvents({ results, refused, state: { user, allowedAuditEvents }
  * Returns the `reply` with its HTTP `statusCode`, and what the store must do in one transaction:
  * - `writes`: records to upsert by entity type. A completed inspection has its `signedContent`;
  * - `auditEvents` and `signedIds` to insert unless they exist;
- * - `finishedInspectionIds`, whose answers are to be deleted.
+ * - `finishedInspectionIds`, whose answers are to be deleted;
+ * - `scheduleZoneIds`: the zones whose schedules then need `lastCompletedAt` recomputed.
  */
 export function decidePush({ user, push, stored, receivedAt }) {
   const current = {
@@ -178,5 +184,6 @@ export function decidePush({ user, push, stored, receivedAt }) {
     auditEvents: listAuditEvents({ results, refused, state, receivedAt }),
     signedIds: Array.from(current.signedIds).filter((id) => !stored.signedIds.has(id)),
     finishedInspectionIds: writes.inspections.filter(isFinished).map(({ id }) => id),
+    scheduleZoneIds: listScheduleZoneIds(writes),
   };
 }

@@ -2,6 +2,7 @@ import { canSeeInspection, isSupervisor } from '../permissions.js';
 import { decideActionPlan, decideFinding } from './decideFinding.js';
 import { decideAnswer, decideInspection } from './decideInspection.js';
 import { decidePhotoDeletion } from './decidePhotoDeletion.js';
+import { decideSchedule } from './decideSchedule.js';
 import {
   applyIfLater,
   applyRecord,
@@ -35,6 +36,7 @@ const DECISION_FUNCTIONS = {
   sites: decideSite,
   zones: decideZone,
   templates: decideTemplate,
+  schedules: decideSchedule,
   inspections: decideInspection,
   answers: decideAnswer,
   findings: decideFinding,

@@ -1,6 +1,8 @@
 // Each function returns what the server holds after an `incoming` record meets the `stored` one.
 // Permissions are decided elsewhere.
 import { FINDING_STATUSES } from '../findings.js';
+import { hasSameSubject } from '../schedules/fields.js';
+import { mergePauses } from '../schedules/pauses.js';
 
 export const PLAN_VALUE_FIELDS = [
   'rootCause',
@@ -13,6 +15,16 @@ export const PLAN_VALUE_FIELDS = [
 /** Canonical UTC timestamps sort as strings. A tie keeps `stored`. */
 function pickLater(stored, incoming) {
   return incoming.updatedAt > stored.updatedAt ? incoming : stored;
+}
+
+/** The later edit wins, with the pauses of both. `lastCompletedAt` never comes from a phone. */
+function mergeSchedules(stored, incoming) {
+  const later = pickLater(stored, incoming);
+  return {
+    ...later,
+    pauses: mergePauses(stored.pauses, incoming.pauses),
+    lastCompletedAt: hasSameSubject(stored, later) ? stored.lastCompletedAt : null,
+  };
 }
 
 /** Completed beats deleted, which beats draft. The first completion is final. */
@@ -79,6 +91,7 @@ const MERGE_FUNCTIONS = {
   sites: pickLater,
   zones: pickLater,
   templates: pickLater,
+  schedules: mergeSchedules,
   inspections: mergeInspections,
   answers: pickLater,
   findings: mergeFindings,

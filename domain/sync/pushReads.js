@@ -6,6 +6,7 @@ import { getAuditInspectionId } from './visibility.js';
 /** The ids to read from a table depend on the rows already read from the tables before it. */
 export const PUSH_READ_ORDER = [
   'templates',
+  'schedules',
   'photos',
   'answers',
   'actionPlans',
@@ -39,14 +40,23 @@ function listReferencedIds(entityType, records, stored) {
         ...records.auditEvents.flatMap((auditEvent) => getAuditInspectionId(auditEvent) ?? []),
       ];
     case 'users':
-      return records.inspections
-        .filter((inspection) => inspection.deletedAt)
-        .map((inspection) => inspection.inspectorId);
+      return listValues(
+        [...records.schedules, ...records.inspections.filter((inspection) => inspection.deletedAt)],
+        'inspectorId',
+      );
     case 'zones':
-      return listValues([...listKnown('inspections'), ...listKnown('findings')], 'zoneId');
+      return listValues(
+        [...records.schedules, ...listKnown('inspections'), ...listKnown('findings')],
+        'zoneId',
+      );
     case 'sites':
       return listValues(
-        [...records.zones, ...listKnown('inspections'), ...listKnown('findings')],
+        [
+          ...records.zones,
+          ...records.schedules,
+          ...listKnown('inspections'),
+          ...listKnown('findings'),
+        ],
         'siteId',
       );
     default:

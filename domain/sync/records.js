@@ -16,6 +16,8 @@ import {
   MIN_DESCRIPTION_LENGTH,
 } from '../limits.js';
 import { CAPTURE_SOURCES, PHOTO_OWNER_TYPES } from '../photos.js';
+import { SCHEDULE_INTERVALS } from '../schedules/calendar.js';
+import { MAX_PAUSES_PER_SCHEDULE } from '../schedules/pauses.js';
 import { teamSchema, userSchema } from '../team.js';
 import { INSPECTION_TYPES } from '../templates.js';
 import {
@@ -83,6 +85,20 @@ export const RECORD_SCHEMAS = {
     version: countField.positive(),
     active: z.boolean(),
     items: createItemsField(itemSchema),
+  }),
+  schedules: z.object({
+    ...DELETABLE_FIELDS,
+    siteId: idField,
+    zoneId: idField,
+    templateId: idField,
+    inspectorId: idField,
+    interval: z.enum(SCHEDULE_INTERVALS),
+    firstDueDate: dateField,
+    pauses: createBoundedListField(z.object({ fromDate: dateField, toDate: dateField }), {
+      maxLength: MAX_PAUSES_PER_SCHEDULE,
+    }),
+    // The server computes it, and ignores a pushed value.
+    lastCompletedAt: allowNull(localTimestampField),
   }),
   inspections: z.object({
     ...DELETABLE_FIELDS,
@@ -177,6 +193,7 @@ export const EDITABLE_ENTITY_TYPES = [
   'sites',
   'zones',
   'templates',
+  'schedules',
   'inspections',
   'answers',
   'findings',

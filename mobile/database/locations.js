@@ -70,7 +70,7 @@ export function upsertZones(database, zones) {
   return upsertRows(database, 'zones', zones.map(toRow));
 }
 
-/** Returns true if the record is a location that an unsent zone, inspection or finding needs. */
+/** Returns true if the record is a location that an unsent record needs. */
 export async function hasUnsentDependents(database, entityType, id) {
   if (!(entityType in REFERENCE_COLUMNS)) {
     return false;
@@ -79,8 +79,9 @@ export async function hasUnsentDependents(database, entityType, id) {
   const row = await database.queryOne(
     `SELECT EXISTS (SELECT 1 FROM inspections WHERE ${condition})
          OR EXISTS (SELECT 1 FROM findings WHERE ${condition})
+         OR EXISTS (SELECT 1 FROM schedules WHERE ${condition})
          OR EXISTS (SELECT 1 FROM zones WHERE siteId = ? AND syncState != 'synced') AS hasDependents`,
-    [id, id, id],
+    [id, id, id, id],
   );
   return row.hasDependents === 1;
 }

@@ -9,6 +9,7 @@ import { upsertInspections } from './inspections.js';
 import { upsertSites, upsertZones } from './locations.js';
 import { upsertPhotos } from './photos.js';
 import { IN_JSON_ARRAY } from './rows.js';
+import { upsertSchedules } from './schedules.js';
 import { getSignedContentText } from './signedContents.js';
 import { upsertTemplates } from './templates.js';
 
@@ -16,6 +17,7 @@ const UPSERT_FUNCTIONS = {
   sites: upsertSites,
   zones: upsertZones,
   templates: upsertTemplates,
+  schedules: upsertSchedules,
   inspections: upsertInspections,
   answers: upsertAnswers,
   findings: upsertFindings,
@@ -24,7 +26,7 @@ const UPSERT_FUNCTIONS = {
 };
 
 const BOOLEAN_COLUMNS = ['archived', 'active'];
-const JSON_COLUMNS = ['items', 'noncompliantItemIds', 'fieldChanges'];
+const JSON_COLUMNS = ['items', 'noncompliantItemIds', 'fieldChanges', 'pauses'];
 
 export function upsertRecords(database, entityType, records) {
   return UPSERT_FUNCTIONS[entityType](database, records);

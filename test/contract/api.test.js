@@ -13,6 +13,7 @@ import { describePasskeys } from './passkeys.js';
 import { describePhotos } from './photos.js';
 import { describePull } from './pull.js';
 import { describePush } from './push.js';
+import { describeSchedules } from './schedules.js';
 import { addMember } from './support.js';
 import { describeUsers } from './users.js';
 
@@ -63,6 +64,7 @@ describe.each([
   describeAuth(api);
   describePush(api);
   describePull(api);
+  describeSchedules(api);
   describeCheckpoints(api);
   describePhotos(api);
   describeFiles(api);

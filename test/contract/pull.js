@@ -2,7 +2,13 @@ import { pullResponseSchema } from '@rondalog/domain/sync/messages.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildTemplate } from '../builders.js';
-import { buildCompletionRecord, buildPlanRecord, buildSiteRecord, editRecord } from '../records.js';
+import {
+  buildCompletionRecord,
+  buildPlanRecord,
+  buildScheduleRecord,
+  buildSiteRecord,
+  editRecord,
+} from '../records.js';
 import { pullAll, readBody } from '../../dev/apiClient.js';
 import { buildErrorResponse, pushDraft, uploadPhoto } from './support.js';
 
@@ -35,6 +41,7 @@ export function describePull(api) {
       const { site, zone, draft, answer, finding } = await pushDraft(api.supervisor);
       const body = {
         templates: [buildTemplate()],
+        schedules: [buildScheduleRecord(draft)],
         actionPlans: [buildPlanRecord(finding, { rootCause: 'Łódź 🧯', dueDate: '2027-02-01' })],
       };
       await api.supervisor.push(body);

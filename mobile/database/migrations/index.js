@@ -2,6 +2,13 @@ import { INITIAL_SCHEMA } from './001-initialSchema.js';
 import { DOWNLOADED_HISTORIES } from './002-downloadedHistories.js';
 import { TEMPLATE_DRAFTS } from './003-templateDrafts.js';
 import { FINDINGS_TRACKER } from './004-findingsTracker.js';
+import { SCHEDULES } from './005-schedules.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
-export const MIGRATIONS = [INITIAL_SCHEMA, DOWNLOADED_HISTORIES, TEMPLATE_DRAFTS, FINDINGS_TRACKER];
+export const MIGRATIONS = [
+  INITIAL_SCHEMA,
+  DOWNLOADED_HISTORIES,
+  TEMPLATE_DRAFTS,
+  FINDINGS_TRACKER,
+  SCHEDULES,
+];

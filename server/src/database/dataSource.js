@@ -9,6 +9,7 @@ import { Site, Zone } from '../locations/location.entities.js';
 import { InspectionFile, Photo } from '../media/media.entities.js';
 import { Passkey, PasskeyChallenge } from '../passkeys/passkey.entities.js';
 import { PurgeCandidate } from '../purge/purge.entities.js';
+import { Schedule } from '../schedules/schedule.entities.js';
 import { Checkpoint } from '../sync/checkpoint.entities.js';
 import { Team, User } from '../team/team.entities.js';
 import { Template } from '../templates/template.entities.js';
@@ -18,6 +19,7 @@ import { CreateTeamsAndSessions1799370910596 } from './migrations/1799370910596-
 import { CreateSyncedRecords1799373007001 } from './migrations/1799373007001-CreateSyncedRecords.js';
 import { AddPurgeAndCodeNonce1799374393070 } from './migrations/1799374393070-AddPurgeAndCodeNonce.js';
 import { AddPasskeysAndLastSyncs1799375255352 } from './migrations/1799375255352-AddPasskeysAndLastSyncs.js';
+import { AddSchedules1799381544331 } from './migrations/1799381544331-AddSchedules.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -33,6 +35,7 @@ export function getDataSourceOptions(databaseUrl) {
       Template,
       Site,
       Zone,
+      Schedule,
       Inspection,
       Answer,
       SignedRecord,
@@ -56,6 +59,7 @@ export function getDataSourceOptions(databaseUrl) {
       CreateSyncedRecords1799373007001,
       AddPurgeAndCodeNonce1799374393070,
       AddPasskeysAndLastSyncs1799375255352,
+      AddSchedules1799381544331,
     ],
   };
 }

@@ -6,6 +6,7 @@ import { EDITABLE_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 import { insertAuditEvents } from '../audit/auditEvents.js';
 import { TEAM_FILTER } from '../database/sql.js';
 import { findSignedIds, insertSignedIds } from '../inspections/signedRecords.js';
+import { updateLastCompletions } from '../schedules/lastCompletions.js';
 import { findRecords, saveRecords } from './syncedTables.js';
 import { runTeamWrite } from './teamWrite.js';
 
@@ -63,6 +64,7 @@ async function writeDecision(teamWrite, decision, stored) {
     teamWrite,
     decision.finishedInspectionIds.filter((id) => stored.inspections.has(id)),
   );
+  await updateLastCompletions(teamWrite, decision.scheduleZoneIds);
   await insertSignedIds(teamWrite, decision.signedIds);
   await insertAuditEvents(teamWrite, decision.auditEvents);
 }

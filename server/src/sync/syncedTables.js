@@ -6,6 +6,7 @@ import { ActionPlan, Finding } from '../findings/finding.entities.js';
 import { Answer, Inspection } from '../inspections/inspection.entities.js';
 import { Site, Zone } from '../locations/location.entities.js';
 import { Photo } from '../media/media.entities.js';
+import { Schedule } from '../schedules/schedule.entities.js';
 import { User } from '../team/team.entities.js';
 import { Template } from '../templates/template.entities.js';
 
@@ -15,6 +16,7 @@ export const SYNCED_ENTITIES = {
   sites: Site,
   zones: Zone,
   templates: Template,
+  schedules: Schedule,
   inspections: Inspection,
   answers: Answer,
   findings: Finding,

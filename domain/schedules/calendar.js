@@ -1,0 +1,75 @@
+// A schedule's calendar is its `interval` and `firstDueDate`. Its rounds are numbered from 0, and
+// each has a window of days around its due date. The windows adjoin, so every date from the first
+// window on belongs to exactly one round. Dates are YYYY-MM-DD; a day number counts from 1970-01-01.
+
+const DAY_MS = 86_400_000;
+const DAYS_PER_WEEK = 7;
+const WEEKDAYS_PER_WEEK = 5;
+
+function toDayNumber(date) {
+  return Date.parse(date) / DAY_MS;
+}
+
+function toDate(dayNumber) {
+  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** A `dayNumber` on a weekend counts as the following Monday. */
+function addWeekdays(dayNumber, weekdayCount) {
+  const daysSinceMonday = (new Date(dayNumber * DAY_MS).getUTCDay() + 6) % DAYS_PER_WEEK;
+  const weekdayIndex = Math.min(daysSinceMonday, WEEKDAYS_PER_WEEK) + weekdayCount;
+  const weekCount = Math.floor(weekdayIndex / WEEKDAYS_PER_WEEK);
+  const monday = dayNumber - daysSinceMonday + weekCount * DAYS_PER_WEEK;
+  return monday + (weekdayIndex % WEEKDAYS_PER_WEEK);
+}
+
+/** Gives the last day of a month that is too short. */
+function addMonths(dayNumber, monthCount) {
+  const date = new Date(dayNumber * DAY_MS);
+  const year = date.getUTCFullYear();
+  const month = date.getUTCMonth() + monthCount;
+  return Math.min(Date.UTC(year, month, date.getUTCDate()), Date.UTC(year, month + 1, 0)) / DAY_MS;
+}
+
+// `advance(dayNumber, count)` adds `count` intervals. `meanDays` is the mean length of one,
+// rounded up. A round's window opens `earlyDays` before its due date.
+const INTERVALS = {
+  daily: { earlyDays: 0, meanDays: 1, advance: (day, count) => day + count },
+  weekdays: { earlyDays: 0, meanDays: 1.4, advance: addWeekdays },
+  weekly: { earlyDays: 2, meanDays: 7, advance: (day, count) => day + DAYS_PER_WEEK * count },
+  monthly: { earlyDays: 7, meanDays: 30.44, advance: addMonths },
+  quarterly: { earlyDays: 14, meanDays: 91.32, advance: (day, count) => addMonths(day, 3 * count) },
+  yearly: { earlyDays: 30, meanDays: 365.25, advance: (day, count) => addMonths(day, 12 * count) },
+};
+
+export const SCHEDULE_INTERVALS = Object.keys(INTERVALS);
+
+/** Returns how many days before its due date a round of `interval` can be done. */
+export function getEarlyDayCount(interval) {
+  return INTERVALS[interval].earlyDays;
+}
+
+/** Returns the round's `dueDate`, and the inclusive `firstDate` and `lastDate` of its window. */
+export function getRoundDates({ interval, firstDueDate }, roundIndex) {
+  const { earlyDays, advance } = INTERVALS[interval];
+  const firstDueDay = toDayNumber(firstDueDate);
+  const dueDay = advance(firstDueDay, roundIndex);
+  return {
+    dueDate: toDate(dueDay),
+    firstDate: toDate(dueDay - earlyDays),
+    lastDate: toDate(advance(firstDueDay, roundIndex + 1) - earlyDays - 1),
+  };
+}
+
+/** Returns the index of the round whose window holds `date`, or -1 before the first window. */
+export function findRoundIndex({ interval, firstDueDate }, date) {
+  const { earlyDays, meanDays, advance } = INTERVALS[interval];
+  const firstDueDay = toDayNumber(firstDueDate);
+  const latestDueDay = toDayNumber(date) + earlyDays;
+  // The estimate is never too high, and saves stepping through every earlier round.
+  let roundIndex = Math.max(-1, Math.floor((latestDueDay - firstDueDay) / meanDays) - 2);
+  while (advance(firstDueDay, roundIndex + 1) <= latestDueDay) {
+    roundIndex += 1;
+  }
+  return roundIndex;
+}

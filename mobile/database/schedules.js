@@ -1,0 +1,93 @@
+import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
+
+import { IN_JSON_ARRAY, upsertRows } from './rows.js';
+
+// These conditions and COMPLETION_TIME must match the index inspectionsByZone.
+const HAS_SCHEDULE_SUBJECT = `inspections.zoneId = schedules.zoneId
+  AND inspections.templateId = schedules.templateId AND inspections.deletedAt IS NULL`;
+const COMPLETION_TIME = 'unixepoch(inspections.completedAt)';
+
+// True if a row of `inspections` counts for a row of `schedules`. Its parameter is the current
+// timestamp: an inspection from a phone whose clock was ahead must not complete a future round.
+const COUNTS_FOR_SCHEDULE = `${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} <= unixepoch(?)`;
+
+export async function getSchedule(database, scheduleId) {
+  const row = await database.queryOne('SELECT * FROM schedules WHERE id = ?', [scheduleId]);
+  return row && { ...row, pauses: JSON.parse(row.pauses) };
+}
+
+function toListedSchedule({ site, zone, template, inspector, ...schedule }) {
+  return {
+    ...schedule,
+    siteName: site.name,
+    zoneName: zone.name,
+    templateName: template.name,
+    inspectorName: inspector.name,
+    pauseReason: getPauseReason({ site, zone, template, inspector }),
+  };
+}
+
+function buildLocationObject(tableName) {
+  return `json_object('name', ${tableName}.name, 'archived', ${tableName}.archived,
+                      'deletedAt', ${tableName}.deletedAt)`;
+}
+
+/**
+ * Returns the schedules that are not deleted, by site and zone. With `relatedId`, it returns only
+ * the schedule with that id, or those of that site, zone, template or inspector. Each has its
+ * record's fields, the names of what it refers to, and these, which can be null:
+ * - `pauseReason`;
+ * - `localCompletedAt`: that of the latest inspection on this phone that counts at `timestamp`;
+ * - `draftId`: the latest draft of the user `userId` with its zone and template.
+ */
+export async function listSchedules(database, { userId, timestamp, relatedId = null }) {
+  // One JSON value is read several times faster than a column for each field.
+  const rows = await database.queryAll(
+    `SELECT json_object(
+       'id', schedules.id, 'siteId', schedules.siteId, 'zoneId', zoneId, 'templateId', templateId,
+       'inspectorId', inspectorId, 'interval', interval, 'firstDueDate', firstDueDate,
+       'pauses', json(pauses), 'lastCompletedAt', lastCompletedAt,
+       'site', ${buildLocationObject('sites')}, 'zone', ${buildLocationObject('zones')},
+       'template', json_object('name', templates.name, 'active', templates.active),
+       'inspector', json_object('name', users.displayName, 'active', users.active),
+       'localCompletedAt', (SELECT completedAt FROM inspections WHERE ${COUNTS_FOR_SCHEDULE}
+                            ORDER BY ${COMPLETION_TIME} DESC LIMIT 1),
+       'draftId', (SELECT id FROM inspections
+                   WHERE ${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} IS NULL AND inspectorId = ?
+                   ORDER BY startedAt DESC LIMIT 1)
+     ) AS json
+     FROM schedules
+     JOIN sites ON sites.id = schedules.siteId
+     JOIN zones ON zones.id = zoneId
+     LEFT JOIN templates ON templates.id = templateId
+     LEFT JOIN users ON users.id = inspectorId
+     WHERE schedules.deletedAt IS NULL AND coalesce(?, schedules.id)
+       IN (schedules.id, schedules.siteId, zoneId, templateId, inspectorId)
+     ORDER BY sites.searchText, zones.searchText, templates.searchText, schedules.id`,
+    [timestamp, userId, relatedId],
+  );
+  return rows.map((row) => toListedSchedule(JSON.parse(row.json)));
+}
+
+/**
+ * Returns `{ scheduleId, inspectionId, completedAt }` for each inspection on this phone that counts
+ * at `timestamp` for one of `scheduleIds`, from the UTC date `fromDate` on, oldest first.
+ */
+export function listScheduleCompletions(database, { scheduleIds, fromDate, timestamp }) {
+  return database.queryAll(
+    `SELECT schedules.id AS scheduleId, inspections.id AS inspectionId, completedAt
+     FROM schedules CROSS JOIN inspections
+     WHERE ${COUNTS_FOR_SCHEDULE} AND ${COMPLETION_TIME} >= unixepoch(?)
+       AND schedules.id ${IN_JSON_ARRAY}
+     ORDER BY ${COMPLETION_TIME}`,
+    [timestamp, fromDate, JSON.stringify(scheduleIds)],
+  );
+}
+
+export function upsertSchedules(database, schedules) {
+  const rows = schedules.map((schedule) => ({
+    ...schedule,
+    pauses: JSON.stringify(schedule.pauses),
+  }));
+  return upsertRows(database, 'schedules', rows);
+}
