@@ -1,1 +1,53 @@
-export default {};
+export default {
+  title: 'Inspecciones',
+  completedTitle: 'Inspección',
+  empty: 'Aún no hay inspecciones. Toque «Nueva inspección» para empezar.',
+  continue: 'Continuar',
+  startedAt: 'Borrador iniciado: {{time}}',
+  signedAt: 'Firmada: {{time}}',
+  findingCount_zero: 'sin hallazgos',
+  findingCount_one: '{{count}} hallazgo',
+  findingCount_many: '{{count}} de hallazgos',
+  findingCount_other: '{{count}} hallazgos',
+  score: '{{score}}%',
+  noScore: 'Sin puntaje',
+  view: 'Ver',
+  readOnlyDraft: 'Este borrador es de {{name}}. Nadie más puede modificarlo.',
+  notDownloaded: 'Esta inspección aún no está en este teléfono.',
+  viewCompleted: 'Ver inspección',
+  goHome: 'Ir a Inicio',
+
+  search: 'Buscar inspecciones',
+  noMatches: 'Ninguna inspección coincide con la búsqueda y los filtros.',
+  clearFilters: 'Quitar filtros',
+  allSites: 'Todas las sedes',
+  allInspectors: 'Todos los inspectores',
+  status: 'Estado',
+  anyStatus: 'Cualquier estado',
+  date: 'Fecha',
+  anyDate: 'Cualquier fecha',
+  today: 'Hoy',
+  last7Days: 'Últimos 7 días',
+  last30Days: 'Últimos 30 días',
+
+  new: 'Nueva inspección',
+  start: 'Iniciar',
+  chooseTemplate: 'Elija una plantilla',
+  chooseTypeFirst: 'Primero elija un tipo',
+  noTemplatesOfType: 'No hay plantillas de este tipo',
+  templatesMissing: 'Este teléfono aún no tiene plantillas. Conéctese a una red para descargarlas.',
+  itemCount_one: '{{count}} ítem',
+  itemCount_many: '{{count}} de ítems',
+  itemCount_other: '{{count}} ítems',
+
+  deleteDraft: 'Eliminar borrador',
+  deleteDraftTitle: '¿Eliminar el borrador?',
+  deleteDraftMessage_zero:
+    'Se eliminarán las respuestas y las fotos del borrador de «{{zoneName}}».',
+  deleteDraftMessage_one:
+    'Se eliminarán las respuestas y las fotos del borrador de «{{zoneName}}». El hallazgo guardado seguirá en Hallazgos.',
+  deleteDraftMessage_many:
+    'Se eliminarán las respuestas y las fotos del borrador de «{{zoneName}}». Sus {{count}} de hallazgos guardados seguirán en Hallazgos.',
+  deleteDraftMessage_other:
+    'Se eliminarán las respuestas y las fotos del borrador de «{{zoneName}}». Sus {{count}} hallazgos guardados seguirán en Hallazgos.',
+};

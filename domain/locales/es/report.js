@@ -1,1 +1,20 @@
-export default {};
+export default {
+  title: 'Informe',
+  preview: 'Vista previa del informe',
+  previewFailed: 'No se puede mostrar la vista previa. El PDF está listo para abrir o compartir.',
+  creating: 'Creando el PDF…',
+  downloadingPhoto: 'Descargando la foto {{number}} de {{total}}',
+  addingPhoto: 'Agregando la foto {{number}} de {{total}}',
+  open: 'Abrir PDF',
+  regenerate: 'Regenerar',
+  share: 'Compartir',
+  shareTitle: 'Compartir informe de inspección',
+  failed: 'No se pudo crear el informe',
+  inspectionKept: 'La inspección sigue firmada y guardada.',
+  earlierReportKept: 'Aún puede abrir y compartir el PDF anterior.',
+  photosMissing_one: 'Una foto no está en este teléfono: {{owners}}.',
+  photosMissing_many: '{{count}} de fotos no están en este teléfono: {{owners}}.',
+  photosMissing_other: '{{count}} fotos no están en este teléfono: {{owners}}.',
+  itemReference: 'ítem {{number}}',
+  findingReference: 'hallazgo H{{number}}',
+};
