@@ -76,9 +76,14 @@ export function buildSignedContent({
   };
 }
 
-/** Returns the reviewed `content` with the signature, `completedAt` and the IANA `timeZone`. */
-export function addSignature(content, { signerName, strokes, completedAt, timeZone }) {
-  return { ...content, completedAt, timeZone, signature: { signerName, strokes } };
+/**
+ * Returns the reviewed `content` with the inspector's signature, `completedAt`, the IANA `timeZone`
+ * and the optional `representativeSignature`.
+ */
+export function addSignature(content, completion) {
+  const { signerName, strokes, completedAt, timeZone, representativeSignature = null } = completion;
+  const signature = { signerName, strokes };
+  return { ...content, completedAt, timeZone, signature, representativeSignature };
 }
 
 /** Returns the fields of the inspection record that its completed `content` determines. */

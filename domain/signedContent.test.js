@@ -103,6 +103,7 @@ test('addSignature adds the signer, the strokes, the time and the time zone', ()
     ...content,
     ...completion,
     signature,
+    representativeSignature: null,
   });
 });
 

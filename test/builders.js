@@ -107,6 +107,22 @@ export function buildAnsweredItem({ value = 'compliant', comment = '', ...overri
   return buildItem({ answer: { value, comment, answeredAt }, photos: [], ...itemOverrides });
 }
 
+export function buildRepresentativeSignature(overrides) {
+  return {
+    signerName: 'Luis Vega',
+    role: 'Shift lead',
+    statement: 'I was shown the results.',
+    strokes: [
+      [
+        [80, 60],
+        [420, 150],
+      ],
+    ],
+    signedAt: '2027-01-07T09:38:00.000+01:00',
+    ...overrides,
+  };
+}
+
 export function buildCompletedContent(overrides) {
   return {
     formatVersion: 1,
@@ -127,6 +143,7 @@ export function buildCompletedContent(overrides) {
     completedAt: '2027-01-07T09:41:00.000+01:00',
     timeZone: 'Europe/Madrid',
     signature: { signerName: 'Ana Ruiz', strokes: SIGNATURE_STROKES },
+    representativeSignature: null,
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import {
   buildCompletedContent,
   buildFinding,
   buildPhoto,
+  buildRepresentativeSignature,
   SIGNATURE_STROKES,
 } from '../../test/builders.js';
 import { getBodyText } from '../../test/report/html.js';
@@ -157,6 +158,16 @@ test('shows the signer and the signing time', () => {
   expect(renderText({ signature })).toContain('Signed by Luis Vega Date and time 2027-01-07 09:41');
 });
 
+test('shows the representative’s statement, name, role and signing time', () => {
+  expect(renderText({ representativeSignature: buildRepresentativeSignature() })).toContain(
+    'I was shown the results. Signed by Luis Vega Job title or role Shift lead Date and time 2027-01-07 09:38',
+  );
+});
+
+test('has no representative’s block if none signed', () => {
+  expect(renderText()).not.toContain('Area representative');
+});
+
 test('escapes markup in every text field', () => {
   const name = '</style><script>';
   const item = buildAnsweredItem({ section: name, text: name, comment: name });
@@ -174,6 +185,11 @@ test('escapes markup in every text field', () => {
     items: [item],
     findings: [buildFinding({ itemId: item.id, description: name, immediateAction: name })],
     signature: { signerName: name, strokes: SIGNATURE_STROKES },
+    representativeSignature: buildRepresentativeSignature({
+      signerName: name,
+      role: name,
+      statement: name,
+    }),
   });
 
   expect(html).not.toContain('<script');

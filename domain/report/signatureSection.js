@@ -7,9 +7,37 @@ import {
 import { renderDetailList } from './blocks.js';
 import { html } from './markup.js';
 
+function renderSignature({ t }, strokes, details) {
+  return html`<div class="columns signature">
+    <svg
+      viewBox="0 0 ${SIGNATURE_WIDTH} ${SIGNATURE_HEIGHT}"
+      role="img"
+      aria-label="${t('terms.signature')}"
+    >
+      <path d="${toSvgPath(strokes)}" stroke-width="${SIGNATURE_STROKE_WIDTH}" />
+    </svg>
+    ${renderDetailList(details)}
+  </div>`;
+}
+
+function renderRepresentative(formatter, { signerName, role, statement, strokes, signedAt }) {
+  const { t, formatTime } = formatter;
+  const details = [
+    [t('pdf.signedBy'), signerName],
+    [t('representative.role'), role],
+    [t('pdf.signingTime'), formatTime(signedAt)],
+  ];
+  return html`<div class="representative">
+    <h3>${t('representative.title')}</h3>
+    <p class="secondary">${statement}</p>
+    ${renderSignature(formatter, strokes, details)}
+  </div>`;
+}
+
 /** The section repeats what identifies the inspection, because it can be alone on its page. */
-export function renderSignatureSection({ t, formatTime }, content, contentHash) {
-  const { signature, completedAt, reportNumber, site, zone } = content;
+export function renderSignatureSection(formatter, content, contentHash) {
+  const { t, formatTime } = formatter;
+  const { signature, representativeSignature, completedAt, reportNumber, site, zone } = content;
   const details = [
     [t('pdf.signedBy'), signature.signerName],
     [t('pdf.signingTime'), formatTime(completedAt)],
@@ -18,16 +46,8 @@ export function renderSignatureSection({ t, formatTime }, content, contentHash) 
   ];
   return html`<div class="unbreakable">
     <h2>${t('terms.signature')}</h2>
-    <div class="columns signature">
-      <svg
-        viewBox="0 0 ${SIGNATURE_WIDTH} ${SIGNATURE_HEIGHT}"
-        role="img"
-        aria-label="${t('terms.signature')}"
-      >
-        <path d="${toSvgPath(signature.strokes)}" stroke-width="${SIGNATURE_STROKE_WIDTH}" />
-      </svg>
-      ${renderDetailList(details)}
-    </div>
+    ${renderSignature(formatter, signature.strokes, details)}
+    ${representativeSignature ? renderRepresentative(formatter, representativeSignature) : ''}
     <footer>
       <p>${t('pdf.reportNumber', { reportNumber })} · ${t('pdf.producer')}</p>
       <p>${t('pdf.contentHash', { contentHash })}</p>

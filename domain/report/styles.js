@@ -76,6 +76,7 @@ figcaption b { display: block; }
 .signature path { fill: none; stroke: #1a1a2e; stroke-linecap: round; stroke-linejoin: round; }
 .signature dl { flex: 1; min-width: 0; }
 .signature .detail { width: 100%; }
+.representative { margin-top: 16px; padding-top: 10px; border-top: 1px solid var(--border); }
 footer { margin-top: 16px; color: var(--secondary); font-size: 0.77rem; }
 `;
 

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, test } from 'vitest';
 
-import { buildAnsweredItem, buildItems, buildTemplate, buildUser } from '../../test/builders.js';
+import {
+  buildAnsweredItem,
+  buildRepresentativeSignature,
+  buildItems,
+  buildTemplate,
+  buildUser,
+} from '../../test/builders.js';
 import {
   buildAnswerRecord,
   buildAuditEventRecord,
@@ -179,6 +185,27 @@ describe('a completion', () => {
     ['formatVersion', { formatVersion: { valueOf: 0, toString: 0 } }],
   ])('is refused with the reason "%s"', (expectedReason, changes) => {
     expect(parseChangedContent(changes).refusal.message).toContain(expectedReason);
+  });
+
+  test('is accepted with a representative’s signature', () => {
+    const representativeSignature = buildRepresentativeSignature();
+
+    expect(parseChangedContent({ representativeSignature }).refusal).toBeUndefined();
+  });
+
+  test.each([
+    ['signerName: must not be blank', { signerName: '  ' }],
+    ['role: must not be blank', { role: '' }],
+    ['role: must not exceed 80', { role: 'x'.repeat(81) }],
+    ['statement: must not be blank', { statement: '' }],
+    ['strokes: must contain a line', { strokes: [[[1, 1]]] }],
+    ['signedAt', { signedAt: 'yesterday' }],
+  ])('is refused with the reason "representativeSignature.%s"', (expectedReason, overrides) => {
+    const representativeSignature = buildRepresentativeSignature(overrides);
+
+    expect(parseChangedContent({ representativeSignature }).refusal.message).toContain(
+      `representativeSignature.${expectedReason}`,
+    );
   });
 
   test('from a newer app has its own errorCode', () => {

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 
 import { listCompletionBlockers } from '../inspections.js';
+import { MAX_LONG_TEXT_LENGTH } from '../limits.js';
 import { CAPTURE_SOURCES } from '../photos.js';
 import { isSignatureDrawn } from '../signature.js';
 import { SIGNED_CONTENT_FORMAT_VERSION } from '../signedContent.js';
 import {
   countField,
   createListField,
+  createRequiredTextField,
   idField,
   localTimestampField,
   nameField,
@@ -57,6 +59,14 @@ const strokeField = createListField(z.tuple([z.number(), z.number()])).refine(
 
 const strokesField = createListField(strokeField).refine(isSignatureDrawn, 'must contain a line');
 
+const signatureSchema = z.object({ signerName: nameField, strokes: strokesField });
+
+const representativeSignatureSchema = signatureSchema.extend({
+  role: nameField,
+  statement: createRequiredTextField(MAX_LONG_TEXT_LENGTH),
+  signedAt: localTimestampField,
+});
+
 /** The parsed `signedContent` of a completed inspection, with the completion rules. */
 export const signedContentSchema = inspections
   .pick({ type: true, equipmentId: true, remarks: true, startedAt: true })
@@ -74,7 +84,8 @@ export const signedContentSchema = inspections
     findings: createListField(signedFindingSchema),
     completedAt: localTimestampField,
     timeZone: nameField,
-    signature: z.object({ signerName: nameField, strokes: strokesField }),
+    signature: signatureSchema,
+    representativeSignature: representativeSignatureSchema.nullable(),
   })
   .refine(
     (content) => listCompletionBlockers(content).length === 0,

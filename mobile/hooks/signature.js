@@ -43,26 +43,26 @@ export function useSignatureStrokes(content) {
 }
 
 /**
- * Asks before Back discards a signature, and ignores Back while `isCompleting`, because the pad
- * must stay mounted until it is captured.
+ * Asks, with `title` and `message`, before Back discards a signature. Ignores Back while the
+ * `mutation` that stores the signature runs, because the pad must stay mounted until it is captured.
+ * `successActionType` is the type of the navigation action that only its success dispatches.
  */
-export function useSignatureGuard({ hasSignature, isCompleting }) {
+export function useSignatureGuard({ hasSignature, mutation, successActionType, title, message }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
 
   function confirmDiscard() {
     return requestConfirmation({
-      title: t('review.discardTitle'),
-      message: t('review.discardMessage'),
+      title,
+      message,
       confirmLabel: t('review.discardConfirm'),
       cancelLabel: t('review.discardCancel'),
     });
   }
 
   usePreventRemove(hasSignature, async ({ data: { action } }) => {
-    // Only a completion resets the stack.
-    if (action.type === 'RESET' || (!isCompleting && (await confirmDiscard()))) {
+    if (action.type === successActionType || (!mutation.isPending && (await confirmDiscard()))) {
       navigation.dispatch(action);
     }
   });

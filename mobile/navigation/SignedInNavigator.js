@@ -17,6 +17,8 @@ import { NewMemberScreen } from '../screens/NewMemberScreen.js';
 import { NewTemplateItemScreen } from '../screens/NewTemplateItemScreen.js';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen.js';
 import { ReportScreen } from '../screens/ReportScreen.js';
+import { RepresentativeScreen } from '../screens/RepresentativeScreen.js';
+import { RepresentativeSignatureScreen } from '../screens/RepresentativeSignatureScreen.js';
 import { ReviewScreen } from '../screens/ReviewScreen.js';
 import { TemplateEditorScreen } from '../screens/TemplateEditorScreen.js';
 import { TemplateItemScreen } from '../screens/TemplateItemScreen.js';
@@ -59,6 +61,12 @@ export function SignedInNavigator() {
         <Stack.Screen name="FindingEditor" component={FindingEditorScreen} />
         <Stack.Screen name="ActionPlan" component={ActionPlanScreen} />
         <Stack.Screen name="Review" component={ReviewScreen} options={NO_BACK_SWIPE} />
+        <Stack.Screen name="Representative" component={RepresentativeScreen} />
+        <Stack.Screen
+          name="RepresentativeSignature"
+          component={RepresentativeSignatureScreen}
+          options={NO_BACK_SWIPE}
+        />
         <Stack.Screen name="CompletedInspection" component={CompletedInspectionScreen} />
         <Stack.Screen name="ColleagueDraft" component={ColleagueDraftScreen} />
         <Stack.Screen name="Report" component={ReportScreen} />

@@ -1,55 +1,26 @@
-import { listCompletionBlockers } from '@rondalog/domain/inspections.js';
-import { isSignatureDrawn } from '@rondalog/domain/signature.js';
+import { isRepresentativePending } from '@rondalog/domain/representative.js';
 import {
   addSignature,
-  buildSignedContent,
   getCompletionFields,
   hashSignedContent,
 } from '@rondalog/domain/signedContent.js';
 import { nameSchema } from '@rondalog/domain/text.js';
 
 import { insertSignedContent } from '../database/signedContents.js';
-import { getTeam } from '../database/teams.js';
 import { queueFileUpload } from '../database/uploads.js';
-import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
-import { deleteDraftRows, getEditableDraft } from './drafts.js';
+import { deleteDraftRows } from './drafts.js';
 import { runEdit, updateRecords } from './edits.js';
-import { loadDraft } from './loadDraft.js';
 import {
   deleteUnusedFiles,
   getSignaturePath,
   importUnusedFile,
   markFileUsed,
 } from './mediaFiles.js';
+import { assertSignatureDrawn, buildReview, requireCurrentReview } from './review.js';
 import { commitTextDrafts } from './textFields.js';
 
-/** Typed text and findings that are not saved block completion, because it would drop them. */
-function listUnsavedBlockers({ items, textDrafts, findingDrafts }) {
-  const findItem = (itemId) => items.find((item) => item.id === itemId) ?? null;
-  return [
-    ...textDrafts.map(({ itemId, fieldName }) => ({
-      reason: 'textTooLong',
-      item: findItem(itemId),
-      fieldName,
-    })),
-    ...findingDrafts.map(({ id, itemId }) => ({
-      reason: 'findingUnsaved',
-      item: findItem(itemId),
-      findingId: id,
-    })),
-  ];
-}
-
-async function buildReview(database, { inspectionId, language }) {
-  const draft = await loadDraft(database, inspectionId);
-  const team = await getTeam(database);
-  const inspector = await getUser(database, draft.inspection.inspectorId);
-  const content = buildSignedContent({ ...draft, team, inspector, language });
-  return { content, blockers: [...listUnsavedBlockers(draft), ...listCompletionBlockers(content)] };
-}
-
-/** Returns the `content` that completion would sign, and the `blockers` that prevent it. */
+/** Commits the text that is being typed, and returns the result of buildReview. */
 export async function loadReview(context, { inspectionId, language }) {
   await commitTextDrafts(context);
   return context.database.transact((transaction) =>
@@ -71,16 +42,19 @@ async function captureSignatureImage(context, padRef) {
 
 async function storeCompletion(edit, { reviewedContent, signature, signaturePath }) {
   const { inspectionId } = reviewedContent;
-  const inspection = await getEditableDraft(edit, inspectionId);
-  const { content, blockers } = await buildReview(edit, reviewedContent);
-  if (blockers.length > 0 || JSON.stringify(content) !== JSON.stringify(reviewedContent)) {
+  const { inspection, content, representative } = await requireCurrentReview(edit, reviewedContent);
+  if (isRepresentativePending(representative)) {
     throw new AppError(
-      'review_outdated',
-      `Inspection ${inspectionId} has blockers or differs from reviewedContent`,
+      'representative_pending',
+      `The representative of inspection ${inspectionId} has status ${representative.status}`,
     );
   }
 
-  const completedContent = addSignature(content, { ...signature, completedAt: edit.timestamp });
+  const completedContent = addSignature(content, {
+    ...signature,
+    representativeSignature: representative.signature,
+    completedAt: edit.timestamp,
+  });
   const signedContent = JSON.stringify(completedContent);
   const contentHash = hashSignedContent(signedContent);
   await updateRecords(edit, 'inspections', [inspection], {
@@ -104,9 +78,7 @@ export async function completeInspection(
   context,
   { reviewedContent, signerName, strokes, padRef },
 ) {
-  if (!isSignatureDrawn(strokes)) {
-    throw new AppError('signature_missing', 'strokes contains no line');
-  }
+  assertSignatureDrawn(strokes);
   const signature = {
     signerName: nameSchema.parse(signerName),
     strokes,

@@ -107,6 +107,7 @@ describe('completeInspection', () => {
       ...content,
       completedAt,
       timeZone: 'America/New_York',
+      representativeSignature: null,
       signature: SIGNATURE,
     });
   });

@@ -6,6 +6,7 @@ import { listInspectionFindings } from '../database/findings.js';
 import { deleteInspectionItems, upsertInspectionItems } from '../database/inspectionItems.js';
 import { getInspection } from '../database/inspections.js';
 import { listSiteZones } from '../database/locations.js';
+import { deleteRepresentative } from '../database/representatives.js';
 import { setSetting } from '../database/settings.js';
 import { deleteAnswerRefusals } from '../database/syncProblems.js';
 import { getTemplate } from '../database/templates.js';
@@ -91,4 +92,5 @@ export async function deleteDraftRows(database, inspectionId) {
   await deleteAnswerRefusals(database, inspectionId);
   await deleteInspectionItems(database, inspectionId);
   await deleteTextDrafts(database, inspectionId);
+  await deleteRepresentative(database, inspectionId);
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { SignedContentList } from '../components/inspection/SignedContentList.js';
+import { RepresentativeCard } from '../components/signature/RepresentativeCard.js';
 import { SignaturePanel } from '../components/signature/SignaturePanel.js';
 import { Screen } from '../components/ui/Screen.js';
 import { joinParts } from '../format/text.js';
@@ -23,20 +24,28 @@ export function ReviewScreen({ route }) {
       />
     );
   }
-  const { content, blockers } = review.data;
+  const { content, blockers, representative } = review.data;
+  const hasRepresentativeCard = blockers.length === 0 || representative.status !== 'absent';
   const openReport = () => replaceStackedScreens('Report', { inspectionId });
 
   return (
     <Screen
       title={t('review.title')}
       subtitle={joinParts(content.zone.name, content.site.name)}
-      footer={
-        <SignaturePanel content={content} blockerCount={blockers.length} onCompleted={openReport} />
-      }
+      footer={<SignaturePanel review={review.data} onCompleted={openReport} />}
     >
       <SignedContentList
         content={content}
         blockers={blockers}
+        representativeCard={
+          hasRepresentativeCard && (
+            <RepresentativeCard
+              inspectionId={inspectionId}
+              representative={representative}
+              blockerCount={blockers.length}
+            />
+          )
+        }
         onEditFinding={(finding) => openFindingEditor({ ...finding, inspectionId })}
       />
     </Screen>

@@ -59,6 +59,7 @@ export default {
   inspection_locked: 'This inspection is completed or deleted, so it cannot be changed.',
   review_outdated: 'The inspection changed while you were signing. Check it and sign again.',
   signature_missing: 'Sign in the box to complete.',
+  representative_pending: 'Get the representative’s signature, or remove them above.',
   finding_limit: 'An inspection can have {{limit}} findings. Record this one in a new inspection.',
   finding_locked: 'This finding is closed or deleted, so it cannot be changed.',
   transition_blocked: 'The finding or the date has just changed. Check the plan and try again.',

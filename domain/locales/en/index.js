@@ -14,6 +14,7 @@ import pdf from './pdf.js';
 import photos from './photos.js';
 import plans from './plans.js';
 import report from './report.js';
+import representative from './representative.js';
 import review from './review.js';
 import signIn from './signIn.js';
 import team from './team.js';
@@ -39,6 +40,7 @@ export default {
   photos,
   plans,
   report,
+  representative,
   review,
   signIn,
   team,

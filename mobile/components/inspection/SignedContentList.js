@@ -6,6 +6,7 @@ import { layout } from '../../styles/layout.js';
 import { spacing } from '../../styles/theme.js';
 import { SignedItemCard } from '../checklist/SignedItemCard.js';
 import { SignedFindingCard } from '../finding/SignedFindingCard.js';
+import { RepresentativeSignatureCard } from '../signature/RepresentativeSignatureCard.js';
 import { SignatureCard } from '../signature/SignatureCard.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
 import { AnswerSummary } from './AnswerSummary.js';
@@ -16,11 +17,29 @@ function RowSeparator() {
   return <View style={styles.separator} />;
 }
 
+function SectionHeader({ title }) {
+  if (!title) {
+    return <RowSeparator />;
+  }
+  return (
+    <View style={styles.sectionHeader}>
+      <SectionHeading title={title} />
+    </View>
+  );
+}
+
 /**
- * Shows all of signed `content`: before signing, with its `blockers` and `onEditFinding`, and
- * afterwards with its signature. `header` is an optional element above it.
+ * Shows all of signed `content`: before signing, with its `blockers`, the element
+ * `representativeCard` and `onEditFinding`, and afterwards with its signatures. `header` is an
+ * optional element above it.
  */
-export function SignedContentList({ content, blockers = [], header, onEditFinding }) {
+export function SignedContentList({
+  content,
+  blockers = [],
+  representativeCard,
+  header,
+  onEditFinding,
+}) {
   const { t } = useTranslation();
   const sections = [
     {
@@ -30,6 +49,11 @@ export function SignedContentList({ content, blockers = [], header, onEditFindin
       renderItem: ({ item: blocker }) => (
         <BlockerCard inspectionId={content.inspectionId} blocker={blocker} />
       ),
+    },
+    {
+      key: 'representative',
+      data: representativeCard ? [content] : [],
+      renderItem: () => representativeCard,
     },
     {
       key: 'findings',
@@ -55,6 +79,11 @@ export function SignedContentList({ content, blockers = [], header, onEditFindin
       data: content.signature ? [content.signature] : [],
       renderItem: () => <SignatureCard signature={content.signature} />,
     },
+    {
+      key: 'representativeSignature',
+      data: content.representativeSignature ? [content.representativeSignature] : [],
+      renderItem: ({ item: signature }) => <RepresentativeSignatureCard signature={signature} />,
+    },
     ...groupItemsBySection(content.items).map(({ name, items }) => ({
       key: `section/${name}`,
       title: name,
@@ -72,11 +101,7 @@ export function SignedContentList({ content, blockers = [], header, onEditFindin
           <AnswerSummary items={content.items} />
         </View>
       }
-      renderSectionHeader={({ section }) => (
-        <View style={styles.sectionHeader}>
-          <SectionHeading title={section.title} />
-        </View>
-      )}
+      renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
       ItemSeparatorComponent={RowSeparator}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}

@@ -7,15 +7,18 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { colors, radii, sizes } from '../../styles/theme.js';
 import { SignatureDrawing } from './SignatureDrawing.js';
 
-/** `signature` comes from useSignatureStrokes; `padRef` receives the view to capture. */
-export function SignaturePad({ signature, padRef, disabled }) {
+/**
+ * `signature` comes from useSignatureStrokes; the optional `padRef` receives the view to capture.
+ * Pads that are mounted at the same time need distinct values of `gestureId`.
+ */
+export function SignaturePad({ signature, padRef, disabled, gestureId = 'signaturePad' }) {
   const { t } = useTranslation();
   const [padWidth, setPadWidth] = useState(0);
   const startStroke = (touch) => signature.startStroke(toSignaturePoint(touch, padWidth));
   const extendStroke = (touch) => signature.extendStroke(toSignaturePoint(touch, padWidth));
 
   const panGesture = usePanGesture({
-    testID: 'signaturePad',
+    testID: gestureId,
     enabled: !disabled,
     runOnJS: true,
     minDistance: 0,

@@ -1,31 +1,23 @@
 import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
+import { isRepresentativePending } from '@rondalog/domain/representative.js';
 import { isSignatureDrawn } from '@rondalog/domain/signature.js';
 import { nameSchema } from '@rondalog/domain/text.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useCompleteInspection } from '../../hooks/inspections.js';
 import { useIsSavingPhotos } from '../../hooks/photos.js';
 import { useSignatureGuard, useSignatureStrokes } from '../../hooks/signature.js';
 import { useUnsubmittedText } from '../../hooks/textFields.js';
-import { layout } from '../../styles/layout.js';
-import { sizes, spacing } from '../../styles/theme.js';
 import { TextField } from '../form/TextField.js';
 import { Button } from '../ui/Button.js';
 import { DisabledReason } from '../ui/DisabledReason.js';
-import { SectionHeading } from '../ui/SectionHeading.js';
-import { SignaturePad } from './SignaturePad.js';
+import { SigningArea } from './SigningArea.js';
 
-/**
- * The pad, the signer's name and Complete, for the reviewed `content`. On a short screen or with
- * large text it would cover the summary, so there it opens on request.
- */
-export function SignaturePanel({ content, blockerCount, onCompleted }) {
+/** The inspector's pad, their name and Complete, for the `review` of useReview. */
+export function SignaturePanel({ review: { content, blockers, representative }, onCompleted }) {
+  const blockerCount = blockers.length;
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const isCollapsible = height / fontScale < sizes.shortScreenHeight;
-  const [isExpanded, setIsExpanded] = useState(false);
   const padRef = useRef(null);
   const signature = useSignatureStrokes(content);
   const isSavingPhotos = useIsSavingPhotos();
@@ -41,7 +33,10 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
   useSignatureGuard({
     // Resolving a blocker clears the signature anyway.
     hasSignature: blockerCount === 0 && isSignatureDrawn(signature.strokes),
-    isCompleting: completion.isPending,
+    mutation: completion,
+    successActionType: 'RESET',
+    title: t('review.discardTitle'),
+    message: t('review.discardMessage'),
   });
 
   const signerName = typedName ?? storedName.text ?? content.inspector.displayName;
@@ -53,6 +48,9 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
     }
     if (isSavingPhotos) {
       return t('photos.adding');
+    }
+    if (isRepresentativePending(representative)) {
+      return t('errors.representative_pending');
     }
     if (!isSignatureDrawn(signature.strokes)) {
       return signature.isOutdated ? t('review.signAgain') : t('errors.signature_missing');
@@ -71,32 +69,8 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
   }
 
   const disabledReason = getDisabledReason();
-  if (isCollapsible && !isExpanded) {
-    return (
-      <Button icon="create-outline" label={t('review.sign')} onPress={() => setIsExpanded(true)} />
-    );
-  }
   return (
-    <>
-      <View style={[layout.row, layout.spaceBetween, styles.header]}>
-        {isCollapsible ? (
-          <Button
-            variant="text"
-            icon="chevron-down"
-            label={t('review.hidePad')}
-            onPress={() => setIsExpanded(false)}
-          />
-        ) : (
-          <SectionHeading title={t('terms.signature')} />
-        )}
-        <Button
-          variant="text"
-          label={t('common.clear')}
-          aria-label={t('review.clearSignature')}
-          onPress={signature.clearStrokes}
-        />
-      </View>
-      <SignaturePad signature={signature} padRef={padRef} disabled={completion.isPending} />
+    <SigningArea signature={signature} padRef={padRef} disabled={completion.isPending}>
       <TextField
         label={t('review.signerName')}
         value={signerName}
@@ -114,10 +88,6 @@ export function SignaturePanel({ content, blockerCount, onCompleted }) {
         isBusy={completion.isPending || completion.isSuccess}
         onPress={completeInspection}
       />
-    </>
+    </SigningArea>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { marginTop: -spacing.md, marginBottom: -spacing.sm },
-});

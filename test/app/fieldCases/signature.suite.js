@@ -14,7 +14,13 @@ import { shareReport } from '../support/files.js';
 import { runUntilIdle } from '../support/idle.js';
 import { launchReview } from '../support/launch.js';
 import { createPhoneWithAnsweredDraft } from '../support/phone.js';
-import { getButton, getDrawnPath, getFieldErrors, getTitle } from '../support/queries.js';
+import {
+  getButton,
+  getDrawnPath,
+  getFieldErrors,
+  getTitle,
+  listAncestors,
+} from '../support/queries.js';
 
 let phone;
 
@@ -23,10 +29,6 @@ beforeEach(async () => {
   jest.spyOn(phone.services, 'captureView');
   await launchReview(phone);
 });
-
-function listAncestors(element) {
-  return element.parent ? [element.parent, ...listAncestors(element.parent)] : [];
-}
 
 describe('the PDF has every stroke', () => {
   test('if Complete is tapped as the finger lifts', async () => {

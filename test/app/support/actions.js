@@ -136,12 +136,12 @@ export function resizeSignaturePad(width) {
 }
 
 /** Sends the touch events of one `stroke` of [x, y] points. Call it inside runUntilIdle. */
-export function sendStroke(stroke) {
+export function sendStroke(stroke, gestureId = 'signaturePad') {
   const [firstTouch, secondTouch = firstTouch, ...otherTouches] = stroke.map(([x, y]) => ({
     x,
     y,
   }));
-  const gesture = createGestureController('signaturePad');
+  const gesture = createGestureController(gestureId);
   gesture.begin(firstTouch);
   gesture.activate(secondTouch);
   otherTouches.forEach((touch) => gesture.update(touch));
@@ -149,9 +149,9 @@ export function sendStroke(stroke) {
 }
 
 /** Draws `strokes` on a pad that is `padWidth` points wide. */
-export async function drawSignature(strokes = SIGNATURE_STROKES, padWidth = 600) {
+export async function drawSignature(strokes = SIGNATURE_STROKES, padWidth = 600, gestureId) {
   await resizeSignaturePad(padWidth);
-  await runUntilIdle(() => strokes.forEach(sendStroke));
+  await runUntilIdle(() => strokes.forEach((stroke) => sendStroke(stroke, gestureId)));
 }
 
 export async function signAndComplete() {

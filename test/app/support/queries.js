@@ -101,3 +101,7 @@ export function getDrawnPath(label) {
   const [path] = screen.getByRole('img', { name: label }).findAllByType('RNSVGPath');
   return path?.props.d ?? '';
 }
+
+export function listAncestors(element) {
+  return element.parent ? [element.parent, ...listAncestors(element.parent)] : [];
+}

@@ -1,0 +1,42 @@
+import { isSignatureDrawn } from '@rondalog/domain/signature.js';
+import { useTranslation } from 'react-i18next';
+
+import { useSignAsRepresentative } from '../../hooks/representatives.js';
+import { useSignatureGuard, useSignatureStrokes } from '../../hooks/signature.js';
+import { Button } from '../ui/Button.js';
+import { DisabledReason } from '../ui/DisabledReason.js';
+import { SigningArea } from './SigningArea.js';
+
+/** The representative's pad for `content`. `declaration` is `{ signerName, role, statement }`. */
+export function RepresentativePanel({ content, declaration, onSigned }) {
+  const { t } = useTranslation();
+  const signature = useSignatureStrokes(content);
+  const signing = useSignAsRepresentative();
+  const hasSignature = isSignatureDrawn(signature.strokes);
+  const drawPrompt = signature.isOutdated ? t('review.signAgain') : t('representative.drawPrompt');
+
+  useSignatureGuard({
+    hasSignature,
+    mutation: signing,
+    successActionType: 'POP_TO',
+    title: t('representative.discardTitle'),
+    message: t('representative.discardMessage'),
+  });
+
+  function saveSignature() {
+    const input = { ...declaration, reviewedContent: content, strokes: signature.getStrokes() };
+    signing.mutate(input, { onSuccess: onSigned });
+  }
+
+  return (
+    <SigningArea signature={signature} gestureId="representativePad" disabled={signing.isPending}>
+      <DisabledReason reason={hasSignature ? t('representative.returnPrompt') : drawPrompt} />
+      <Button
+        label={t('representative.save')}
+        disabled={!hasSignature}
+        isBusy={signing.isPending || signing.isSuccess}
+        onPress={saveSignature}
+      />
+    </SigningArea>
+  );
+}
