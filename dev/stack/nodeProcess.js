@@ -47,12 +47,12 @@ export async function startNodeProcess({ name, args, cwd, environment, readyUrl,
     env: { ...process.env, ...environment },
     stdio: 'inherit',
   });
-  // An uncaught exception ends this process without a call to close.
+  // An uncaught exception ends this process without a call to stopProcess.
   const killChild = () => child.kill('SIGKILL');
   process.once('exit', killChild);
   const exitPromise = once(child, 'exit').finally(() => process.off('exit', killChild));
 
-  async function close() {
+  async function stopProcess() {
     child.kill('SIGTERM');
     const killTimer = setTimeout(killChild, STOP_TIMEOUT_MS);
     await exitPromise;
@@ -66,12 +66,12 @@ export async function startNodeProcess({ name, args, cwd, environment, readyUrl,
     }
   }
 
-  signal?.addEventListener('abort', close);
+  signal?.addEventListener('abort', stopProcess);
   try {
     await waitUntilReady({ name, child, readyUrl });
   } catch (error) {
-    await close();
+    await stopProcess();
     throw error;
   }
-  return { waitForExit, close };
+  return { waitForExit, close: stopProcess };
 }

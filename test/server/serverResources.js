@@ -24,11 +24,11 @@ export async function createServerResources() {
   });
   environment.LOG_LEVEL = process.env.LOG_LEVEL ?? 'silent';
 
-  async function close() {
+  async function releaseResources() {
     await smtpSink.close();
     await rm(mediaDirectory, { recursive: true, force: true });
     await database.drop();
   }
 
-  return { environment, database, smtpSink, close };
+  return { environment, database, smtpSink, close: releaseResources };
 }
