@@ -24,4 +24,5 @@ export const MAX_UPLOAD_BYTES = { photo: 10_000_000, signature: 1_000_000, repor
 export const MAX_REPORT_HTML_BYTES = 12_000_000;
 
 export const SIGN_IN_CODE_LENGTH = 6;
+export const MAX_ATTEMPTS_PER_CODE = 5;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;

@@ -4,14 +4,12 @@ import {
   refreshRequestSchema,
   verifyRequestSchema,
 } from '@rondalog/domain/auth.js';
-import { SIGN_IN_CODE_LENGTH } from '@rondalog/domain/limits.js';
+import { MAX_ATTEMPTS_PER_CODE, SIGN_IN_CODE_LENGTH } from '@rondalog/domain/limits.js';
 
 import { recordUserEvent } from './audit.js';
 import { HttpError, parseRequest } from './errors.js';
 import { createRandomDigits, createRandomId } from './random.js';
 import { findUserByEmail } from './teamStore.js';
-
-const MAX_ATTEMPTS_PER_CODE = 5;
 
 function getSessionUser(database, { teamId, userId }) {
   return database.teamStores[teamId].users[userId];

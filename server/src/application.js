@@ -1,18 +1,14 @@
 import 'reflect-metadata';
-import { StandardSchemaValidationPipe } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import compression from 'compression';
 
 import { AppModule } from './app.module.js';
+import { refuseIdleRequest, setConnectionLimits } from './http/connectionLimits.js';
 import { ErrorFilter } from './http/error.filter.js';
-import { InvalidRequestException } from './http/exceptions.js';
+import { RequestValidationPipe } from './http/validation.pipe.js';
 import { createLogger } from './logging/logger.js';
 import { logRequest } from './logging/requestLog.js';
 import { serveOpenApiDocument } from './openapi/openapi.js';
-
-const IDLE_SOCKET_TIMEOUT_MS = 120_000;
-// Above the 60 s for which proxies keep a connection, so none is closed just as it is reused.
-const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 
 function disableCaching(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
@@ -30,20 +26,13 @@ export async function createApplication(config) {
     bodyParser: false,
     logger: createLogger(config),
   });
-  // Node's default limit on a whole request would end a slow upload that is still advancing.
-  application.getHttpServer().requestTimeout = 0;
-  application.getHttpServer().setTimeout(IDLE_SOCKET_TIMEOUT_MS);
-  application.getHttpServer().keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MS;
+  setConnectionLimits(application.getHttpServer());
   application.set('trust proxy', config.TRUSTED_PROXIES);
   application.disable('etag');
   application.useSecurityHeaders();
-  application.use(logRequest, disableCaching, compression());
+  application.use(logRequest, disableCaching, refuseIdleRequest, compression());
   application.useGlobalFilters(new ErrorFilter());
-  application.useGlobalPipes(
-    new StandardSchemaValidationPipe({
-      exceptionFactory: (issues) => new InvalidRequestException(issues),
-    }),
-  );
+  application.useGlobalPipes(new RequestValidationPipe());
   serveOpenApiDocument(application, config.PUBLIC_URL);
   return application;
 }

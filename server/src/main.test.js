@@ -96,6 +96,22 @@ describe('the built server', () => {
     });
   });
 
+  test('logs an unhandled rejection without its properties, and exits with 1', async () => {
+    const script = `
+      await import('./dist/main.js');
+      Promise.reject(Object.assign(new Error('Fault'), { parameters: ['Guard missing'] }));`;
+
+    const { exitCode, stdout, stderr } = await runNodeCommand(
+      ['--input-type=module'],
+      { ...resources.environment, LOG_LEVEL: 'warn', LOG_FORMAT: 'json' },
+      script,
+    );
+
+    expect(exitCode).toBe(1);
+    expect(stdout + stderr).toMatch(/"level":"fatal".*"message":"Error: Fault/);
+    expect(stdout + stderr).not.toContain('Guard missing');
+  });
+
   test('exits when a setting is missing', async () => {
     const result = await runBuiltServer({ JWT_SECRET: '' });
 

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+
 /** Starts `count` calls of `sendRequest` at once and returns their responses. */
 export function sendConcurrently(count, sendRequest) {
   return Promise.all(Array.from({ length: count }, () => sendRequest()));
@@ -10,4 +12,10 @@ export function countStatuses(responses) {
     countsByStatus[status] = (countsByStatus[status] ?? 0) + 1;
   }
   return countsByStatus;
+}
+
+/** Returns the next request whose headers reach the test server. */
+export async function waitForRequest({ application }) {
+  const [request] = await once(application.getHttpServer(), 'request');
+  return request;
 }

@@ -27,23 +27,25 @@ export function buildMultipartHeader(fields) {
 }
 
 /**
- * Starts an upload by `client`, and leaves the file's bytes for the caller to write to `request`.
+ * Starts a POST by `client`, and leaves its body for the caller to write to `request`.
  * Returns `{ request, replyPromise }`; the promise resolves to the reply's JSON or a socket error.
  */
-export function startUpload(client, route, fields, headers) {
+export function startPost(client, route, headers) {
   const request = http.request(`${client.url}${route}`, {
     method: 'POST',
-    headers: {
-      authorization: `Bearer ${client.accessToken}`,
-      'content-type': MULTIPART_CONTENT_TYPE,
-      ...headers,
-    },
+    headers: { authorization: `Bearer ${client.accessToken}`, ...headers },
   });
   const replyPromise = new Promise((resolve) => {
     request.on('response', (response) => resolve(json(response))).on('error', resolve);
   });
-  request.write(buildMultipartHeader(fields));
   return { request, replyPromise };
+}
+
+/** As `startPost`, with a multipart body that is written up to the file's first byte. */
+export function startUpload(client, route, fields, headers) {
+  const upload = startPost(client, route, { 'content-type': MULTIPART_CONTENT_TYPE, ...headers });
+  upload.request.write(buildMultipartHeader(fields));
+  return upload;
 }
 
 /** Returns the path of every file under `directory`, at any depth. */

@@ -1,11 +1,9 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 
+import { readAccessToken } from './accessToken.js';
 import { IS_PUBLIC_KEY } from './auth.decorators.js';
-import { InvalidTokenException } from './auth.exceptions.js';
 import { SessionService } from './session.service.js';
-
-const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
 @Injectable()
 @Dependencies(Reflector, SessionService)
@@ -21,11 +19,7 @@ export class AuthGuard {
       return true;
     }
     const request = context.switchToHttp().getRequest();
-    const accessToken = request.headers.authorization?.match(BEARER_PATTERN)?.[1];
-    if (!accessToken) {
-      throw new InvalidTokenException('Authorization: must be "Bearer <accessToken>"');
-    }
-    request.user = await this.sessionService.verifyAccessToken(accessToken);
+    request.user = await this.sessionService.verifyAccessToken(readAccessToken(request));
     return true;
   }
 }

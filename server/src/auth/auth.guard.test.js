@@ -1,8 +1,10 @@
 import { JwtService } from '@nestjs/jwt';
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
 import { advanceClock } from '../../../test/server/clock.js';
+import { waitForRequest } from '../../../test/server/requests.js';
 import { startTestServer } from '../../../test/server/testServer.js';
+import { startPost } from '../../../test/server/uploads.js';
 
 const INVALID_TOKEN_BODY = {
   statusCode: 401,
@@ -91,4 +93,30 @@ test('refuses the token of a deactivated user', async () => {
   const response = await server.getSync(accessToken);
 
   expect(response.body).toEqual(INVALID_TOKEN_BODY);
+});
+
+/** Starts a push whose body lacks its closing brace. */
+function startPush(accessToken) {
+  const headers = { 'content-type': 'application/json' };
+  const push = startPost({ url: server.url, accessToken }, '/sync', headers);
+  onTestFinished(() => push.request.destroy());
+  push.request.write('{');
+  return push;
+}
+
+test('refuses a push with an invalid token before its body has arrived', async () => {
+  const { replyPromise } = startPush('invalid');
+
+  expect(await replyPromise).toEqual(INVALID_TOKEN_BODY);
+});
+
+test('refuses a push whose session ended while its body arrived', async () => {
+  const { accessToken, refreshToken } = await server.signInToNewTeam();
+  const { request, replyPromise } = startPush(accessToken);
+  await waitForRequest(server);
+  await server.postSignOut(refreshToken);
+
+  request.end('}');
+
+  expect(await replyPromise).toEqual(INVALID_TOKEN_BODY);
 });

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 
 import { PgBoss } from 'pg-boss';
-import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { buildEmail } from '../../../test/server/builders.js';
 import { advanceClock, freezeClock } from '../../../test/server/clock.js';
@@ -10,6 +10,7 @@ import { captureErrorLogs } from '../../../test/server/logs.js';
 import { countStatuses, sendConcurrently } from '../../../test/server/requests.js';
 import { listStatements } from '../../../test/server/statements.js';
 import { startTestServer } from '../../../test/server/testServer.js';
+import { MailService } from '../mail/mail.service.js';
 
 let server;
 
@@ -121,6 +122,22 @@ describe('POST /auth/code', () => {
     );
     expect(rows).toHaveLength(1);
     expect(JSON.stringify(rows)).not.toContain(code);
+  });
+
+  test('neither logs nor stores a code that the SMTP server quotes in a refusal', async () => {
+    const { email } = await server.createSupervisor();
+    const { transport } = server.application.get(MailService);
+    vi.spyOn(transport, 'sendMail').mockImplementationOnce(async ({ subject }) => {
+      throw new Error(`550 Blocked: ${subject}`);
+    });
+    const errorLogs = captureErrorLogs();
+
+    await server.postCode(email);
+
+    await server.waitForDeliveries();
+    const jobs = await server.manager.query('SELECT output FROM pgboss.job');
+    expect(errorLogs.join()).toContain('550 Blocked: [code] is your');
+    expect(JSON.stringify([errorLogs, jobs])).not.toMatch(/\d{6} is your/);
   });
 
   test('runs the same statements for a known and an unknown address before it replies', async () => {

@@ -113,14 +113,19 @@ export class SessionService {
     }
   }
 
+  /** Returns the claims of `accessToken`, or throws a 401 if it is forged or expired. */
+  verifyClaims(accessToken) {
+    return this.jwtService.verifyAsync(accessToken).catch(() => {
+      throw new InvalidTokenException('Authorization: the access token is malformed or expired');
+    });
+  }
+
   /**
    * Returns the `{ id, teamId, role, sessionId }` in `accessToken`. Throws a 401 unless its session
    * exists and the user row is active and has that team and role.
    */
   async verifyAccessToken(accessToken) {
-    const claims = await this.jwtService.verifyAsync(accessToken).catch(() => {
-      throw new InvalidTokenException('Authorization: the access token is malformed or expired');
-    });
+    const claims = await this.verifyClaims(accessToken);
     const user = {
       id: claims.sub,
       teamId: claims.teamId,

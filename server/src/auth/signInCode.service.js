@@ -2,7 +2,7 @@ import { createHmac, hkdfSync, randomBytes, timingSafeEqual } from 'node:crypto'
 
 import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
-import { SIGN_IN_CODE_LENGTH } from '@rondalog/domain/limits.js';
+import { MAX_ATTEMPTS_PER_CODE, SIGN_IN_CODE_LENGTH } from '@rondalog/domain/limits.js';
 import { EntityManager } from 'typeorm';
 
 import { JobsService } from '../jobs/jobs.service.js';
@@ -13,7 +13,6 @@ import { SignInCode, SignInFailure } from './signInCode.entities.js';
 import { buildSignInCodeMessage } from './signInCodeMessage.js';
 import { CODE_LIMIT, FAILURE_LIMIT, getExpiresAt, runWithinLimit } from './signInLimits.js';
 
-const MAX_ATTEMPTS_PER_CODE = 5;
 const KEY_BYTES = 32;
 const NONCE_BYTES = 16;
 // Several at once, because a whole shift can sign in together.
@@ -100,9 +99,15 @@ export class SignInCodeService {
   async #mailCode({ email, codeId }) {
     const validCode = await findValidCode(this.manager, email);
     const user = await findActiveUser(this.manager, email);
-    if (user && validCode?.id === codeId) {
-      await this.mailService.sendMail(buildSignInCodeMessage(user, this.#deriveCode(validCode)));
+    if (!user || validCode?.id !== codeId) {
+      return;
     }
+    const code = this.#deriveCode(validCode);
+    await this.mailService.sendMail(buildSignInCodeMessage(user, code)).catch((error) => {
+      // A mail filter's refusal can quote the subject. The error goes to the log and, with any
+      // `cause`, to the job's row.
+      throw new Error(error.message.replaceAll(code, '[code]'));
+    });
   }
 
   /** Consumes an attempt of the newest code of `email`. Returns true if it is valid and is `code`. */

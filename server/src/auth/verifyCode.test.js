@@ -9,7 +9,8 @@ import { startTestServer } from '../../../test/server/testServer.js';
 const INVALID_CODE_BODY = {
   statusCode: 401,
   errorCode: 'invalid_code',
-  message: 'code: is not a valid sign-in code for email',
+  message:
+    'code: is not a valid sign-in code for email; the newest code is valid once, for 10 minutes and 5 attempts',
 };
 
 let server;

@@ -1,4 +1,5 @@
 import fs from 'node:fs/promises';
+import { Readable } from 'node:stream';
 
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
@@ -114,6 +115,17 @@ describe('the media directory', () => {
     const { body } = await runWithoutDirectory(uploadPhoto);
 
     expect(body).toMatchObject({ statusCode: 503, errorCode: 'media_unavailable' });
+  });
+
+  test('gives a download a 503 when the file cannot be read', async () => {
+    const { body } = await uploadPhoto();
+    const error = Object.assign(new Error('EIO'), { code: 'EIO' });
+    const stream = new Readable({ read: () => stream.destroy(error) });
+    vi.spyOn(fs, 'open').mockResolvedValueOnce({ createReadStream: () => stream });
+
+    const response = await client.send('get', body.remotePath).expect(503);
+
+    expect(response.body).toMatchObject({ errorCode: 'media_unavailable' });
   });
 
   test('does not stop a push while it is missing', async () => {

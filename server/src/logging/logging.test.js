@@ -84,7 +84,7 @@ test('logs a request that the client abandons', async () => {
 test("logs a fault's stack with the request's id", async () => {
   const response = await sendFailingPush('text');
 
-  expect(await waitForEntry(response, 'ErrorFilter')).toMatchObject({
+  expect(await waitForEntry(response, 'Errors')).toMatchObject({
     level: 'error',
     message: expect.stringMatching(/^QueryFailedError: SQLSTATE 22P02\n +at /),
   });

@@ -7,6 +7,7 @@ import { Dependencies, Injectable, StreamableFile } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { MIME_TYPES } from '@rondalog/domain/sync/uploads.js';
 
+import { sendError } from '../http/errorReply.js';
 import { FILE_FORMATS } from './fileFormats.js';
 
 const TEMPORARY_DIRECTORY_NAME = 'tmp';
@@ -78,7 +79,7 @@ export class MediaStorageService {
     return new StreamableFile(fileHandle.createReadStream(), {
       type: MIME_TYPES[fileKey.fileType],
       length: size,
-    });
+    }).setErrorHandler(sendError);
   }
 
   /** Yields the team's published files, as arrays of `{ fileName, id, sha256 }`. */
