@@ -1,3 +1,5 @@
+import { isSupervisor } from '@rondalog/domain/permissions.js';
+
 /** A route throws this to reply with `{ statusCode, errorCode, message }`. */
 export class HttpError extends Error {
   constructor(statusCode, errorCode, message) {
@@ -11,6 +13,12 @@ export class HttpError extends Error {
 export function assertFound(isFound) {
   if (!isFound) {
     throw new HttpError(404, 'not_found', 'Not Found');
+  }
+}
+
+export function assertSupervisor(user) {
+  if (!isSupervisor(user)) {
+    throw new HttpError(403, 'supervisor_required', 'Only a supervisor may send this request');
   }
 }
 

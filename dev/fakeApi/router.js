@@ -13,6 +13,7 @@ import {
   signInWithPasskey,
 } from './passkeys.js';
 import { getSignedContent, pullChanges, pushChanges } from './sync.js';
+import { exportTemplate, importChecklist } from './templates.js';
 import { createUser, getLastSync, updateUser } from './users.js';
 
 const PUBLIC_ROUTES = {
@@ -34,6 +35,8 @@ const TEAM_ROUTES = {
   'POST /files': uploadFile,
   'GET /files/:id': downloadFile,
   'GET /audit-events': listAuditEvents,
+  'POST /templates/import': importChecklist,
+  'POST /templates/export': exportTemplate,
   'POST /users': createUser,
   'PATCH /users/:id': updateUser,
   'GET /users/:id/last-sync': getLastSync,

@@ -4,15 +4,9 @@ import { newUserSchema, userChangesSchema } from '@rondalog/domain/users.js';
 
 import { recordUserEvent } from './audit.js';
 import { revokeCredentials } from './auth.js';
-import { assertFound, HttpError, parseRequest } from './errors.js';
+import { assertFound, assertSupervisor, HttpError, parseRequest } from './errors.js';
 import { createRandomId } from './random.js';
 import { findUserByEmail, writeRecords } from './teamStore.js';
-
-function assertSupervisor(user) {
-  if (!isSupervisor(user)) {
-    throw new HttpError(403, 'supervisor_required', 'Only a supervisor may send this request');
-  }
-}
 
 export function createUser({ database, store, user, body }) {
   assertSupervisor(user);

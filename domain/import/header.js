@@ -71,7 +71,7 @@ function continuesHeader(row, headerRow) {
     const textHeading = headerRow.cells.findLast((cell) => TEXT_ROLES.includes(cell.headingRole));
     return (
       row.rowNumber > headerRow.rowNumber &&
-      row.cells[0].index > textHeading.index &&
+      row.cells[0]?.index > textHeading.index &&
       listHeadings(row).length >= 2
     );
   }

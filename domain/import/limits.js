@@ -1,5 +1,9 @@
-export const MAX_IMPORT_FILE_BYTES = 10_000_000;
+export const MAX_IMPORT_FILE_BYTES = 5_000_000;
 
-// Of one sheet, counting only those that have a value.
-export const MAX_IMPORT_ROWS = 5000;
+// These count only what has a value, over all the sheets of a file.
+export const MAX_IMPORT_ROWS = 10_000;
+export const MAX_IMPORT_CELLS = 50_000;
+export const MAX_IMPORT_TEXT_LENGTH = 5_000_000;
+
+// Of one sheet.
 export const MAX_IMPORT_COLUMNS = 200;

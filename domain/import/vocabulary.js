@@ -67,6 +67,8 @@ const YES_WORDS = toWordSet(`
 const NO_WORDS = toWordSet(`no n false falso 0 optional opcional`);
 
 export const NAME_LABELS = toWordSet('template plantilla');
+export const TYPE_LABELS = toWordSet('type tipo');
+export const TITLE_PATTERN = /check|inspec|audit|chequeo|verificaci/i;
 
 export const INSPECTION_TYPES_BY_WORD = new Map([
   ['physical', 'physical'],

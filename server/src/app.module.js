@@ -11,6 +11,7 @@ import { PasskeysModule } from './passkeys/passkeys.module.js';
 import { PurgeModule } from './purge/purge.module.js';
 import { RateLimitModule } from './rateLimit/rateLimit.module.js';
 import { SyncModule } from './sync/sync.module.js';
+import { TemplatesModule } from './templates/templates.module.js';
 import { UsersModule } from './users/users.module.js';
 
 @Module({
@@ -23,6 +24,7 @@ import { UsersModule } from './users/users.module.js';
     InspectionsModule,
     MediaModule,
     AuditModule,
+    TemplatesModule,
     UsersModule,
     PasskeysModule,
     HealthModule,

@@ -15,6 +15,7 @@ import { describePull } from './pull.js';
 import { describePush } from './push.js';
 import { describeSchedules } from './schedules.js';
 import { addMember } from './support.js';
+import { describeTemplates } from './templates.js';
 import { describeUsers } from './users.js';
 
 async function startServer() {
@@ -69,6 +70,7 @@ describe.each([
   describePhotos(api);
   describeFiles(api);
   describeHistory(api);
+  describeTemplates(api);
   describeUsers(api);
   describePasskeys(api);
 });

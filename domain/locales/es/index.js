@@ -22,6 +22,7 @@ import templates from './templates.js';
 import sync from './sync.js';
 import terms from './terms.js';
 import validation from './validation.js';
+import workbook from './workbook.js';
 
 export default {
   account,
@@ -48,4 +49,5 @@ export default {
   sync,
   terms,
   validation,
+  workbook,
 };

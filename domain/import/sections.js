@@ -1,0 +1,55 @@
+import { toSearchText } from '../text.js';
+import { getCell } from './cells.js';
+
+/** Returns `entries` with each section that has no item of its own skipped. */
+export function skipEmptySections(entries) {
+  const keptEntries = entries.filter((entry) => entry.type !== 'skipped');
+  const emptySections = new Set(
+    keptEntries.filter(
+      (entry, index) => entry.type === 'section' && keptEntries[index + 1]?.type !== 'item',
+    ),
+  );
+  return entries.map((entry) =>
+    emptySections.has(entry) ? { ...entry, type: 'skipped', reason: 'emptySection' } : entry,
+  );
+}
+
+/**
+ * Returns `entries`, each with the name of its `section`. A repeated section row starts a new
+ * section, with a number added to its name. A repeated value in the section column does not.
+ */
+export function assignSections(entries, defaultSectionName) {
+  const namesBySearchText = new Map();
+  const repeatCounts = new Map();
+  let section = null;
+
+  /** Returns the first spelling of `name`. */
+  function registerName(name) {
+    const searchText = toSearchText(name);
+    if (!namesBySearchText.has(searchText)) {
+      namesBySearchText.set(searchText, name);
+    }
+    return namesBySearchText.get(searchText);
+  }
+
+  function createUniqueName(name) {
+    let uniqueName = name;
+    while (namesBySearchText.has(toSearchText(uniqueName))) {
+      repeatCounts.set(name, (repeatCounts.get(name) ?? 1) + 1);
+      uniqueName = `${name} ${repeatCounts.get(name)}`;
+    }
+    return registerName(uniqueName);
+  }
+
+  return entries.map((entry) => {
+    if (entry.type === 'section') {
+      section = createUniqueName(entry.text.replace(/ ?:$/, ''));
+    } else if (entry.type === 'item') {
+      const sectionCell = getCell(entry.row, entry.columns.section);
+      section = sectionCell
+        ? registerName(sectionCell.line)
+        : (section ?? registerName(defaultSectionName));
+    }
+    return { ...entry, section };
+  });
+}

@@ -1,0 +1,14 @@
+export default {
+  sheetName: 'Lista de verificación',
+  name: 'Plantilla',
+  type: 'Tipo',
+  columns: {
+    section: 'Sección',
+    text: 'Ítem',
+    guidance: 'Guía',
+    required: 'Obligatorio',
+    photoRequired: 'Foto obligatoria',
+  },
+  yes: 'Sí',
+  no: 'No',
+};
