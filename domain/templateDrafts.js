@@ -10,7 +10,7 @@ import {
   itemFieldsSchema,
   snapshotItems,
 } from './templates.js';
-import { nameSchema, normalizeText, toSearchText } from './text.js';
+import { nameSchema, normalizeText, splitSearchTerms, toSearchText } from './text.js';
 
 export const EMPTY_TEMPLATE_FIELDS = { name: '', type: INSPECTION_TYPES[0], items: [] };
 
@@ -91,6 +91,25 @@ export function listMoveTargets(siblings, id) {
     isLast: targetIndex === otherSiblings.length,
     isCurrent: siblings[targetIndex]?.id === id,
   }));
+}
+
+/** Returns the items of a draft's `sections`, each with its `section` and its `searchText`. */
+export function listSearchableItems(sections) {
+  return sections.flatMap((section) =>
+    section.items.map((item) => ({
+      ...item,
+      section,
+      searchText: toSearchText(`${item.text} ${item.guidance} ${section.name}`),
+    })),
+  );
+}
+
+/** Returns the `items` of listSearchableItems that have each word of `query` as text or as number. */
+export function searchItems(items, query) {
+  const terms = splitSearchTerms(query);
+  return items.filter(({ searchText, number }) =>
+    terms.every((term) => searchText.includes(term) || term === String(number)),
+  );
 }
 
 /** Returns the schema of a section whose name must differ from those of `otherSections`. */

@@ -10,6 +10,8 @@ import {
   hasSameContent,
   listDraftProblems,
   listMoveTargets,
+  listSearchableItems,
+  searchItems,
   toDraftSections,
   toTemplateFields,
 } from './templateDrafts.js';
@@ -137,5 +139,28 @@ describe('listDraftProblems', () => {
     });
 
     expect(listProblemCodes([section])).toEqual([]);
+  });
+});
+
+describe('searchItems', () => {
+  const items = listSearchableItems([
+    {
+      name: 'Almacén',
+      items: [
+        { number: 1, text: 'Iluminación suficiente', guidance: '' },
+        { number: 2, text: 'Pasillos libres', guidance: 'Mida el ancho' },
+      ],
+    },
+    { name: 'Taller', items: [{ number: 12, text: 'Iluminación de emergencia', guidance: '' }] },
+  ]);
+
+  test.each([
+    ['text, ignoring case and accents', 'ILUMINACION', [1, 12]],
+    ['guidance', 'ancho', [2]],
+    ['section and text together', 'almacen ilumina', [1]],
+    ['the whole item number', '2', [2]],
+    ['a blank query', ' ', [1, 2, 12]],
+  ])('matches by %s', (_, query, expectedNumbers) => {
+    expect(searchItems(items, query).map((item) => item.number)).toEqual(expectedNumbers);
   });
 });

@@ -47,3 +47,8 @@ export function getReportFileName({ site, zone, completedAt }) {
 export function getFollowUpFileName({ language, scope, createdAt }) {
   return buildFileName([createI18n(language).t('followUp.title'), scope], createdAt);
 }
+
+/** Returns a name such as Ladder-safety-v3.xlsx. */
+export function getTemplateFileName({ name, version }) {
+  return `${[createSlug(name), `v${version}`].filter(Boolean).join('-')}.xlsx`;
+}

@@ -1,8 +1,14 @@
 import axios from 'axios';
+import { z } from 'zod';
 
 import { AppError } from '../errors.js';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
+
+/** Turns the body of a request with `responseType: 'arraybuffer'` into a non-empty Uint8Array. */
+export const bytesSchema = z
+  .custom((body) => body?.byteLength > 0)
+  .transform((body) => new Uint8Array(body));
 
 const CAPTIVE_PORTAL_STATUSES = [401, 403, 407, 511];
 // A proxy's Retry-After must not stop sync for days.

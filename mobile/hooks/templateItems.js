@@ -1,8 +1,13 @@
 // `target` is `{ templateId, itemId }`. That of a new item also has the `sectionId`.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { EMPTY_ITEM_FIELDS, isBlankItem } from '@rondalog/domain/templateDrafts.js';
+import {
+  EMPTY_ITEM_FIELDS,
+  isBlankItem,
+  listSearchableItems,
+  searchItems,
+} from '@rondalog/domain/templateDrafts.js';
 import { itemFieldsSchema } from '@rondalog/domain/templates.js';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,12 +21,20 @@ import { useMoveOperation } from './moves.js';
 import { useOperation } from './mutations.js';
 import { useCloseScreen } from './navigation.js';
 import { useDatabaseQuery } from './queries.js';
+import { useSectionsWithItems } from './templateSections.js';
 
 const FORM_OPTIONS = { resolver: zodResolver(itemFieldsSchema), mode: 'onChange' };
 
 /** `data` is the result of loadItemForm. */
 export function useItemForm(target) {
   return useDatabaseQuery(['itemForm', target], (database) => loadItemForm(database, target));
+}
+
+/** Returns the draft's `items` that match `searchQuery`, and the `query` that loads the draft. */
+export function useItemSearch(templateId, searchQuery) {
+  const query = useSectionsWithItems(templateId);
+  const allItems = useMemo(() => listSearchableItems(query.data ?? []), [query.data]);
+  return { query, items: searchItems(allItems, searchQuery) };
 }
 
 export function useMoveItem(target) {

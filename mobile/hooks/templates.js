@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { listTemplates } from '../database/templates.js';
+import { AppError } from '../errors.js';
 import { hasDraftChanges } from '../operations/loadTemplateDraft.js';
 import {
   createTemplateDraft,
@@ -10,8 +11,10 @@ import {
   duplicateTemplate,
   openTemplateDraft,
 } from '../operations/templateDrafts.js';
+import { exportTemplate } from '../operations/templateExport.js';
 import { setTemplateActive } from '../operations/templates.js';
 import { useOperation } from './mutations.js';
+import { useIsConnected } from './network.js';
 import { usePagedQuery } from './queries.js';
 
 export function useTemplates(searchQuery) {
@@ -32,7 +35,6 @@ function useEditorOperation(operation) {
   });
 }
 
-/** Opens the editor on a new template. The optional input is the `fields` of createTemplateDraft. */
 export function useCreateTemplate() {
   return useEditorOperation(createTemplateDraft);
 }
@@ -43,6 +45,17 @@ export function useEditTemplate() {
 
 export function useDuplicateTemplate() {
   return useEditorOperation(duplicateTemplate);
+}
+
+export function useExportTemplate() {
+  const { i18n } = useTranslation();
+  const isConnected = useIsConnected();
+  return useOperation((session, { templateId }) => {
+    if (!isConnected) {
+      throw new AppError('export_offline', `Cannot export template ${templateId} while offline`);
+    }
+    return exportTemplate(session, { templateId, language: i18n.language });
+  });
 }
 
 /** Takes a row of useTemplates, and asks before deactivating it. */

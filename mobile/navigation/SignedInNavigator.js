@@ -11,6 +11,7 @@ import { DraftDetailsScreen } from '../screens/DraftDetailsScreen.js';
 import { FindingEditorScreen } from '../screens/FindingEditorScreen.js';
 import { FollowUpReportScreen } from '../screens/FollowUpReportScreen.js';
 import { HistoryScreen } from '../screens/HistoryScreen.js';
+import { ImportPreviewScreen } from '../screens/ImportPreviewScreen.js';
 import { MemberScreen } from '../screens/MemberScreen.js';
 import { NewInspectionScreen } from '../screens/NewInspectionScreen.js';
 import { NewMemberScreen } from '../screens/NewMemberScreen.js';
@@ -21,7 +22,9 @@ import { RepresentativeScreen } from '../screens/RepresentativeScreen.js';
 import { RepresentativeSignatureScreen } from '../screens/RepresentativeSignatureScreen.js';
 import { ReviewScreen } from '../screens/ReviewScreen.js';
 import { TemplateEditorScreen } from '../screens/TemplateEditorScreen.js';
+import { TemplateImportScreen } from '../screens/TemplateImportScreen.js';
 import { TemplateItemScreen } from '../screens/TemplateItemScreen.js';
+import { TemplateSearchScreen } from '../screens/TemplateSearchScreen.js';
 import { TemplateSectionScreen } from '../screens/TemplateSectionScreen.js';
 import { SecondCompletionScreen } from '../screens/SecondCompletionScreen.js';
 import { SyncScreen } from '../screens/SyncScreen.js';
@@ -85,6 +88,9 @@ export function SignedInNavigator() {
           <Stack.Screen name="TemplateSection" component={TemplateSectionScreen} />
           <Stack.Screen name="TemplateItem" component={TemplateItemScreen} />
           <Stack.Screen name="NewTemplateItem" component={NewTemplateItemScreen} />
+          <Stack.Screen name="TemplateSearch" component={TemplateSearchScreen} />
+          <Stack.Screen name="TemplateImport" component={TemplateImportScreen} />
+          <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
           <Stack.Screen name="NewMember" component={NewMemberScreen} />
           <Stack.Screen name="Member" component={MemberScreen} />
         </Stack.Group>

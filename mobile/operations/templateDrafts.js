@@ -25,21 +25,24 @@ import {
 import { assertSupervisor } from './templates.js';
 
 /**
- * Creates the draft of a new template and returns its id. `fields` may have a `name`, a `type` and
- * ordered `items` (`{ section, text, guidance, required, photoRequired }`), valid or not. Each item
- * gets a new id.
+ * Inserts the draft of a new template and returns its id. The ordered `items` are
+ * `{ section, text, guidance, required, photoRequired }`, valid or not. Each gets a new id.
  */
+export async function insertNewTemplateDraft(edit, { name, type, items }) {
+  await assertSupervisor(edit);
+  const id = edit.createId();
+  const newItems = items.map((item) => ({ ...item, id: edit.createId() }));
+  const sections = toDraftSections(newItems, edit.createId);
+  const isEdited = name !== '' || items.length > 0;
+  await insertTemplateDraft(edit, { id, name, type, isEdited, sections });
+  return id;
+}
+
+/** Creates the draft of a new template with the optional `fields`, and returns its id. */
 export function createTemplateDraft(context, fields) {
-  const { name, type, items } = { ...EMPTY_TEMPLATE_FIELDS, ...fields };
-  return runEdit(context, async (edit) => {
-    await assertSupervisor(edit);
-    const id = edit.createId();
-    const newItems = items.map((item) => ({ ...item, id: edit.createId() }));
-    const sections = toDraftSections(newItems, edit.createId);
-    const isEdited = name !== '' || items.length > 0;
-    await insertTemplateDraft(edit, { id, name, type, isEdited, sections });
-    return id;
-  });
+  return runEdit(context, (edit) =>
+    insertNewTemplateDraft(edit, { ...EMPTY_TEMPLATE_FIELDS, ...fields }),
+  );
 }
 
 /** Creates a draft named `name` from the saved version of `templateId`, and returns its id. */

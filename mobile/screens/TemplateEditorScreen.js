@@ -10,6 +10,7 @@ import { TemplateProblems } from '../components/template/TemplateProblems.js';
 import { AppText } from '../components/ui/AppText.js';
 import { Button } from '../components/ui/Button.js';
 import { ButtonRow } from '../components/ui/ButtonRow.js';
+import { IconButton } from '../components/ui/IconButton.js';
 import { Notice } from '../components/ui/Notice.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
@@ -39,6 +40,15 @@ function TemplateEditor({ navigation, target, draft }) {
     <Screen
       title={version ? t('templates.edit') : t('templates.new')}
       subtitle={version && t('templates.nextVersion', { version: version + 1 })}
+      headerAccessory={
+        draft.sections.length > 0 && (
+          <IconButton
+            icon="search"
+            label={t('templates.items.find')}
+            onPress={() => navigation.navigate('TemplateSearch', { templateId })}
+          />
+        )
+      }
       footer={
         <ButtonRow>
           <Button variant="outline" label={t('common.cancel')} onPress={editor.cancelEditing} />

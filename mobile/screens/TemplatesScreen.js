@@ -6,12 +6,13 @@ import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { TemplateCard } from '../components/template/TemplateCard.js';
 import { Button } from '../components/ui/Button.js';
+import { ButtonRow } from '../components/ui/ButtonRow.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { PagedList } from '../components/ui/PagedList.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useCreateTemplate, useTemplates } from '../hooks/templates.js';
 
-export function TemplatesScreen() {
+export function TemplatesScreen({ navigation }) {
   const { t } = useTranslation();
   const [searchQuery, setSearchQuery] = useState('');
   const templates = useTemplates(searchQuery);
@@ -22,7 +23,15 @@ export function TemplatesScreen() {
       title={t('templates.title')}
       headerAccessory={<SyncChip />}
       footer={
-        <Button icon="add" label={t('templates.new')} onPress={() => createTemplate.mutate()} />
+        <ButtonRow>
+          <Button
+            variant="outline"
+            icon="download-outline"
+            label={t('import.action')}
+            onPress={() => navigation.navigate('TemplateImport')}
+          />
+          <Button icon="add" label={t('templates.new')} onPress={() => createTemplate.mutate()} />
+        </ButtonRow>
       }
     >
       <PagedList

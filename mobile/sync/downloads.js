@@ -4,8 +4,8 @@ import {
   SIGNED_CONTENT_FORMAT_VERSION,
 } from '@rondalog/domain/signedContent.js';
 import { contentResponseSchema } from '@rondalog/domain/sync/messages.js';
-import { z } from 'zod';
 
+import { bytesSchema } from '../api/sendRequest.js';
 import { getInspection } from '../database/inspections.js';
 import { getPhoto, setPhotoLocalUri } from '../database/photos.js';
 import { listPhotoIdsToPrefetch, prunePrefetchCandidates } from '../database/prefetchCandidates.js';
@@ -21,10 +21,6 @@ import { deleteUnusedFiles, getPhotoPath, markFileUsed } from '../operations/med
 
 const PREFETCHED_CONTENT_COUNT = 50;
 const UNAVAILABLE_FILE_CODES = ['not_found', 'photo_not_uploaded', 'unexpected_response'];
-
-const bytesSchema = z
-  .custom((body) => body?.byteLength > 0)
-  .transform((body) => new Uint8Array(body));
 
 async function downloadSignedContent({ api, database }, inspectionId) {
   const url = `/inspections/${inspectionId}/content`;

@@ -55,6 +55,7 @@ export default {
   location_referenced: 'Inspections or findings use this, so it cannot be deleted.',
   supervisor_required: 'Only a supervisor can do this.',
   template_item_limit: 'A template can have {{limit, number}} items. Delete one to add another.',
+  export_offline: 'You are offline. Connect to a network to export a template.',
   location_deleted: 'This site or zone was deleted on another phone.',
   inspection_locked: 'This inspection is completed or deleted, so it cannot be changed.',
   review_outdated: 'The inspection changed while you were signing. Check it and sign again.',

@@ -6,6 +6,7 @@ import findings from './findings.js';
 import followUp from './followUp.js';
 import history from './history.js';
 import home from './home.js';
+import checklistImport from './import.js';
 import inspections from './inspections.js';
 import locations from './locations.js';
 import mail from './mail.js';
@@ -33,6 +34,7 @@ export default {
   followUp,
   history,
   home,
+  import: checklistImport,
   inspections,
   locations,
   mail,

@@ -1,8 +1,7 @@
 export default {
   title: 'Plantillas',
   search: 'Buscar plantillas',
-  empty:
-    'Aún no hay plantillas. Toque «Nueva plantilla» para crear su primera lista de verificación.',
+  empty: 'Aún no hay plantillas. Importe una lista desde una hoja de cálculo o escriba una nueva.',
   version: 'versión {{version}}',
   inactive: 'Inactiva',
   unsaved: 'Sin guardar',
@@ -14,6 +13,7 @@ export default {
   edit: 'Editar plantilla',
   editAction: 'Editar',
   duplicate: 'Duplicar',
+  export: 'Exportar',
   reactivate: 'Reactivar',
   deactivate: 'Desactivar',
   deactivateTitle: '¿Desactivar la plantilla?',
@@ -76,6 +76,8 @@ export default {
     count_one: '{{count}} ítem',
     count_many: '{{count, number}} de ítems',
     count_other: '{{count, number}} ítems',
+    find: 'Buscar un ítem',
+    search: 'Palabras o número de ítem',
     new: 'Nuevo ítem',
     noText: 'Aún sin texto',
     text: 'Qué verificar',

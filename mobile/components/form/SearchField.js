@@ -14,7 +14,7 @@ import { IconButton } from '../ui/IconButton.js';
 
 export const MAX_ENTRIES_WITHOUT_SEARCH = 8;
 
-export function SearchField({ label, value, onChangeText }) {
+export function SearchField({ label, value, onChangeText, autoFocus }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   return (
@@ -27,6 +27,7 @@ export function SearchField({ label, value, onChangeText }) {
         placeholderTextColor={colors.placeholderText}
         value={value}
         onChangeText={onChangeText}
+        autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"

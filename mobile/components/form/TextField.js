@@ -22,12 +22,14 @@ export function TextField({
   maxLength,
   multiline = false,
   isCompact = false,
+  style,
   ...inputProps
 }) {
   const { t } = useTranslation();
   const characterCount = countCharacters(normalizeText(value));
   const message = errorKey ? t(errorKey, { minLength, maxLength }) : errorMessage;
-  const hasCounter = (multiline && !isCompact) || characterCount > maxLength;
+  const hasCounter =
+    (multiline && !isCompact && maxLength !== undefined) || characterCount > maxLength;
 
   return (
     <Field
@@ -48,6 +50,7 @@ export function TextField({
           multiline && styles.multiline,
           isCompact && styles.compact,
           message && styles.invalid,
+          style,
         ]}
         {...inputProps}
       />

@@ -8,8 +8,8 @@ import { layout } from '../../styles/layout.js';
 import { AppText } from '../ui/AppText.js';
 import { NumberBadge } from '../ui/NumberBadge.js';
 
-/** The lines of a card that shows a draft's `item`, which has its `number`. */
-export function ItemSummary({ item }) {
+/** The lines of a card that shows a draft's `item`, which has its `number`. `detail` says where it is. */
+export function ItemSummary({ item, detail }) {
   const { t } = useTranslation();
   const problemCode = getItemProblemCode(item);
   return (
@@ -27,6 +27,7 @@ export function ItemSummary({ item }) {
       )}
       <AppText variant="label" tone="neutral">
         {joinParts(
+          detail,
           item.required ? t('checklist.required') : t('checklist.optional'),
           item.photoRequired && t('checklist.photoRequired'),
         )}

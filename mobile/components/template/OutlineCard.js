@@ -9,11 +9,13 @@ import { IconButton } from '../ui/IconButton.js';
 import { Touchable } from '../ui/Touchable.js';
 
 /**
- * The card of a section or an item, which a tap opens. While it `isExpanded`, it is tinted, so that
- * the eye can follow it as it moves, and shows `ActionsComponent` with the props from OutlineList.
+ * The card of a section or an item. A tap calls `onOpen` or, without one, expands the card. While it
+ * `isExpanded`, it is tinted, so that the eye can follow it as it moves, and shows
+ * `ActionsComponent` with the remaining props, which include the `record`.
  */
 export function OutlineCard({
   label,
+  tone,
   ActionsComponent,
   isExpanded,
   onExpand,
@@ -22,10 +24,11 @@ export function OutlineCard({
   ...actionsProps
 }) {
   const { t } = useTranslation();
+  const toggleActions = () => onExpand(isExpanded ? null : actionsProps.record.id);
   return (
-    <Card role="group" aria-label={label} tone={isExpanded ? 'primary' : undefined}>
+    <Card role="group" aria-label={label} tone={isExpanded ? 'primary' : tone}>
       <View style={styles.header}>
-        <Touchable onPress={onOpen} style={[layout.row, styles.summary]}>
+        <Touchable onPress={onOpen ?? toggleActions} style={[layout.row, styles.summary]}>
           <View style={layout.textColumn}>{children}</View>
         </Touchable>
         <IconButton
@@ -33,7 +36,7 @@ export function OutlineCard({
           tone="neutral"
           label={t('templates.actionsFor', { name: label })}
           aria-expanded={isExpanded}
-          onPress={() => onExpand(isExpanded ? null : actionsProps.record.id)}
+          onPress={toggleActions}
         />
       </View>
       {isExpanded && <ActionsComponent {...actionsProps} />}

@@ -5,7 +5,7 @@ import { layout } from '../../styles/layout.js';
 import { FormScrollView } from '../form/FormScrollView.js';
 
 // The height that stays rendered, in viewports.
-const RENDER_WINDOW_SIZE = 7;
+export const RENDER_WINDOW_SIZE = 7;
 
 /**
  * Lists a draft's sections or items below a `header` with form fields. Each of `records` is drawn by

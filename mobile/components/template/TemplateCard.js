@@ -6,6 +6,7 @@ import {
   useDiscardTemplateDraft,
   useDuplicateTemplate,
   useEditTemplate,
+  useExportTemplate,
   useToggleTemplateActive,
 } from '../../hooks/templates.js';
 import { layout } from '../../styles/layout.js';
@@ -34,6 +35,7 @@ function TemplateChips({ template }) {
 function SavedTemplateActions({ template }) {
   const { t } = useTranslation();
   const duplicateTemplate = useDuplicateTemplate();
+  const exportTemplate = useExportTemplate();
   const toggleActive = useToggleTemplateActive();
   const copyName = t('templates.copyName', { name: template.name });
   return (
@@ -42,6 +44,12 @@ function SavedTemplateActions({ template }) {
         icon="copy-outline"
         label={t('templates.duplicate')}
         onPress={() => duplicateTemplate.mutate({ templateId: template.id, name: copyName })}
+      />
+      <CardAction
+        icon="share-outline"
+        label={t('templates.export')}
+        isBusy={exportTemplate.isPending}
+        onPress={() => exportTemplate.mutate({ templateId: template.id })}
       />
       <CardAction
         icon={template.active ? 'eye-off-outline' : 'eye-outline'}

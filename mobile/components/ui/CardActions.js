@@ -1,20 +1,29 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { layout } from '../../styles/layout.js';
-import { colors, sizes, spacing } from '../../styles/theme.js';
+import { colors, sizes, spacing, tones } from '../../styles/theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Touchable } from './Touchable.js';
 
-export function CardAction({ icon, label, tone = 'primary', disabled = false, ...touchableProps }) {
+/** A busy action shows a spinner and ignores presses. */
+export function CardAction({
+  icon,
+  label,
+  tone = 'primary',
+  disabled = false,
+  isBusy = false,
+  ...touchableProps
+}) {
   return (
     <Touchable
       aria-label={label}
-      disabled={disabled}
+      aria-busy={isBusy}
+      disabled={disabled || isBusy}
       style={[styles.action, disabled && layout.disabled]}
       {...touchableProps}
     >
-      <Icon name={icon} tone={tone} />
+      {isBusy ? <ActivityIndicator color={tones[tone].text} /> : <Icon name={icon} tone={tone} />}
       <AppText variant="secondary">{label}</AppText>
     </Touchable>
   );

@@ -71,6 +71,17 @@ describe('with 5 items in 2 sections', () => {
     });
   });
 
+  test('a search finds an item of any section, and shows its edit', async () => {
+    await pressButton('Find an item');
+    await enterText('Words or item number', '5');
+    await pressButton(/Section B/);
+
+    await enterText(TEXT_LABEL, 'Gauge reads zero');
+    await pressButton('Done');
+
+    expect(listTexts(/^(Item \d|Gauge)/)).toEqual(['Gauge reads zero']);
+  });
+
   test('a section moves up with its items', async () => {
     await pressCardAction('Section 2', 'Move up');
     await pressButton('Save');

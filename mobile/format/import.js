@@ -1,0 +1,29 @@
+import {
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_FILE_BYTES,
+  MAX_IMPORT_ROWS,
+} from '@rondalog/domain/import/limits.js';
+import { getColumnLetters } from '@rondalog/domain/importPreview.js';
+import { MAX_ITEM_TEXT_LENGTH, MAX_ITEMS_PER_TEMPLATE } from '@rondalog/domain/limits.js';
+
+import { joinParts } from './text.js';
+
+/** The values that the `import` translations can name. */
+export const IMPORT_LIMITS = {
+  maxMegabytes: MAX_IMPORT_FILE_BYTES / 1_000_000,
+  maxRowCount: MAX_IMPORT_ROWS,
+  maxColumnCount: MAX_IMPORT_COLUMNS,
+  maxItemCount: MAX_ITEMS_PER_TEMPLATE,
+  maxTextLength: MAX_ITEM_TEXT_LENGTH,
+};
+
+/** Returns the cause and the remedy if `error` refuses the file or text itself, and otherwise ''. */
+export function formatImportRefusal(t, error) {
+  return t(`import.refusals.${error.code}`, { ...IMPORT_LIMITS, defaultValue: '' });
+}
+
+/** Returns "B · Question" for one of parseChecklist's `availableColumns`. */
+export function formatColumn(t, { index, heading }) {
+  const letters = getColumnLetters(index);
+  return heading ? joinParts(letters, heading) : t('import.columns.unnamed', { letters });
+}
