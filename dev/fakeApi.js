@@ -12,6 +12,7 @@ function createEmptyDatabase() {
     passkeys: [],
     sessionIdsByChallenge: {},
     lastSyncTimesByUserId: {},
+    preferencesByUserId: {},
   };
 }
 

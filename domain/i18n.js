@@ -9,6 +9,11 @@ const resources = { en: { translation: en }, es: { translation: es } };
 
 export const LANGUAGES = Object.keys(resources);
 
+/** Returns the first supported one of the ISO 639 `languageCodes`, or DEFAULT_LANGUAGE. */
+export function resolveLanguage(languageCodes) {
+  return languageCodes.find((code) => LANGUAGES.includes(code)) ?? DEFAULT_LANGUAGE;
+}
+
 /** Returns an initialized i18next instance. Its output is plain text, with no HTML escaping. */
 export function createI18n(language) {
   const i18n = createInstance();

@@ -1,5 +1,7 @@
 import { createRequire } from 'node:module';
 
+import { createI18n, DEFAULT_LANGUAGE, LANGUAGES } from '@rondalog/domain/i18n.js';
+
 const { version } = createRequire(import.meta.url)('./package.json');
 
 const BRAND_COLOR = '#1976D2';
@@ -15,6 +17,10 @@ const UNUSED_ANDROID_PERMISSIONS = [
   'android.permission.USE_FINGERPRINT',
 ];
 
+function getPermissionTexts(language) {
+  return { ...createI18n(language).getResource(language, 'translation', 'permissions') };
+}
+
 /** Returns the Expo config. `assetsDirectory` is mobile/assets, relative to the Expo project. */
 export function buildAppConfig(assetsDirectory) {
   return {
@@ -26,12 +32,12 @@ export function buildAppConfig(assetsDirectory) {
     userInterfaceStyle: 'light',
     primaryColor: BRAND_COLOR,
     icon: `${assetsDirectory}/icon.png`,
+    locales: Object.fromEntries(
+      LANGUAGES.map((language) => [language, { ios: getPermissionTexts(language) }]),
+    ),
     ios: {
       bundleIdentifier: BUNDLE_ID,
-      infoPlist: {
-        NSLocalNetworkUsageDescription:
-          'Rondalog connects to your team’s server when it is on the plant network.',
-      },
+      infoPlist: getPermissionTexts(DEFAULT_LANGUAGE),
     },
     android: {
       package: BUNDLE_ID,
@@ -43,17 +49,9 @@ export function buildAppConfig(assetsDirectory) {
       blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins: [
-      [
-        'expo-image-picker',
-        {
-          cameraPermission: 'Rondalog uses the camera to photograph checklist items and findings.',
-          photosPermission:
-            'Rondalog attaches the photos you choose to checklist items and findings.',
-          microphonePermission: false,
-        },
-      ],
+      ['expo-image-picker', { microphonePermission: false }],
       // The app has no right-to-left translation, so its layout is never mirrored.
-      ['expo-localization', { supportsRTL: false }],
+      ['expo-localization', { supportsRTL: false, supportedLocales: LANGUAGES }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',

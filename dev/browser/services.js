@@ -5,6 +5,7 @@ import { DatePicker } from './DatePicker.js';
 import { documentPicker } from './documentPicker.js';
 import { openFileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
+import { languageStorage } from './languageStorage.js';
 import { createNetworkStatus } from './networkStatus.js';
 import { createPasskeys } from './passkeys.js';
 import { photoPicker } from './photoPicker.js';
@@ -35,6 +36,7 @@ export async function createBrowserServices() {
     apiUrl: `${previewServerUrl}/api`,
     uploader,
     tokenStorage,
+    languageStorage,
     fileStorage,
     photoPicker,
     documentPicker,

@@ -12,6 +12,7 @@ import {
   removePasskey,
   signInWithPasskey,
 } from './passkeys.js';
+import { getPreferences, updatePreferences } from './preferences.js';
 import { getSignedContent, pullChanges, pushChanges } from './sync.js';
 import { exportTemplate, importChecklist } from './templates.js';
 import { createUser, getLastSync, updateUser } from './users.js';
@@ -40,6 +41,8 @@ const TEAM_ROUTES = {
   'POST /users': createUser,
   'PATCH /users/:id': updateUser,
   'GET /users/:id/last-sync': getLastSync,
+  'GET /me/preferences': getPreferences,
+  'PATCH /me/preferences': updatePreferences,
   'POST /auth/passkey/registration/options': createRegistrationOptions,
   'POST /auth/passkey/registration/verify': addPasskey,
   'GET /passkeys': listPasskeys,

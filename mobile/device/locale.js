@@ -1,8 +1,13 @@
 import { getLocales } from 'expo-localization';
 
 export const locale = {
+  getLanguageCodes() {
+    return getLocales().map(({ languageCode }) => languageCode);
+  },
+
   getRegionCode() {
     // regionCode is the phone's Region setting; languageRegionCode is the language's variant.
-    return getLocales()[0].regionCode ?? null;
+    // Android lists a per-app language first, and that one may have no region.
+    return getLocales().find(({ regionCode }) => regionCode)?.regionCode ?? null;
   },
 };

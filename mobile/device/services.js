@@ -9,6 +9,7 @@ import { DatePicker } from './DatePicker.js';
 import { documentPicker } from './documentPicker.js';
 import { fileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
+import { languageStorage } from './languageStorage.js';
 import { locale } from './locale.js';
 import { logger } from './logger.js';
 import { createNetworkStatus } from './networkStatus.js';
@@ -31,6 +32,7 @@ export function createDeviceServices() {
     uploader,
     openDatabase,
     tokenStorage,
+    languageStorage,
     fileStorage,
     photoPicker,
     documentPicker,

@@ -5,6 +5,7 @@ jest.mock('expo-constants', () => ({
   expoConfig: { version: '2.3.4', extra: { apiUrl: 'https://rondalog.example.com' } },
 }));
 jest.mock('expo-sqlite', () => ({}));
+jest.mock('expo-sqlite/kv-store', () => ({}));
 jest.mock('react-native-view-shot', () => ({}));
 jest.mock('react-native-webview', () => ({}));
 
@@ -30,6 +31,7 @@ test.each([
   'networkStatus.subscribe',
   'clock.getTimestamp',
   'locale.getRegionCode',
+  'languageStorage.readSetting',
   'createId',
   'haptics.signalSelection',
   'splashScreen.hide',

@@ -1,11 +1,28 @@
 import { addDays, getLocalDate, getLocalTime } from '@rondalog/domain/time.js';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 
+const DATE_LOCALES = { en: enUS, es };
+
+function getDateOptions(t) {
+  return { locale: DATE_LOCALES[t('language.code')] };
+}
+
+function formatPattern(t, date, pattern) {
+  return format(parseISO(date), pattern, getDateOptions(t));
+}
+
+/** Spanish writes the names of months and weekdays in lower case, except at the start of a label. */
+function capitalizeLabel(text) {
+  return text[0].toUpperCase() + text.slice(1);
+}
+
 /** Returns "4 Jan 2027" for the `date` 2027-01-04. */
-export function formatFullDate(date) {
-  return format(parseISO(date), 'd MMM yyyy');
+export function formatFullDate(t, date) {
+  return formatPattern(t, date, 'd MMM yyyy');
 }
 
 /** Returns "today", "yesterday", "4 Jan" or "4 Jan 2026". `date` and `today` are YYYY-MM-DD. */
@@ -17,7 +34,7 @@ export function formatDate(t, date, today) {
     return t('common.yesterday');
   }
   const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return isThisYear ? format(parseISO(date), 'd MMM') : formatFullDate(date);
+  return isThisYear ? formatPattern(t, date, 'd MMM') : formatFullDate(t, date);
 }
 
 /** Returns the formatDate text of `localTimestamp`, followed by its time. */
@@ -25,12 +42,17 @@ export function formatDateAndTime(t, localTimestamp, today) {
   return `${formatDate(t, getLocalDate(localTimestamp), today)} ${getLocalTime(localTimestamp)}`;
 }
 
+/** Returns "Thu 7 Jan 2027" for `localTimestamp`. */
+export function formatDayHeading(t, localTimestamp) {
+  return capitalizeLabel(formatPattern(t, getLocalDate(localTimestamp), 'EEE d MMM yyyy'));
+}
+
 /** Returns "January 2027" for the `month` 2027-01. */
-export function formatMonth(month) {
-  return format(parseISO(month), 'LLLL yyyy');
+export function formatMonth(t, month) {
+  return capitalizeLabel(formatPattern(t, month, t('language.monthPattern')));
 }
 
 /** Returns "12 minutes" or "1 year" for `durationMs`, which may be negative. */
-export function formatDuration(durationMs) {
-  return formatDistanceStrict(0, durationMs);
+export function formatDuration(t, durationMs) {
+  return formatDistanceStrict(0, durationMs, getDateOptions(t));
 }

@@ -1,6 +1,12 @@
 import { createI18n } from '@rondalog/domain/i18n.js';
 
-import { formatDate, formatDateAndTime, formatMonth } from './dates.js';
+import {
+  formatDate,
+  formatDateAndTime,
+  formatDayHeading,
+  formatDuration,
+  formatMonth,
+} from './dates.js';
 
 const { t } = createI18n('en');
 
@@ -23,5 +29,29 @@ test.each([
 });
 
 test('formatMonth names the month and the year', () => {
-  expect(formatMonth('2027-01')).toBe('January 2027');
+  expect(formatMonth(t, '2027-01')).toBe('January 2027');
+});
+
+describe('in Spanish', () => {
+  const spanish = createI18n('es');
+
+  test.each([
+    ['2027-01-06', 'ayer'],
+    ['2027-01-04', '4 ene'],
+    ['2026-08-07', '7 ago 2026'],
+  ])('formatDate shows %s as "%s"', (date, expected) => {
+    expect(formatDate(spanish.t, date, '2027-01-07')).toBe(expected);
+  });
+
+  test('formatMonth names the month and the year', () => {
+    expect(formatMonth(spanish.t, '2027-01')).toBe('Enero de 2027');
+  });
+
+  test('formatDayHeading names the weekday', () => {
+    expect(formatDayHeading(spanish.t, '2027-01-07T09:00:00.000-05:00')).toBe('Jue 7 ene 2027');
+  });
+
+  test('formatDuration names the unit', () => {
+    expect(formatDuration(spanish.t, -12 * 60_000)).toBe('12 minutos');
+  });
 });

@@ -1,26 +1,20 @@
 // The user's words for an `entry` of buildHistoryEntries.
 import { dateField } from '@rondalog/domain/sync/fields.js';
 import { getItemNumber } from '@rondalog/domain/templates.js';
-import { getLocalDate, getLocalTime, getUtcOffset } from '@rondalog/domain/time.js';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { getLocalTime, getUtcOffset } from '@rondalog/domain/time.js';
 
+import { formatFullDate } from './dates.js';
 import { FIELD_LABEL_KEYS, formatFieldValue } from './fields.js';
 import { joinParts } from './text.js';
 
 const LABEL_KEYS = { ...FIELD_LABEL_KEYS, reason: 'history.reason' };
-
-/** Returns "Thu 7 Jan 2027" for `localTimestamp`. */
-export function formatDayHeading(localTimestamp) {
-  return format(parseISO(getLocalDate(localTimestamp)), 'EEE d MMM yyyy');
-}
 
 function formatValue(t, field, value) {
   if (field.fieldName !== 'dueDate' || !value) {
     return formatFieldValue(t, field, value);
   }
   // "Today" would be ambiguous in an old entry. The server does not validate an event's values.
-  return dateField.safeParse(value).success ? format(parseISO(value), 'd MMM yyyy') : value;
+  return dateField.safeParse(value).success ? formatFullDate(t, value) : value;
 }
 
 function formatChange(t, entityType, { fieldName, oldValue, newValue }) {

@@ -6,6 +6,7 @@ import { useFeedback } from '../context/FeedbackContext.js';
 import { useAuthentication, useSession } from '../context/SessionContext.js';
 import { AppError } from '../errors.js';
 import { retryUploads } from '../sync/uploads.js';
+import { useLanguageSync } from './languageSync.js';
 import { useIsConnected } from './network.js';
 import {
   getSyncOverviewOptions,
@@ -128,4 +129,5 @@ export function useAutomaticSync(onOpenSync) {
   useSyncOnConnection();
   useSyncAfterEdits();
   useSessionExpiry();
+  useLanguageSync();
 }

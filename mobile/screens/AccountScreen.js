@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { LanguageSection } from '../components/account/LanguageSection.js';
 import { PasskeySection } from '../components/account/PasskeySection.js';
 import { ProfileHeader } from '../components/account/ProfileHeader.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
@@ -23,6 +24,7 @@ function AccountDetails({ user, team }) {
         <ProfileHeader user={user} team={team} />
         <LabeledValue label={t('account.email')} value={user.email} />
       </Card>
+      <LanguageSection />
       <PasskeySection />
       <SectionHeading title={t('account.thisPhone')} />
       <Card>

@@ -8,6 +8,7 @@ import { HealthModule } from './health/health.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
 import { MediaModule } from './media/media.module.js';
 import { PasskeysModule } from './passkeys/passkeys.module.js';
+import { PreferencesModule } from './preferences/preferences.module.js';
 import { PurgeModule } from './purge/purge.module.js';
 import { RateLimitModule } from './rateLimit/rateLimit.module.js';
 import { SyncModule } from './sync/sync.module.js';
@@ -26,6 +27,7 @@ import { UsersModule } from './users/users.module.js';
     AuditModule,
     TemplatesModule,
     UsersModule,
+    PreferencesModule,
     PasskeysModule,
     HealthModule,
     PurgeModule,

@@ -11,6 +11,7 @@ import { describeFiles } from './files.js';
 import { describeHistory } from './history.js';
 import { describePasskeys } from './passkeys.js';
 import { describePhotos } from './photos.js';
+import { describePreferences } from './preferences.js';
 import { describePull } from './pull.js';
 import { describePush } from './push.js';
 import { describeSchedules } from './schedules.js';
@@ -72,5 +73,6 @@ describe.each([
   describeHistory(api);
   describeTemplates(api);
   describeUsers(api);
+  describePreferences(api);
   describePasskeys(api);
 });

@@ -28,6 +28,16 @@ function createFakeTokenStorage() {
   };
 }
 
+function createFakeLanguageStorage() {
+  let storedSetting = null;
+  return {
+    readSetting: () => storedSetting,
+    writeSetting(setting) {
+      storedSetting = setting;
+    },
+  };
+}
+
 function createFakeSharing() {
   const sharedFiles = [];
   const openedUris = [];
@@ -71,6 +81,7 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
     uploader: createFakeUploader(),
     openDatabase,
     tokenStorage: createFakeTokenStorage(),
+    languageStorage: createFakeLanguageStorage(),
     fileStorage: createFakeFileStorage(disk),
     photoPicker: createFakePhotoPicker(disk),
     documentPicker: createFakeDocumentPicker(disk),
@@ -81,7 +92,7 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
     passkeys: createFakePasskeys(),
     networkStatus,
     clock: createFakeClock(),
-    locale: { getRegionCode: () => 'ES' },
+    locale: { getLanguageCodes: () => ['en'], getRegionCode: () => 'ES' },
     createId: () => randomUUID(),
     haptics: { signalSelection: async () => {} },
     splashScreen: { hide: () => {} },

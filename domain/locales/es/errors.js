@@ -69,6 +69,7 @@ export default {
   inspection_locked: 'Esta inspección no se puede modificar porque se finalizó o se eliminó.',
   review_outdated: 'La inspección cambió mientras usted firmaba. Revísela y firme de nuevo.',
   signature_missing: 'Firme en el recuadro para finalizar.',
+  representative_pending: 'Pida la firma del representante o quítelo más arriba.',
   finding_limit:
     'Una inspección admite hasta {{limit}} hallazgos. Registre este en una inspección nueva.',
   finding_locked: 'Este hallazgo no se puede modificar porque se cerró o se eliminó.',

@@ -8,10 +8,12 @@ import history from './history.js';
 import home from './home.js';
 import checklistImport from './import.js';
 import inspections from './inspections.js';
+import language from './language.js';
 import locations from './locations.js';
 import mail from './mail.js';
 import passkeys from './passkeys.js';
 import pdf from './pdf.js';
+import permissions from './permissions.js';
 import photos from './photos.js';
 import plans from './plans.js';
 import report from './report.js';
@@ -36,10 +38,12 @@ export default {
   home,
   import: checklistImport,
   inspections,
+  language,
   locations,
   mail,
   passkeys,
   pdf,
+  permissions,
   photos,
   plans,
   report,

@@ -20,7 +20,7 @@ export function DateField({ label, placeholder, value, errorMessage, onChange })
   const { showError } = useFeedback();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
-  const text = value ? formatFullDate(value) : placeholder;
+  const text = value ? formatFullDate(t, value) : placeholder;
 
   function openPicker() {
     Keyboard.dismiss();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext.js';
-import { formatDayHeading } from '../../format/history.js';
+import { formatDayHeading } from '../../format/dates.js';
 import { usePullToRefresh } from '../../hooks/sync.js';
 import { spacing } from '../../styles/theme.js';
 import { EmptyState } from '../ui/EmptyState.js';
@@ -14,9 +14,10 @@ import { HistoryCard } from './HistoryCard.js';
 import { HistoryNotice } from './HistoryNotice.js';
 
 const HistoryRow = memo(function HistoryRow({ isFirstOfDay, ...cardProps }) {
+  const { t } = useTranslation();
   return (
     <View style={[styles.row, isFirstOfDay && styles.firstRowOfDay]}>
-      {isFirstOfDay && <SectionHeading title={formatDayHeading(cardProps.entry.at)} />}
+      {isFirstOfDay && <SectionHeading title={formatDayHeading(t, cardProps.entry.at)} />}
       <HistoryCard {...cardProps} />
     </View>
   );

@@ -29,7 +29,7 @@ function PeriodFilter({ today, value, onChange }) {
     ...RECENT_PERIODS.map((period) => ({ value: period, label: t(`inspections.${period}`) })),
     ...listMonths(today, oldestTime ? getLocalDate(oldestTime) : today).map((month) => ({
       value: month,
-      label: formatMonth(month),
+      label: formatMonth(t, month),
     })),
   ];
   return (

@@ -21,7 +21,7 @@ export function PlanRecord({ details: { plan, closurePhotos } }) {
         <PlanValue fieldName="rootCause" value={plan.rootCause} />
         <PlanValue fieldName="correctiveAction" value={plan.correctiveAction} />
         <PlanValue fieldName="responsible" value={plan.responsible} />
-        <PlanValue fieldName="dueDate" value={plan.dueDate && formatFullDate(plan.dueDate)} />
+        <PlanValue fieldName="dueDate" value={plan.dueDate && formatFullDate(t, plan.dueDate)} />
       </Card>
       <Card>
         <SectionHeading title={t('plans.closure')} />

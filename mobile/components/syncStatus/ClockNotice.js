@@ -18,5 +18,5 @@ export function ClockNotice() {
     return null;
   }
   const messageKey = offsetMs > 0 ? 'sync.clockBehind' : 'sync.clockAhead';
-  return <Notice icon="time" message={t(messageKey, { duration: formatDuration(offsetMs) })} />;
+  return <Notice icon="time" message={t(messageKey, { duration: formatDuration(t, offsetMs) })} />;
 }

@@ -7,6 +7,7 @@ import { EntityManager } from 'typeorm';
 
 import { JobsService } from '../jobs/jobs.service.js';
 import { MailService } from '../mail/mail.service.js';
+import { getUserLanguage } from '../preferences/preferences.js';
 import { User } from '../team/team.entities.js';
 import { InvalidCodeException } from './auth.exceptions.js';
 import { SignInCode, SignInFailure } from './signInCode.entities.js';
@@ -103,7 +104,9 @@ export class SignInCodeService {
       return;
     }
     const code = this.#deriveCode(validCode);
-    await this.mailService.sendMail(buildSignInCodeMessage(user, code)).catch((error) => {
+    const language = await getUserLanguage(this.manager, user);
+    const message = buildSignInCodeMessage({ user, code, language });
+    await this.mailService.sendMail(message).catch((error) => {
       // A mail filter's refusal can quote the subject. The error goes to the log and, with any
       // `cause`, to the job's row.
       throw new Error(error.message.replaceAll(code, '[code]'));

@@ -3,9 +3,9 @@ import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@rondalog/domain/limits.js';
 
 import { buildTextMessage } from '../mail/textMessage.js';
 
-/** Returns the plain-text mail that gives `code` to `user`, in the language of `user.team`. */
-export function buildSignInCodeMessage(user, code) {
-  const { t } = createI18n(user.team.language);
+/** Returns the plain-text mail that gives `code` to `user` (loaded with its `team`). */
+export function buildSignInCodeMessage({ user, code, language }) {
+  const { t } = createI18n(language);
   return buildTextMessage(t, user, {
     subject: t('mail.signInCode.subject', { code }),
     paragraphs: [

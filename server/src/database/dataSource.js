@@ -8,6 +8,7 @@ import { Answer, Inspection, SignedRecord } from '../inspections/inspection.enti
 import { Site, Zone } from '../locations/location.entities.js';
 import { InspectionFile, Photo } from '../media/media.entities.js';
 import { Passkey, PasskeyChallenge } from '../passkeys/passkey.entities.js';
+import { UserPreferences } from '../preferences/preferences.entities.js';
 import { PurgeCandidate } from '../purge/purge.entities.js';
 import { Schedule } from '../schedules/schedule.entities.js';
 import { Checkpoint } from '../sync/checkpoint.entities.js';
@@ -20,6 +21,7 @@ import { CreateSyncedRecords1799373007001 } from './migrations/1799373007001-Cre
 import { AddPurgeAndCodeNonce1799374393070 } from './migrations/1799374393070-AddPurgeAndCodeNonce.js';
 import { AddPasskeysAndLastSyncs1799375255352 } from './migrations/1799375255352-AddPasskeysAndLastSyncs.js';
 import { AddSchedules1799381544331 } from './migrations/1799381544331-AddSchedules.js';
+import { AddUserPreferences1799381905419 } from './migrations/1799381905419-AddUserPreferences.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -52,6 +54,7 @@ export function getDataSourceOptions(databaseUrl) {
       Passkey,
       PasskeyChallenge,
       LastSync,
+      UserPreferences,
       PurgeCandidate,
     ],
     migrations: [
@@ -60,6 +63,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddPurgeAndCodeNonce1799374393070,
       AddPasskeysAndLastSyncs1799375255352,
       AddSchedules1799381544331,
+      AddUserPreferences1799381905419,
     ],
   };
 }

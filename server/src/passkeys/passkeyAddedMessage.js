@@ -2,9 +2,9 @@ import { createI18n } from '@rondalog/domain/i18n.js';
 
 import { buildTextMessage } from '../mail/textMessage.js';
 
-/** Returns the mail that tells `user` about a new `passkey`, in the language of `team`. */
-export function buildPasskeyAddedMessage({ user, team, passkey }) {
-  const { t } = createI18n(team.language);
+/** Returns the mail that tells `user` about a new `passkey`. */
+export function buildPasskeyAddedMessage({ user, team, passkey, language }) {
+  const { t } = createI18n(language);
   return buildTextMessage(t, user, {
     subject: t('mail.passkeyAdded.subject'),
     paragraphs: [

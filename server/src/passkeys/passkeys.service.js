@@ -10,6 +10,7 @@ import { InvalidTokenException } from '../auth/auth.exceptions.js';
 import { lockUser } from '../auth/revocation.js';
 import { Session } from '../auth/session.entities.js';
 import { MailService } from '../mail/mail.service.js';
+import { getUserLanguage } from '../preferences/preferences.js';
 import { Team, User } from '../team/team.entities.js';
 import { consumeChallenge, storeChallenge } from './challenges.js';
 import { CREDENTIAL_ID_CONSTRAINT, Passkey } from './passkey.entities.js';
@@ -98,7 +99,8 @@ export class PasskeysService {
       const passkey = await insertPasskey(transaction, user, { ...keyFields, name });
       await recordUserEvent(transaction, { actor: user, action: 'add_passkey', user });
       const team = await transaction.findOneBy(Team, { id: user.teamId });
-      const message = buildPasskeyAddedMessage({ user, team, passkey });
+      const language = await getUserLanguage(transaction, user);
+      const message = buildPasskeyAddedMessage({ user, team, passkey, language });
       await this.mailService.enqueueMail(transaction, message);
       return toPasskeyRecord(passkey);
     });

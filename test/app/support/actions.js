@@ -131,7 +131,7 @@ export async function removePhoto(label) {
 }
 
 export function resizeSignaturePad(width) {
-  const pad = screen.getByLabelText('Signature pad');
+  const pad = screen.getByLabelText(/^(Signature pad|Recuadro de firma)$/);
   return runUntilIdle(() => fireEvent(pad, 'layout', { nativeEvent: { layout: { width } } }));
 }
 

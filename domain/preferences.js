@@ -1,0 +1,13 @@
+// The bodies of the /me/preferences routes.
+import { z } from 'zod';
+
+import { LANGUAGES } from './i18n.js';
+
+export const preferencesSchema = z.object({
+  // The language of the user's mail. Null means the team's language.
+  language: z.enum(LANGUAGES).nullable(),
+});
+
+export const preferenceChangesSchema = preferencesSchema.partial();
+
+export const DEFAULT_PREFERENCES = { language: null };

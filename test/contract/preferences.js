@@ -1,0 +1,58 @@
+import { describe, expect, test } from 'vitest';
+
+import { readBody } from '../../dev/apiClient.js';
+import { addMember, buildErrorResponse } from './support.js';
+
+const PATH = '/me/preferences';
+
+export function describePreferences(api) {
+  async function addSpanishMember() {
+    const member = await addMember(api);
+    await readBody(member.patch(PATH, { language: 'es' }));
+    return member;
+  }
+
+  describe(PATH, () => {
+    test('has no language at first', async () => {
+      expect(await readBody(api.inspector.get(PATH))).toMatchObject({ language: null });
+    });
+
+    test('stores the language', async () => {
+      const member = await addSpanishMember();
+
+      expect(await readBody(member.get(PATH))).toMatchObject({ language: 'es' });
+    });
+
+    test.each(['en', null])('replaces the language with %s', async (language) => {
+      const member = await addSpanishMember();
+
+      expect(await readBody(member.patch(PATH, { language }))).toMatchObject({ language });
+    });
+
+    test('keeps a field that the request omits', async () => {
+      const member = await addSpanishMember();
+
+      expect(await readBody(member.patch(PATH, {}))).toMatchObject({ language: 'es' });
+    });
+
+    test("changes only the caller's preferences", async () => {
+      const member = await addMember(api);
+
+      await readBody(member.patch(PATH, { language: 'es', userId: api.inspector.user.id }));
+
+      expect(await readBody(api.inspector.get(PATH))).toMatchObject({ language: null });
+    });
+
+    test('refuses an unsupported language', async () => {
+      const response = await api.inspector.patch(PATH, { language: 'fr' });
+
+      expect(response).toMatchObject(buildErrorResponse(400, 'invalid_request'));
+    });
+
+    test.each(['get', 'patch'])('refuses an anonymous %s', async (method) => {
+      const response = await api.anonymous[method](PATH);
+
+      expect(response).toMatchObject(buildErrorResponse(401, 'invalid_token'));
+    });
+  });
+}
