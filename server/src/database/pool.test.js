@@ -14,7 +14,6 @@ import { openDataSource } from './dataSource.js';
 const POOL_SIZE = 10;
 // Longer than the timeout for connecting.
 const BUSY_DURATION_MS = 17_000;
-const TEST_OPTIONS = { timeout: 55_000 };
 
 let server;
 
@@ -23,7 +22,7 @@ beforeAll(async () => {
   return server.close;
 });
 
-test('serves a request that has waited long for a free connection', TEST_OPTIONS, async () => {
+test('serves a request that has waited long for a free connection', async () => {
   const client = await server.createTeamClient();
   const holdConnection = () => server.manager.transaction(() => delay(BUSY_DURATION_MS));
 
@@ -35,7 +34,7 @@ test('serves a request that has waited long for a free connection', TEST_OPTIONS
   expect(response.status).toBe(200);
 });
 
-test('takes a database that accepts but never answers for an outage', TEST_OPTIONS, async () => {
+test('takes a database that accepts but never answers for an outage', async () => {
   const silentServer = createServer((socket) => socket.resume()).listen(0, LOOPBACK_HOST);
   await once(silentServer, 'listening');
   onTestFinished(() => silentServer.close());
