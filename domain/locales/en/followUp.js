@@ -23,7 +23,8 @@ export default {
   pdf: {
     title: 'Findings follow-up report',
     statusTime: 'Status as of {{time}}',
-    closedCaption: 'closed',
+    countCaption_one: 'finding',
+    countCaption_other: 'findings',
     scope: 'Covers',
     author: 'Prepared by',
     lastSync: 'Last synced',

@@ -57,7 +57,15 @@ describe('summary', () => {
   test('counts the findings by status, and those that are overdue', () => {
     const text = renderText({}, { dueDate: '2027-01-01' }, { status: 'closed' });
 
-    expect(text).toContain('2 Open 0 In progress 0 Done 1 Closed 1 Overdue');
+    expect(text).toContain('2 Open 1 Closed 1 Overdue');
+  });
+
+  test('leads with the number of findings that it covers', () => {
+    expect(renderText({}, {})).toContain('2027-01-20 00:30 2 findings Covers');
+  });
+
+  test('gives no closed count for a selection without closed findings', () => {
+    expect(renderText({}, {})).not.toMatch(/\d closed/i);
   });
 
   test('warns that data may be missing before the first sync has finished', () => {

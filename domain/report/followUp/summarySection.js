@@ -8,7 +8,6 @@ function countByStatus(findings, status) {
 }
 
 function renderHeader({ t, formatTime }, { teamName, createdAt, findings }) {
-  const fraction = { part: countByStatus(findings, 'closed'), total: findings.length };
   return html`<header class="columns">
     <div class="main-column">
       <p class="team-name"><bdi>${teamName}</bdi></p>
@@ -17,8 +16,8 @@ function renderHeader({ t, formatTime }, { teamName, createdAt, findings }) {
     </div>
     <div class="score">
       <p>
-        <b class="score-value">${t('common.fraction', fraction)}</b>
-        ${t('followUp.pdf.closedCaption')}
+        <b class="score-value">${findings.length}</b>
+        ${t('followUp.pdf.countCaption', { count: findings.length })}
       </p>
     </div>
   </header>`;
@@ -35,8 +34,10 @@ function listDocumentDetails({ t, formatTime }, content) {
   ];
 }
 
+/** Omits a status with no findings, because the filter may have excluded it. */
 function renderCounts({ t }, findings) {
-  const statusCounts = FINDING_STATUSES.map((status) =>
+  const statuses = FINDING_STATUSES.filter((status) => countByStatus(findings, status) > 0);
+  const statusCounts = statuses.map((status) =>
     renderCount(t(`terms.findingStatus.${status}`), countByStatus(findings, status), status),
   );
   const overdueCount = findings.filter((finding) => finding.overdueDayCount > 0).length;
