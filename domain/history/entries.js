@@ -1,5 +1,6 @@
 import { formatTimestamp } from '../time.js';
 import { getEntryType } from './entryTypes.js';
+import { markLostEdits } from './lostEdits.js';
 
 // In display order. Hashes, counters and user ids mean nothing to the user, and an entry's type
 // already tells a change of status.
@@ -42,7 +43,7 @@ function listChanges({ fieldChanges }, { zonesById }) {
 }
 
 function buildEntry(event, references) {
-  const { id, entityType, entityId, userId, at, isUnsent, fieldChanges } = event;
+  const { id, entityType, entityId, userId, at, isUnsent, lostFieldNames, fieldChanges } = event;
   const photo = references.photosById.get(entityId);
   return {
     id,
@@ -55,6 +56,8 @@ function buildEntry(event, references) {
     userName: references.usersById.get(userId)?.displayName ?? null,
     item: references.itemsByAnswerId.get(photo?.ownerId ?? entityId) ?? null,
     changes: listChanges(event, references),
+    lostFieldNames,
+    isLost: lostFieldNames.length > 0,
     errorCode: fieldChanges.errorCode?.newValue ?? null,
     signedContent: fieldChanges.signedContent?.newValue ?? null,
     photoOwnerType: photo?.ownerType ?? null,
@@ -74,7 +77,15 @@ function omitReplacedCompletions(events) {
 
 /** Photos that are picked together, and a finding refused with its plan, are one user action. */
 function isSameAction(first, second) {
-  const fieldNames = ['type', 'userId', 'item', 'photoOwnerType', 'errorCode', 'isUnsent'];
+  const fieldNames = [
+    'type',
+    'userId',
+    'item',
+    'photoOwnerType',
+    'errorCode',
+    'isUnsent',
+    'isLost',
+  ];
   return (
     (second.entityType === 'photos' || second.type === 'refusal') &&
     fieldNames.every((fieldName) => first[fieldName] === second[fieldName]) &&
@@ -89,7 +100,7 @@ function isSameAction(first, second) {
  */
 export function buildHistoryEntries(events, references) {
   const entries = [];
-  for (const event of omitReplacedCompletions(events)) {
+  for (const event of omitReplacedCompletions(markLostEdits(events))) {
     const entry = buildEntry(event, references);
     const previousEntry = entries.at(-1);
     if (previousEntry && isSameAction(previousEntry, entry)) {

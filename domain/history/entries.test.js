@@ -119,3 +119,20 @@ describe('buildHistoryEntries', () => {
 test.each([null, 'not JSON', '{"formatVersion":2}'])('parseSecondCompletion rejects %j', (text) => {
   expect(parseSecondCompletion(text).success).toBe(false);
 });
+
+describe('a conflict event', () => {
+  const edit = { values: { severity: ['low', 'high'], description: ['Leak', 'Oil leak'] } };
+  const conflict = { action: 'conflict', values: { severity: ['high', 'medium'] } };
+
+  test('marks the lost field of its edit, and is no entry itself', () => {
+    expect(buildEntries(edit, conflict)).toMatchObject([{ lostFieldNames: ['severity'] }]);
+  });
+
+  test("does not mark another user's edit to the same value", () => {
+    expect(buildEntries({ ...edit, userId: 'luis' }, conflict)).toMatchObject([{ isLost: false }]);
+  });
+
+  test('does not mark a value that is entered again afterwards', () => {
+    expect(buildEntries(edit, conflict, edit)).toMatchObject([{ isLost: false }, { isLost: true }]);
+  });
+});

@@ -22,7 +22,7 @@ export function buildSecondCompletionEvent({ id, contentHash, signedContent, com
 }
 
 /** One event per record, reason, sender and UTC day. Returns null if the record has no valid id. */
-export function buildRefusalEvent({ entityType, id, errorCode }, user, receivedAt) {
+export function buildRefusalEvent({ entityType, id, parentId, errorCode }, user, receivedAt) {
   if (!isUuid(id)) {
     return null;
   }
@@ -34,7 +34,7 @@ export function buildRefusalEvent({ entityType, id, errorCode }, user, receivedA
     ),
     entityType,
     entityId,
-    parentId: null,
+    parentId,
     action: 'refuse',
     fieldChanges: { errorCode: { oldValue: null, newValue: errorCode } },
     at: toLocalTimestamp(Date.parse(receivedAt), 0),

@@ -1,3 +1,4 @@
+import { getAuditParentId } from '../audit.js';
 import { groupRecordsBy } from '../collections.js';
 import { canSeeInspection } from '../permissions.js';
 import { buildRefusalEvent, buildSecondCompletionEvent } from './auditEvents.js';
@@ -122,14 +123,24 @@ function listScheduleZoneIds({ schedules, inspections }) {
   return Array.from(new Set([...schedules, ...completions].map((record) => record.zoneId)));
 }
 
+/** Prefers the stored record to the pushed one. An invalid record that is not stored has no parent. */
+function getRefusalParentId({ entityType, id }, { initial, records }) {
+  const record =
+    initial[entityType]?.get(id) ?? records[entityType].find((pushed) => pushed.id === id);
+  return record ? getAuditParentId(entityType, record) : null;
+}
+
 /** Of the events with one id the first is kept, and the server's own come first. */
-function listAuditEvents({ results, refused, state: { user, allowedAuditEvents }, receivedAt }) {
+function listAuditEvents({ results, refused, state, receivedAt }) {
+  const { user, allowedAuditEvents } = state;
   const secondCompletions = results.filter(
     ({ decision }) => decision.errorCode === 'second_completion',
   );
   const auditEvents = [
     ...secondCompletions.map(({ record }) => buildSecondCompletionEvent(record)),
-    ...refused.flatMap((refusal) => buildRefusalEvent(refusal, user, receivedAt) ?? []),
+    ...refused
+      .map((refusal) => ({ ...refusal, parentId: getRefusalParentId(refusal, state) }))
+      .flatMap((refusal) => buildRefusalEvent(refusal, user, receivedAt) ?? []),
     ...allowedAuditEvents,
   ];
   return Array.from(groupRecordsBy(auditEvents, 'id').values(), ([auditEvent]) => ({

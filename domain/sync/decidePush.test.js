@@ -87,6 +87,25 @@ describe('an AuditEvent', () => {
     expect(Object.values(team.store.auditEvents)).toMatchObject([auditEvent]);
   });
 
+  test('of a refused answer has the inspection as its parent', () => {
+    team.push(team.colleague, { answers: [buildAnswerRecord(team.draft)] });
+
+    expect(Object.values(team.store.auditEvents)).toMatchObject([
+      { action: 'refuse', parentId: team.draft.id },
+    ]);
+  });
+
+  test('of an invalid edit has the parent of the stored record', () => {
+    const answer = buildAnswerRecord(team.draft);
+    team.saveRecords({ answers: [answer] });
+
+    team.push(team.inspector, { answers: [{ ...answer, value: 'invalid' }] });
+
+    expect(Object.values(team.store.auditEvents)).toMatchObject([
+      { action: 'refuse', parentId: team.draft.id },
+    ]);
+  });
+
   test('records a refusal once, however often it is retried', () => {
     const template = buildTemplate();
 

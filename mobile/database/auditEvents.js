@@ -1,4 +1,5 @@
 import { upsertRows } from './rows.js';
+import { IS_QUEUED } from './syncStates.js';
 
 export function insertAuditEvents(database, auditEvents) {
   const rows = auditEvents.map((auditEvent) => ({
@@ -12,8 +13,15 @@ export function insertAuditEvents(database, auditEvents) {
 export async function listEditedFieldNames(database, entityType, entityId) {
   const rows = await database.queryAll(
     `SELECT DISTINCT key FROM auditEvents, json_each(fieldChanges)
-     WHERE entityId = ? AND entityType = ? AND syncState = 'local'`,
+     WHERE entityId = ? AND entityType = ? AND syncState = 'local' AND action != 'conflict'`,
     [entityId, entityType],
   );
   return rows.map((row) => row.key);
+}
+
+export async function listQueuedConflictEventIds(database) {
+  const rows = await database.queryAll(
+    `SELECT id FROM auditEvents WHERE ${IS_QUEUED} AND action = 'conflict'`,
+  );
+  return rows.map((row) => row.id);
 }

@@ -17,10 +17,11 @@ function formatValue(t, field, value) {
   return dateField.safeParse(value).success ? formatFullDate(t, value) : value;
 }
 
-function formatChange(t, entityType, { fieldName, oldValue, newValue }) {
+function formatChange(t, { entityType, lostFieldNames }, { fieldName, oldValue, newValue }) {
   const field = { entityType, fieldName };
+  const label = t(LABEL_KEYS[fieldName]);
   return {
-    label: t(LABEL_KEYS[fieldName]),
+    label: lostFieldNames.includes(fieldName) ? t('history.lostField', { label }) : label,
     oldText: oldValue ? formatValue(t, field, oldValue) : null,
     newText: formatValue(t, field, newValue),
   };
@@ -55,6 +56,6 @@ export function formatHistoryEntry(t, entry, phoneUtcOffset) {
     title: t(`history.entryType.${entry.type}`, { count: entry.photoCount }),
     byline: joinParts(userName, formatTime(t, entry.at, phoneUtcOffset)),
     detail: formatDetail(t, entry),
-    changes: entry.changes.map((change) => formatChange(t, entry.entityType, change)),
+    changes: entry.changes.map((change) => formatChange(t, entry, change)),
   };
 }

@@ -24,6 +24,7 @@ import { getActionPlan } from '../database/actionPlans.js';
 import { getTemplate } from '../database/templates.js';
 import { saveActionPlanFields } from '../operations/actionPlans.js';
 import { saveFinding } from '../operations/findings.js';
+import { downloadHistory, loadHistory } from '../operations/history.js';
 import { removePhoto } from '../operations/photos.js';
 import { setTemplateActive } from '../operations/templates.js';
 import { pullChanges } from './pull.js';
@@ -56,6 +57,20 @@ test("the phone with the earlier edit adopts the server's copy", async () => {
 
   expect(await listRows(phone, 'answers')).toMatchObject([
     { value: 'compliant', syncState: 'synced' },
+  ]);
+});
+
+test('the history on another phone marks only the edit that lost', async () => {
+  const subject = { entityType: 'inspections', entityId: draft.inspectionId };
+  await answerOnBothPhones('na', 'compliant');
+  await syncPhones(phone);
+
+  await downloadHistory(laterPhone, subject);
+
+  const { entries } = await loadHistory(laterPhone.database, subject);
+  expect(entries.filter((entry) => entry.entityType === 'answers')).toMatchObject([
+    { changes: [{ newValue: 'compliant' }], lostFieldNames: [] },
+    { changes: [{ newValue: 'na' }], lostFieldNames: ['value'] },
   ]);
 });
 

@@ -1,9 +1,11 @@
 // An `entry` is a local record as listUnsentRecords returns it.
-import { getFieldChanges } from '@rondalog/domain/audit.js';
+import { getAuditParentId, getFieldChanges } from '@rondalog/domain/audit.js';
 
-import { listEditedFieldNames } from '../database/auditEvents.js';
+import { insertAuditEvents, listEditedFieldNames } from '../database/auditEvents.js';
 import { getFinding } from '../database/findings.js';
 import { getSyncProblem, saveSyncProblem } from '../database/syncProblems.js';
+
+const HISTORY_ENTITY_TYPES = ['inspections', 'answers', 'findings', 'actionPlans', 'photos'];
 
 /** Returns the `title` and `inspectionId` that name a record, even after its row is deleted. */
 async function describeRecord(database, entityType, record) {
@@ -30,6 +32,27 @@ export async function recordProblem(edit, { entityType, record }, problem) {
     at: edit.timestamp,
     ...problem,
   });
+}
+
+/** The lost edit's own AuditEvent cannot change, so a second event tells the team of the loss. */
+function insertConflictEvent(edit, { entityType, record }, differences) {
+  const fieldChanges = differences.map(([fieldName, { localValue, serverValue }]) => [
+    fieldName,
+    { oldValue: localValue, newValue: serverValue },
+  ]);
+  return insertAuditEvents(edit, [
+    {
+      id: edit.createId(),
+      entityType,
+      entityId: record.id,
+      parentId: getAuditParentId(entityType, record),
+      action: 'conflict',
+      fieldChanges: Object.fromEntries(fieldChanges),
+      userId: edit.userId,
+      at: edit.timestamp,
+      syncState: 'local',
+    },
+  ]);
 }
 
 /**
@@ -61,5 +84,8 @@ export async function recordConflict(edit, entry, { errorCode, serverRecord }) {
     const lateTexts = !serverRecord && earlier?.errorCode === errorCode ? earlier.lostValues : {};
     const lostValues = { ...Object.fromEntries(differences), ...lateTexts };
     await recordProblem(edit, entry, { problemType: 'conflict', errorCode, lostValues });
+    if (HISTORY_ENTITY_TYPES.includes(entityType)) {
+      await insertConflictEvent(edit, entry, differences);
+    }
   }
 }

@@ -1,3 +1,4 @@
+import { listQueuedConflictEventIds } from '../database/auditEvents.js';
 import { getSyncPosition, updateSyncPosition } from '../database/syncPosition.js';
 import { countRefusals } from '../database/syncProblems.js';
 import { runEdit } from '../operations/edits.js';
@@ -61,6 +62,7 @@ async function handleReconnection(context) {
 
 /** Returns true if another round is needed. */
 async function runRound(context, options) {
+  const earlierConflictEventIds = await listQueuedConflictEventIds(context.database);
   const isPushed = await tryPush(context, options);
   const hasMoreUploads = await uploadForTimeSlice(context, options);
   const refusalCount = await countRefusals(context.database);
@@ -70,7 +72,11 @@ async function runRound(context, options) {
     await pushAroundRejections(context, options);
   }
   const hasRequeuedRecords = (await countRefusals(context.database)) < refusalCount;
-  return (await handleReconnection(context)) || hasMoreUploads || hasRequeuedRecords;
+  const conflictEventIds = await listQueuedConflictEventIds(context.database);
+  const hasNewConflicts = conflictEventIds.some((id) => !earlierConflictEventIds.includes(id));
+  return (
+    (await handleReconnection(context)) || hasMoreUploads || hasRequeuedRecords || hasNewConflicts
+  );
 }
 
 /** Returns true if another round can follow `error`; otherwise throws it. */

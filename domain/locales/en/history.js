@@ -10,6 +10,8 @@ export default {
   closurePhotos: 'For the closure',
   reason: 'Reason',
   change: '{{label}}: changed from {{oldText}} to {{newText}}',
+  lostField: '{{label}} (not kept)',
+  lostEdit: 'A change on another phone was kept instead',
   findingHistory: 'History of this finding',
   viewSecondCompletion: 'View this version',
   secondCompletionTitle: 'Second signature',

@@ -56,6 +56,9 @@ export function HistoryCard({ entry, subjectId, utcOffset }) {
         <FieldChange key={change.label} {...change} />
       ))}
       <PhotoGrid photos={entry.photos} isCompact hasRetry={false} />
+      {entry.isLost && (
+        <IconLabel icon="swap-horizontal" tone="warning" label={t('history.lostEdit')} />
+      )}
       {entry.isUnsent && <IconLabel {...syncStatuses.waiting} label={t('sync.status.waiting')} />}
       {entry.type === 'secondCompletion' && (
         <SecondCompletionButton signedContent={entry.signedContent} />
