@@ -11,15 +11,6 @@ function toProblem(row) {
   };
 }
 
-/** Returns one page of problems: refusals first, then newest first. */
-export async function listSyncProblems(database, { limit, offset }) {
-  const rows = await database.queryAll(
-    'SELECT * FROM syncProblems ORDER BY problemType DESC, rowid DESC LIMIT ? OFFSET ?',
-    [limit, offset],
-  );
-  return rows.map(toProblem);
-}
-
 export async function getSyncProblem(database, { entityType, entityId, problemType }) {
   const row = await database.queryOne(
     'SELECT * FROM syncProblems WHERE entityType = ? AND entityId = ? AND problemType = ?',

@@ -39,8 +39,9 @@ export function useRetryUploads() {
   });
 }
 
+/** Takes the `problems` of a group of refusals. */
 export function useRetryRefusals() {
-  return useOperationWithSync((session) => retryRefusedRecords(session));
+  return useOperationWithSync(retryRefusedRecords);
 }
 
 async function discardGroup(session, { problemType, problems }) {

@@ -6,7 +6,7 @@ import { isSameRecord } from '@rondalog/domain/sync/records.js';
 import { hasUnsentDependents } from '../database/locations.js';
 import { restartPull } from '../database/syncPosition.js';
 import { deleteAllProblems, deleteRefusals, getSyncProblem } from '../database/syncProblems.js';
-import { replaceSyncState } from '../database/syncStates.js';
+import { replaceSyncState, setSyncState } from '../database/syncStates.js';
 import { AppError } from '../errors.js';
 import { runEdit } from '../operations/edits.js';
 import { dropDiscardedRecord } from './dropRecords.js';
@@ -22,8 +22,16 @@ export async function requeueRefusedRecords(transaction) {
   await deleteAllProblems(transaction, 'refusal');
 }
 
-export function retryRefusedRecords(context) {
-  return runEdit(context, requeueRefusedRecords);
+/** Queues the record of each of `problems` (`{ entityType, entityId }`) that is still refused. */
+export function retryRefusedRecords(context, problems) {
+  return runEdit(context, async (edit) => {
+    for (const { entityType, entityId } of problems) {
+      if (await getSyncProblem(edit, { entityType, entityId, problemType: 'refusal' })) {
+        await setSyncState(edit, entityType, [entityId], 'local');
+        await deleteRefusals(edit, entityType, [entityId]);
+      }
+    }
+  });
 }
 
 async function discardRefusal(edit, entityType, id) {

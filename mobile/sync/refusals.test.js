@@ -112,7 +112,7 @@ describe('a refused record', () => {
 
   test.each([
     ['a correction', () => saveFinding(phone, { target, fields: { immediateAction: 'Moved' } })],
-    ['a retry', () => retryRefusedRecords(phone)],
+    ['a retry', async () => retryRefusedRecords(phone, await listProblems(phone))],
     ['an edit of its plan, with which it is sent', () => advanceFinding(phone, target, [])],
   ])('syncs and is no longer listed after %s', async (_, resolveRefusal) => {
     await resolveRefusal();
@@ -123,6 +123,18 @@ describe('a refused record', () => {
       findings: [{ severity: 'low', syncState: 'synced' }],
       syncProblems: [],
     });
+  });
+
+  test('stays refused when another refusal is retried', async () => {
+    server.switches.refusing = true;
+    const siteId = await createLocation(phone, { entityType: 'sites', name: 'Plant South' });
+    await syncPhones(phone);
+    server.switches.refusing = false;
+
+    await retryRefusedRecords(phone, [{ entityType: 'sites', entityId: siteId }]);
+    await syncPhones(phone);
+
+    expect(await listProblems(phone)).toMatchObject([{ entityId: target.findingId }]);
   });
 
   test('is replaced by a later edit from another phone', async () => {

@@ -68,7 +68,7 @@ function RefusalActions({ group }) {
   const retry = useRetryRefusals();
   return (
     <>
-      <ActionButton label={t('sync.tryAgain')} onPress={() => retry.mutate()} />
+      <ActionButton label={t('sync.tryAgain')} onPress={() => retry.mutate(group.problems)} />
       <DiscardButton group={group} />
     </>
   );

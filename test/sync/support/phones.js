@@ -1,5 +1,5 @@
 // What tests do on a phone of createSyncTeam, and what they read from it.
-import { listSyncProblems } from '../../../mobile/database/syncProblems.js';
+import { getSyncProblem } from '../../../mobile/database/syncProblems.js';
 import { createSessionManager } from '../../../mobile/operations/sessions.js';
 import { loadPhotoFile } from '../../../mobile/sync/downloads.js';
 import { runSync } from '../../../mobile/sync/runSync.js';
@@ -38,8 +38,12 @@ export async function addAnswerPhoto(phone, owner) {
   return { ...photo, bytes: phone.disk.readDocument(photo.localUri) };
 }
 
-export function listProblems({ database }) {
-  return listSyncProblems(database, { limit: 1000, offset: 0 });
+/** Returns the refusals and then the conflicts, each newest first. */
+export async function listProblems({ database }) {
+  const rows = await database.queryAll(
+    'SELECT * FROM syncProblems ORDER BY problemType DESC, rowid DESC',
+  );
+  return Promise.all(rows.map((row) => getSyncProblem(database, row)));
 }
 
 /** Starts a draft with one finding, and returns the finding's target. */
