@@ -1,56 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { findingFieldsSchema } from '@rondalog/domain/findings.js';
-import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { discardFindingChanges, saveFindingDraftFields } from '../operations/findingDrafts.js';
 import { saveFinding, saveFindingAsNew } from '../operations/findings.js';
+import { useAutosavedForm } from './autosavedForm.js';
 import { useDeleteFindings } from './findings.js';
-import { useAutosave, useOperation } from './mutations.js';
+import { useOperation } from './mutations.js';
 import { useCloseScreen } from './navigation.js';
-import { invalidateDatabaseQueries } from './queries.js';
-
-/** Saves the typed fields of `target`. If that fails, it tries again when the screen is left. */
-function useAutosavedFindingDraft(target) {
-  const queryClient = useQueryClient();
-  const { clearError } = useFeedback();
-  const saveKey = `findingDraft/${target.findingId}`;
-  const { save } = useAutosave(saveKey, async (session, { isScreenLeft, ...input }) => {
-    await saveFindingDraftFields(session, input);
-    if (isScreenLeft) {
-      await invalidateDatabaseQueries(queryClient);
-    }
-  });
-  const failedInputRef = useRef(null);
-
-  function saveFields(fields) {
-    const input = { target, fields };
-    function keepFailedInput() {
-      failedInputRef.current = input;
-    }
-    failedInputRef.current = null;
-    save(input, { onError: keepFailedInput });
-  }
-
-  function forgetFailure() {
-    failedInputRef.current = null;
-    clearError(saveKey);
-  }
-
-  const retryFailure = useCallback(() => {
-    if (failedInputRef.current) {
-      save({ ...failedInputRef.current, isScreenLeft: true });
-    }
-  }, [save]);
-
-  useFocusEffect(useCallback(() => retryFailure, [retryFailure]));
-
-  return { saveFields, forgetFailure };
-}
 
 /**
  * A form whose untouched fields follow `storedFields`, so that a pull shows in them.
@@ -87,7 +48,9 @@ export function useFindingEditor(target, form) {
   const { requestConfirmation } = useFeedback();
   const navigation = useNavigation();
   const closeScreen = useCloseScreen();
-  const draft = useAutosavedFindingDraft(target);
+  const draft = useAutosavedForm(`findingDraft/${target.findingId}`, saveFindingDraftFields, {
+    target,
+  });
   const saveMutation = useOperation(form.lockReason ? saveFindingAsNew : saveFinding);
   const discardMutation = useOperation(discardFindingChanges);
   const deleteMutation = useDeleteFindings();
