@@ -44,18 +44,18 @@ export const FINDING_TRANSITIONS = {
   close: { fromStatus: 'done', toStatus: 'closed', isSupervisorOnly: true },
 };
 
-/** A field can be emptied after Start, so every step forward checks the plan again. */
+/** A field can be emptied after Start, so every step checks the plan again. */
 function listPlanBlockers(
   transition,
   { rootCause, correctiveAction, dueDate, closureNotes },
   today,
 ) {
-  const isStart = transition === 'start';
+  const needsDueDate = FINDING_TRANSITIONS[transition].toStatus === 'in_progress';
   return [
     !rootCause && 'rootCauseMissing',
     !correctiveAction && 'correctiveActionMissing',
-    isStart && !dueDate && 'dueDateMissing',
-    isStart && dueDate && dueDate < today && 'dueDatePast',
+    needsDueDate && !dueDate && 'dueDateMissing',
+    needsDueDate && dueDate && dueDate < today && 'dueDatePast',
     transition === 'close' && !closureNotes && 'closureNotesMissing',
   ].filter(Boolean);
 }
@@ -72,5 +72,5 @@ export function listTransitionBlockers(transition, { user, finding, plan, today 
   if (isSupervisorOnly && !isSupervisor(user)) {
     return ['supervisorRequired'];
   }
-  return transition === 'reopen' ? [] : listPlanBlockers(transition, plan, today);
+  return listPlanBlockers(transition, plan, today);
 }

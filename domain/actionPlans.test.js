@@ -54,6 +54,10 @@ test('a past due date blocks start', () => {
   expect(listBlockers('start', 'open', { dueDate: '2027-01-06' })).toEqual(['dueDatePast']);
 });
 
+test('a past due date blocks reopen', () => {
+  expect(listBlockers('reopen', 'done', { dueDate: '2027-01-06' })).toEqual(['dueDatePast']);
+});
+
 test('a past due date does not block markDone', () => {
   expect(listBlockers('markDone', 'in_progress', { dueDate: '2027-01-06' })).toEqual([]);
 });

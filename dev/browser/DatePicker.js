@@ -2,7 +2,7 @@ import { DateModal } from '@rondalog/mobile/components/modal/DateModal.js';
 
 const INPUT_STYLE = { padding: 12, font: '16px system-ui' };
 
-export function DatePicker(modalProps) {
+export function DatePicker({ minimumDate, ...modalProps }) {
   return (
     <DateModal
       {...modalProps}
@@ -11,6 +11,7 @@ export function DatePicker(modalProps) {
           type="date"
           aria-label={modalProps.title}
           defaultValue={date}
+          min={minimumDate}
           max="9999-12-31"
           // The value is empty while the typed date is incomplete.
           onChange={({ target }) => setDate(target.value || date)}

@@ -9,7 +9,9 @@ export function getActionPlan(database, findingId) {
 
 /** Leaves out the generated column. */
 function toRow({ isComplete, ...plan }) {
-  const searchableValues = [plan.responsible, plan.rootCause, plan.correctiveAction];
+  // A member can be renamed, so the tracker searches their name through `responsibleUserId`.
+  const typedName = plan.responsibleUserId ? '' : plan.responsible;
+  const searchableValues = [typedName, plan.rootCause, plan.correctiveAction];
   return { ...plan, searchText: toSearchText(searchableValues.join(' ')) };
 }
 

@@ -6,7 +6,8 @@ function listFindingRows(database, findingIds) {
   // CROSS JOIN makes SQLite look up each id, instead of scanning the findings.
   return database.queryAll(
     `SELECT findings.id, inspectionId, description, severity, immediateAction, findings.status,
-            reopenCount, createdAt, rootCause, correctiveAction, plans.responsible, plans.dueDate,
+            reopenCount, createdAt, rootCause, correctiveAction, plans.dueDate,
+            coalesce(assignees.displayName, plans.responsible) AS responsible,
             closureNotes, closedAt, sites.name AS siteName, zones.name AS zoneName,
             reporters.displayName AS reporterName, closers.displayName AS closerName,
             inspections.status AS inspectionStatus, inspections.startedAt AS inspectionStartedAt,
@@ -17,6 +18,7 @@ function listFindingRows(database, findingIds) {
      LEFT JOIN sites ON sites.id = findings.siteId
      LEFT JOIN zones ON zones.id = findings.zoneId
      LEFT JOIN users AS reporters ON reporters.id = reporterId
+     LEFT JOIN users AS assignees ON assignees.id = plans.responsibleUserId
      LEFT JOIN users AS closers ON closers.id = closedBy
      LEFT JOIN inspections ON inspections.id = inspectionId
      WHERE findings.deletedAt IS NULL

@@ -9,9 +9,10 @@ import {
   SEVERITIES,
 } from '@rondalog/domain/findings.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
-import { splitSearchTerms } from '@rondalog/domain/text.js';
+import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
 
 import { IN_JSON_ARRAY } from './rows.js';
+import { listUsers } from './users.js';
 
 // With no more matches than this, looking each one up is faster than scanning again for a page.
 const MAX_LOOKUP_COUNT = 1000;
@@ -31,24 +32,28 @@ function buildStatusSql(statuses) {
   return `status IN (${statuses.map((status) => `'${status}'`).join(', ')})`;
 }
 
-function buildSearchCondition(term) {
+function buildSearchCondition(term, members) {
   // GLOB scans text faster than instr. Brackets make its wildcards literal.
   const pattern = `*${term.replace(/[*?[]/g, '[$&]')}*`;
   const zoneIds = `SELECT zones.id FROM zones JOIN sites ON sites.id = zones.siteId
                    WHERE zones.searchText || ' ' || sites.searchText GLOB ?`;
+  const memberIds = members
+    .filter((member) => toSearchText(member.displayName).includes(term))
+    .map((member) => member.id);
   // EXISTS is evaluated once, and spares each row the lookup if no zone matches.
   const sql = `(EXISTS (${zoneIds}) AND zoneId IN (${zoneIds})
+                OR responsibleUserId IN (${memberIds.map(() => '?').join(', ')})
                 OR searchText || ' ' || planSearchText GLOB ?)`;
-  return [sql, pattern, pattern, pattern];
+  return [sql, pattern, pattern, ...memberIds, pattern];
 }
 
 /** Returns the conditions that no index can seek, so that each finding is tested in turn. */
-function listScannedConditions({ user, filter: { isMine, searchQuery = '' } }) {
+function listScannedConditions({ user, members, filter: { isMine, searchQuery = '' } }) {
   return [
     isMine && ['responsibleUserId = ?', user.id],
     !isMine &&
       !isSupervisor(user) && ['(reporterId = ? OR responsibleUserId = ?)', user.id, user.id],
-    ...splitSearchTerms(searchQuery).map(buildSearchCondition),
+    ...splitSearchTerms(searchQuery).map((term) => buildSearchCondition(term, members)),
   ].filter(Boolean);
 }
 
@@ -131,18 +136,22 @@ async function listLeadingRowIds(database, selection, limit) {
  * Returns one page of `selection`: overdue first, then by severity. Within a severity, the longest
  * overdue or else the newest comes first. Each row has the `summary` of the whole selection.
  */
-export async function listTrackedFindings(database, selection, { limit, offset }) {
+export async function listTrackedFindings(database, { user, today, filter }, { limit, offset }) {
+  const members = filter.searchQuery ? await listUsers(database) : [];
+  const selection = { user, today, filter, members };
   const needsRowIds = listScannedConditions(selection).length > 0;
   const { summary, rowIds } = await scanSelection(database, selection, { needsRowIds });
   const leadingIds = await listLeadingRowIds(database, { ...selection, rowIds }, offset + limit);
   const rows = await database.queryAll(
-    `SELECT findings.*, plans.responsible, plans.closedAt,
+    `SELECT findings.*, plans.closedAt,
+            coalesce(assignees.displayName, plans.responsible) AS responsible,
             sites.name AS siteName, zones.name AS zoneName,
             findings.id IN (SELECT id FROM findingDrafts UNION SELECT findingId FROM planTextDrafts)
               AS hasDraft
      FROM json_each(?) AS page
      CROSS JOIN findings ON findings.rowid = page.value
      LEFT JOIN actionPlans AS plans ON plans.id = findings.id
+     LEFT JOIN users AS assignees ON assignees.id = plans.responsibleUserId
      LEFT JOIN sites ON sites.id = findings.siteId
      LEFT JOIN zones ON zones.id = zoneId
      ORDER BY page.key`,

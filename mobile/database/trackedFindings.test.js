@@ -6,10 +6,14 @@ import {
 } from '@rondalog/domain/findings.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { buildUser } from '../../test/builders.js';
 import { addFinding, createTestContext, PLAN_FIELDS, startDraft } from '../../test/scenarios.js';
 import { setFindingStatus } from '../../test/storedState.js';
 import { saveActionPlanFields } from '../operations/actionPlans.js';
+import { loadActionPlan } from '../operations/loadActionPlan.js';
+import { listFollowUpFindings } from './followUps.js';
 import { listTrackedFindings } from './trackedFindings.js';
+import { upsertUsers } from './users.js';
 
 const TODAY = '2027-01-07';
 
@@ -49,6 +53,42 @@ test.each([
   });
 
   expect(await listFindings({ searchQuery })).toHaveLength(expectedCount);
+});
+
+describe('a renamed responsible member', () => {
+  let findingId;
+
+  beforeEach(async () => {
+    const member = buildUser({ displayName: 'Eva Nowak' });
+    ({ findingId } = await addFinding(context, draft));
+    const fields = { responsible: member.displayName, responsibleUserId: member.id };
+    await saveActionPlanFields(context, { findingId, fields });
+    await upsertUsers(context.database, [{ ...member, displayName: 'Eva Wójcik' }]);
+  });
+
+  test('has the current name in the tracker', async () => {
+    expect(await listFindings({})).toMatchObject([{ responsible: 'Eva Wójcik' }]);
+  });
+
+  test('has the current name in the plan', async () => {
+    const { texts } = await loadActionPlan(context.database, context.userId, findingId);
+
+    expect(texts.responsible).toBe('Eva Wójcik');
+  });
+
+  test('has the current name in the follow-up report', async () => {
+    expect(await listFollowUpFindings(context.database, [findingId])).toMatchObject([
+      { responsible: 'Eva Wójcik' },
+    ]);
+  });
+
+  test('is found by the current name', async () => {
+    expect(await listFindings({ searchQuery: 'wojcik pallets' })).toHaveLength(1);
+  });
+
+  test('is not found by the previous name', async () => {
+    expect(await listFindings({ searchQuery: 'nowak' })).toEqual([]);
+  });
 });
 
 describe('with every status, severity and kind of date', () => {

@@ -18,11 +18,12 @@ function toDate(instant) {
 }
 
 /** Opens the dialog once. The library's own component opens it again when its props change. */
-function AndroidDatePicker({ initialDate, onSelect, onClose, onError }) {
+function AndroidDatePicker({ initialDate, minimumDate, onSelect, onClose, onError }) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: 'date',
       value: toInstant(initialDate),
+      minimumDate: toInstant(minimumDate),
       onValueChange(_event, instant) {
         onClose();
         onSelect(toDate(instant));
@@ -45,7 +46,7 @@ function AndroidDatePicker({ initialDate, onSelect, onClose, onError }) {
   return null;
 }
 
-function IosDatePicker(modalProps) {
+function IosDatePicker({ minimumDate, ...modalProps }) {
   const { width, fontScale } = useWindowDimensions();
   const hasRoomForMonth = width > sizes.narrowScreenWidth && fontScale <= MAX_BAR_FONT_SCALE;
   return (
@@ -56,6 +57,7 @@ function IosDatePicker(modalProps) {
           mode="date"
           display={hasRoomForMonth ? 'inline' : 'spinner'}
           value={toInstant(date)}
+          minimumDate={toInstant(minimumDate)}
           onValueChange={(_event, instant) => setDate(toDate(instant))}
           themeVariant="light"
           accentColor={tones.primary.solid}

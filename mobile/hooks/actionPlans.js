@@ -12,7 +12,7 @@ import { usePhotoPicker } from './photos.js';
 import { invalidateDatabaseQueries, useDatabaseQuery } from './queries.js';
 import { getFieldSaveKey, useAutosavedText } from './textFields.js';
 
-/** `data` is the result of loadActionPlan, which other modules call `details`. */
+/** `data` is the `findingWithPlan` that loadActionPlan returns. */
 export function useActionPlan(findingId) {
   const { userId } = useSession();
   return useDatabaseQuery(['actionPlan', findingId], (database) =>
@@ -41,8 +41,8 @@ function getTextsByName(fieldEntries) {
  * Returns the state of an editable plan. `listBlockers(transition)` judges the text on the screen,
  * so a step becomes available while its last field is still being typed.
  */
-export function usePlanForm(details) {
-  const { user, finding, plan } = details;
+export function usePlanForm(findingWithPlan) {
+  const { user, finding, plan } = findingWithPlan;
   const { id: findingId, inspectionId, itemId } = finding;
   const today = useToday();
   const saveDueDate = useSavePlanChoice(findingId, 'dueDate');
@@ -50,10 +50,10 @@ export function usePlanForm(details) {
   const photoOwner = { ownerType: 'closure', findingId, inspectionId, itemId };
   const picker = usePhotoPicker(photoOwner);
   const textFields = {
-    rootCause: usePlanText(details, 'rootCause'),
-    correctiveAction: usePlanText(details, 'correctiveAction'),
-    responsible: usePlanText(details, 'responsible'),
-    closureNotes: usePlanText(details, 'closureNotes'),
+    rootCause: usePlanText(findingWithPlan, 'rootCause'),
+    correctiveAction: usePlanText(findingWithPlan, 'correctiveAction'),
+    responsible: usePlanText(findingWithPlan, 'responsible'),
+    closureNotes: usePlanText(findingWithPlan, 'closureNotes'),
   };
   const fieldEntries = Object.entries(textFields);
   const validTexts = actionPlanFieldsSchema.safeParse(getTextsByName(fieldEntries)).data;

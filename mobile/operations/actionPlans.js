@@ -49,8 +49,9 @@ async function updateActionPlan(edit, findingId, fields) {
 
 /** Returns the id of the member whom the typed `name` means, or null for anyone else. */
 async function findResponsibleUserId(edit, findingId, name) {
-  const plan = await getActionPlan(edit, findingId);
-  if (plan?.responsible === name) {
+  const plan = (await getActionPlan(edit, findingId)) ?? EMPTY_ACTION_PLAN;
+  const assignee = await getUser(edit, plan.responsibleUserId);
+  if ((assignee?.displayName ?? plan.responsible) === name) {
     return plan.responsibleUserId;
   }
   const users = await listUsers(edit);

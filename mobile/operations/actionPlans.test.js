@@ -27,7 +27,8 @@ beforeEach(async () => {
   field = { findingId: target.findingId, fieldName: 'rootCause' };
 });
 
-const loadDetails = () => loadActionPlan(context.database, context.userId, target.findingId);
+const loadFindingWithPlan = () =>
+  loadActionPlan(context.database, context.userId, target.findingId);
 const saveFields = (fields) => saveActionPlanFields(context, { ...target, fields });
 const closeElsewhere = () => setFindingStatus(context, target, 'closed');
 
@@ -37,7 +38,7 @@ describe('typed text', () => {
 
     await commitPlanText(context, { field, text: ' ' });
 
-    expect((await loadDetails()).plan.rootCause).toBeNull();
+    expect((await loadFindingWithPlan()).plan.rootCause).toBeNull();
   });
 
   test('stays a draft if the step that would save it is blocked', async () => {
@@ -46,7 +47,7 @@ describe('typed text', () => {
     const step = changeFindingStatus(context, { ...target, transition: 'start' });
 
     await expect(step).rejects.toMatchObject({ code: 'transition_blocked' });
-    expect((await loadDetails()).texts.rootCause).toBe('No bay');
+    expect((await loadFindingWithPlan()).texts.rootCause).toBe('No bay');
   });
 
   test('is saved by a step in place of an older draft', async () => {
@@ -59,7 +60,7 @@ describe('typed text', () => {
       typedTexts: { rootCause: 'No bay' },
     });
 
-    expect(await loadDetails()).toMatchObject({
+    expect(await loadFindingWithPlan()).toMatchObject({
       plan: { rootCause: 'No bay' },
       texts: { rootCause: 'No bay' },
     });
@@ -91,7 +92,7 @@ describe('a typed responsible name', () => {
 
     await saveFields({ responsible: 'luis paz' });
 
-    expect((await loadDetails()).plan.responsibleUserId).toBe(expectedId);
+    expect((await loadFindingWithPlan()).plan.responsibleUserId).toBe(expectedId);
   });
 
   test('keeps its member if it is unchanged', async () => {
@@ -100,7 +101,7 @@ describe('a typed responsible name', () => {
 
     await saveFields({ responsible: 'Luis Paz ' });
 
-    expect((await loadDetails()).plan.responsibleUserId).toBe(member.id);
+    expect((await loadFindingWithPlan()).plan.responsibleUserId).toBe(member.id);
   });
 });
 
@@ -116,7 +117,7 @@ describe('a closure photo', () => {
   test('is kept if the finding is closed while the camera is open', async () => {
     await addPhotoDuring(closeElsewhere);
 
-    expect((await loadDetails()).closurePhotos).toHaveLength(1);
+    expect((await loadFindingWithPlan()).closurePhotos).toHaveLength(1);
   });
 
   test('starts an unsaved finding if the finding is deleted while the camera is open', async () => {
@@ -129,7 +130,7 @@ describe('a closure photo', () => {
   test('cannot be removed from a closed finding', async () => {
     await addPhotos(context, getOwner());
     await closeElsewhere();
-    const [photo] = (await loadDetails()).closurePhotos;
+    const [photo] = (await loadFindingWithPlan()).closurePhotos;
 
     const removal = removePhoto(context, { owner: getOwner(), photoId: photo.id });
 
@@ -147,6 +148,6 @@ describe('a closure photo', () => {
 
     await addPhotos(context, getOwner());
 
-    expect((await loadDetails()).closurePhotos).toHaveLength(1);
+    expect((await loadFindingWithPlan()).closurePhotos).toHaveLength(1);
   });
 });

@@ -19,6 +19,7 @@ async function getVisibleInspection(database, user, inspectionId) {
 /**
  * Returns what the Action Plan screen shows, or null if the finding is not on this phone. `texts`
  * has each of PLAN_TEXT_FIELDS as it was last typed. `inspection` is null unless `user` can open it.
+ * `assignee` is the responsible member or null; `plan.responsible` is that member's current name.
  */
 export async function loadActionPlan(database, userId, findingId) {
   const finding = await getFinding(database, findingId);
@@ -26,12 +27,15 @@ export async function loadActionPlan(database, userId, findingId) {
     return null;
   }
   const user = await getUser(database, userId);
-  const plan = (await getActionPlan(database, findingId)) ?? EMPTY_ACTION_PLAN;
+  const storedPlan = (await getActionPlan(database, findingId)) ?? EMPTY_ACTION_PLAN;
+  const assignee = await getUser(database, storedPlan.responsibleUserId);
+  const plan = { ...storedPlan, responsible: assignee?.displayName ?? storedPlan.responsible };
   const savedTexts = Object.fromEntries(PLAN_TEXT_FIELDS.map((name) => [name, plan[name] ?? '']));
   return {
     user,
     finding,
     plan,
+    assignee,
     texts: { ...savedTexts, ...(await getPlanDraftTexts(database, findingId)) },
     site: await getLocation(database, 'sites', finding.siteId),
     zone: await getLocation(database, 'zones', finding.zoneId),

@@ -16,28 +16,31 @@ import { joinParts } from '../format/text.js';
 import { useActionPlan, usePlanForm } from '../hooks/actionPlans.js';
 import { layout } from '../styles/layout.js';
 
-function EditablePlan({ details, ...headerProps }) {
-  const form = usePlanForm(details);
+function EditablePlan({ findingWithPlan, ...headerProps }) {
+  const form = usePlanForm(findingWithPlan);
   return (
-    <Screen {...headerProps} footer={<PlanFooter form={form} status={details.finding.status} />}>
+    <Screen
+      {...headerProps}
+      footer={<PlanFooter form={form} status={findingWithPlan.finding.status} />}
+    >
       <FormScrollView>
-        <PlanNotices details={details} />
-        <FindingSummary details={details} />
-        <PlanFields form={form} details={details} />
-        <PlanLinks details={details} />
+        <PlanNotices findingWithPlan={findingWithPlan} />
+        <FindingSummary findingWithPlan={findingWithPlan} />
+        <PlanFields form={form} findingWithPlan={findingWithPlan} />
+        <PlanLinks findingWithPlan={findingWithPlan} />
       </FormScrollView>
     </Screen>
   );
 }
 
-function LockedPlan({ details, ...headerProps }) {
+function LockedPlan({ findingWithPlan, ...headerProps }) {
   return (
     <Screen {...headerProps}>
       <ScrollView contentContainerStyle={layout.scrollContent}>
-        <PlanNotices details={details} />
-        <FindingSummary details={details} />
-        <PlanRecord details={details} />
-        <PlanLinks details={details} />
+        <PlanNotices findingWithPlan={findingWithPlan} />
+        <FindingSummary findingWithPlan={findingWithPlan} />
+        <PlanRecord findingWithPlan={findingWithPlan} />
+        <PlanLinks findingWithPlan={findingWithPlan} />
       </ScrollView>
     </Screen>
   );
@@ -48,18 +51,20 @@ export function ActionPlanScreen({ route }) {
   const { t } = useTranslation();
   const title = t('plans.title');
   const query = useActionPlan(findingId);
-  const details = query.data;
-  if (details === undefined) {
+  const findingWithPlan = query.data;
+  if (findingWithPlan === undefined) {
     return <PendingScreen title={title} query={query} />;
   }
-  if (details === null) {
+  if (findingWithPlan === null) {
     return (
       <Screen title={title}>
         <EmptyState icon="trash-outline" message={t('plans.missing')} />
       </Screen>
     );
   }
-  const Plan = canEditFinding(details.finding) ? EditablePlan : LockedPlan;
-  const subtitle = joinParts(details.zone?.name, details.site?.name) || undefined;
-  return <Plan key={findingId} title={title} subtitle={subtitle} details={details} />;
+  const Plan = canEditFinding(findingWithPlan.finding) ? EditablePlan : LockedPlan;
+  const subtitle = joinParts(findingWithPlan.zone?.name, findingWithPlan.site?.name) || undefined;
+  return (
+    <Plan key={findingId} title={title} subtitle={subtitle} findingWithPlan={findingWithPlan} />
+  );
 }

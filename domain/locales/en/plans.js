@@ -10,8 +10,10 @@ export default {
   closureNotesPlaceholder: 'What was done and checked?',
   chooseMember: 'Choose from team',
   teamMember: 'Team member',
+  deactivatedMember: 'Deactivated member',
   chooseDate: 'Choose date',
   datePast: 'This date has passed.',
+  dateRejected: 'Choose today or a later date.',
   notEntered: 'Not entered',
   closurePhotos: 'Closure photos',
   unsavedFinding: 'You have unsaved changes to this finding.',
@@ -26,7 +28,7 @@ export default {
   missing: 'This finding is no longer on this phone.',
 
   transition: { start: 'Start', markDone: 'Mark done', reopen: 'Reopen', close: 'Close' },
-  goal: { start: 'To start', markDone: 'To mark it done', close: 'To close' },
+  goal: { start: 'To start', markDone: 'To mark it done', reopen: 'To reopen', close: 'To close' },
   // A list of one, two or three of `missingField`.
   missingFields: {
     1: '{{goal}}, add {{first}}.',

@@ -5,7 +5,6 @@ import { Keyboard } from 'react-native';
 import { useFeedback } from '../../context/FeedbackContext.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { formatFullDate } from '../../format/dates.js';
-import { useToday } from '../../hooks/clock.js';
 import { layout } from '../../styles/layout.js';
 import { tones } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
@@ -13,12 +12,14 @@ import { Icon } from '../ui/Icon.js';
 import { Touchable } from '../ui/Touchable.js';
 import { Field } from './Field.js';
 
-/** Shows `value` (YYYY-MM-DD, or null for `placeholder`), and opens the phone's date picker. */
-export function DateField({ label, placeholder, value, errorMessage, onChange }) {
+/**
+ * Shows `value` (YYYY-MM-DD, or null for `placeholder`), and opens the phone's date picker, which
+ * offers `minimumDate` and later dates.
+ */
+export function DateField({ label, placeholder, value, minimumDate, errorMessage, onChange }) {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const { showError } = useFeedback();
-  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const text = value ? formatFullDate(t, value) : placeholder;
 
@@ -41,7 +42,8 @@ export function DateField({ label, placeholder, value, errorMessage, onChange })
       {isOpen && (
         <DatePicker
           title={label}
-          initialDate={value ?? today}
+          initialDate={value && value > minimumDate ? value : minimumDate}
+          minimumDate={minimumDate}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}
           onError={showError}

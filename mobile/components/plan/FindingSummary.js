@@ -17,7 +17,7 @@ import { IconButton } from '../ui/IconButton.js';
 import { LabeledValue } from '../ui/LabeledValue.js';
 import { StatusSteps } from './StatusSteps.js';
 
-export function FindingSummary({ details: { finding, photos, reporter } }) {
+export function FindingSummary({ findingWithPlan: { finding, photos, reporter } }) {
   const { t } = useTranslation();
   const today = useToday();
   const openFindingEditor = useOpenFindingEditor();

@@ -5,10 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { sizes, spacing } from '../../styles/theme.js';
 import { BoundTextField } from '../form/AutosavedTextField.js';
-import { DateField } from '../form/DateField.js';
 import { PhotoFields } from '../photo/PhotoEditor.js';
 import { Card } from '../ui/Card.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
+import { DueDateField } from './DueDateField.js';
 import { ResponsibleField } from './ResponsibleField.js';
 
 const MAX_HALF_WIDTH_NAME_LENGTH = 16;
@@ -29,12 +29,11 @@ function PlanTextField({ form, fieldName }) {
 }
 
 /** The editable cards of a plan. `form` comes from usePlanForm. */
-export function PlanFields({ form, details: { plan, closurePhotos } }) {
+export function PlanFields({ form, findingWithPlan: { plan, assignee, closurePhotos } }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const halfWidth = [styles.cell, { flexBasis: sizes.halfFieldWidth * fontScale }];
   const hasLongName = plan.responsible?.length > MAX_HALF_WIDTH_NAME_LENGTH;
-  const isDatePast = form.listBlockers('start').includes('dueDatePast');
 
   return (
     <>
@@ -44,16 +43,10 @@ export function PlanFields({ form, details: { plan, closurePhotos } }) {
         <PlanTextField form={form} fieldName="correctiveAction" />
         <View style={styles.row}>
           <View style={[halfWidth, hasLongName && styles.fullWidth]}>
-            <ResponsibleField form={form} memberId={plan.responsibleUserId} />
+            <ResponsibleField form={form} assignee={assignee} />
           </View>
           <View style={halfWidth}>
-            <DateField
-              label={t('terms.dueDate')}
-              placeholder={t('plans.chooseDate')}
-              value={plan.dueDate}
-              errorMessage={isDatePast && t('plans.datePast')}
-              onChange={form.setDueDate}
-            />
+            <DueDateField form={form} dueDate={plan.dueDate} />
           </View>
         </View>
       </Card>

@@ -12,6 +12,14 @@ import { ReopenModal } from './ReopenModal.js';
 
 const NEXT_TRANSITIONS = { open: 'start', in_progress: 'markDone', done: 'close' };
 
+/** Returns why any of `transitions` is unavailable, with each reason once, or null. */
+function formatReasons(t, form, transitions) {
+  const reasons = transitions.map((transition) =>
+    formatBlockers(t, transition, form.listBlockers(transition)),
+  );
+  return [...new Set(reasons.filter(Boolean))].join(' ') || null;
+}
+
 function ReopenButton({ form }) {
   const { t } = useTranslation();
   const [isModalOpen, setIsModalOpen] = useState(false);
@@ -43,7 +51,7 @@ export function PlanFooter({ form, status }) {
   return (
     <>
       <DisabledReason
-        reason={formatBlockers(t, transition, blockers)}
+        reason={formatReasons(t, form, status === 'done' ? [transition, 'reopen'] : [transition])}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       />
       <ButtonRow>

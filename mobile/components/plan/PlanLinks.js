@@ -5,7 +5,7 @@ import { HistoryButton } from '../history/HistoryButton.js';
 import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
 
-export function PlanLinks({ details: { finding, inspection } }) {
+export function PlanLinks({ findingWithPlan: { finding, inspection } }) {
   const { t } = useTranslation();
   const openInspection = useOpenInspection();
   return (

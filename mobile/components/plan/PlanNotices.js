@@ -21,7 +21,9 @@ function ClosedNotice({ plan, closer }) {
 }
 
 /** Says why the plan is read-only, and leads to what the user entered that it does not hold. */
-export function PlanNotices({ details: { finding, plan, closer, hasFindingDraft, problemTypes } }) {
+export function PlanNotices({
+  findingWithPlan: { finding, plan, closer, hasFindingDraft, problemTypes },
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openFindingEditor = useOpenFindingEditor();

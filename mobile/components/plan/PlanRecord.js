@@ -12,7 +12,7 @@ function PlanValue({ fieldName, value }) {
 }
 
 /** The read-only cards of a closed or deleted finding's plan. */
-export function PlanRecord({ details: { plan, closurePhotos } }) {
+export function PlanRecord({ findingWithPlan: { plan, closurePhotos } }) {
   const { t } = useTranslation();
   return (
     <>

@@ -9,14 +9,15 @@ import { spacing } from '../../styles/theme.js';
 import { BoundTextField } from '../form/AutosavedTextField.js';
 import { PickerModal } from '../modal/PickerModal.js';
 import { Button } from '../ui/Button.js';
+import { IconLabel } from '../ui/IconLabel.js';
 
-/** Takes any typed name, or a team member. `memberId` is the plan's `responsibleUserId`. */
-export function ResponsibleField({ form, memberId }) {
+/** Takes any typed name, or a team member. `assignee` is the responsible member, or null. */
+export function ResponsibleField({ form, assignee }) {
   const { t } = useTranslation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const members = (useMembers().data ?? []).filter((member) => member.active);
   const autosave = form.textFields.responsible;
-  const isMember = memberId !== null && !autosave.isTyping;
+  const shownMember = autosave.isTyping ? null : assignee;
 
   function openPicker() {
     Keyboard.dismiss();
@@ -36,10 +37,13 @@ export function ResponsibleField({ form, memberId }) {
         autoCapitalize="words"
         enterKeyHint="done"
       />
+      {shownMember?.active === false && (
+        <IconLabel icon="alert-circle" tone="warning" label={t('plans.deactivatedMember')} />
+      )}
       <Button
         variant="text"
-        icon={isMember ? 'checkmark-circle' : undefined}
-        label={isMember ? t('plans.teamMember') : t('plans.chooseMember')}
+        icon={shownMember?.active ? 'checkmark-circle' : undefined}
+        label={shownMember?.active ? t('plans.teamMember') : t('plans.chooseMember')}
         onPress={openPicker}
         style={styles.memberButton}
       />
@@ -51,7 +55,7 @@ export function ResponsibleField({ form, memberId }) {
             label: displayName,
             description: email,
           }))}
-          value={memberId}
+          value={assignee?.id}
           onSelect={(id) => form.assignMember(members.find((member) => member.id === id))}
           onClose={() => setIsPickerOpen(false)}
         />

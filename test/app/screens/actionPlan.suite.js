@@ -1,5 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { upsertUsers } from '../../../mobile/database/users.js';
+import { saveActionPlanFields } from '../../../mobile/operations/actionPlans.js';
+import { buildUser } from '../../builders.js';
 import { addPhotos, answerItems, signDraft } from '../../scenarios.js';
 import { captureAuditEvents, listRows } from '../../storedState.js';
 import {
@@ -42,6 +45,18 @@ test('shows the finding with its photo, and leads to its signed inspection', asy
   await pressButton('Inspection');
 
   expect(getTitle()).toBe('Inspection');
+});
+
+test('labels a responsible member who is deactivated', async () => {
+  const phone = await createPhoneWithFinding();
+  const member = buildUser({ active: false });
+  await upsertUsers(phone.context.database, [member]);
+  const fields = { responsible: member.displayName, responsibleUserId: member.id };
+  await saveActionPlanFields(phone.context, { ...phone.target, fields });
+
+  await launchActionPlan(phone);
+
+  expect(screen.getByText('Deactivated member')).toBeOnTheScreen();
 });
 
 describe('of an open finding', () => {

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { saveActionPlanFields } from '../../../mobile/operations/actionPlans.js';
 import {
+  createPhoneWithFinding,
   getFindingStatus,
+  launchActionPlan,
   launchNewActionPlan,
   pickCommittedDate,
   readPlan,
@@ -9,6 +12,7 @@ import {
 import {
   enterText,
   goBackWithSystemControl,
+  openPicker,
   pressButton,
   pressButtonRepeatedly,
 } from '../support/actions.js';
@@ -24,6 +28,40 @@ function expectBlocked(buttonName, reason) {
   expect(getButton(buttonName)).toBeDisabled();
   expect(screen.getByText(reason)).toBeOnTheScreen();
 }
+
+async function launchOverduePlan(transitions) {
+  const phone = await createPhoneWithFinding({ role: 'supervisor', transitions });
+  await saveActionPlanFields(phone.context, { ...phone.target, fields: { dueDate: '2027-01-06' } });
+  return launchActionPlan(phone);
+}
+
+describe('the committed date of a started plan', () => {
+  test('is picked from today onwards', async () => {
+    await launchOverduePlan(['start']);
+
+    await openPicker('Committed date');
+
+    expect(screen.UNSAFE_getByType('DatePicker').props).toMatchObject({
+      initialDate: '2027-01-07',
+      minimumDate: '2027-01-07',
+    });
+  });
+
+  test('blocks Reopen once it has passed', async () => {
+    await launchOverduePlan(['start', 'markDone']);
+
+    expectBlocked('Reopen', 'To reopen, add a committed date of today or later.');
+  });
+
+  test('is not moved to a past date, and the field says why', async () => {
+    const phone = await launchOverduePlan(['start']);
+
+    await pickCommittedDate('2027-01-02');
+
+    expect(getFieldErrors()).toEqual({ 'Committed date': 'Choose today or a later date.' });
+    expect(await readPlan(phone)).toMatchObject({ dueDate: '2027-01-06' });
+  });
+});
 
 describe('Start', () => {
   test('names everything that an empty plan lacks', async () => {
@@ -41,9 +79,7 @@ describe('Start', () => {
   });
 
   test('is blocked by a past date', async () => {
-    await launchNewActionPlan({ transitions: [] });
-
-    await pickCommittedDate('2027-01-06');
+    await launchOverduePlan([]);
 
     expectBlocked('Start', 'To start, add a committed date of today or later.');
     expect(getFieldErrors()).toEqual({ 'Committed date': 'This date has passed.' });
