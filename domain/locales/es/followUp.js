@@ -25,7 +25,9 @@ export default {
   pdf: {
     title: 'Informe de seguimiento de hallazgos',
     statusTime: 'Estado al {{time}}',
-    closedCaption: 'cerrados',
+    countCaption_one: 'hallazgo',
+    countCaption_many: 'de hallazgos',
+    countCaption_other: 'hallazgos',
     scope: 'Alcance',
     author: 'Elaborado por',
     lastSync: 'Sincronizado',

@@ -10,6 +10,8 @@ export default {
   closurePhotos: 'Para el cierre',
   reason: 'Motivo',
   change: '{{label}}: cambió de {{oldText}} a {{newText}}',
+  lostField: '{{label}} (no se conservó)',
+  lostEdit: 'Se conservó un cambio hecho en otro teléfono',
   findingHistory: 'Historial de este hallazgo',
   viewSecondCompletion: 'Ver esta versión',
   secondCompletionTitle: 'Otra versión firmada',

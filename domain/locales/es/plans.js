@@ -10,8 +10,10 @@ export default {
   closureNotesPlaceholder: '¿Qué se hizo y qué se verificó?',
   chooseMember: 'Elegir del equipo',
   teamMember: 'Integrante del equipo',
+  deactivatedMember: 'Integrante desactivado',
   chooseDate: 'Elegir fecha',
   datePast: 'Esta fecha ya pasó.',
+  dateRejected: 'Elija la fecha de hoy o una posterior.',
   notEntered: 'Sin registrar',
   closurePhotos: 'Fotos de cierre',
   unsavedFinding: 'Tiene cambios sin guardar en este hallazgo.',
@@ -26,7 +28,12 @@ export default {
   missing: 'Este hallazgo ya no está en este teléfono.',
 
   transition: { start: 'Iniciar', markDone: 'Marcar resuelto', reopen: 'Reabrir', close: 'Cerrar' },
-  goal: { start: 'Para iniciar', markDone: 'Para marcarlo como resuelto', close: 'Para cerrarlo' },
+  goal: {
+    start: 'Para iniciar',
+    markDone: 'Para marcarlo como resuelto',
+    reopen: 'Para reabrirlo',
+    close: 'Para cerrarlo',
+  },
   missingFields: {
     1: '{{goal}}, agregue {{first}}.',
     2: '{{goal}}, agregue {{first}} y {{second}}.',
