@@ -84,6 +84,21 @@ describe('an inspection’s history', () => {
     expect(listTexts('Saved on phone')).toHaveLength(3);
   });
 
+  test('marks an answer that lost a conflict', async () => {
+    await syncPhones(phone);
+    const secondPhone = await addSecondPhone(phone);
+    setTime(secondPhone, '10:00');
+    await answerItems(phone.context, phone.draft, ['na']);
+    await answerItems(secondPhone.context, phone.draft, ['noncompliant']);
+    await syncPhones(secondPhone, phone);
+
+    await launchDraftHistory();
+
+    expect(
+      screen.getByLabelText('Answer (not kept): changed from Compliant to N/A'),
+    ).toBeOnTheScreen();
+  });
+
   test('opens the version that a second phone signed', async () => {
     await syncPhones(phone);
     const secondPhone = await addSecondPhone(phone);
