@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import en from './starter/en/index.js';
+import es from './starter/es/index.js';
 
 // A definition is `{ name, type, sections: [{ name, items }] }`. An item is required, needs no
 // photo and has no guidance unless it says otherwise.
-const DEFINITIONS_BY_LANGUAGE = { en, es: en };
+const DEFINITIONS_BY_LANGUAGE = { en, es };
 
 function buildItems(sections) {
   return sections

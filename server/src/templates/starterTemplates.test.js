@@ -11,6 +11,28 @@ import { buildStarterTemplates } from './starterTemplates.js';
 
 const UPDATED_AT = '2027-01-07T09:00:00.000Z';
 
+function listItems(language) {
+  return buildStarterTemplates(language, UPDATED_AT).flatMap(({ items }) => items);
+}
+
+function getItemRules({ order, required, photoRequired, guidance }) {
+  return { order, required, photoRequired, hasGuidance: guidance !== null };
+}
+
+test('the Spanish items have the rules of the English ones', () => {
+  expect(listItems('es').map(getItemRules)).toEqual(listItems('en').map(getItemRules));
+});
+
+test('the Spanish items share no text with the English ones', () => {
+  const listTexts = (language) =>
+    listItems(language)
+      .flatMap(({ section, text, guidance }) => [section, text, guidance])
+      .filter(Boolean);
+  const englishTexts = listTexts('en');
+
+  expect(listTexts('es').filter((text) => englishTexts.includes(text))).toEqual([]);
+});
+
 describe.each(LANGUAGES)('the starter templates in %s', (language) => {
   const templates = buildStarterTemplates(language, UPDATED_AT);
   const [generalTemplate, ...topicTemplates] = templates;
