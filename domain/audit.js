@@ -1,4 +1,5 @@
 const AUDITED_FIELDS = {
+  teams: ['name', 'logoId', 'logoSha256'],
   sites: ['name', 'archived', 'deletedAt'],
   zones: ['name', 'archived', 'deletedAt'],
   templates: ['name', 'type', 'version', 'active', 'items'],

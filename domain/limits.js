@@ -15,10 +15,17 @@ export const MAX_PHOTOS_PER_OWNER = 10;
 
 export const MAX_PHOTO_EDGE_PIXELS = 1600;
 export const PHOTO_JPEG_QUALITY = 0.8;
+// At least 240 dpi at the widest that a logo is printed.
+export const MAX_LOGO_EDGE_PIXELS = 600;
 
 export const MAX_RECORDS_PER_REQUEST = 500;
 export const MAX_JSON_REQUEST_BYTES = 5_000_000;
-export const MAX_UPLOAD_BYTES = { photo: 10_000_000, signature: 1_000_000, report: 100_000_000 };
+export const MAX_UPLOAD_BYTES = {
+  photo: 10_000_000,
+  signature: 1_000_000,
+  report: 100_000_000,
+  logo: 3_000_000,
+};
 
 // Android drops larger HTML without an error, both in printing and in a WebView.
 export const MAX_REPORT_HTML_BYTES = 12_000_000;

@@ -4,6 +4,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { countAnswers } from './answers.js';
 import { sortFindingsBySeverity } from './findings.js';
 import { getReportNumber } from './inspections.js';
+import { getTeamLogo } from './logos.js';
 
 export const SIGNED_CONTENT_FORMAT_VERSION = 1;
 
@@ -59,7 +60,7 @@ export function buildSignedContent({
     reportNumber: getReportNumber(inspection),
     language,
     type: inspection.type,
-    team: { id: team.id, name: team.name },
+    team: { id: team.id, name: team.name, logo: getTeamLogo(team) },
     site: { id: site.id, name: site.name },
     zone: { id: zone.id, name: zone.name },
     template: {

@@ -49,7 +49,7 @@ describe('buildSignedContent', () => {
       reportNumber: '20270107-4F9A2C',
       language: 'en',
       type: 'walkthrough',
-      team: { id: 'team-1', name: 'Acme' },
+      team: { id: 'team-1', name: 'Acme', logo: null },
       site: { id: 'site-1', name: 'Plant North' },
       zone: { id: 'zone-1', name: 'Boiler Room' },
       template: { id: 'template-1', name: 'Fire safety', version: 3 },

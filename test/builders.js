@@ -20,6 +20,8 @@ export function buildTeam(overrides) {
     language: 'en',
     timeZone: 'Europe/Madrid',
     createdAt: UTC_TIMESTAMP,
+    logoId: null,
+    logoSha256: null,
     ...overrides,
   };
 }
@@ -130,7 +132,7 @@ export function buildCompletedContent(overrides) {
     reportNumber: '20270107-4F9A2C',
     language: 'en',
     type: 'physical',
-    team: { id: randomUUID(), name: 'Test team' },
+    team: { id: randomUUID(), name: 'Test team', logo: null },
     site: { id: randomUUID(), name: 'Plant North' },
     zone: { id: randomUUID(), name: 'Boiler Room' },
     template: { id: randomUUID(), name: 'Test checklist', version: 1 },

@@ -10,6 +10,6 @@ export function createJpeg({ width = 64, height = 48, orientation = 1 } = {}) {
   return createImage(width, height).withMetadata({ orientation }).jpeg().toBuffer();
 }
 
-export function createPng() {
-  return createImage(60, 24).png().toBuffer();
+export function createPng({ width = 60, height = 24 } = {}) {
+  return createImage(width, height).png().toBuffer();
 }

@@ -1,7 +1,7 @@
 import { assertValidPath } from '@rondalog/mobile/device/paths.js';
 import { createStore, delMany, entries, set } from 'idb-keyval';
 
-import { hashBlob, readBlob } from './blobs.js';
+import { encodeBase64, hashBlob, readBlob } from './blobs.js';
 
 /**
  * Returns a `fileStorage` on IndexedDB, and `getFileName(uri)` for its files. URIs are object URLs.
@@ -68,6 +68,10 @@ export async function openFileStorage() {
       // A tab needs the type to show a PDF; an image's type is detected from its content.
       const type = path.endsWith('.pdf') ? 'application/pdf' : '';
       await createFile(path, new Blob([bytes], { type }));
+    },
+
+    async readBase64(path) {
+      return encodeBase64(await readBlob(getUri(path)));
     },
 
     async hashFile(path) {

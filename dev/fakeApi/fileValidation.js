@@ -11,6 +11,7 @@ const MARKER_BYTE_COUNT = 32;
 const FORMAT_MARKERS = {
   photo: { header: /^\xff\xd8\xff/, trailer: /\xff\xd9$/ },
   signature: { header: /^\x89PNG/, trailer: /IEND/ },
+  logo: { header: /^\x89PNG/, trailer: /IEND/ },
   report: { header: /^%PDF-/, trailer: /%%EOF/ },
 };
 
@@ -32,7 +33,7 @@ function readImageSize(bytes) {
 
 /**
  * Returns `{ sha256 }`, with an image's `width` and `height`, or throws a 400 or 413. `fileType` is
- * 'photo', 'signature' or 'report'.
+ * 'photo', 'signature', 'logo' or 'report'.
  */
 export function validateFile(bytes, fileType) {
   if (!bytes) {

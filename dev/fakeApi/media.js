@@ -27,7 +27,7 @@ function assertUploadAllowed({ user, switches }, owner) {
 }
 
 /** Stores the bytes before any row is read, so that the rest of an upload is one synchronous step. */
-async function receiveFile({ fileBytes, fileStore }, fileType) {
+export async function receiveFile({ fileBytes, fileStore }, fileType) {
   const file = validateFile(fileBytes, fileType);
   await fileStore.set(file.sha256, fileBytes);
   return file;

@@ -14,6 +14,7 @@ import {
 } from './passkeys.js';
 import { getPreferences, updatePreferences } from './preferences.js';
 import { getSignedContent, pullChanges, pushChanges } from './sync.js';
+import { downloadLogo, updateTeam, uploadLogo } from './team.js';
 import { exportTemplate, importChecklist } from './templates.js';
 import { createUser, getLastSync, updateUser } from './users.js';
 
@@ -36,6 +37,9 @@ const TEAM_ROUTES = {
   'POST /files': uploadFile,
   'GET /files/:id': downloadFile,
   'GET /audit-events': listAuditEvents,
+  'PATCH /team': updateTeam,
+  'POST /logos': uploadLogo,
+  'GET /logos/:id': downloadLogo,
   'POST /templates/import': importChecklist,
   'POST /templates/export': exportTemplate,
   'POST /users': createUser,

@@ -6,7 +6,7 @@ import { createRandomId } from './random.js';
 
 export function createTeamStore() {
   return {
-    ...mapEntityTypes([...PULLED_ENTITY_TYPES, 'auditEvents', 'files'], () => ({})),
+    ...mapEntityTypes([...PULLED_ENTITY_TYPES, 'auditEvents', 'files', 'logos'], () => ({})),
     signedIds: [],
     checkpointIds: [],
     latestCursorMs: 0,

@@ -31,7 +31,9 @@ h3 { min-width: 0; font-size: 1.05rem; }
 .heading { flex-wrap: wrap; justify-content: space-between; column-gap: 16px; }
 
 header.columns { align-items: flex-end; margin-bottom: 12px; padding-bottom: 10px; border-bottom: 3px solid #1976d2; }
-.team-name { color: var(--primary); font-size: 1.1rem; font-weight: 700; }
+.team { display: flex; flex-wrap: wrap; align-items: center; }
+.team img { flex: none; width: auto; max-width: 18rem; max-height: 4.6rem; margin: 0 12px 6px 0; background: none; }
+.team-name { flex: 1 1 9rem; min-width: 0; color: var(--primary); font-size: 1.1rem; font-weight: 700; }
 .score { margin-left: 20px; text-align: right; }
 .score-value { font-size: 2.6rem; line-height: 1; }
 
@@ -87,6 +89,7 @@ export const PREVIEW_STYLES = `
 }
 @media screen and (max-width: 560px) {
   h1 { font-size: 1.5rem; }
+  .team img { max-width: 80%; }
   header.columns, .signature { display: block; }
   .score { display: flex; flex-wrap: wrap; align-items: baseline; justify-content: space-between; margin: 10px 0 0; }
   .score-value { font-size: 2rem; }

@@ -2,6 +2,7 @@ import { computeScore, countAnswers } from '../answers.js';
 import { getUtcOffset } from '../time.js';
 import { renderCount, renderDetailList } from './blocks.js';
 import { html } from './markup.js';
+import { renderTeamHeading } from './teamHeading.js';
 
 function renderScore({ t }, counts) {
   const score = computeScore(counts);
@@ -11,11 +12,11 @@ function renderScore({ t }, counts) {
   return html`<b class="score-value">${t('pdf.score', { score })}</b> ${t('pdf.scoreCaption')}`;
 }
 
-function renderHeader(formatter, { team, reportNumber }, counts) {
+function renderHeader(formatter, { team, reportNumber }, counts, logoBase64) {
   const { t } = formatter;
   return html`<header class="columns">
     <div class="main-column">
-      <p class="team-name"><bdi>${team.name}</bdi></p>
+      ${renderTeamHeading(team.name, logoBase64)}
       <h1>${t('pdf.title')}</h1>
       <p class="secondary">${t('pdf.reportNumber', { reportNumber })}</p>
     </div>
@@ -58,10 +59,10 @@ function renderRemarks({ t }, remarks) {
     <p class="user-text">${remarks}</p>`;
 }
 
-export function renderSummarySection(formatter, content) {
+export function renderSummarySection(formatter, content, logoBase64) {
   const counts = countAnswers(content.items);
   return [
-    renderHeader(formatter, content, counts),
+    renderHeader(formatter, content, counts, logoBase64),
     renderDetailList(listInspectionDetails(formatter, content)),
     renderCounts(formatter, counts, content.findings.length),
     content.remarks && renderRemarks(formatter, content.remarks),

@@ -1,6 +1,7 @@
 // AuditEvents that the server writes. Those of a push have deterministic ids, so a retry adds no copy.
 import { v5 as createUuidV5, validate as isUuid } from 'uuid';
 
+import { getFieldChanges } from '../audit.js';
 import { toLocalTimestamp } from '../time.js';
 
 const AUDITED_USER_FIELDS = ['email', 'displayName', 'role', 'active'];
@@ -62,6 +63,21 @@ export function buildUserEvent({ id, actor, action, user, previous = user, recei
     parentId: null,
     action,
     fieldChanges,
+    at: toLocalTimestamp(Date.parse(receivedAt), 0),
+    userId: actor.id,
+    receivedAt,
+  };
+}
+
+/** Returns the event of the user `actor` changing the team record `previous` to `team`. */
+export function buildTeamEvent({ id, actor, previous, team, receivedAt }) {
+  return {
+    id,
+    entityType: 'teams',
+    entityId: team.id,
+    parentId: null,
+    action: 'update',
+    fieldChanges: getFieldChanges('teams', previous, team),
     at: toLocalTimestamp(Date.parse(receivedAt), 0),
     userId: actor.id,
     receivedAt,

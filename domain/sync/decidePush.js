@@ -13,8 +13,11 @@ function isFinished(inspection) {
   return inspection.status === 'completed' || inspection.deletedAt !== null;
 }
 
-/** Protects the findings and photos that a completion names, and restores any that are deleted. */
+/** Protects the logo, findings and photos that a completion names, and restores deleted ones. */
 function protectSignedRecords(inspection, current) {
+  if (inspection.signedLogoId) {
+    current.signedIds.add(inspection.signedLogoId);
+  }
   for (const id of inspection.signedFindingIds) {
     current.signedIds.add(id);
     const finding = current.findings.get(id);
@@ -66,7 +69,7 @@ function dropFinishedAnswers({ answers, inspections }) {
 function checkAuditEvent(auditEvent, { user, current }) {
   const inspection = current.inspections.get(getAuditInspectionId(auditEvent));
   const entry = { entityType: 'auditEvents', id: auditEvent.id, statusCode: 403 };
-  if (auditEvent.entityType === 'users' || auditEvent.action === 'refuse') {
+  if (['teams', 'users'].includes(auditEvent.entityType) || auditEvent.action === 'refuse') {
     return { ...entry, errorCode: 'forbidden', message: 'Only the server writes this event' };
   }
   if (inspection && !canSeeInspection(user, inspection)) {

@@ -87,6 +87,7 @@ function parseCompletion(inspection, signedContent) {
     items: null,
     deletedAt: null,
     signedContent,
+    signedLogoId: content.team.logo?.id,
     signedFindingIds: content.findings.map((finding) => finding.id),
     signedPhotoIds: listSignedPhotos(content).map((photo) => photo.id),
   };
@@ -138,7 +139,7 @@ function parseRecord(entityType, input) {
 /**
  * Validates each record of a push `body` alone. Returns `{ records, refused }`: the valid records
  * by entity type, and an entry for each invalid one. A completed inspection also has
- * `signedContent`, `signedFindingIds` and `signedPhotoIds`.
+ * `signedContent`, `signedLogoId`, `signedFindingIds` and `signedPhotoIds`.
  */
 export function parsePush(body) {
   const records = mapEntityTypes(PUSHED_ENTITY_TYPES, () => []);

@@ -40,6 +40,8 @@ const VALID_RECORDS = {
   auditEvents: buildAuditEventRecord('sites', site),
 };
 
+const UNRELATED_LOGO = { id: randomUUID(), sha256: 'a'.repeat(64) };
+
 function parseRecord(entityType, record) {
   const { records, refused } = parsePush({ [entityType]: [record] });
   return { record: records[entityType][0], refusal: refused[0] };
@@ -180,6 +182,11 @@ describe('a completion', () => {
     ],
     ['strokes: must contain a line', { signature: { signerName: 'Ana', strokes: [[[1, 1]]] } }],
     ['strokes.0: must have a point', { signature: { signerName: 'Ana', strokes: [[]] } }],
+    [
+      'team: must have a logo whose id derives from its sha256',
+      { team: { id: randomUUID(), name: 'Acme', logo: UNRELATED_LOGO } },
+    ],
+    ['team.id', { team: { id: 'acme', name: 'Acme', logo: UNRELATED_LOGO } }],
     ['findings.0.id', { findings: [{}, {}] }],
     ['has a missing or unknown field', { remarks: undefined }],
     ['formatVersion', { formatVersion: { valueOf: 0, toString: 0 } }],

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { listCompletionBlockers } from '../inspections.js';
 import { MAX_LONG_TEXT_LENGTH } from '../limits.js';
+import { getLogoId, logoSchema } from '../logos.js';
 import { CAPTURE_SOURCES } from '../photos.js';
 import { isSignatureDrawn } from '../signature.js';
 import { SIGNED_CONTENT_FORMAT_VERSION } from '../signedContent.js';
@@ -19,6 +20,16 @@ import { createItemsField, itemSchema, RECORD_SCHEMAS } from './records.js';
 const { inspections, answers, findings } = RECORD_SCHEMAS;
 
 const namedReferenceSchema = z.object({ id: idField, name: nameField });
+
+// A pipe, so that getLogoId runs only on a valid id.
+const signedTeamSchema = namedReferenceSchema
+  .extend({ logo: logoSchema.nullable() })
+  .pipe(
+    z.custom(
+      ({ id, logo }) => logo === null || logo.id === getLogoId(id, logo.sha256),
+      'must have a logo whose id derives from its sha256',
+    ),
+  );
 
 const photosField = createListField(
   z.object({
@@ -75,7 +86,7 @@ export const signedContentSchema = inspections
     inspectionId: idField,
     reportNumber: nameField,
     language: nameField,
-    team: namedReferenceSchema,
+    team: signedTeamSchema,
     site: namedReferenceSchema,
     zone: namedReferenceSchema,
     template: namedReferenceSchema.extend({ version: countField.positive() }),

@@ -11,6 +11,7 @@ export const MIME_TYPES = {
   photo: 'image/jpeg',
   signature: 'image/png',
   report: 'application/pdf',
+  logo: 'image/png',
 };
 
 const OPTIONAL_IDS = { id: allowNull(idField), checkpointId: allowNull(idField) };

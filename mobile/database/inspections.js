@@ -121,11 +121,11 @@ export function setCurrentSectionIndex(database, inspectionId, sectionIndex) {
   ]);
 }
 
-export function setReportPath(database, inspectionId, reportPath) {
-  return database.run('UPDATE inspections SET reportPath = ? WHERE id = ?', [
-    reportPath,
-    inspectionId,
-  ]);
+export function setStoredReport(database, inspectionId, { reportPath, isLogoMissing }) {
+  return database.run(
+    'UPDATE inspections SET reportPath = ?, isReportLogoMissing = ? WHERE id = ?',
+    [reportPath, Number(isLogoMissing), inspectionId],
+  );
 }
 
 export function clearFilePaths(database, inspectionId) {

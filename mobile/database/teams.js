@@ -8,3 +8,12 @@ export function getTeam(database) {
 export function upsertTeams(database, teams) {
   return upsertRows(database, 'teams', teams);
 }
+
+/** Returns the ids of the team's logo and of those that the phone's signed contents name. */
+export async function listLogoIds(database) {
+  const rows = await database.queryAll(
+    `SELECT logoId FROM teams
+     UNION SELECT signedContent ->> '$.team.logo.id' FROM signedContents`,
+  );
+  return rows.map((row) => row.logoId).filter(Boolean);
+}

@@ -58,6 +58,10 @@ export const fileStorage = {
     await createFile(path, (file) => file.write(bytes));
   },
 
+  async readBase64(path) {
+    return getFile(path).base64();
+  },
+
   async hashFile(path) {
     return getFile(path).digest('SHA-256');
   },

@@ -140,6 +140,12 @@ describe('writeBytes', () => {
   });
 });
 
+test('readBase64 gives the content in base64', async () => {
+  await fileStorage.writeText(PATH, 'logo');
+
+  expect(await fileStorage.readBase64(PATH)).toBe('bG9nbw==');
+});
+
 describe('hashFile', () => {
   test('gives the native SHA-256 digest', async () => {
     await fileStorage.writeText(PATH, 'photo');

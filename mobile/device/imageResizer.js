@@ -4,17 +4,13 @@ import { Platform } from 'react-native';
 
 import { fileStorage } from './fileStorage.js';
 
-async function saveResizedJpeg(uri, { maxEdge, quality, includesBase64 }) {
+async function saveResizedImage(uri, maxEdge, saveOptions) {
   // These bounds apply during decoding and only shrink; resize() would also enlarge.
   const context = ImageManipulator.manipulate(uri, { maxWidth: maxEdge, maxHeight: maxEdge });
   let image;
   try {
     image = await context.renderAsync();
-    return await image.saveAsync({
-      format: SaveFormat.JPEG,
-      compress: quality,
-      base64: includesBase64,
-    });
+    return await image.saveAsync(saveOptions);
   } finally {
     // Each holds the native bitmap until it is released or garbage-collected.
     image?.release();
@@ -29,7 +25,10 @@ async function hasJpegEndMarker(uri) {
 
 export const imageResizer = {
   async resizeToFile(uri, { maxEdge, quality }) {
-    const jpeg = await saveResizedJpeg(uri, { maxEdge, quality, includesBase64: false });
+    const jpeg = await saveResizedImage(uri, maxEdge, {
+      format: SaveFormat.JPEG,
+      compress: quality,
+    });
     // On Android, saveAsync ignores the encoder's write errors and resolves with a truncated file.
     if (Platform.OS === 'android' && !(await hasJpegEndMarker(jpeg.uri))) {
       await fileStorage.deleteTemporaryFile(jpeg.uri);
@@ -39,8 +38,13 @@ export const imageResizer = {
   },
 
   async resizeToBase64(uri, { maxEdge, quality }) {
-    const jpeg = await saveResizedJpeg(uri, { maxEdge, quality, includesBase64: true });
+    const saveOptions = { format: SaveFormat.JPEG, compress: quality, base64: true };
+    const jpeg = await saveResizedImage(uri, maxEdge, saveOptions);
     await fileStorage.deleteTemporaryFile(jpeg.uri);
     return { base64: jpeg.base64, width: jpeg.width, height: jpeg.height };
+  },
+
+  async resizeToPngFile(uri, { maxEdge }) {
+    return (await saveResizedImage(uri, maxEdge, { format: SaveFormat.PNG })).uri;
   },
 };

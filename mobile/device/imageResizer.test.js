@@ -6,7 +6,7 @@ import { imageResizer } from './imageResizer.js';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const SOURCE_URI = 'file:///cache/ImagePicker/photo.heic';
@@ -70,6 +70,15 @@ describe('resizeToBase64', () => {
 
     expect(outputFile.exists).toBe(false);
   });
+});
+
+test('resizeToPngFile encodes a PNG, which keeps transparency', async () => {
+  const { image } = mockManipulator();
+
+  const uri = await imageResizer.resizeToPngFile(SOURCE_URI, { maxEdge: 600 });
+
+  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'png' });
+  expect(uri).toBe(outputFile.uri);
 });
 
 describe.each(['resizeToFile', 'resizeToBase64'])('the native calls of %s', (methodName) => {

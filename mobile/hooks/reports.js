@@ -13,7 +13,8 @@ import { requestSync } from './sync.js';
 
 /**
  * Runs `buildReport(session, { isRebuild, onProgress })` on mount and at each `rebuildReport()`.
- * `report` is `{ pdfUri, previewUri }` of the last good build, which a failed build leaves as it is.
+ * `report` is `{ pdfUri, previewUri, isLogoMissing }` of the last good build, which a failed build
+ * leaves as it is.
  */
 function useReportBuild(buildReport, mutationOptions) {
   const session = useSession();
@@ -33,9 +34,9 @@ function useReportBuild(buildReport, mutationOptions) {
         requestSync(queryClient);
       }
     },
-    onSuccess({ reportPath, previewPath }) {
+    onSuccess({ reportPath, previewPath, isLogoMissing }) {
       const { getUri } = session.fileStorage;
-      setReport({ pdfUri: getUri(reportPath), previewUri: getUri(previewPath) });
+      setReport({ pdfUri: getUri(reportPath), previewUri: getUri(previewPath), isLogoMissing });
     },
   });
 

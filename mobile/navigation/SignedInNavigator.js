@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { AutomaticSync } from '../components/syncStatus/AutomaticSync.js';
 import { useRecoverInterruptedWork } from '../hooks/recovery.js';
 import { ActionPlanScreen } from '../screens/ActionPlanScreen.js';
+import { BrandingScreen } from '../screens/BrandingScreen.js';
 import { ChecklistRunnerScreen } from '../screens/ChecklistRunnerScreen.js';
 import { ColleagueDraftScreen } from '../screens/ColleagueDraftScreen.js';
 import { CompletedInspectionScreen } from '../screens/CompletedInspectionScreen.js';
@@ -91,6 +92,7 @@ export function SignedInNavigator() {
           <Stack.Screen name="TemplateSearch" component={TemplateSearchScreen} />
           <Stack.Screen name="TemplateImport" component={TemplateImportScreen} />
           <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} />
+          <Stack.Screen name="Branding" component={BrandingScreen} />
           <Stack.Screen name="NewMember" component={NewMemberScreen} />
           <Stack.Screen name="Member" component={MemberScreen} />
         </Stack.Group>

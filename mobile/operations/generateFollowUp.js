@@ -1,4 +1,5 @@
 // A follow-up report can be rebuilt at any time, so the phone keeps only the latest one.
+import { getTeamLogo } from '@rondalog/domain/logos.js';
 import { getFollowUpFileName } from '@rondalog/domain/report/fileName.js';
 import {
   buildFollowUpContent,
@@ -17,6 +18,7 @@ import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
 import { buildMutex, getPageSetup, writeBuild } from './printReport.js';
 import { buildReportHtml } from './reportHtml.js';
+import { downloadReportLogo, readReportLogo } from './reportLogo.js';
 import { downloadReportPhotos } from './reportPhotos.js';
 
 function assertFindingLimit(findingCount) {
@@ -46,10 +48,12 @@ function loadContent({ database, clock, userId }, { findingIds, scope, language 
     if (findings.length === 0) {
       throw new AppError('follow_up_empty', 'findingIds names no stored finding');
     }
+    const team = await getTeam(transaction);
     const header = {
       language,
       scope,
-      teamName: (await getTeam(transaction))?.name ?? '',
+      teamName: team?.name ?? '',
+      teamLogo: team && getTeamLogo(team),
       authorName: (await getUser(transaction, userId)).displayName,
       lastSyncAt: (await getSyncPosition(transaction)).lastSyncAt,
       createdAt: clock.getTimestamp(),
@@ -70,19 +74,20 @@ function listPhotoReferences(content) {
 async function replaceFollowUp(context, content, onProgress) {
   const { fileStorage, userId, createId } = context;
   const { paper, cssMargin } = getPageSetup(context);
+  const { logoBase64, isLogoMissing } = await readReportLogo(context, content.teamLogo);
   const html = await buildReportHtml(context, {
-    layoutHtml: renderFollowUpLayout(content, { cssMargin }),
+    layoutHtml: renderFollowUpLayout(content, { cssMargin, logoBase64 }),
     photos: listFollowUpPhotos(content),
     onProgress,
   });
   const directory = `users/${userId}/follow-ups`;
   await fileStorage.deleteDirectory(directory);
   const reportPath = `${directory}/${createId()}/${getFollowUpFileName(content)}`;
-  return writeBuild(context, reportPath, { html, paper });
+  return { ...(await writeBuild(context, reportPath, { html, paper })), isLogoMissing };
 }
 
 /**
- * Builds the follow-up PDF of `findingIds`, in that order, and returns `{ reportPath, previewPath }`.
+ * Builds the follow-up PDF of `findingIds`, in that order, and returns what generateReport does.
  * `scope` is the user's description of the selection. The optional `onProgress` is that of
  * downloadAndGenerateReport. The optional AbortSignal `signal` stops the work at the next photo,
  * so that an abandoned build never replaces a later one.
@@ -100,5 +105,6 @@ export async function generateFollowUp(context, { onProgress, signal, ...selecti
   const photoReferences = listPhotoReferences(content);
   assertPhotoLimit(photoReferences.length);
   await downloadReportPhotos(context, photoReferences, handleProgress);
+  await downloadReportLogo(context, content.teamLogo);
   return buildMutex.runExclusive(() => replaceFollowUp(context, content, handleProgress));
 }

@@ -5,22 +5,23 @@ import { renderReportLayout } from '@rondalog/domain/report/layout.js';
 import { listPhotoReferences } from '@rondalog/domain/report/numbering.js';
 import { listSignedPhotos } from '@rondalog/domain/signedContent.js';
 
-import { getInspection, setReportPath } from '../database/inspections.js';
+import { getInspection, setStoredReport } from '../database/inspections.js';
 import { getSignedContent } from '../database/signedContents.js';
 import { queueFileUpload } from '../database/uploads.js';
 import { loadSignedContent } from '../sync/downloads.js';
 import { getPreviewPath, getReportDirectory } from './mediaFiles.js';
 import { buildMutex, deleteBuild, getPageSetup, writeBuild } from './printReport.js';
 import { buildReportHtml } from './reportHtml.js';
+import { downloadReportLogo, readReportLogo } from './reportLogo.js';
 import { assertPhotosStored, downloadReportPhotos } from './reportPhotos.js';
 
 /** Only the inspector's first build is uploaded: later ones show the same signed content. */
-async function recordReport(transaction, { userId, inspectionId, contentHash, reportPath }) {
+async function recordReport(transaction, { userId, inspectionId, contentHash, build }) {
   const inspection = await getInspection(transaction, inspectionId);
   if (inspection?.contentHash !== contentHash) {
     throw new Error(`A sync replaced the content of inspection ${inspectionId} during the build`);
   }
-  await setReportPath(transaction, inspectionId, reportPath);
+  await setStoredReport(transaction, inspectionId, build);
   if (inspection.reportPath === null && inspection.inspectorId === userId) {
     await queueFileUpload(transaction, inspection, 'report');
   }
@@ -35,17 +36,18 @@ async function replaceReport(context, { inspectionId, onProgress }) {
   const { contentHash, reportPath: previousPath } = await getInspection(database, inspectionId);
   await assertPhotosStored(context, listPhotoReferences(content));
   const { paper, cssMargin } = getPageSetup(context);
+  const { logoBase64, isLogoMissing } = await readReportLogo(context, content.team.logo);
   const html = await buildReportHtml(context, {
-    layoutHtml: renderReportLayout(content, { contentHash, cssMargin }),
+    layoutHtml: renderReportLayout(content, { contentHash, cssMargin, logoBase64 }),
     photos: listSignedPhotos(content),
     onProgress,
   });
 
   const reportPath = `${getReportDirectory(userId, createId())}/${getReportFileName(content)}`;
-  const build = await writeBuild(context, reportPath, { html, paper });
+  const build = { ...(await writeBuild(context, reportPath, { html, paper })), isLogoMissing };
   try {
     await database.transact((transaction) =>
-      recordReport(transaction, { userId, inspectionId, contentHash, reportPath }),
+      recordReport(transaction, { userId, inspectionId, contentHash, build }),
     );
   } catch (error) {
     await deleteBuild(context, reportPath);
@@ -59,7 +61,7 @@ async function replaceReport(context, { inspectionId, onProgress }) {
 
 /**
  * Builds the PDF and the preview HTML of a completed inspection from its signed content, and
- * returns `{ reportPath, previewPath }`. The optional `onProgress` receives
+ * returns `{ reportPath, previewPath, isLogoMissing }`. The optional `onProgress` receives
  * `{ processedPhotoCount, photoCount }` at the start and after each photo; printing follows.
  */
 export function generateReport(context, { inspectionId, onProgress }) {
@@ -67,16 +69,17 @@ export function generateReport(context, { inspectionId, onProgress }) {
 }
 
 /**
- * As generateReport, but first downloads the signed content and the photos that the phone lacks.
+ * As generateReport, but first downloads the signed content, photos and logo that the phone lacks.
  * `onProgress` also receives the progress of downloadReportPhotos.
  */
 export async function downloadAndGenerateReport(context, { inspectionId, onProgress }) {
   const content = await loadSignedContent(context, inspectionId);
   await downloadReportPhotos(context, listPhotoReferences(content), onProgress);
+  await downloadReportLogo(context, content.team.logo);
   return generateReport(context, { inspectionId, onProgress });
 }
 
-/** Returns `{ reportPath, previewPath }` of the latest build, or null unless both files exist. */
+/** Returns the result of the latest generateReport, or null unless both files exist. */
 export async function findStoredReport({ database, fileStorage }, { inspectionId }) {
   const inspection = await getInspection(database, inspectionId);
   if (!inspection?.reportPath) {
@@ -86,5 +89,6 @@ export async function findStoredReport({ database, fileStorage }, { inspectionId
   const previewPath = getPreviewPath(reportPath);
   const hasBothFiles =
     (await fileStorage.hasFile(reportPath)) && (await fileStorage.hasFile(previewPath));
-  return hasBothFiles ? { reportPath, previewPath } : null;
+  const isLogoMissing = inspection.isReportLogoMissing === 1;
+  return hasBothFiles ? { reportPath, previewPath, isLogoMissing } : null;
 }

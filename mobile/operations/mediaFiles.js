@@ -15,6 +15,10 @@ export function getSignaturePath(userId, fileId) {
   return `users/${userId}/signatures/${fileId}.png`;
 }
 
+export function getLogoPath(userId, logoId) {
+  return `users/${userId}/logos/${logoId}.png`;
+}
+
 export function getReportDirectory(userId, buildId) {
   return `users/${userId}/reports/${buildId}`;
 }

@@ -73,7 +73,8 @@ export function RepresentativeScreen({ route }) {
   const { inspectionId } = route.params;
   const { t } = useTranslation();
   const review = useReview(inspectionId);
-  if (!review.isSuccess) {
+  // The cached review can predate the last keystrokes, and the form reads its values only once.
+  if (!review.isSuccess || !review.isFetchedAfterMount) {
     const title = t('representative.title');
     return <PendingInspectionScreen title={title} inspectionId={inspectionId} query={review} />;
   }

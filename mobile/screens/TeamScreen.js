@@ -1,10 +1,11 @@
 import { matchesSearchQuery } from '@rondalog/domain/text.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { MAX_ENTRIES_WITHOUT_SEARCH, SearchField } from '../components/form/SearchField.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
+import { BrandingLink } from '../components/team/BrandingLink.js';
 import { MemberCard } from '../components/team/MemberCard.js';
 import { TeamChangeButton } from '../components/team/TeamChangeButton.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
@@ -29,9 +30,16 @@ function MemberList({ members }) {
       keyExtractor={(member) => member.id}
       renderItem={({ item }) => <MemberCard member={item} />}
       ListHeaderComponent={
-        hasSearch && (
-          <SearchField label={t('team.search')} value={searchQuery} onChangeText={setSearchQuery} />
-        )
+        <View style={layout.column}>
+          <BrandingLink />
+          {hasSearch && (
+            <SearchField
+              label={t('team.search')}
+              value={searchQuery}
+              onChangeText={setSearchQuery}
+            />
+          )}
+        </View>
       }
       ListEmptyComponent={<EmptyState icon="search-outline" message={t('common.noMatches')} />}
       ListFooterComponent={

@@ -1,4 +1,5 @@
-// A pull brings neither signed content nor photo files. These functions fetch them when needed.
+// A pull brings neither signed content nor files. These functions fetch them when needed.
+import { getTeamLogo } from '@rondalog/domain/logos.js';
 import {
   hashSignedContent,
   SIGNED_CONTENT_FORMAT_VERSION,
@@ -15,9 +16,15 @@ import {
   insertSignedContent,
   listLatestIdsWithoutContent,
 } from '../database/signedContents.js';
+import { getTeam } from '../database/teams.js';
 import { insertUnusedFilePaths, listUnusedFilePaths } from '../database/unusedFiles.js';
 import { AppError } from '../errors.js';
-import { deleteUnusedFiles, getPhotoPath, markFileUsed } from '../operations/mediaFiles.js';
+import {
+  deleteUnusedFiles,
+  getLogoPath,
+  getPhotoPath,
+  markFileUsed,
+} from '../operations/mediaFiles.js';
 
 const PREFETCHED_CONTENT_COUNT = 50;
 const UNAVAILABLE_FILE_CODES = ['not_found', 'photo_not_uploaded', 'unexpected_response'];
@@ -53,30 +60,27 @@ export async function loadSignedContent(context, inspectionId) {
   return content;
 }
 
-async function downloadPhoto(context, photoId, path) {
+/**
+ * Stores the file at `url` under `path` if it matches `sha256`. The optional `saveRecord` runs in the
+ * transaction that marks the file as used.
+ */
+async function downloadFile(context, { url, sha256, path, saveRecord }) {
   const { api, database, fileStorage } = context;
-  const photo = await getPhoto(database, photoId);
-  if (!photo?.remotePath) {
-    throw new AppError('photo_not_uploaded', `Photo ${photoId} has not reached the server`);
-  }
   const bytes = await api.send({
     method: 'GET',
-    url: photo.remotePath,
+    url,
     responseType: 'arraybuffer',
     responseSchema: bytesSchema,
   });
   await insertUnusedFilePaths(database, [path]);
   try {
     await fileStorage.writeBytes(path, bytes);
-    if ((await fileStorage.hashFile(path)) !== photo.sha256) {
-      throw new AppError('unexpected_response', `GET ${photo.remotePath} does not match sha256`);
+    if ((await fileStorage.hashFile(path)) !== sha256) {
+      throw new AppError('unexpected_response', `GET ${url} does not match sha256`);
     }
     await database.transact(async (transaction) => {
-      if (!(await getPhoto(transaction, photoId))) {
-        throw new AppError('not_found', `Photo ${photoId} was dropped during its download`);
-      }
+      await saveRecord?.(transaction);
       await markFileUsed(transaction, path);
-      await setPhotoLocalUri(transaction, photoId, path);
     });
   } catch (error) {
     await deleteUnusedFiles(context, [path]);
@@ -84,23 +88,52 @@ async function downloadPhoto(context, photoId, path) {
   }
 }
 
+async function downloadPhoto(context, photoId, path) {
+  const photo = await getPhoto(context.database, photoId);
+  if (!photo?.remotePath) {
+    throw new AppError('photo_not_uploaded', `Photo ${photoId} has not reached the server`);
+  }
+
+  async function saveRecord(transaction) {
+    if (!(await getPhoto(transaction, photoId))) {
+      throw new AppError('not_found', `Photo ${photoId} was dropped during its download`);
+    }
+    await setPhotoLocalUri(transaction, photoId, path);
+  }
+
+  await downloadFile(context, { url: photo.remotePath, sha256: photo.sha256, path, saveRecord });
+}
+
 /** A file that is listed as unused is still being verified, or is about to be deleted. */
-async function isFileReady({ database, fileStorage }, path) {
+export async function isFileReady({ database, fileStorage }, path) {
   return (await fileStorage.hasFile(path)) && !(await listUnusedFilePaths(database)).includes(path);
 }
 
-/** Returns the path of the photo's file, downloading it if the phone does not have it. */
-export async function loadPhotoFile(context, photoId) {
-  const path = getPhotoPath(context.userId, photoId);
+/** Returns `path`, after running `startDownload()` if the phone does not have that file. */
+async function loadFile(context, path, startDownload) {
   if (!(await isFileReady(context, path))) {
     await context.downloadMutex.runExclusive(async () => {
       if (!(await isFileReady(context, path))) {
         await deleteUnusedFiles(context, [path]);
-        await downloadPhoto(context, photoId, path);
+        await startDownload();
       }
     });
   }
   return path;
+}
+
+/** Returns the path of the photo's file, downloading it if the phone does not have it. */
+export function loadPhotoFile(context, photoId) {
+  const path = getPhotoPath(context.userId, photoId);
+  return loadFile(context, path, () => downloadPhoto(context, photoId, path));
+}
+
+/** As loadPhotoFile, for the current or an earlier logo of the team. */
+export function loadLogoFile(context, { id, sha256 }) {
+  const path = getLogoPath(context.userId, id);
+  return loadFile(context, path, () =>
+    downloadFile(context, { url: `/logos/${id}`, sha256, path }),
+  );
 }
 
 /** One missing or damaged file must not stop the others; a failing network stops them all. */
@@ -112,10 +145,17 @@ function skipUnavailableFile({ logger }, error) {
   logger.warn('Skipped a prefetch', error);
 }
 
-/** Downloads the latest signed contents, and the photos of the user's drafts and unclosed findings. */
+/**
+ * Downloads the team's logo, the latest signed contents, and the photos of the user's drafts and
+ * unclosed findings.
+ */
 export async function prefetchFiles(context) {
   const { database, userId } = context;
   const handleError = (error) => skipUnavailableFile(context, error);
+  const team = await getTeam(database);
+  if (team?.logoId) {
+    await loadLogoFile(context, getTeamLogo(team)).catch(handleError);
+  }
   for (const id of await listLatestIdsWithoutContent(database, PREFETCHED_CONTENT_COUNT)) {
     await downloadSignedContent(context, id).catch(handleError);
   }

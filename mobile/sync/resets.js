@@ -7,6 +7,7 @@ import { replaceSyncState } from '../database/syncStates.js';
 import { queueFileUpload, queuePhotoUploads } from '../database/uploads.js';
 import { deleteOtherUsers } from '../database/users.js';
 import { dropInspections, dropPhotos } from './dropRecords.js';
+import { queueLogoResends } from './logoResends.js';
 import { requeueRefusedRecords } from './refusals.js';
 
 /**
@@ -81,6 +82,7 @@ async function resendInspections(edit) {
 export async function resetForRestoredServer(edit) {
   await resendPhotos(edit);
   await resendInspections(edit);
+  await queueLogoResends(edit);
   await deleteOtherUsers(edit, edit.userId);
   await requeueRefusedRecords(edit);
   await replaceSyncState(edit, 'synced', 'resend');

@@ -2,6 +2,7 @@ import { listQueuedConflictEventIds } from '../database/auditEvents.js';
 import { getSyncPosition, updateSyncPosition } from '../database/syncPosition.js';
 import { countRefusals } from '../database/syncProblems.js';
 import { runEdit } from '../operations/edits.js';
+import { resendQueuedLogos } from './logoResends.js';
 import { pullChanges } from './pull.js';
 import { isRequestRejected, pushChanges } from './push.js';
 import { resetForRestoredServer } from './resets.js';
@@ -104,5 +105,6 @@ export function runSync(context, options) {
         recoverFromError(context, error),
       );
     }
+    await resendQueuedLogos(context);
   });
 }

@@ -12,6 +12,7 @@ import { PreferencesModule } from './preferences/preferences.module.js';
 import { PurgeModule } from './purge/purge.module.js';
 import { RateLimitModule } from './rateLimit/rateLimit.module.js';
 import { SyncModule } from './sync/sync.module.js';
+import { TeamModule } from './team/team.module.js';
 import { TemplatesModule } from './templates/templates.module.js';
 import { UsersModule } from './users/users.module.js';
 
@@ -25,6 +26,7 @@ import { UsersModule } from './users/users.module.js';
     InspectionsModule,
     MediaModule,
     AuditModule,
+    TeamModule,
     TemplatesModule,
     UsersModule,
     PreferencesModule,

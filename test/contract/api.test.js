@@ -16,6 +16,7 @@ import { describePull } from './pull.js';
 import { describePush } from './push.js';
 import { describeSchedules } from './schedules.js';
 import { addMember } from './support.js';
+import { describeTeam } from './team.js';
 import { describeTemplates } from './templates.js';
 import { describeUsers } from './users.js';
 
@@ -71,6 +72,7 @@ describe.each([
   describePhotos(api);
   describeFiles(api);
   describeHistory(api);
+  describeTeam(api);
   describeTemplates(api);
   describeUsers(api);
   describePreferences(api);

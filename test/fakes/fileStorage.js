@@ -28,6 +28,7 @@ export function createFakeFileStorage(disk) {
     writeText: async (relativePath, text) => fs.writeFileSync(prepareNewFile(relativePath), text),
     writeBytes: async (relativePath, bytes) =>
       fs.writeFileSync(prepareNewFile(relativePath), bytes),
+    readBase64: async (relativePath) => disk.readDocument(relativePath).toString('base64'),
     hashFile: async (relativePath) =>
       createHash('sha256').update(disk.readDocument(relativePath)).digest('hex'),
     deleteFile: async (relativePath) => fs.rmSync(resolvePath(relativePath), { force: true }),

@@ -34,6 +34,8 @@ export default {
   duplicate_inactive_member:
     '{{name}} has this address and is deactivated. Reactivate them on Team.',
   duplicate_email: 'This address already has a Rondalog account, in this team or another.',
+  invalid_file:
+    'That picture could not be used. Choose a PNG or JPEG, and check that the phone has free storage.',
   last_supervisor: 'The team needs one active supervisor. Make someone else a supervisor first.',
 
   passkey_cancelled: 'The passkey prompt was cancelled.',

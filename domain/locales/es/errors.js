@@ -38,6 +38,8 @@ export default {
   duplicate_inactive_member:
     'Este correo es de {{name}}, cuya cuenta está desactivada. Reactívela en Equipo.',
   duplicate_email: 'Este correo ya tiene una cuenta de Rondalog, en este equipo o en otro.',
+  invalid_file:
+    'No se pudo usar esa imagen. Elija un PNG o JPEG y revise que el teléfono tenga espacio libre.',
   last_supervisor:
     'El equipo necesita al menos un supervisor activo. Asigne primero ese rol a otra persona.',
 

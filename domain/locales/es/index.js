@@ -1,4 +1,5 @@
 import account from './account.js';
+import branding from './branding.js';
 import checklist from './checklist.js';
 import common from './common.js';
 import errors from './errors.js';
@@ -29,6 +30,7 @@ import workbook from './workbook.js';
 
 export default {
   account,
+  branding,
   checklist,
   common,
   errors,

@@ -11,8 +11,8 @@ function getFindingReportNumber({ inspectionId, inspectionStatus, inspectionStar
 
 /**
  * Returns what a follow-up report shows at the local timestamp `createdAt`. `header` also has
- * `language`, `teamName`, `authorName`, `scope`, `timeZone` and `lastSyncAt` (null before the first
- * sync). Each of `findings` has its plan's fields, `beforePhotos` and `afterPhotos`.
+ * `language`, `teamName`, `teamLogo`, `authorName`, `scope`, `timeZone` and `lastSyncAt` (null
+ * before the first sync). Each of `findings` has its plan's fields, `beforePhotos` and `afterPhotos`.
  */
 export function buildFollowUpContent(header, findings) {
   const today = getLocalDate(header.createdAt);

@@ -6,7 +6,7 @@ import { FOLLOW_UP_STYLES } from './styles.js';
 import { renderSummarySection } from './summarySection.js';
 
 /** As renderReportLayout, for the `content` of buildFollowUpContent. */
-export function renderFollowUpLayout(content, { cssMargin }) {
+export function renderFollowUpLayout(content, { cssMargin, logoBase64 }) {
   const { language, createdAt } = content;
   const formatter = createFormatter(language, createdAt);
   const { t, formatTime } = formatter;
@@ -17,7 +17,7 @@ export function renderFollowUpLayout(content, { cssMargin }) {
     cssMargin,
     extraStyles: FOLLOW_UP_STYLES,
     sections: [
-      renderSummarySection(formatter, content),
+      renderSummarySection(formatter, content, logoBase64),
       renderOverviewSection(formatter, content),
       renderFindingsSection(formatter, content),
     ],

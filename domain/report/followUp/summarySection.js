@@ -2,15 +2,16 @@ import { FINDING_STATUSES } from '../../findings.js';
 import { getUtcOffset } from '../../time.js';
 import { renderCount, renderDetailList } from '../blocks.js';
 import { html } from '../markup.js';
+import { renderTeamHeading } from '../teamHeading.js';
 
 function countByStatus(findings, status) {
   return findings.filter((finding) => finding.status === status).length;
 }
 
-function renderHeader({ t, formatTime }, { teamName, createdAt, findings }) {
+function renderHeader({ t, formatTime }, { teamName, createdAt, findings }, logoBase64) {
   return html`<header class="columns">
     <div class="main-column">
-      <p class="team-name"><bdi>${teamName}</bdi></p>
+      ${renderTeamHeading(teamName, logoBase64)}
       <h1>${t('followUp.pdf.title')}</h1>
       <p><b>${t('followUp.pdf.statusTime', { time: formatTime(createdAt) })}</b></p>
     </div>
@@ -46,9 +47,9 @@ function renderCounts({ t }, findings) {
   </ul>`;
 }
 
-export function renderSummarySection(formatter, content) {
+export function renderSummarySection(formatter, content, logoBase64) {
   return [
-    renderHeader(formatter, content),
+    renderHeader(formatter, content, logoBase64),
     renderDetailList(listDocumentDetails(formatter, content)),
     renderCounts(formatter, content.findings),
     html`<p class="secondary disclaimer">${formatter.t('followUp.pdf.disclaimer')}</p>`,

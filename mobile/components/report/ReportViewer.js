@@ -9,6 +9,7 @@ import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
 import { Card } from '../ui/Card.js';
 import { EmptyState } from '../ui/EmptyState.js';
+import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { ReportProgress } from './ReportStatus.js';
 
@@ -61,6 +62,9 @@ export function ReportViewer({ build, failure, shareTitle, ...screenProps }) {
       }
     >
       <View style={styles.content}>
+        {isPdfReady && report.isLogoMissing && (
+          <Notice icon="image-outline" message={t('branding.missingInReport')} />
+        )}
         <Card style={styles.page}>
           {isBuilding && <ReportProgress progress={progress} />}
           {error && failure}

@@ -3,6 +3,7 @@ import { DOWNLOADED_HISTORIES } from './002-downloadedHistories.js';
 import { TEMPLATE_DRAFTS } from './003-templateDrafts.js';
 import { FINDINGS_TRACKER } from './004-findingsTracker.js';
 import { SCHEDULES } from './005-schedules.js';
+import { TEAM_LOGO } from './006-teamLogo.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
 export const MIGRATIONS = [
@@ -11,4 +12,5 @@ export const MIGRATIONS = [
   TEMPLATE_DRAFTS,
   FINDINGS_TRACKER,
   SCHEDULES,
+  TEAM_LOGO,
 ];

@@ -22,6 +22,7 @@ import { AddPurgeAndCodeNonce1799374393070 } from './migrations/1799374393070-Ad
 import { AddPasskeysAndLastSyncs1799375255352 } from './migrations/1799375255352-AddPasskeysAndLastSyncs.js';
 import { AddSchedules1799381544331 } from './migrations/1799381544331-AddSchedules.js';
 import { AddUserPreferences1799381905419 } from './migrations/1799381905419-AddUserPreferences.js';
+import { AddTeamLogo1799381949716 } from './migrations/1799381949716-AddTeamLogo.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -64,6 +65,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddPasskeysAndLastSyncs1799375255352,
       AddSchedules1799381544331,
       AddUserPreferences1799381905419,
+      AddTeamLogo1799381949716,
     ],
   };
 }

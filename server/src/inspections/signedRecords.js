@@ -4,7 +4,7 @@ import { SignedRecord } from './inspection.entities.js';
 const SELECT_SIGNED_IDS = buildSelectByIds(SignedRecord, ['id']);
 const INSERT_SIGNED_IDS = buildInsert(SignedRecord);
 
-/** Returns the Set of those finding and photo `ids` that a completion names. */
+/** Returns the Set of those finding, photo and logo `ids` that a completion names. */
 export async function findSignedIds({ manager, teamId }, ids) {
   if (ids.length === 0) {
     return new Set();

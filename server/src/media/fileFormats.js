@@ -6,9 +6,16 @@ const MAX_PIXEL_COUNT = 4096 * 4096;
 // PDF readers look for the end marker in this many bytes at the end of the file.
 const PDF_TRAILER_BYTES = 1024;
 
+const PNG_FORMAT = {
+  name: 'PNG',
+  extension: 'png',
+  magicBytes: Buffer.from('89504e470d0a1a0a', 'hex'),
+};
+
 export const FILE_FORMATS = {
   photo: { name: 'JPEG', extension: 'jpg', magicBytes: Buffer.from('ffd8ff', 'hex') },
-  signature: { name: 'PNG', extension: 'png', magicBytes: Buffer.from('89504e470d0a1a0a', 'hex') },
+  signature: PNG_FORMAT,
+  logo: PNG_FORMAT,
   report: { name: 'PDF', extension: 'pdf', magicBytes: Buffer.from('%PDF-') },
 };
 

@@ -35,7 +35,8 @@ async function syncDirectory(directory) {
 
 /**
  * The files under MEDIA_DIRECTORY. A `fileKey` is `{ teamId, id, fileType, sha256 }`. The hash is
- * part of the file's name, so different contents never compete for one path.
+ * part of the file's name, so different contents never compete for one path. A logo's key needs
+ * no `sha256`, because its id derives from it.
  */
 @Injectable()
 @Dependencies(ConfigService)
@@ -70,6 +71,10 @@ export class MediaStorageService {
     });
     // The team's directory may itself be new.
     await Promise.all([path.dirname(filePath), this.mediaDirectory].map(syncDirectory));
+  }
+
+  hasFile(fileKey) {
+    return statSync(this.#getPath(fileKey), { throwIfNoEntry: false }) !== undefined;
   }
 
   async openFile(fileKey) {
@@ -116,7 +121,10 @@ export class MediaStorageService {
   }
 
   #getPath({ teamId, id, fileType, sha256 }) {
-    const fileName = `${id}-${sha256}.${FILE_FORMATS[fileType].extension}`;
+    // A logo's name does not match FILE_NAME_PATTERN, so it is never purged: an offline phone can
+    // sign a report with any logo that the team has had.
+    const baseName = fileType === 'logo' ? `logo-${id}` : `${id}-${sha256}`;
+    const fileName = `${baseName}.${FILE_FORMATS[fileType].extension}`;
     return path.join(this.mediaDirectory, teamId, fileName);
   }
 }

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { buildPhoto } from '../../../test/builders.js';
-import { createJpeg } from '../../../test/images.js';
+import { createJpeg, createPng } from '../../../test/images.js';
 import {
   buildAnswerRecord,
   buildCompletionRecord,
@@ -69,6 +69,14 @@ test('keeps a photo and a report that are in use', async () => {
   await purgeOnDays(0, 40, 80);
 
   expect(await countFiles()).toBe(2);
+});
+
+test('keeps a logo that nothing names, because an offline phone may sign with it', async () => {
+  await client.upload('/logos', {}, await createPng());
+
+  await purgeOnDays(0, 40, 80);
+
+  expect(await countFiles()).toBe(1);
 });
 
 test("keeps a deleted finding's photo, which returns with the finding", async () => {

@@ -19,6 +19,8 @@ export const Team = new EntitySchema({
     language: { type: 'text' },
     timeZone: { type: 'text' },
     createdAt: TIMESTAMP_COLUMN,
+    logoId: { type: 'uuid', nullable: true },
+    logoSha256: { type: 'text', nullable: true },
     cursorTimestamp: TIMESTAMP_COLUMN,
     // The highest cursorTimestamp among the team's rows in all tables.
     latestCursorTimestamp: TIMESTAMP_COLUMN,
