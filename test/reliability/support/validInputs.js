@@ -58,6 +58,7 @@ export async function buildValidInputs({ site, draft, finding }) {
     ],
     'POST /users': [{ json: { email: buildEmail(), displayName: 'Luis Vega', role: 'inspector' } }],
     'PATCH /users/{id}': [{ json: { displayName: 'Luis Vega', role: 'supervisor', active: true } }],
+    'PATCH /team': [{ json: { name: 'Aceros del Sur', logoSha256: null } }],
     'POST /sync': records.map(([entityType, record]) => ({ entityType, record })),
     'GET /sync': [{ query: { since: draft.updatedAt, checkpointId: randomUUID() } }],
     'GET /audit-events': [{ query: { entityId: finding.id } }],
