@@ -40,7 +40,7 @@ const AUDITED_FIELDS = {
     'closureNotes',
     'closedBy',
   ],
-  photos: ['sha256', 'deletedAt'],
+  photos: ['sha256', 'originalPhotoId', 'deletedAt'],
 };
 
 function toAuditValue(value) {

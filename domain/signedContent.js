@@ -8,8 +8,9 @@ import { getTeamLogo } from './logos.js';
 
 export const SIGNED_CONTENT_FORMAT_VERSION = 1;
 
-function toSignedPhoto({ id, sha256, width, height, takenAt, captureSource }) {
-  return { id, sha256, width, height, takenAt, captureSource };
+function toSignedPhoto({ id, sha256, width, height, takenAt, captureSource, original }) {
+  const photo = { id, sha256, width, height, takenAt, captureSource };
+  return original ? { ...photo, original: { id: original.id, sha256: original.sha256 } } : photo;
 }
 
 function toSignedItem(item) {
@@ -115,7 +116,12 @@ export function hashSignedContent(signedContent) {
   return bytesToHex(sha256(utf8ToBytes(signedContent)));
 }
 
-/** Returns every photo that `content` names: those of its findings, then those of its items. */
+/** Returns every photo that `content` shows: those of its findings, then those of its items. */
 export function listSignedPhotos(content) {
   return [...content.findings, ...content.items].flatMap((owner) => owner.photos);
+}
+
+/** Returns the ids of the photos that `content` shows, and of the originals of the marked ones. */
+export function listSignedPhotoIds(content) {
+  return listSignedPhotos(content).flatMap(({ id, original }) => (original ? [id, original.id] : id));
 }

@@ -1,7 +1,9 @@
 import { canSeeInspection } from '@rondalog/domain/permissions.js';
 import {
   buildUploadedPhoto,
+  buildUploadReply,
   canDownloadPhoto,
+  checkMarkedCopy,
   checkUpload,
   fileUploadSchema,
   MIME_TYPES,
@@ -19,11 +21,14 @@ function findPhotoOwner(store, { ownerType, ownerId, inspectionId }) {
     : store.findings[ownerId];
 }
 
-function assertUploadAllowed({ user, switches }, owner) {
-  const refusal = switches.refusing ? SWITCH_REFUSAL : checkUpload(user, owner);
+function assertNoRefusal(refusal) {
   if (refusal) {
     throw new HttpError(refusal.statusCode, refusal.errorCode, refusal.message);
   }
+}
+
+function assertUploadAllowed({ user, switches }, owner) {
+  assertNoRefusal(switches.refusing ? SWITCH_REFUSAL : checkUpload(user, owner));
 }
 
 /** Stores the bytes before any row is read, so that the rest of an upload is one synchronous step. */
@@ -33,8 +38,8 @@ export async function receiveFile({ fileBytes, fileStore }, fileType) {
   return file;
 }
 
-function buildUploadReply(store, { remotePath }) {
-  return { body: { remotePath, checkpointId: getLatestCheckpointId(store) } };
+function buildUploadResponse(store, row) {
+  return { body: buildUploadReply(row, getLatestCheckpointId(store)) };
 }
 
 export async function uploadPhoto(context) {
@@ -47,17 +52,20 @@ export async function uploadPhoto(context) {
   const owner = findPhotoOwner(store, stored ?? upload);
   assertUploadAllowed(context, owner);
   if (!stored?.remotePath) {
+    const original = store.photos[upload.originalPhotoId];
     const photo = buildUploadedPhoto({
       upload: { ...upload, id },
       file: { ...file, remotePath: `/photos/${id}` },
       owner,
       tombstone: stored,
-      isSigned: store.signedIds.includes(id),
+      original,
+      signedIds: new Set(store.signedIds),
       receivedAt: new Date().toISOString(),
     });
+    assertNoRefusal(checkMarkedCopy(photo, original));
     writeRecords(store, { photos: [photo] });
   }
-  return buildUploadReply(store, store.photos[id]);
+  return buildUploadResponse(store, store.photos[id]);
 }
 
 export async function uploadFile(context) {
@@ -71,7 +79,7 @@ export async function uploadFile(context) {
   if (!stored) {
     writeRecords(store, { files: [{ ...upload, id, sha256, remotePath: `/files/${id}` }] });
   }
-  return buildUploadReply(store, store.files[id]);
+  return buildUploadResponse(store, store.files[id]);
 }
 
 export async function downloadPhoto({ store, fileStore, user, id }) {

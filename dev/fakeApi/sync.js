@@ -36,6 +36,12 @@ function readStoredRecords(store, push) {
     const rows = ids.flatMap((id) => store[entityType][id] ?? []);
     stored[entityType] = new Map(rows.map((row) => [row.id, toRecord(entityType, row)]));
   }
+  const deletedPhotoIds = listDeletedIds(records.photos);
+  for (const photo of Object.values(store.photos)) {
+    if (deletedPhotoIds.includes(photo.originalPhotoId)) {
+      stored.photos.set(photo.id, toRecord('photos', photo));
+    }
+  }
   return stored;
 }
 

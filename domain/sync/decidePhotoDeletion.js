@@ -36,3 +36,16 @@ export function decidePhotoDeletion(tombstone, state) {
   }
   return applyRecord(mergeRecords('photos', stored, tombstone));
 }
+
+/** Extends the applied `tombstone` to the photo's marked copies, which its sender may not know of. */
+export function deleteMarkedCopies(tombstone, state) {
+  const { photos } = state.current;
+  if (isPhotoProtected(photos.get(tombstone.id), state)) {
+    return;
+  }
+  for (const photo of photos.values()) {
+    if (photo.originalPhotoId === tombstone.id) {
+      photos.set(photo.id, mergeRecords('photos', photo, tombstone));
+    }
+  }
+}

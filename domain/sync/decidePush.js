@@ -3,6 +3,7 @@ import { groupRecordsBy } from '../collections.js';
 import { canSeeInspection } from '../permissions.js';
 import { buildRefusalEvent, buildSecondCompletionEvent } from './auditEvents.js';
 import { indexClosures } from './decideFinding.js';
+import { deleteMarkedCopies } from './decidePhotoDeletion.js';
 import { decideRecord, isRecordVisible } from './decideRecord.js';
 import { archiveReferencedLocations } from './locationReferences.js';
 import { listRefusedIds } from './pushReads.js';
@@ -39,6 +40,16 @@ function protectSignedRecords(inspection, current) {
   }
 }
 
+/** Lets the marked copies that the applied `plan` names arrive after the close that it makes. */
+function protectAwaitedCopies(plan, { initial, current }) {
+  if (initial.actionPlans.get(plan.id)?.closedBy) {
+    return;
+  }
+  for (const id of plan.markedCopyIds.filter((copyId) => !current.photos.has(copyId))) {
+    current.signedIds.add(id);
+  }
+}
+
 /** Applies each record to `state.current`, and returns `[{ entityType, record, decision }]`. */
 function decideRecords(state) {
   const results = [];
@@ -50,6 +61,12 @@ function decideRecords(state) {
       }
       if (record.signedContent && ['applied', 'conflicts'].includes(decision.outcome)) {
         protectSignedRecords(record, state.current);
+      }
+      if (record.markedCopyIds && decision.outcome === 'applied') {
+        protectAwaitedCopies(record, state);
+      }
+      if (entityType === 'photos' && decision.outcome === 'applied') {
+        deleteMarkedCopies(record, state);
       }
       results.push({ entityType, record, decision });
     }
@@ -156,7 +173,8 @@ function listAuditEvents({ results, refused, state, receivedAt }) {
 /**
  * Decides a push by `user`, received at the UTC timestamp `receivedAt`. `push` is the result of
  * parsePush. `stored` holds the team's data, and is not modified:
- * - for each entity type of PUSH_READ_ORDER, a Map from id to record, for listIdsToRead;
+ * - for each entity type of PUSH_READ_ORDER, a Map from id to record, for listIdsToRead. `photos`
+ *   also has the marked copies of each deleted photo;
  * - `signedIds`: a Set of those deleted findings' and photos' ids that a completion names;
  * - `referenceCounts`: a Map from each deleted site's or zone's id to the number of inspections and
  *   findings, not deleted, that reference it.

@@ -67,6 +67,7 @@ export const pullResponseSchema = z.object({
 export const uploadResponseSchema = z.object({
   remotePath: RECORD_SCHEMAS.photos.shape.remotePath.refine(Boolean),
   checkpointId: idField,
+  isMarkupDiscarded: z.boolean().optional(),
 });
 
 export const contentResponseSchema = z.object({ signedContent: z.string() });

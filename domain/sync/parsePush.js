@@ -2,13 +2,14 @@ import { dequal } from 'dequal/lite';
 
 import { getAnswerId } from '../answers.js';
 import { isImmediateActionMissing } from '../findings.js';
+import { MAX_RECORDS_PER_REQUEST } from '../limits.js';
 import {
   getCompletionFields,
   hashSignedContent,
-  listSignedPhotos,
+  listSignedPhotoIds,
   SIGNED_CONTENT_FORMAT_VERSION,
 } from '../signedContent.js';
-import { cleanStringField } from './fields.js';
+import { cleanStringField, createBoundedListField, idField } from './fields.js';
 import { mapEntityTypes, PUSHED_ENTITY_TYPES, RECORD_SCHEMAS } from './records.js';
 import { signedContentSchema } from './signedContentSchema.js';
 
@@ -21,6 +22,8 @@ const NO_COMPLETION_FIELDS = {
   notApplicableCount: null,
   noncompliantItemIds: null,
 };
+
+const markedCopyIdsField = createBoundedListField(idField, { maxLength: MAX_RECORDS_PER_REQUEST });
 
 class InvalidRecordError extends Error {
   constructor(message, errorCode = 'invalid_record') {
@@ -89,7 +92,7 @@ function parseCompletion(inspection, signedContent) {
     signedContent,
     signedLogoId: content.team.logo?.id,
     signedFindingIds: content.findings.map((finding) => finding.id),
-    signedPhotoIds: listSignedPhotos(content).map((photo) => photo.id),
+    signedPhotoIds: listSignedPhotoIds(content),
   };
 }
 
@@ -102,6 +105,15 @@ function parseInspection(inspection, { signedContent }) {
   }
   assertValid(inspection.items !== null, 'items: is required for a draft');
   return { ...inspection, ...NO_COMPLETION_FIELDS, itemCount: inspection.items.length };
+}
+
+/** A closing plan can name the marked copies that its sender saw, which are uploaded after it. */
+function parseActionPlan(plan, { markedCopyIds }) {
+  assertValid(plan.id === plan.findingId, 'id: must equal findingId');
+  if (!plan.closedBy || !markedCopyIds) {
+    return plan;
+  }
+  return { ...plan, markedCopyIds: parseWithSchema(markedCopyIdsField, markedCopyIds, ['markedCopyIds']) };
 }
 
 function parseRecord(entityType, input) {
@@ -126,8 +138,7 @@ function parseRecord(entityType, input) {
       );
       return record;
     case 'actionPlans':
-      assertValid(record.id === record.findingId, 'id: must equal findingId');
-      return record;
+      return parseActionPlan(record, input);
     case 'photos':
       assertValid(record.deletedAt !== null, 'deletedAt: is required; only an upload adds a photo');
       return record;

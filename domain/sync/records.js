@@ -170,6 +170,7 @@ export const RECORD_SCHEMAS = {
     ownerType: z.enum(PHOTO_OWNER_TYPES),
     ownerId: idField,
     inspectionId: allowNull(idField),
+    originalPhotoId: allowNull(idField),
     takenAt: allowNull(localTimestampField),
     captureSource: allowNull(z.enum(CAPTURE_SOURCES)),
     sha256: allowNull(sha256Field),

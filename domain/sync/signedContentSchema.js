@@ -39,6 +39,8 @@ const photosField = createListField(
     height: countField.positive(),
     takenAt: localTimestampField.nullable(),
     captureSource: z.enum(CAPTURE_SOURCES),
+    // Only in a marked copy. `sha256` is null if the original had not reached the signer's phone.
+    original: z.object({ id: idField, sha256: sha256Field.nullable() }).optional(),
   }),
 );
 

@@ -14,10 +14,12 @@ export const MIME_TYPES = {
   logo: 'image/png',
 };
 
+const OWNER_FIELDS = ['ownerType', 'ownerId', 'inspectionId'];
+
 const OPTIONAL_IDS = { id: allowNull(idField), checkpointId: allowNull(idField) };
 
 export const photoUploadSchema = RECORD_SCHEMAS.photos
-  .pick({ ownerType: true, ownerId: true, inspectionId: true, takenAt: true })
+  .pick({ ownerType: true, ownerId: true, inspectionId: true, originalPhotoId: true, takenAt: true })
   .extend({ ...OPTIONAL_IDS, captureSource: z.enum(CAPTURE_SOURCES).default('gallery') });
 
 export const fileUploadSchema = z.object({
@@ -53,20 +55,48 @@ export function checkUpload(user, owner) {
 }
 
 /**
+ * Returns a refusal as checkUpload does if `photo`, from buildUploadedPhoto, is not a valid marked
+ * copy of the stored `original`. A copy may arrive before its original, which is then null.
+ */
+export function checkMarkedCopy(photo, original) {
+  const isValidOriginal =
+    !original ||
+    (!original.originalPhotoId && OWNER_FIELDS.every((name) => original[name] === photo[name]));
+  if (isValidOriginal && photo.originalPhotoId !== photo.id) {
+    return null;
+  }
+  const message = 'originalPhotoId: must be another photo of the same owner, and not a marked copy';
+  return { statusCode: 400, errorCode: 'invalid_request', message };
+}
+
+/** Returns true if `upload` marks a photo that was meanwhile deleted, signed or frozen by a close. */
+function isMarkupLate({ upload: { originalPhotoId }, owner, original, signedIds }) {
+  return (
+    Boolean(originalPhotoId) &&
+    (Boolean(original?.deletedAt) || signedIds.has(originalPhotoId) || owner.status === 'closed')
+  );
+}
+
+/**
  * Returns the Photo record of a first upload. `upload` has the fields of photoUploadSchema, and
  * `file` has `sha256`, `width`, `height` and `remotePath`. A stored `tombstone` only gains the file,
- * unless a completion names the photo (`isSigned`).
+ * and a late marked copy is stored as deleted, unless a completion or a close names the photo.
+ * `original` is the stored record of `upload.originalPhotoId`, if any. The Set `signedIds` has those
+ * of `upload.id` and `upload.originalPhotoId` that are so named.
  */
-export function buildUploadedPhoto({ upload, file, owner, tombstone, isSigned, receivedAt }) {
+export function buildUploadedPhoto({ upload, file, owner, tombstone, original, signedIds, receivedAt }) {
   const { id, ownerType, ownerId } = tombstone ?? upload;
   const { sha256, width, height, remotePath } = file;
+  const isLate = isMarkupLate({ upload, owner, original, signedIds });
+  const deletedAt = tombstone?.deletedAt ?? (isLate ? receivedAt : null);
   return {
     id,
     updatedAt: tombstone?.updatedAt ?? receivedAt,
-    deletedAt: tombstone && !isSigned ? tombstone.deletedAt : null,
+    deletedAt: signedIds.has(id) ? null : deletedAt,
     ownerType,
     ownerId,
     inspectionId: isInspection(owner) ? owner.id : null,
+    originalPhotoId: upload.originalPhotoId,
     takenAt: upload.takenAt,
     captureSource: upload.captureSource,
     sha256,
@@ -74,6 +104,12 @@ export function buildUploadedPhoto({ upload, file, owner, tombstone, isSigned, r
     height,
     remotePath,
   };
+}
+
+/** Returns an upload's reply, for the stored `row` of its photo or file. */
+export function buildUploadReply({ remotePath, originalPhotoId, deletedAt }, checkpointId) {
+  const reply = { remotePath, checkpointId };
+  return originalPhotoId && deletedAt ? { ...reply, isMarkupDiscarded: true } : reply;
 }
 
 /** The photos of a deleted owner are kept, because a later push can restore it, but not served. */

@@ -1,4 +1,8 @@
 // Read-only views of drafts that a pull has completed, deleted, dropped or delivered only in part.
+import { listSignedPhotoIds } from '@rondalog/domain/signedContent.js';
+
+import { listInspectionPhotos } from './photos.js';
+import { getSignedContent } from './signedContents.js';
 
 /** Returns the error code for why `inspectionId` cannot be shown as a draft, or null if it can. */
 export async function getDraftErrorCode(database, inspectionId) {
@@ -29,16 +33,9 @@ export async function listInspectionIdsWithOrphanedFindingDrafts(database, userI
 }
 
 /** Returns the inspection's answer photos that its stored signed content, if any, does not name. */
-export function listUnsignedPhotos(database, inspectionId) {
-  return database.queryAll(
-    `SELECT * FROM photos
-     WHERE inspectionId = ? AND deletedAt IS NULL AND id NOT IN (
-       SELECT photo.value ->> 'id'
-       FROM signedContents, json_each(signedContent, '$.items') AS item,
-            json_each(item.value, '$.photos') AS photo
-       WHERE signedContents.inspectionId = ?
-     )
-     ORDER BY rowid`,
-    [inspectionId, inspectionId],
-  );
+export async function listUnsignedPhotos(database, inspectionId) {
+  const content = await getSignedContent(database, inspectionId);
+  const signedIds = new Set(content ? listSignedPhotoIds(content) : []);
+  const photos = await listInspectionPhotos(database, inspectionId);
+  return photos.filter(({ id, ownerType }) => ownerType === 'answer' && !signedIds.has(id));
 }

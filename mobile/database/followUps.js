@@ -1,4 +1,5 @@
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
+import { listShownPhotos } from '@rondalog/domain/markedPhotos.js';
 
 import { IN_JSON_ARRAY } from './rows.js';
 
@@ -29,7 +30,8 @@ function listFindingRows(database, findingIds) {
 
 function listPhotoRows(database, findingIds) {
   return database.queryAll(
-    `SELECT id, ownerType, ownerId, width, height, takenAt, captureSource FROM photos
+    `SELECT id, ownerType, ownerId, originalPhotoId, width, height, takenAt, captureSource, updatedAt
+     FROM photos
      WHERE ownerId ${IN_JSON_ARRAY} AND deletedAt IS NULL
      ORDER BY updatedAt, rowid`,
     [JSON.stringify(findingIds)],
@@ -42,7 +44,8 @@ function listPhotoRows(database, findingIds) {
  */
 export async function listFollowUpFindings(database, findingIds) {
   const rows = await listFindingRows(database, findingIds);
-  const photosByOwnerId = groupRecordsBy(await listPhotoRows(database, findingIds), 'ownerId');
+  const shownPhotos = listShownPhotos(await listPhotoRows(database, findingIds));
+  const photosByOwnerId = groupRecordsBy(shownPhotos, 'ownerId');
   return rows.map((row) => {
     const photos = photosByOwnerId.get(row.id) ?? [];
     return {

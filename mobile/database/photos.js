@@ -1,11 +1,13 @@
+import { listShownPhotos } from '@rondalog/domain/markedPhotos.js';
+
 import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 
 export function getPhoto(database, photoId) {
   return database.queryOne('SELECT * FROM photos WHERE id = ?', [photoId]);
 }
 
-/** Returns the photos of one answer or finding, in the order in which they were attached. */
-export function listOwnerPhotos(database, ownerType, ownerId) {
+/** Returns the originals and marked copies of one answer or finding, in the order of attachment. */
+export function listOwnerPhotoRecords(database, ownerType, ownerId) {
   return database.queryAll(
     `SELECT * FROM photos WHERE ownerId = ? AND ownerType = ? AND deletedAt IS NULL
      ORDER BY rowid`,
@@ -13,8 +15,13 @@ export function listOwnerPhotos(database, ownerType, ownerId) {
   );
 }
 
-/** Returns the photos of the inspection's answers and findings, in the order of listOwnerPhotos. */
-export function listInspectionPhotos(database, inspectionId) {
+/** Returns the photos of one answer or finding, as listShownPhotos does. */
+export async function listOwnerPhotos(database, ownerType, ownerId) {
+  return listShownPhotos(await listOwnerPhotoRecords(database, ownerType, ownerId));
+}
+
+/** As listOwnerPhotoRecords, for all of the inspection's answers and findings. */
+export function listInspectionPhotoRecords(database, inspectionId) {
   return database.queryAll(
     `SELECT * FROM photos
      WHERE rowid IN (
@@ -27,6 +34,20 @@ export function listInspectionPhotos(database, inspectionId) {
      ORDER BY rowid`,
     [inspectionId, inspectionId],
   );
+}
+
+/** As listOwnerPhotos, for all of the inspection's answers and findings. */
+export async function listInspectionPhotos(database, inspectionId) {
+  return listShownPhotos(await listInspectionPhotoRecords(database, inspectionId));
+}
+
+/** Returns the ids of the marked copies among the finding's photos and closure photos. */
+export async function listMarkedCopyIds(database, findingId) {
+  const rows = await database.queryAll(
+    'SELECT id FROM photos WHERE ownerId = ? AND deletedAt IS NULL AND originalPhotoId IS NOT NULL',
+    [findingId],
+  );
+  return rows.map((row) => row.id);
 }
 
 export function upsertPhotos(database, photos) {

@@ -3,6 +3,7 @@
 import { getAnswerId } from '@rondalog/domain/answers.js';
 import { getFieldChanges } from '@rondalog/domain/audit.js';
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
+import { listShownPhotos } from '@rondalog/domain/markedPhotos.js';
 
 import { getFinding } from './findings.js';
 import { listUnsignedPhotos } from './finishedDrafts.js';
@@ -119,14 +120,14 @@ async function listChanges(database, { problemType, subjectId }, problems) {
 }
 
 /** The photos of a draft that another phone has deleted are on no other screen. */
-function listGroupPhotos(database, { subjectId }, problems) {
+async function listGroupPhotos(database, { subjectId }, problems) {
   if (problems.some(({ errorCode }) => errorCode === 'inspection_deleted')) {
     return listUnsignedPhotos(database, subjectId);
   }
   const failedPhotoIds = problems
     .filter(({ entityType }) => entityType === 'photo')
     .map(({ entityId }) => entityId);
-  return listPhotosByColumn(database, 'id', failedPhotoIds);
+  return listShownPhotos(await listPhotosByColumn(database, 'id', failedPhotoIds));
 }
 
 /**

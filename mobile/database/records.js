@@ -7,7 +7,7 @@ import { upsertFindings } from './findings.js';
 import { listInspectionItems } from './inspectionItems.js';
 import { upsertInspections } from './inspections.js';
 import { upsertSites, upsertZones } from './locations.js';
-import { upsertPhotos } from './photos.js';
+import { listMarkedCopyIds, upsertPhotos } from './photos.js';
 import { IN_JSON_ARRAY } from './rows.js';
 import { upsertSchedules } from './schedules.js';
 import { getSignedContentText } from './signedContents.js';
@@ -44,6 +44,8 @@ async function buildRecord(database, entityType, row) {
     record.signedContent = await getSignedContentText(database, row.id);
   } else if (entityType === 'inspections' && !row.deletedAt) {
     record.items = await listInspectionItems(database, row.id);
+  } else if (entityType === 'actionPlans' && row.closedBy) {
+    record.markedCopyIds = await listMarkedCopyIds(database, row.id);
   }
   return record;
 }

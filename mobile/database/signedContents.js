@@ -1,4 +1,4 @@
-import { listSignedPhotos } from '@rondalog/domain/signedContent.js';
+import { listSignedPhotoIds } from '@rondalog/domain/signedContent.js';
 
 /** Returns the JSON string, or null if the phone has none for `inspectionId`. */
 export async function getSignedContentText(database, inspectionId) {
@@ -45,6 +45,5 @@ export async function listSignedIds(database, inspectionId) {
   );
   return rows
     .map((row) => JSON.parse(row.signedContent))
-    .flatMap((content) => [...content.findings, ...listSignedPhotos(content)])
-    .map((record) => record.id);
+    .flatMap((content) => [...content.findings.map(({ id }) => id), ...listSignedPhotoIds(content)]);
 }

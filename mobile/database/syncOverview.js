@@ -18,7 +18,8 @@ export const INSPECTION_SYNC_STATUS = `CASE
 
 function countUploadsAndProblems(database) {
   return database.queryOne(
-    `SELECT count(*) FILTER (WHERE uploadState = 'pending' AND uploadType = 'photo') AS photo,
+    `SELECT count(DISTINCT (SELECT coalesce(originalPhotoId, id) FROM photos WHERE id = uploads.id))
+              FILTER (WHERE uploadState = 'pending') AS photo,
             count(*) FILTER (WHERE uploadState = 'pending' AND uploadType = 'signature') AS signature,
             count(*) FILTER (WHERE uploadState = 'pending' AND uploadType = 'report') AS report,
             count(*) FILTER (WHERE uploadState = 'pending' AND failureCount > 0) AS delayedUploadCount,
@@ -52,13 +53,16 @@ export async function getSyncOverview(database) {
 
 /**
  * Returns 'pending', 'failed' or 'uploaded' by photo id. A photo that is neither in this phone's
- * queue nor on the server has no state.
+ * queue nor on the server has no state. A marked copy has the worse of its own and its original's.
  */
 export async function getPhotoUploadStates(database, photoIds) {
   const rows = await database.queryAll(
-    `SELECT photos.id, coalesce(uploads.uploadState, 'uploaded') AS uploadState
-     FROM photos LEFT JOIN uploads ON uploads.id = photos.id
-     WHERE photos.id ${IN_JSON_ARRAY} AND (uploads.id IS NOT NULL OR remotePath IS NOT NULL)`,
+    `SELECT photos.id, CASE WHEN max(uploads.uploadState = 'failed') THEN 'failed'
+                            WHEN count(uploads.id) > 0 THEN 'pending'
+                            ELSE 'uploaded' END AS uploadState
+     FROM photos LEFT JOIN uploads ON uploads.id IN (photos.id, originalPhotoId)
+     WHERE photos.id ${IN_JSON_ARRAY} AND (uploads.id IS NOT NULL OR remotePath IS NOT NULL)
+     GROUP BY photos.id`,
     [JSON.stringify(photoIds)],
   );
   return Object.fromEntries(rows.map((row) => [row.id, row.uploadState]));

@@ -14,9 +14,11 @@ export async function listQueuedIds(database, entityType) {
 
 /** Returns the number of queued rows under each entity type. */
 export function countQueuedRecords(database) {
-  const counts = PUSHED_ENTITY_TYPES.map(
-    (entityType) => `(SELECT count(*) FROM ${entityType} WHERE ${IS_QUEUED}) AS ${entityType}`,
-  );
+  const counts = PUSHED_ENTITY_TYPES.map((entityType) => {
+    // An original and its marked copies count as one photo.
+    const counted = entityType === 'photos' ? 'DISTINCT coalesce(originalPhotoId, id)' : '*';
+    return `(SELECT count(${counted}) FROM ${entityType} WHERE ${IS_QUEUED}) AS ${entityType}`;
+  });
   return database.queryOne(`SELECT ${counts.join(', ')}`);
 }
 

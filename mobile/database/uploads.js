@@ -75,11 +75,15 @@ export async function updateUpload(transaction, upload) {
   await setPhotoUploadState(transaction, [id], uploadState);
 }
 
-/** Makes the upload `uploadId`, or every upload if it is null, due now with no failures counted. */
+/**
+ * Makes the upload `uploadId`, or every upload if it is null, due now with no failures counted.
+ * A marked copy's original is reset with it.
+ */
 export async function resetUploads(transaction, uploadId) {
   const rows = await transaction.queryAll(
-    'SELECT id FROM uploads WHERE errorCode IS NOT NULL AND id = coalesce(?, id)',
-    [uploadId],
+    `SELECT id FROM uploads WHERE errorCode IS NOT NULL
+       AND id IN (coalesce(?, id), (SELECT originalPhotoId FROM photos WHERE photos.id = ?))`,
+    [uploadId, uploadId],
   );
   for (const { id } of rows) {
     const upload = { id, uploadState: 'pending', failureCount: 0, retryAtMs: 0, errorCode: null };

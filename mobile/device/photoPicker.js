@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
@@ -12,18 +11,11 @@ const PICKER_CACHE_DIRECTORY = 'ImagePicker';
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1, exif: true };
 const CANCELLED_RESULT = { status: 'cancelled', images: [] };
 
-const pickerMutex = new Mutex();
-
 function toImage({ uri, exif }) {
   return { uri, takenAt: parseExifTimestamp(exif?.DateTimeOriginal, exif?.OffsetTimeOriginal) };
 }
 
-/** Runs `launchPicker` unless a picker is open: on iOS a second call leaves the first unsettled. */
-async function runPicker(launchPicker) {
-  if (pickerMutex.isLocked()) {
-    return CANCELLED_RESULT;
-  }
-  const { canceled, assets } = await pickerMutex.runExclusive(launchPicker);
+function toPickResult({ canceled, assets }) {
   return canceled || assets.length === 0
     ? CANCELLED_RESULT
     : { status: 'picked', images: assets.map(toImage) };
@@ -62,7 +54,7 @@ export const photoPicker = {
     if (!(await requestCameraAccess())) {
       return { status: 'denied', images: [] };
     }
-    return runPicker(() => ImagePicker.launchCameraAsync(PICKER_OPTIONS));
+    return toPickResult(await ImagePicker.launchCameraAsync(PICKER_OPTIONS));
   },
 
   async pickPhotos(maxCount) {
@@ -70,7 +62,7 @@ export const photoPicker = {
     if (!Number.isInteger(maxCount) || maxCount < 1) {
       throw new RangeError(`maxCount must be a positive integer, got ${maxCount}.`);
     }
-    return runPicker(() =>
+    return toPickResult(await
       ImagePicker.launchImageLibraryAsync({
         ...PICKER_OPTIONS,
         allowsMultipleSelection: true,

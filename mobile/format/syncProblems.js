@@ -55,21 +55,23 @@ export function formatSubjectDetails(t, { subjectType, subject }, today) {
   return joinParts(typeName, subject.templateName, time);
 }
 
-function formatFailedFiles(t, problems) {
+function formatFailedFiles(t, { problems, photos }) {
   const files = ['photo', 'signature', 'report'].flatMap((uploadType) => {
-    const count = problems.filter(({ entityType }) => entityType === uploadType).length;
+    const failures = problems.filter(({ entityType }) => entityType === uploadType);
+    // A marked photo has two uploads.
+    const count = uploadType === 'photo' ? photos.length : failures.length;
     return count === 0 ? [] : t(`sync.queued.${uploadType}`, { count });
   });
   return t('sync.failedFiles', { files: files.join(', ') });
 }
 
 /** Says what happened and what to do, once for each different reason in `group`. */
-export function formatExplanation(t, { problemType, problems }) {
+export function formatExplanation(t, { problemType, problems, photos }) {
   // A refusal that loses nothing but a status is stored as a conflict, with the refusal's code.
   const reasons = problems.map(({ errorCode }) =>
     t([`sync.reason.${errorCode}`, `sync.otherReason.${problemType}`]),
   );
-  const sentences = [problemType === 'failure' && formatFailedFiles(t, problems), ...reasons];
+  const sentences = [problemType === 'failure' && formatFailedFiles(t, { problems, photos }), ...reasons];
   return Array.from(new Set(sentences)).filter(Boolean).join(' ');
 }
 

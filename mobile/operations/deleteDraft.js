@@ -3,7 +3,7 @@ import { canDeleteDraft } from '@rondalog/domain/permissions.js';
 import { listFindingDrafts } from '../database/findingDrafts.js';
 import { getFinding } from '../database/findings.js';
 import { getInspection } from '../database/inspections.js';
-import { listInspectionPhotos } from '../database/photos.js';
+import { listInspectionPhotoRecords } from '../database/photos.js';
 import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
 import { deleteDraftRows } from './drafts.js';
@@ -29,7 +29,7 @@ async function getDeletableDraft(edit, inspectionId) {
 export function deleteDraft(context, { inspectionId }) {
   return runEdit(context, async (edit) => {
     const inspection = await getDeletableDraft(edit, inspectionId);
-    const photos = await listInspectionPhotos(edit, inspectionId);
+    const photos = await listInspectionPhotoRecords(edit, inspectionId);
     const answerPhotos = photos.filter((photo) => photo.ownerType === 'answer');
     for (const findingDraft of await listFindingDrafts(edit, inspectionId)) {
       if (!(await getFinding(edit, findingDraft.id))) {

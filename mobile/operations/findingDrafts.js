@@ -1,5 +1,6 @@
 // The Finding Editor writes each change to a finding draft, and only Save changes the finding.
 // `target` is `{ findingId, inspectionId, itemId }`; `itemId` is null for a finding with no item.
+import { getOriginalPhotoId, listShownPhotos } from '@rondalog/domain/markedPhotos.js';
 import { canDeleteFinding } from '@rondalog/domain/permissions.js';
 
 import {
@@ -9,7 +10,7 @@ import {
 } from '../database/findingDrafts.js';
 import { getFinding } from '../database/findings.js';
 import { getInspectionItem } from '../database/inspectionItems.js';
-import { listOwnerPhotos } from '../database/photos.js';
+import { listOwnerPhotoRecords } from '../database/photos.js';
 import { getSignedContent, listSignedIds } from '../database/signedContents.js';
 import { getUser } from '../database/users.js';
 import { getOwnInspection } from './drafts.js';
@@ -44,28 +45,28 @@ export async function loadFindingWithDraft(database, { findingId, inspectionId, 
   return { finding, draft };
 }
 
-/** Returns the photos that the finding will have once `draft` is saved. */
-export async function listDraftPhotos(database, draft) {
-  const savedPhotos = await listOwnerPhotos(database, 'finding', draft.id);
+/** Returns the originals and marked copies that the finding will have once `draft` is saved. */
+export async function listDraftPhotoRecords(database, draft) {
+  const savedPhotos = await listOwnerPhotoRecords(database, 'finding', draft.id);
   return savedPhotos
     .filter((photo) => !draft.removedPhotoIds.includes(photo.id))
     .concat(draft.addedPhotos);
 }
 
-/** Returns what the Finding Editor shows. A photo with `isSigned` cannot be removed. */
+/** Returns what the Finding Editor shows. A photo with `isSigned` cannot be marked or removed. */
 export async function loadFindingForm(database, userId, target) {
   const { finding, draft } = await loadFindingWithDraft(database, target);
   const user = await getUser(database, userId);
   const content = await getSignedContent(database, target.inspectionId);
   const signedIds = await listSignedIds(database, target.inspectionId);
   const isSigned = signedIds.includes(target.findingId);
-  const photos = await listDraftPhotos(database, draft);
+  const photos = listShownPhotos(await listDraftPhotoRecords(database, draft));
   return {
     item:
       content?.items.find(({ id }) => id === target.itemId) ??
       (await getInspectionItem(database, target.inspectionId, target.itemId)),
     fields: pickFields(draft),
-    photos: photos.map((photo) => ({ ...photo, isSigned: signedIds.includes(photo.id) })),
+    photos: photos.map((photo) => ({ ...photo, isSigned: signedIds.includes(getOriginalPhotoId(photo)) })),
     isNew: finding === null,
     isSigned,
     hasChanges: hasChanges(draft, finding),

@@ -1,11 +1,12 @@
 import { getAnswerId } from '@rondalog/domain/answers.js';
 import { findingFieldsSchema } from '@rondalog/domain/findings.js';
 import { MAX_FINDINGS_PER_INSPECTION } from '@rondalog/domain/limits.js';
+import { getOriginalPhotoId } from '@rondalog/domain/markedPhotos.js';
 import { canEditFinding } from '@rondalog/domain/permissions.js';
 
 import { deleteFindingDraft } from '../database/findingDrafts.js';
 import { getFinding, listInspectionFindings } from '../database/findings.js';
-import { listOwnerPhotos } from '../database/photos.js';
+import { listOwnerPhotoRecords } from '../database/photos.js';
 import { AppError } from '../errors.js';
 import { getOwnInspection } from './drafts.js';
 import {
@@ -69,7 +70,7 @@ export function saveFinding(context, { target, fields }) {
       throw new AppError('finding_locked', `Finding ${finding.id} is closed or deleted`);
     }
 
-    const savedPhotos = await listOwnerPhotos(edit, 'finding', target.findingId);
+    const savedPhotos = await listOwnerPhotoRecords(edit, 'finding', target.findingId);
     const removedPhotos = savedPhotos.filter((photo) => draft.removedPhotoIds.includes(photo.id));
     await deletePhotos(edit, removedPhotos);
     for (const photo of draft.addedPhotos) {
@@ -85,8 +86,14 @@ export function saveFindingAsNew(context, { target, fields }) {
     const { finding, draft } = await loadFindingWithDraft(edit, target);
     const findingId = edit.createId();
     await createFinding(edit, { ...target, findingId }, finding, parseFields(draft, fields));
+    const addedIds = draft.addedPhotos.map((photo) => photo.id);
     for (const photo of draft.addedPhotos) {
-      await createPhoto(edit, { ...photo, ownerId: findingId });
+      // A saved original stays with the locked finding, and its copy cannot have another owner.
+      if (addedIds.includes(getOriginalPhotoId(photo))) {
+        await createPhoto(edit, { ...photo, ownerId: findingId });
+      } else {
+        edit.unusedFilePaths.push(photo.localUri);
+      }
     }
     await deleteFindingDraft(edit, target.findingId);
   });

@@ -8,12 +8,14 @@ import {
   MAX_PHOTOS_PER_OWNER,
   PHOTO_JPEG_QUALITY,
 } from '@rondalog/domain/limits.js';
+import { listPhotoVersions, listShownPhotos } from '@rondalog/domain/markedPhotos.js';
 import { canEditInspection } from '@rondalog/domain/permissions.js';
 import { countFreePhotoSlots } from '@rondalog/domain/photos.js';
 
 import { listFindingDrafts } from '../database/findingDrafts.js';
 import { getFinding } from '../database/findings.js';
-import { listInspectionPhotos, listOwnerPhotos } from '../database/photos.js';
+import { listInspectionPhotoRecords, listOwnerPhotoRecords } from '../database/photos.js';
+import { listSignedIds } from '../database/signedContents.js';
 import { AppError } from '../errors.js';
 import { getEditableFinding } from './actionPlans.js';
 import { updateAnswer } from './answers.js';
@@ -21,8 +23,7 @@ import { getEditableDraft, getOwnInspection } from './drafts.js';
 import { createPhoto, deletePhotos, runEdit } from './edits.js';
 import {
   assertFindingDraftAllowed,
-  listDraftPhotos,
-  loadFindingForm,
+  listDraftPhotoRecords,
   loadFindingWithDraft,
   updateFindingDraft,
 } from './findingDrafts.js';
@@ -39,23 +40,29 @@ export async function assertOwnerEditable(edit, owner) {
   }
 }
 
-async function listCurrentPhotos(database, owner) {
+/** Returns the originals and marked copies of `owner`, with a finding's unsaved changes. */
+async function listCurrentRecords(database, owner) {
   if (owner.ownerType === 'answer') {
-    return listOwnerPhotos(database, 'answer', getAnswerId(owner.inspectionId, owner.itemId));
+    return listOwnerPhotoRecords(database, 'answer', getAnswerId(owner.inspectionId, owner.itemId));
   }
   if (owner.ownerType === 'closure') {
-    return listOwnerPhotos(database, 'closure', owner.findingId);
+    return listOwnerPhotoRecords(database, 'closure', owner.findingId);
   }
   const { draft } = await loadFindingWithDraft(database, owner);
-  return listDraftPhotos(database, draft);
+  return listDraftPhotoRecords(database, draft);
+}
+
+function countPhotos(records) {
+  return listShownPhotos(records).length;
 }
 
 /** An unsaved removal can be cancelled, so it frees a slot only for its own finding. */
 async function countInspectionPhotos(database, owner) {
-  const savedPhotos = await listInspectionPhotos(database, owner.inspectionId);
-  let photoCount = savedPhotos.length;
+  const savedRecords = await listInspectionPhotoRecords(database, owner.inspectionId);
+  let photoCount = countPhotos(savedRecords);
   for (const draft of await listFindingDrafts(database, owner.inspectionId)) {
-    const difference = draft.addedPhotos.length - draft.removedPhotoIds.length;
+    const savedCount = countPhotos(savedRecords.filter(({ ownerId }) => ownerId === draft.id));
+    const difference = countPhotos(await listDraftPhotoRecords(database, draft)) - savedCount;
     photoCount += draft.id === owner.findingId ? difference : Math.max(difference, 0);
   }
   return photoCount;
@@ -63,7 +70,7 @@ async function countInspectionPhotos(database, owner) {
 
 /** Returns how many more photos `owner` can take; throws if that is 0. */
 export async function requireFreePhotoSlots(database, owner) {
-  const ownerPhotoCount = (await listCurrentPhotos(database, owner)).length;
+  const ownerPhotoCount = countPhotos(await listCurrentRecords(database, owner));
   // The inspection's limit bounds its signed report, which has no closure photos.
   const inspectionPhotoCount =
     owner.ownerType === 'closure' ? 0 : await countInspectionPhotos(database, owner);
@@ -103,11 +110,9 @@ async function resolveOwner(edit, owner) {
   return { ...owner, ownerType: 'finding', findingId };
 }
 
-async function recordPhoto(edit, requestedOwner, photoFields) {
-  const owner = await resolveOwner(edit, requestedOwner);
+/** Adds a record with `photoFields`, whose file is stored, to `owner`. */
+export async function addPhotoRecord(edit, owner, photoFields) {
   const photo = { ...photoFields, ownerType: owner.ownerType };
-  await requireFreePhotoSlots(edit, owner);
-  await markFileUsed(edit, photo.localUri);
   if (owner.ownerType === 'answer') {
     const answer = await updateAnswer(edit, owner, (unchangedAnswer) => unchangedAnswer);
     await createPhoto(edit, {
@@ -126,42 +131,55 @@ async function recordPhoto(edit, requestedOwner, photoFields) {
 }
 
 /**
- * Compresses the picked `image` (`{ uri, takenAt, captureSource }`) and attaches it to `owner`.
+ * Stores the image at `imageUri` as a JPEG, and returns the result of `recordFile(edit, fileFields)`.
  * The file is in the document directory before the row is written; a failure leaves neither.
  */
-export async function attachPhoto(context, { owner, image }) {
+export async function storePhotoFile(context, imageUri, recordFile) {
   const { imageResizer, fileStorage, createId, userId } = context;
   const id = createId();
   const localUri = getPhotoPath(userId, id);
-  const { uri, width, height } = await imageResizer.resizeToFile(image.uri, {
+  const { uri, width, height } = await imageResizer.resizeToFile(imageUri, {
     maxEdge: MAX_PHOTO_EDGE_PIXELS,
     quality: PHOTO_JPEG_QUALITY,
   });
   try {
     await importUnusedFile(context, uri, localUri);
-    const photo = {
-      id,
-      localUri,
-      takenAt: image.takenAt,
-      captureSource: image.captureSource,
-      sha256: await fileStorage.hashFile(localUri),
-      width,
-      height,
-      uploadState: 'pending',
-    };
-    await runEdit(context, (edit) => recordPhoto(edit, owner, photo));
+    const sha256 = await fileStorage.hashFile(localUri);
+    return await runEdit(context, async (edit) => {
+      await markFileUsed(edit, localUri);
+      return recordFile(edit, { id, localUri, sha256, width, height, uploadState: 'pending' });
+    });
   } catch (error) {
     await deleteUnusedFiles(context, [localUri]);
     throw error;
   }
 }
 
-async function removeFindingPhoto(edit, owner, photoId) {
-  const { photos } = await loadFindingForm(edit, edit.userId, owner);
-  if (photos.some((photo) => photo.id === photoId && photo.isSigned)) {
+/** Compresses the picked `image` (`{ uri, takenAt, captureSource }`) and attaches it to `owner`. */
+export function attachPhoto(context, { owner, image: { uri, takenAt, captureSource } }) {
+  return storePhotoFile(context, uri, async (edit, fileFields) => {
+    const resolvedOwner = await resolveOwner(edit, owner);
+    await requireFreePhotoSlots(edit, resolvedOwner);
+    await addPhotoRecord(edit, resolvedOwner, { ...fileFields, takenAt, captureSource });
+  });
+}
+
+/**
+ * Returns the original and the marked copies of the photo `photoId`, or none if `owner` no longer
+ * has it. Throws unless they can be changed.
+ */
+export async function listEditableVersions(edit, { owner, photoId }) {
+  await assertOwnerEditable(edit, owner);
+  const versions = listPhotoVersions(await listCurrentRecords(edit, owner), photoId);
+  const signedIds = owner.ownerType === 'finding' ? await listSignedIds(edit, owner.inspectionId) : [];
+  if (versions.some(({ id }) => signedIds.includes(id))) {
     throw new AppError('photo_signed', `Photo ${photoId} is named by a signed inspection`);
   }
-  await updateFindingDraft(edit, owner, (draft) => {
+  return versions;
+}
+
+function removeDraftRecord(edit, owner, photoId) {
+  return updateFindingDraft(edit, owner, (draft) => {
     const addedPhoto = draft.addedPhotos.find((photo) => photo.id === photoId);
     if (!addedPhoto) {
       return { ...draft, removedPhotoIds: [...draft.removedPhotoIds, photoId] };
@@ -171,18 +189,20 @@ async function removeFindingPhoto(edit, owner, photoId) {
   });
 }
 
-/** Does nothing if `owner` no longer has the photo, as at a second tap. */
+/** Removes `records`, which come from listEditableVersions, from `owner`. */
+export async function removePhotoRecords(edit, owner, records) {
+  if (owner.ownerType !== 'finding') {
+    await deletePhotos(edit, records);
+    return;
+  }
+  for (const { id } of records) {
+    await removeDraftRecord(edit, owner, id);
+  }
+}
+
+/** Removes the original and its marked copies. Does nothing if they are gone, as at a second tap. */
 export function removePhoto(context, { owner, photoId }) {
-  return runEdit(context, async (edit) => {
-    await assertOwnerEditable(edit, owner);
-    const photo = (await listCurrentPhotos(edit, owner)).find(({ id }) => id === photoId);
-    if (!photo) {
-      return;
-    }
-    if (owner.ownerType === 'finding') {
-      await removeFindingPhoto(edit, owner, photoId);
-    } else {
-      await deletePhotos(edit, [photo]);
-    }
-  });
+  return runEdit(context, async (edit) =>
+    removePhotoRecords(edit, owner, await listEditableVersions(edit, { owner, photoId })),
+  );
 }

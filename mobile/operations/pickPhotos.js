@@ -98,6 +98,7 @@ async function openPicker(context, { owner, captureSource }) {
  */
 export async function pickAndAttachPhotos(context, { owner, captureSource }) {
   const { pickerMutex, clock } = context;
+  // On iOS, a second launch would leave the first unsettled.
   if (pickerMutex.isLocked()) {
     return 'cancelled';
   }

@@ -3,6 +3,7 @@ import { getAuditParentId, getFieldChanges } from '@rondalog/domain/audit.js';
 
 import { insertAuditEvents, listEditedFieldNames } from '../database/auditEvents.js';
 import { getFinding } from '../database/findings.js';
+import { listPhotosByColumn } from '../database/photos.js';
 import { getSyncProblem, saveSyncProblem } from '../database/syncProblems.js';
 
 const HISTORY_ENTITY_TYPES = ['inspections', 'answers', 'findings', 'actionPlans', 'photos'];
@@ -86,6 +87,16 @@ export async function recordConflict(edit, entry, { errorCode, serverRecord }) {
     await recordProblem(edit, entry, { problemType: 'conflict', errorCode, lostValues });
     if (HISTORY_ENTITY_TYPES.includes(entityType)) {
       await insertConflictEvent(edit, entry, differences);
+    }
+  }
+}
+
+/** Records a conflict for each marked copy that is unsent here, and in the server's `deletedIds`. */
+export async function recordDiscardedMarkup(edit, deletedIds) {
+  for (const record of await listPhotosByColumn(edit, 'id', deletedIds)) {
+    if (record.originalPhotoId && !record.deletedAt && record.uploadState !== 'uploaded') {
+      const problem = { problemType: 'conflict', errorCode: 'markup_discarded' };
+      await recordProblem(edit, { entityType: 'photos', record }, problem);
     }
   }
 }

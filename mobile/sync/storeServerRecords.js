@@ -19,7 +19,7 @@ import { getSyncProblem } from '../database/syncProblems.js';
 import { deleteTextDraft, listAllTextDrafts } from '../database/textDrafts.js';
 import { deleteFileUploads, deleteUploads, queuePhotoUploads } from '../database/uploads.js';
 import { listInspectionFilePaths } from '../operations/mediaFiles.js';
-import { recordProblem } from './problems.js';
+import { recordDiscardedMarkup, recordProblem } from './problems.js';
 
 /** Moves each local signed content that the server's copy replaces into an AuditEvent. */
 async function preserveSecondCompletions(edit, inspections) {
@@ -119,6 +119,11 @@ async function queuePurgedSignedPhotos(edit, photosWithoutFile) {
 }
 
 async function storePhotos(edit, photos) {
+  const uploadedPhotos = photos.filter((photo) => photo.remotePath);
+  const deletedIds = uploadedPhotos.filter((photo) => photo.deletedAt).map((photo) => photo.id);
+  // The upload's reply reports this too, but it can be lost.
+  await recordDiscardedMarkup(edit, deletedIds);
+
   const rows = photos.map((photo) => ({
     ...photo,
     uploadState: photo.remotePath ? 'uploaded' : 'pending',
@@ -131,8 +136,6 @@ async function storePhotos(edit, photos) {
   );
 
   // A deleted photo's file is kept until the server has it, in case a completion names the photo.
-  const uploadedPhotos = photos.filter((photo) => photo.remotePath);
-  const deletedIds = uploadedPhotos.filter((photo) => photo.deletedAt).map((photo) => photo.id);
   await deleteUploads(
     edit,
     uploadedPhotos.map((photo) => photo.id),

@@ -6,6 +6,8 @@ import { getPhoto, setPhotoUploaded } from '../database/photos.js';
 import { getSyncPosition, updateSyncPosition } from '../database/syncPosition.js';
 import { deleteUploads, getNextUpload, resetUploads, updateUpload } from '../database/uploads.js';
 import { AppError } from '../errors.js';
+import { runEdit } from '../operations/edits.js';
+import { recordDiscardedMarkup } from './problems.js';
 
 export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 
@@ -36,12 +38,13 @@ function isSyncError(error) {
 async function describeUpload(database, { id, uploadType, inspectionId }) {
   if (uploadType === 'photo') {
     const photo = await getPhoto(database, id);
-    const { ownerType, ownerId, takenAt, captureSource } = photo;
+    const { ownerType, ownerId, originalPhotoId, takenAt, captureSource } = photo;
     const fields = {
       id,
       ownerType,
       ownerId,
       inspectionId: photo.inspectionId,
+      originalPhotoId,
       takenAt,
       captureSource,
     };
@@ -91,10 +94,13 @@ function applyFailure(upload, error, nowMs) {
   };
 }
 
-async function storeUploadReply(transaction, { id }, { remotePath, checkpointId }) {
-  await deleteUploads(transaction, [id]);
-  await setPhotoUploaded(transaction, id, remotePath);
-  await updateSyncPosition(transaction, { checkpointId });
+async function storeUploadReply(edit, { id }, { remotePath, checkpointId, isMarkupDiscarded }) {
+  if (isMarkupDiscarded) {
+    await recordDiscardedMarkup(edit, [id]);
+  }
+  await deleteUploads(edit, [id]);
+  await setPhotoUploaded(edit, id, remotePath);
+  await updateSyncPosition(edit, { checkpointId });
 }
 
 /** Attempts the next upload that is due. Returns false if there is none. */
@@ -109,7 +115,7 @@ export async function uploadNextFile(context, { onProgress } = {}) {
   }
   try {
     const reply = await sendFile(context, upload, onProgress);
-    await database.transact((transaction) => storeUploadReply(transaction, upload, reply));
+    await runEdit(context, (edit) => storeUploadReply(edit, upload, reply));
   } catch (error) {
     if (isSyncError(error)) {
       throw error;

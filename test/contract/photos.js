@@ -43,6 +43,7 @@ export function describePhotos(api) {
         expect(await pullRecord(api.supervisor, 'photos', fields.id)).toEqual({
           ...fields,
           remotePath,
+          originalPhotoId: null,
           sha256: createHash('sha256').update(bytes).digest('hex'),
           width: 64,
           height: 48,

@@ -20,6 +20,8 @@ export const Photo = new EntitySchema({
     ownerType: { type: 'enum', enum: PHOTO_OWNER_TYPES, enumName: 'photo_owner_type' },
     ownerId: { type: 'uuid' },
     inspectionId: { type: 'uuid', nullable: true },
+    // Set in a marked copy. It has no foreign key, because a copy can arrive before its original.
+    originalPhotoId: { type: 'uuid', nullable: true },
     takenAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
     captureSource: {
       type: 'enum',
@@ -33,7 +35,7 @@ export const Photo = new EntitySchema({
     // Null in the tombstone of a photo whose file has not been uploaded.
     remotePath: { type: 'text', nullable: true },
   },
-  indices: [CURSOR_INDEX],
+  indices: [CURSOR_INDEX, { columns: ['originalPhotoId'], where: '"originalPhotoId" IS NOT NULL' }],
   foreignKeys: [TEAM_FOREIGN_KEY, createForeignKey('inspectionId', 'Inspection')],
   checks: [
     {

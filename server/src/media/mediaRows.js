@@ -1,15 +1,18 @@
 import { HttpException } from '@nestjs/common';
-import { buildUploadedPhoto, checkUpload } from '@rondalog/domain/sync/uploads.js';
+import { buildUploadedPhoto, checkMarkedCopy, checkUpload } from '@rondalog/domain/sync/uploads.js';
 
 import { findSignedIds } from '../inspections/signedRecords.js';
 import { findRecord, saveRecords } from '../sync/syncedTables.js';
 import { InspectionFile } from './media.entities.js';
 
-function assertUploadAllowed(user, owner) {
-  const refusal = checkUpload(user, owner);
+function assertNoRefusal(refusal) {
   if (refusal) {
     throw new HttpException(refusal.message, refusal.statusCode, { errorCode: refusal.errorCode });
   }
+}
+
+function assertUploadAllowed(user, owner) {
+  assertNoRefusal(checkUpload(user, owner));
 }
 
 export function getPhotoRemotePath(id) {
@@ -36,15 +39,20 @@ export async function savePhotoRow(teamWrite, { user, upload, file }) {
   if (stored?.remotePath) {
     return stored;
   }
-  const signedIds = await findSignedIds(teamWrite, stored ? [stored.id] : []);
+  const { id, originalPhotoId } = upload;
+  const original = originalPhotoId && (await findRecord(teamWrite, 'photos', originalPhotoId));
+  // A signature matters only to a tombstone or a marked copy, so other uploads skip the query.
+  const candidateIds = stored || originalPhotoId ? [id, originalPhotoId].filter(Boolean) : [];
   const photo = buildUploadedPhoto({
     upload,
     file: { ...file, remotePath: getPhotoRemotePath(upload.id) },
     owner,
     tombstone: stored,
-    isSigned: signedIds.has(upload.id),
+    original,
+    signedIds: await findSignedIds(teamWrite, candidateIds),
     receivedAt: new Date().toISOString(),
   });
+  assertNoRefusal(checkMarkedCopy(photo, original));
   await saveRecords(teamWrite, 'photos', [photo]);
   return photo;
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_UPLOAD_BYTES } from '@rondalog/domain/limits.js';
-import { fileUploadSchema, photoUploadSchema } from '@rondalog/domain/sync/uploads.js';
+import { buildUploadReply, fileUploadSchema, photoUploadSchema } from '@rondalog/domain/sync/uploads.js';
 import { EntityManager } from 'typeorm';
 
 import { InvalidRequestException } from '../http/exceptions.js';
@@ -20,7 +20,7 @@ function parseUpload(schema, fields) {
   return { ...data, id: data.id ?? randomUUID() };
 }
 
-/** Each method reads a multipart request and returns `{ remotePath, checkpointId }`. */
+/** Each method reads a multipart request and returns the result of buildUploadReply. */
 @Injectable()
 @Dependencies(EntityManager, MediaStorageService)
 export class UploadService {
@@ -66,7 +66,7 @@ export class UploadService {
         if (row.sha256 === sha256) {
           await this.storage.publishFile(filePath, { teamId, id, fileType, sha256 });
         }
-        return { remotePath: row.remotePath, checkpointId: teamWrite.newCheckpointId };
+        return buildUploadReply(row, teamWrite.newCheckpointId);
       });
     });
   }

@@ -6,6 +6,7 @@ import { EDITABLE_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 import { insertAuditEvents } from '../audit/auditEvents.js';
 import { TEAM_FILTER } from '../database/sql.js';
 import { findSignedIds, insertSignedIds } from '../inspections/signedRecords.js';
+import { findMarkedCopies } from '../media/markedCopies.js';
 import { updateLastCompletions } from '../schedules/lastCompletions.js';
 import { findRecords, saveRecords } from './syncedTables.js';
 import { runTeamWrite } from './teamWrite.js';
@@ -48,6 +49,9 @@ async function readStoredData(scope, push) {
     stored[entityType] = await findRecords(scope, entityType, ids);
   }
   const { findings, photos, sites, zones } = push.records;
+  for (const copy of await findMarkedCopies(scope, listDeletedIds(photos))) {
+    stored.photos.set(copy.id, copy);
+  }
   return {
     ...stored,
     signedIds: await findSignedIds(scope, listDeletedIds([...findings, ...photos])),
