@@ -123,5 +123,7 @@ export function listSignedPhotos(content) {
 
 /** Returns the ids of the photos that `content` shows, and of the originals of the marked ones. */
 export function listSignedPhotoIds(content) {
-  return listSignedPhotos(content).flatMap(({ id, original }) => (original ? [id, original.id] : id));
+  return listSignedPhotos(content).flatMap(({ id, original }) =>
+    original ? [id, original.id] : id,
+  );
 }

@@ -13,6 +13,8 @@ import {
 } from '../mobile/operations/editTemplateDraft.js';
 import { saveFinding } from '../mobile/operations/findings.js';
 import { createLocation } from '../mobile/operations/locations.js';
+import { saveMarkup } from '../mobile/operations/photoMarkup.js';
+import { listCurrentPhotos } from '../mobile/operations/photos.js';
 import { pickAndAttachPhotos } from '../mobile/operations/pickPhotos.js';
 import { createSessionManager, openUserStorage } from '../mobile/operations/sessions.js';
 import { openTemplateDraft, saveTemplateDraft } from '../mobile/operations/templateDrafts.js';
@@ -112,6 +114,12 @@ export async function addPhotos(context, owner, options = {}) {
     await context.photoPicker.queueImage(image);
     await pickAndAttachPhotos(context, { owner, captureSource });
   }
+}
+
+/** Marks the first photo of `owner`, and returns the marked copy with its `original`. */
+export async function markPhoto(context, owner) {
+  const [photo] = await listCurrentPhotos(context.database, owner);
+  return saveMarkup(context, { owner, photo });
 }
 
 export const FINDING_FIELDS = {

@@ -1,3 +1,4 @@
+import { getOriginalPhotoId, listShownPhotos } from '../markedPhotos.js';
 import { formatTimestamp } from '../time.js';
 import { getEntryType } from './entryTypes.js';
 import { markLostEdits } from './lostEdits.js';
@@ -47,7 +48,7 @@ function buildEntry(event, references) {
   const photo = references.photosById.get(entityId);
   return {
     id,
-    type: getEntryType(event),
+    type: getEntryType(event, photo),
     entityType,
     entityId,
     at,
@@ -62,7 +63,7 @@ function buildEntry(event, references) {
     signedContent: fieldChanges.signedContent?.newValue ?? null,
     photoOwnerType: photo?.ownerType ?? null,
     photoCount: entityType === 'photos' ? 1 : 0,
-    photos: photo?.deletedAt === null ? [photo] : [],
+    photos: photo?.deletedAt === null ? listShownPhotos([photo]) : [],
   };
 }
 
@@ -72,6 +73,19 @@ function omitReplacedCompletions(events) {
   const replacedHashes = events.filter(({ action }) => action === 'second_completion').map(getHash);
   return events.filter(
     (event) => event.action !== 'complete' || !replacedHashes.includes(getHash(event)),
+  );
+}
+
+/** Marking a photo again, or removing it, also deletes its marked copy, which needs no entry. */
+function omitImpliedCopyDeletions(events, { photosById }) {
+  const getPhoto = (event) => photosById.get(event.entityId);
+  const isCopyDeletion = (event) => event.action === 'delete' && getPhoto(event)?.originalPhotoId;
+  const getActionKey = (event) => `${getOriginalPhotoId(getPhoto(event))}/${event.at}`;
+  const otherActionKeys = new Set(
+    events.filter((event) => getPhoto(event) && !isCopyDeletion(event)).map(getActionKey),
+  );
+  return events.filter(
+    (event) => !isCopyDeletion(event) || !otherActionKeys.has(getActionKey(event)),
   );
 }
 
@@ -100,7 +114,8 @@ function isSameAction(first, second) {
  */
 export function buildHistoryEntries(events, references) {
   const entries = [];
-  for (const event of omitReplacedCompletions(markLostEdits(events))) {
+  const annotatedEvents = omitReplacedCompletions(markLostEdits(events));
+  for (const event of omitImpliedCopyDeletions(annotatedEvents, references)) {
     const entry = buildEntry(event, references);
     const previousEntry = entries.at(-1);
     if (previousEntry && isSameAction(previousEntry, entry)) {

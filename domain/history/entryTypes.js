@@ -51,8 +51,18 @@ function getPlanEntryType({ action, fieldChanges: { dueDate } }) {
   return action === 'create' ? 'planCreated' : 'planChanged';
 }
 
-/** The server stores any `entityType` and `action`, so an unknown one gives a general type. */
-export function getEntryType(auditEvent) {
+function getPhotoEntryType({ action, fieldChanges }, photo) {
+  if (action === 'delete') {
+    return photo?.originalPhotoId ? 'marksRemoved' : 'photosRemoved';
+  }
+  return fieldChanges.originalPhotoId ? 'photosMarked' : 'photosAdded';
+}
+
+/**
+ * `photo` is the record of a photo's event, if the phone has it. The server stores any `entityType`
+ * and `action`, so an unknown one gives a general type.
+ */
+export function getEntryType(auditEvent, photo) {
   if (auditEvent.action === 'refuse') {
     return 'refusal';
   }
@@ -66,7 +76,7 @@ export function getEntryType(auditEvent) {
     case 'actionPlans':
       return getPlanEntryType(auditEvent);
     case 'photos':
-      return auditEvent.action === 'delete' ? 'photosRemoved' : 'photosAdded';
+      return getPhotoEntryType(auditEvent, photo);
     default:
       return 'otherChange';
   }

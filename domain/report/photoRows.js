@@ -44,6 +44,10 @@ function renderPhotoOrigin({ t, formatTime }, photo) {
   return html`${prefix}<span class="photo-time">${time}</span>${suffix}`;
 }
 
+function renderMarkupNote({ t }, photo) {
+  return photo.original ? html` <i class="photo-note">${t('markup.markedUp')}</i>` : '';
+}
+
 /**
  * Returns `photos`, each with a `label` that starts with `ownerLabel`, because a row can be on a
  * later page than its item or finding.
@@ -72,9 +76,10 @@ export function renderLabeledPhotoRows(
     const aspectRatio = getFrameAspectRatio(photo);
     const widthPercent = (aspectRatio / rowAspectRatio) * 100;
     const style = `--width: ${widthPercent.toFixed(2)}%; --aspect-ratio: ${aspectRatio.toFixed(3)}`;
+    const caption = html`${renderPhotoOrigin(formatter, photo)}${renderMarkupNote(formatter, photo)}`;
     return html`<figure style="${style}">
       <img src="data:image/jpeg;base64,${photo.id}" alt="${photo.label}" />
-      <figcaption><b>${photo.label}</b> ${renderPhotoOrigin(formatter, photo)}</figcaption>
+      <figcaption><b>${photo.label}</b> ${caption}</figcaption>
     </figure>`;
   }
 

@@ -72,6 +72,7 @@ img { display: block; width: 100%; aspect-ratio: var(--aspect-ratio); object-fit
 figcaption { padding-top: 3px; color: var(--secondary); font-size: 0.77rem; line-height: 1.3; }
 figcaption b { display: block; }
 .photo-time { display: inline-block; }
+.photo-note { display: block; }
 
 .signature { align-items: flex-end; column-gap: 28px; }
 .signature svg { flex: none; width: 260px; height: 105px; overflow: visible; border-bottom: 1px solid var(--text); }

@@ -113,7 +113,10 @@ function parseActionPlan(plan, { markedCopyIds }) {
   if (!plan.closedBy || !markedCopyIds) {
     return plan;
   }
-  return { ...plan, markedCopyIds: parseWithSchema(markedCopyIdsField, markedCopyIds, ['markedCopyIds']) };
+  return {
+    ...plan,
+    markedCopyIds: parseWithSchema(markedCopyIdsField, markedCopyIds, ['markedCopyIds']),
+  };
 }
 
 function parseRecord(entityType, input) {

@@ -25,7 +25,10 @@ function listReferencedIds(entityType, records, stored) {
   const listKnown = (knownType) => [...records[knownType], ...stored[knownType].values()];
   switch (entityType) {
     case 'photos':
-      return [...listValues(records.inspections, 'signedPhotoIds'), ...listValues(records.actionPlans, 'markedCopyIds')];
+      return [
+        ...listValues(records.inspections, 'signedPhotoIds'),
+        ...listValues(records.actionPlans, 'markedCopyIds'),
+      ];
     case 'answers':
       return records.photos.filter((photo) => !photo.inspectionId).map((photo) => photo.ownerId);
     case 'findings':

@@ -19,7 +19,13 @@ const OWNER_FIELDS = ['ownerType', 'ownerId', 'inspectionId'];
 const OPTIONAL_IDS = { id: allowNull(idField), checkpointId: allowNull(idField) };
 
 export const photoUploadSchema = RECORD_SCHEMAS.photos
-  .pick({ ownerType: true, ownerId: true, inspectionId: true, originalPhotoId: true, takenAt: true })
+  .pick({
+    ownerType: true,
+    ownerId: true,
+    inspectionId: true,
+    originalPhotoId: true,
+    takenAt: true,
+  })
   .extend({ ...OPTIONAL_IDS, captureSource: z.enum(CAPTURE_SOURCES).default('gallery') });
 
 export const fileUploadSchema = z.object({
@@ -84,7 +90,15 @@ function isMarkupLate({ upload: { originalPhotoId }, owner, original, signedIds 
  * `original` is the stored record of `upload.originalPhotoId`, if any. The Set `signedIds` has those
  * of `upload.id` and `upload.originalPhotoId` that are so named.
  */
-export function buildUploadedPhoto({ upload, file, owner, tombstone, original, signedIds, receivedAt }) {
+export function buildUploadedPhoto({
+  upload,
+  file,
+  owner,
+  tombstone,
+  original,
+  signedIds,
+  receivedAt,
+}) {
   const { id, ownerType, ownerId } = tombstone ?? upload;
   const { sha256, width, height, remotePath } = file;
   const isLate = isMarkupLate({ upload, owner, original, signedIds });

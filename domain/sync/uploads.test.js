@@ -40,7 +40,13 @@ describe('checkUpload', () => {
 });
 
 describe('buildUploadedPhoto', () => {
-  const options = { upload: photo, file: photo, owner: draft, signedIds: new Set(), receivedAt: UPDATED_AT };
+  const options = {
+    upload: photo,
+    file: photo,
+    owner: draft,
+    signedIds: new Set(),
+    receivedAt: UPDATED_AT,
+  };
   const tombstone = buildTombstone({ ...photo, sha256: null, remotePath: null });
 
   test('takes inspectionId from the owner', () => {
@@ -50,13 +56,13 @@ describe('buildUploadedPhoto', () => {
   });
 
   test('adds only the file to a tombstone', () => {
-    expect(buildUploadedPhoto({ ...options, tombstone })).toEqual(
-      buildTombstone(photo),
-    );
+    expect(buildUploadedPhoto({ ...options, tombstone })).toEqual(buildTombstone(photo));
   });
 
   test('restores a tombstone that a completion names', () => {
-    expect(buildUploadedPhoto({ ...options, tombstone, signedIds: new Set([photo.id]) }).deletedAt).toBeNull();
+    expect(
+      buildUploadedPhoto({ ...options, tombstone, signedIds: new Set([photo.id]) }).deletedAt,
+    ).toBeNull();
   });
 });
 

@@ -45,5 +45,8 @@ export async function listSignedIds(database, inspectionId) {
   );
   return rows
     .map((row) => JSON.parse(row.signedContent))
-    .flatMap((content) => [...content.findings.map(({ id }) => id), ...listSignedPhotoIds(content)]);
+    .flatMap((content) => [
+      ...content.findings.map(({ id }) => id),
+      ...listSignedPhotoIds(content),
+    ]);
 }

@@ -62,8 +62,8 @@ export const photoPicker = {
     if (!Number.isInteger(maxCount) || maxCount < 1) {
       throw new RangeError(`maxCount must be a positive integer, got ${maxCount}.`);
     }
-    return toPickResult(await
-      ImagePicker.launchImageLibraryAsync({
+    return toPickResult(
+      await ImagePicker.launchImageLibraryAsync({
         ...PICKER_OPTIONS,
         allowsMultipleSelection: true,
         orderedSelection: true,

@@ -71,7 +71,10 @@ export function formatExplanation(t, { problemType, problems, photos }) {
   const reasons = problems.map(({ errorCode }) =>
     t([`sync.reason.${errorCode}`, `sync.otherReason.${problemType}`]),
   );
-  const sentences = [problemType === 'failure' && formatFailedFiles(t, { problems, photos }), ...reasons];
+  const sentences = [
+    problemType === 'failure' && formatFailedFiles(t, { problems, photos }),
+    ...reasons,
+  ];
   return Array.from(new Set(sentences)).filter(Boolean).join(' ');
 }
 

@@ -66,7 +66,10 @@ export async function loadFindingForm(database, userId, target) {
       content?.items.find(({ id }) => id === target.itemId) ??
       (await getInspectionItem(database, target.inspectionId, target.itemId)),
     fields: pickFields(draft),
-    photos: photos.map((photo) => ({ ...photo, isSigned: signedIds.includes(getOriginalPhotoId(photo)) })),
+    photos: photos.map((photo) => ({
+      ...photo,
+      isSigned: signedIds.includes(getOriginalPhotoId(photo)),
+    })),
     isNew: finding === null,
     isSigned,
     hasChanges: hasChanges(draft, finding),

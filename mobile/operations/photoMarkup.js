@@ -1,11 +1,17 @@
 // `owner` is as in photos.js, and `photo` is an entry of listShownPhotos. Each operation returns the
 // entry that replaces it.
-import { getOriginalPhotoId, listShownPhotos } from '@rondalog/domain/markedPhotos.js';
+import { getOriginalPhotoId } from '@rondalog/domain/markedPhotos.js';
 
 import { AppError } from '../errors.js';
 import { runEdit } from './edits.js';
 import { deleteTemporaryFile } from './mediaFiles.js';
-import { addPhotoRecord, listEditableVersions, removePhotoRecords, storePhotoFile } from './photos.js';
+import {
+  addPhotoRecord,
+  listCurrentPhotos,
+  listEditableVersions,
+  removePhotoRecords,
+  storePhotoFile,
+} from './photos.js';
 
 /** Removes every marked copy of `photo`, including other phones', and returns its original. */
 async function removeMarkedCopies(edit, { owner, photo }) {
@@ -23,14 +29,16 @@ async function removeMarkedCopies(edit, { owner, photo }) {
 
 /** Captures the view `imageRef`, which shows `photo` with new marks, as its only marked copy. */
 export async function saveMarkup(context, { owner, photo, imageRef }) {
-  const imageUri = await context.captureView(imageRef, { width: photo.width, height: photo.height });
+  const imageUri = await context.captureView(imageRef, {
+    width: photo.width,
+    height: photo.height,
+  });
   try {
     return await storePhotoFile(context, imageUri, async (edit, fileFields) => {
       const original = await removeMarkedCopies(edit, { owner, photo });
       const { id: originalPhotoId, takenAt, captureSource } = original;
       await addPhotoRecord(edit, owner, { ...fileFields, originalPhotoId, takenAt, captureSource });
-      const versions = await listEditableVersions(edit, { owner, photoId: originalPhotoId });
-      return listShownPhotos(versions)[0];
+      return (await listCurrentPhotos(edit, owner)).find(({ id }) => id === fileFields.id);
     });
   } finally {
     await deleteTemporaryFile(context, imageUri);

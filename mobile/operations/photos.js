@@ -40,7 +40,6 @@ export async function assertOwnerEditable(edit, owner) {
   }
 }
 
-/** Returns the originals and marked copies of `owner`, with a finding's unsaved changes. */
 async function listCurrentRecords(database, owner) {
   if (owner.ownerType === 'answer') {
     return listOwnerPhotoRecords(database, 'answer', getAnswerId(owner.inspectionId, owner.itemId));
@@ -50,6 +49,11 @@ async function listCurrentRecords(database, owner) {
   }
   const { draft } = await loadFindingWithDraft(database, owner);
   return listDraftPhotoRecords(database, draft);
+}
+
+/** Returns the photos of `owner` as listShownPhotos does, with a finding's unsaved changes. */
+export async function listCurrentPhotos(database, owner) {
+  return listShownPhotos(await listCurrentRecords(database, owner));
 }
 
 function countPhotos(records) {
@@ -70,7 +74,7 @@ async function countInspectionPhotos(database, owner) {
 
 /** Returns how many more photos `owner` can take; throws if that is 0. */
 export async function requireFreePhotoSlots(database, owner) {
-  const ownerPhotoCount = countPhotos(await listCurrentRecords(database, owner));
+  const ownerPhotoCount = (await listCurrentPhotos(database, owner)).length;
   // The inspection's limit bounds its signed report, which has no closure photos.
   const inspectionPhotoCount =
     owner.ownerType === 'closure' ? 0 : await countInspectionPhotos(database, owner);
@@ -171,7 +175,8 @@ export function attachPhoto(context, { owner, image: { uri, takenAt, captureSour
 export async function listEditableVersions(edit, { owner, photoId }) {
   await assertOwnerEditable(edit, owner);
   const versions = listPhotoVersions(await listCurrentRecords(edit, owner), photoId);
-  const signedIds = owner.ownerType === 'finding' ? await listSignedIds(edit, owner.inspectionId) : [];
+  const signedIds =
+    owner.ownerType === 'finding' ? await listSignedIds(edit, owner.inspectionId) : [];
   if (versions.some(({ id }) => signedIds.includes(id))) {
     throw new AppError('photo_signed', `Photo ${photoId} is named by a signed inspection`);
   }

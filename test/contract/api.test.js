@@ -9,6 +9,7 @@ import { describeAuth } from './auth.js';
 import { describeCheckpoints } from './checkpoints.js';
 import { describeFiles } from './files.js';
 import { describeHistory } from './history.js';
+import { describeMarkedCopies } from './markedCopies.js';
 import { describePasskeys } from './passkeys.js';
 import { describePhotos } from './photos.js';
 import { describePreferences } from './preferences.js';
@@ -70,6 +71,7 @@ describe.each([
   describeSchedules(api);
   describeCheckpoints(api);
   describePhotos(api);
+  describeMarkedCopies(api);
   describeFiles(api);
   describeHistory(api);
   describeTeam(api);

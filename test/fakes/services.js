@@ -86,7 +86,7 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
     photoPicker: createFakePhotoPicker(disk),
     documentPicker: createFakeDocumentPicker(disk),
     imageResizer: createFakeImageResizer(disk),
-    captureView: async () => disk.writeTemporaryFile(await createPng(), 'png'),
+    captureView: async (_viewRef, size) => disk.writeTemporaryFile(await createPng(size), 'png'),
     printer: createFakePrinter(disk),
     sharing: createFakeSharing(),
     passkeys: createFakePasskeys(),

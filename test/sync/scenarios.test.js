@@ -6,6 +6,7 @@ import { disposeTestServices } from '../fakes/services.js';
 import { describeFieldCases } from './scenarios/fieldCases.js';
 import { describeFindings } from './scenarios/findings.js';
 import { describeInspections } from './scenarios/inspections.js';
+import { describeMarkup } from './scenarios/markup.js';
 import { describeNetwork } from './scenarios/network.js';
 import { describeSessions } from './scenarios/sessions.js';
 import { startRealServer } from './support/realServer.js';
@@ -26,6 +27,7 @@ beforeEach(async (context) => {
 
 describe('inspections', describeInspections);
 describe('findings', describeFindings);
+describe('photo markup', describeMarkup);
 describe('network faults', describeNetwork);
 describe('sessions', describeSessions);
 describe('field cases', describeFieldCases);

@@ -69,7 +69,9 @@ export default {
   finding_not_deletable: 'Only an open finding that is not in a signed report can be deleted.',
   owner_photo_limit: '{{limit}} photos is the limit. Remove one to add another.',
   inspection_photo_limit: 'An inspection can have {{limit}} photos. Remove one to add another.',
-  photo_signed: 'This photo is in a signed report, so it cannot be removed.',
+  photo_signed: 'This photo is in a signed report, so it cannot be changed or removed.',
+  original_missing:
+    'The marks cannot be changed, because the original photo was removed or has not arrived yet.',
   photos_not_saved_one: 'The photo was not added. {{reason}}',
   photos_not_saved_other: '{{count}} photos were not added. {{reason}}',
   pdf_viewer_missing: 'No app on this phone could open the PDF. Use Share instead.',

@@ -42,6 +42,8 @@ export default {
     photosAdded_other: '{{count}} photos added',
     photosRemoved_one: 'Photo removed',
     photosRemoved_other: '{{count}} photos removed',
+    photosMarked: 'Photo marks added',
+    marksRemoved: 'Photo marks removed',
     refusal: 'Change not accepted',
     otherChange: 'Changed',
   },

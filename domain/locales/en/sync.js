@@ -97,6 +97,8 @@ export default {
     finding_deleted: 'This finding was deleted on another phone, so your changes were not kept.',
     finding_protected:
       'It was not deleted, because work on it has started or it is in a signed report.',
+    markup_discarded:
+      'Your marks on a photo were not kept. Another phone first removed the photo, signed it or closed its finding.',
     photo_protected:
       'The photo was not removed, because it is in a signed report or a closed finding.',
     location_referenced:

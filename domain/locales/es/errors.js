@@ -82,7 +82,9 @@ export default {
   owner_photo_limit: 'El límite es de {{limit}} fotos. Quite una para agregar otra.',
   inspection_photo_limit:
     'Una inspección admite hasta {{limit}} fotos. Quite una para agregar otra.',
-  photo_signed: 'Esta foto no se puede quitar porque consta en un informe firmado.',
+  photo_signed: 'Esta foto no se puede cambiar ni quitar porque consta en un informe firmado.',
+  original_missing:
+    'No se pueden cambiar las marcas porque la foto original se quitó o aún no ha llegado.',
   photos_not_saved_one: 'No se agregó la foto. {{reason}}',
   photos_not_saved_many: 'No se agregaron {{count}} de fotos. {{reason}}',
   photos_not_saved_other: 'No se agregaron {{count}} fotos. {{reason}}',

@@ -45,6 +45,8 @@ export default {
     photosRemoved_one: 'Se quitó una foto',
     photosRemoved_many: 'Se quitaron {{count}} de fotos',
     photosRemoved_other: 'Se quitaron {{count}} fotos',
+    photosMarked: 'Se agregaron marcas de foto',
+    marksRemoved: 'Se quitaron marcas de foto',
     refusal: 'Cambio no aceptado',
     otherChange: 'Modificación',
   },

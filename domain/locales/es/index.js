@@ -12,6 +12,7 @@ import inspections from './inspections.js';
 import language from './language.js';
 import locations from './locations.js';
 import mail from './mail.js';
+import markup from './markup.js';
 import passkeys from './passkeys.js';
 import pdf from './pdf.js';
 import permissions from './permissions.js';
@@ -43,6 +44,7 @@ export default {
   language,
   locations,
   mail,
+  markup,
   passkeys,
   pdf,
   permissions,

@@ -120,6 +120,8 @@ export default {
       'Este hallazgo se eliminó en otro teléfono, así que sus cambios no se conservaron.',
     finding_protected:
       'No se eliminó porque ya se empezó a trabajar en él o consta en un informe firmado.',
+    markup_discarded:
+      'No se conservaron sus marcas en una foto. Antes, otro teléfono quitó la foto, la firmó o cerró su hallazgo.',
     photo_protected:
       'La foto no se quitó porque consta en un informe firmado o en un hallazgo cerrado.',
     location_referenced: 'Se archivó en lugar de eliminarse porque tiene inspecciones o hallazgos.',

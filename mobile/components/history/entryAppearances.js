@@ -24,6 +24,8 @@ export const ENTRY_APPEARANCES = {
   dueDateMoved: { icon: 'calendar-outline', tone: 'warning' },
   photosAdded: { icon: 'camera', tone: 'primary' },
   photosRemoved: DELETION,
+  photosMarked: { icon: 'brush', tone: 'primary' },
+  marksRemoved: EDIT,
   refusal: { icon: 'close-circle-outline', tone: 'danger' },
   otherChange: EDIT,
 };

@@ -4,6 +4,7 @@ import { TEMPLATE_DRAFTS } from './003-templateDrafts.js';
 import { FINDINGS_TRACKER } from './004-findingsTracker.js';
 import { SCHEDULES } from './005-schedules.js';
 import { TEAM_LOGO } from './006-teamLogo.js';
+import { MARKED_COPIES } from './007-markedCopies.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
 export const MIGRATIONS = [
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   FINDINGS_TRACKER,
   SCHEDULES,
   TEAM_LOGO,
+  MARKED_COPIES,
 ];

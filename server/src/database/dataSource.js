@@ -21,6 +21,7 @@ import { CreateSyncedRecords1799373007001 } from './migrations/1799373007001-Cre
 import { AddPurgeAndCodeNonce1799374393070 } from './migrations/1799374393070-AddPurgeAndCodeNonce.js';
 import { AddPasskeysAndLastSyncs1799375255352 } from './migrations/1799375255352-AddPasskeysAndLastSyncs.js';
 import { AddSchedules1799381544331 } from './migrations/1799381544331-AddSchedules.js';
+import { AddMarkedCopies1799381813879 } from './migrations/1799381813879-AddMarkedCopies.js';
 import { AddUserPreferences1799381905419 } from './migrations/1799381905419-AddUserPreferences.js';
 import { AddTeamLogo1799381949716 } from './migrations/1799381949716-AddTeamLogo.js';
 
@@ -64,6 +65,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddPurgeAndCodeNonce1799374393070,
       AddPasskeysAndLastSyncs1799375255352,
       AddSchedules1799381544331,
+      AddMarkedCopies1799381813879,
       AddUserPreferences1799381905419,
       AddTeamLogo1799381949716,
     ],

@@ -76,7 +76,10 @@ export const Answer = new EntitySchema({
   checks: [{ name: 'answers_time_check', expression: '(value IS NULL) = ("answeredAt" IS NULL)' }],
 });
 
-/** The id of a finding or photo that a completion names. That record may not have arrived yet. */
+/**
+ * The id of a finding or photo that a completion names, or of a marked copy that a close awaits.
+ * That record may not have arrived yet.
+ */
 export const SignedRecord = new EntitySchema({
   name: 'SignedRecord',
   tableName: 'signed_records',

@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { Dependencies, Injectable } from '@nestjs/common';
 import { MAX_UPLOAD_BYTES } from '@rondalog/domain/limits.js';
-import { buildUploadReply, fileUploadSchema, photoUploadSchema } from '@rondalog/domain/sync/uploads.js';
+import {
+  buildUploadReply,
+  fileUploadSchema,
+  photoUploadSchema,
+} from '@rondalog/domain/sync/uploads.js';
 import { EntityManager } from 'typeorm';
 
 import { InvalidRequestException } from '../http/exceptions.js';

@@ -2,6 +2,7 @@
 // `choice`. It does nothing if the phone has no record to apply it to.
 import { ANSWER_VALUES } from '@rondalog/domain/answers.js';
 
+import { getPhoto } from '../../../mobile/database/photos.js';
 import { getTemplate } from '../../../mobile/database/templates.js';
 import {
   changeFindingStatus,
@@ -17,6 +18,7 @@ import {
   deleteLocation,
   renameLocation,
 } from '../../../mobile/operations/locations.js';
+import { removeMarkup, saveMarkup } from '../../../mobile/operations/photoMarkup.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
 import {
@@ -33,6 +35,13 @@ const OWN_DRAFT_ITEMS = `
 const UNCLOSED_FINDINGS = `
   SELECT 'finding' AS ownerType, id AS findingId, inspectionId, itemId, status
   FROM findings WHERE deletedAt IS NULL AND status != 'closed'`;
+const EDITABLE_PHOTOS = `
+  SELECT photos.id AS photoId, originalPhotoId, ownerType, NULL AS findingId, answers.inspectionId, itemId
+  FROM photos JOIN answers ON answers.id = ownerId WHERE deletedAt IS NULL
+  UNION ALL
+  SELECT photos.id, originalPhotoId, photos.ownerType, findingId, owners.inspectionId, itemId
+  FROM photos JOIN (${UNCLOSED_FINDINGS}) AS owners ON ownerId = findingId WHERE deletedAt IS NULL`;
+const MARKED_COPIES = `SELECT * FROM (${EDITABLE_PHOTOS}) WHERE originalPhotoId IS NOT NULL`;
 const LOCATIONS = `
   SELECT 'sites' AS entityType, id FROM sites WHERE deletedAt IS NULL
   UNION ALL SELECT 'zones', id FROM zones WHERE deletedAt IS NULL`;
@@ -46,6 +55,16 @@ function editRow(sql, applyEdit) {
       await applyEdit(session, rows[choice % rows.length], choice);
     }
   };
+}
+
+/** Returns an edit that calls `operation(session, { owner, photo })` on one photo of `sql`. */
+function editPhoto(sql, operation) {
+  return editRow(sql, async (session, { photoId, ...owner }) => {
+    await operation(session, { owner, photo: await getPhoto(session.database, photoId) });
+    if (owner.ownerType === 'finding') {
+      await saveFinding(session, { target: owner, fields: {} });
+    }
+  });
 }
 
 async function advanceFinding(session, { findingId, status }, choice) {
@@ -140,6 +159,11 @@ export const EDITS = {
       await saveFinding(session, { target, fields: {} });
     },
   ),
+  addClosurePhoto: editRow(UNCLOSED_FINDINGS, (session, target) =>
+    addPhotos(session, { ...target, ownerType: 'closure' }),
+  ),
+  saveMarkup: editPhoto(EDITABLE_PHOTOS, saveMarkup),
+  removeMarkup: editPhoto(MARKED_COPIES, removeMarkup),
   deleteFinding: editRow(UNCLOSED_FINDINGS, (session, { findingId }) =>
     deleteFindings(session, { findingIds: [findingId] }),
   ),
@@ -160,6 +184,7 @@ export const EDIT_WEIGHTS = {
   startInspection: 3,
   answerItem: 5,
   addAnswerPhoto: 3,
+  saveMarkup: 5,
   signDraft: 2,
   addFinding: 2,
   editFinding: 2,

@@ -118,17 +118,44 @@ function expectFindingsStored({ ledger }, { findings }) {
   }
 }
 
-function expectPhotosStored({ server, team, ledger }, { photos }) {
+function isPhotoRemoved(ledger, id) {
+  return listVersions(ledger.photos, id).some(({ deletedAt }) => deletedAt !== null);
+}
+
+/** Unsigned marks can lose to their photo's removal or signature, or to their finding's close. */
+function isDiscardableCopy(ledger, { id, originalPhotoId, ownerId }, findings) {
+  return (
+    originalPhotoId !== null &&
+    !isSigned(ledger, id) &&
+    (isPhotoRemoved(ledger, originalPhotoId) ||
+      isSigned(ledger, originalPhotoId) ||
+      findings.get(ownerId)?.status === 'closed')
+  );
+}
+
+/** Only a completion or a close that names a marked copy lets it outlive its original. */
+function expectCopiesDeletedWithOriginals({ ledger }, { photos, findings }) {
+  for (const { id, originalPhotoId, ownerId, deletedAt } of photos.values()) {
+    const isProtected = isSigned(ledger, id) || findings.get(ownerId)?.status === 'closed';
+    if (photos.get(originalPhotoId)?.deletedAt && !isProtected) {
+      expect(deletedAt, 'deletedAt of the copy of a deleted photo').not.toBeNull();
+    }
+  }
+}
+
+function expectPhotosStored({ server, team, ledger }, { photos, findings }) {
   for (const [id, sha256] of new Map(ledger.photos.map((photo) => [photo.id, photo.sha256]))) {
-    const isRemoved = listVersions(ledger.photos, id).some(({ deletedAt }) => deletedAt !== null);
     // A signature undoes a removal, unless the user removed the only copy of the file.
-    if (isRemoved && !(isSigned(ledger, id) && photos.get(id)?.remotePath)) {
+    if (isPhotoRemoved(ledger, id) && !(isSigned(ledger, id) && photos.get(id)?.remotePath)) {
       continue;
     }
     const fileHashes = server
       .readMediaFiles(team, id)
       .map((bytes) => createHash('sha256').update(bytes).digest('hex'));
-    expect(photos.get(id), 'a photo').toMatchObject({ deletedAt: null });
+    expect(photos.has(id), 'a photo is stored').toBe(true);
+    if (!isDiscardableCopy(ledger, photos.get(id), findings)) {
+      expect(photos.get(id), 'a photo').toMatchObject({ deletedAt: null });
+    }
     expect(fileHashes, 'files of a photo').toEqual([sha256 ?? photos.get(id).sha256]);
   }
 }
@@ -183,5 +210,6 @@ export async function expectInvariants(simulation, history) {
   expectSignedContentsStored(simulation, serverRows);
   expectFindingsStored(simulation, serverRows);
   expectPhotosStored(simulation, serverRows);
+  expectCopiesDeletedWithOriginals(simulation, serverRows);
   expectLatestEditsStored(simulation, serverRows);
 }

@@ -1,0 +1,23 @@
+export default {
+  title: 'Mark up',
+  markedUp: 'Marked up',
+  original: 'Original',
+  removeMarks: 'Remove marks',
+  removeTitle: 'Remove the marks?',
+  removeMessage: 'The original photo stays.',
+  tools: 'Drawing tool',
+  tool: { arrow: 'Arrow', circle: 'Circle', freehand: 'Freehand' },
+  hint: {
+    arrow: 'Drag towards the spot.',
+    circle: 'Drag across the spot.',
+    freehand: 'Draw with one finger.',
+  },
+  colors: 'Colour',
+  color: { red: 'Red', yellow: 'Yellow', blue: 'Blue' },
+  undo: 'Undo',
+  canvas: 'Photo to draw on',
+  unreadable: 'The photo could not be opened. Close this screen and try again.',
+  discardTitle: 'Discard your marks?',
+  discardMessage: 'The marks that you have just drawn are not saved.',
+  keepDrawing: 'Keep drawing',
+};

@@ -1,0 +1,23 @@
+export default {
+  title: 'Marcar',
+  markedUp: 'Con marcas',
+  original: 'Original',
+  removeMarks: 'Quitar marcas',
+  removeTitle: '¿Quitar las marcas?',
+  removeMessage: 'La foto original se conserva.',
+  tools: 'Herramienta de dibujo',
+  tool: { arrow: 'Flecha', circle: 'Círculo', freehand: 'Lápiz' },
+  hint: {
+    arrow: 'Arrastre hacia el punto.',
+    circle: 'Arrastre de lado a lado.',
+    freehand: 'Dibuje con un dedo.',
+  },
+  colors: 'Color',
+  color: { red: 'Rojo', yellow: 'Amarillo', blue: 'Azul' },
+  undo: 'Deshacer',
+  canvas: 'Foto para marcar',
+  unreadable: 'No se pudo abrir la foto. Cierre esta pantalla e inténtelo de nuevo.',
+  discardTitle: '¿Descartar sus marcas?',
+  discardMessage: 'Las marcas que acaba de dibujar no están guardadas.',
+  keepDrawing: 'Seguir marcando',
+};

@@ -1,0 +1,1 @@
+export const MARKED_COPIES = 'ALTER TABLE photos ADD COLUMN originalPhotoId TEXT;';
