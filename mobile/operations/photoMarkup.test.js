@@ -33,8 +33,6 @@ import { loadHistory } from './history.js';
 import { removeMarkup, saveMarkup } from './photoMarkup.js';
 import { listCurrentPhotos, removePhoto, requireFreePhotoSlots } from './photos.js';
 
-const IMAGE_SIZE = { width: 90, height: 160 };
-
 let context;
 let draft;
 
@@ -52,7 +50,7 @@ function listPhotoPaths() {
 }
 
 async function addPhotoTo(owner) {
-  await addPhotos(context, owner, IMAGE_SIZE);
+  await addPhotos(context, owner);
   return owner;
 }
 
@@ -88,7 +86,13 @@ describe.each([
 
   test('is listed as one copy with the size of its original', async () => {
     expect(await listPhotos(owner)).toMatchObject([
-      { id: copy.id, originalPhotoId: original.id, original, ...IMAGE_SIZE },
+      {
+        id: copy.id,
+        originalPhotoId: original.id,
+        original,
+        width: original.width,
+        height: original.height,
+      },
     ]);
   });
 

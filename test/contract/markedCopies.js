@@ -60,13 +60,18 @@ export function describeMarkedCopies(api) {
     });
 
     test("discards the closer's own copy if the close did not name it", async () => {
-      await api.supervisor.push(buildClosure(stored.finding, api.supervisor.user));
+      await api.supervisor.push(
+        buildClosure({ finding: stored.finding, supervisor: api.supervisor.user }),
+      );
 
       expect((await uploadCopy({}, api.supervisor)).data.isMarkupDiscarded).toBe(true);
     });
 
     test('discards a copy that only a repeat of the close names', async () => {
-      const { findings, actionPlans } = buildClosure(stored.finding, api.supervisor.user);
+      const { findings, actionPlans } = buildClosure({
+        finding: stored.finding,
+        supervisor: api.supervisor.user,
+      });
       await api.supervisor.push({ findings, actionPlans });
       await api.inspector.push({
         findings,

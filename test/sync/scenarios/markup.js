@@ -18,7 +18,7 @@ export function describeMarkup() {
   beforeEach(async ({ team }) => {
     inspector = await team.addPhone(team.inspector);
     target = await addTeamFinding(inspector);
-    await addPhotos(inspector, target, { width: 64, height: 48 });
+    await addPhotos(inspector, target);
     await saveChanges(inspector);
     await syncPhones(inspector);
     supervisor = await team.addPhone(team.supervisor);
@@ -174,7 +174,7 @@ export function describeMarkup() {
 
     beforeEach(async () => {
       owner = { ...target, ownerType: 'closure' };
-      await addPhotos(inspector, owner, { width: 64, height: 48 });
+      await addPhotos(inspector, owner);
       copy = await markPhoto(inspector, owner);
       await deleteUploads(inspector.database, [copy.original.id]);
       await syncPhones(inspector, supervisor);
