@@ -1,3 +1,4 @@
+import { groupItemsBySection } from '@rondalog/domain/templates.js';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/universal-single-thread';
 
@@ -34,4 +35,14 @@ export function declareSheetSize(bytes, byteCount) {
   archive.writeUInt32LE(byteCount, archive.indexOf(FIRST_SHEET_PATH) - 8);
   archive.writeUInt32LE(byteCount, archive.lastIndexOf(FIRST_SHEET_PATH) - 22);
   return archive;
+}
+
+/** Returns the texts of an imported checklist's `items` by section name. */
+export function toOutline({ items }) {
+  return Object.fromEntries(
+    groupItemsBySection(items).map((section) => [
+      section.name,
+      section.items.map((item) => item.text),
+    ]),
+  );
 }

@@ -1,11 +1,13 @@
 import { normalizeLine } from '../text.js';
-import { getHeadingRole, isFormLabel, toPhrase } from './vocabulary.js';
+import { getHeadingRole, isFormLabel, parseYesNo, toPhrase } from './vocabulary.js';
 
 // Longer text is neither a heading nor a label, so it is not looked up.
 const MAX_PHRASE_LENGTH = 60;
 
-const WORD_PATTERN = /\p{L}{2}/u;
-const CODE_PATTERN = /^([A-Za-z]{1,6}[-_.]){0,3}[A-Za-z]{0,3}\d[\d._-]*[a-z]?\)?$/;
+const WORD_PATTERN = /\p{L}[\p{L}\p{M}]/u;
+// "Shift: ____" or the key "NC = no cumple".
+const BLANK_OR_KEY_PATTERN = /^([^?]{0,30}: ?[_.]{4,}$|\S{1,3} ?= ?\p{L})/u;
+const CODE_PATTERN = /^([A-Za-z]{1,6}[-_.]|ID ){0,3}[A-Za-z]{0,3}\d[\d._-]*[a-z]?\)?$/;
 
 // List markers by style. Each is a whole cell, or the start of one.
 const MARKER_PATTERNS = {
@@ -35,7 +37,13 @@ function toShortPhrase(text) {
   return text.length > MAX_PHRASE_LENGTH ? '' : toPhrase(text);
 }
 
-function describeCell(value, index) {
+/** Returns true for a field of a printed form, such as "Signature" or "Date: 3 May". */
+function isFormField(text) {
+  const [label, ...rest] = text.split(/:|_{3}/, 2);
+  return isFormLabel(toShortPhrase(label), rest.length > 0) || BLANK_OR_KEY_PATTERN.test(text);
+}
+
+function describeCell(value, index, isBold) {
   const line = normalizeLine(value);
   const { markerStyle, text } = splitMarker(line);
   const phrase = toShortPhrase(line);
@@ -48,6 +56,8 @@ function describeCell(value, index) {
     phrase,
     headingRole: getHeadingRole(phrase),
     hasWords: WORD_PATTERN.test(text),
+    isFormField: isFormField(text),
+    isBold,
   };
 }
 
@@ -56,9 +66,11 @@ function describeCell(value, index) {
  * value as one `line`, the line's `text` after any list marker, the `markerStyle`, the `phrase` and
  * `headingRole` from the vocabulary, and `hasWords`, which is false for numbers, codes and ticks.
  */
-export function describeCells(values) {
+export function describeCells(values, boldColumns = []) {
   return values
-    .flatMap((value, index) => (value === '' ? [] : describeCell(value, index)))
+    .flatMap((value, index) =>
+      value === '' ? [] : describeCell(value, index, boldColumns.includes(index)),
+    )
     .filter((cell) => cell.line !== '');
 }
 
@@ -71,7 +83,12 @@ export function isProse(cell) {
   return cell.hasWords && cell.headingRole !== 'answer';
 }
 
-/** Returns true for a field of a printed form, such as "Signature", "Date: 3 May" or "Shift ____". */
-export function isFormField({ text }) {
-  return isFormLabel(toShortPhrase(text.split(/:|_{3}/)[0])) || /^[^?]{0,30}: ?[_.]{4}/.test(text);
+/** Returns the yes or no in a cell of `row` as a boolean, or null if it has neither. */
+export function getYesNo(row, columnIndex) {
+  return parseYesNo(getCell(row, columnIndex)?.phrase);
+}
+
+/** Returns true if `row` says yes or no in both flag `columns`, as each item of an export does. */
+export function hasItemFlags(row, columns) {
+  return getYesNo(row, columns.required) !== null && getYesNo(row, columns.photoRequired) !== null;
 }

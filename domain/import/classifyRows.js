@@ -1,125 +1,105 @@
-// Decides whether each row of a table is an item, a section or skipped. docs/import.md has the rules.
-import { groupRecordsBy } from '../collections.js';
-import { getCell, isFormField, isProse } from './cells.js';
-import { parseYesNo } from './vocabulary.js';
+import { getCell, hasItemFlags } from './cells.js';
+import { hasTextHeading } from './header.js';
+import { findHeadingLines } from './headingLines.js';
+import { describeLine, findItemStyle } from './lines.js';
+import { skipRowsOutsideTable } from './tableBounds.js';
 
 const MAX_SECTION_LENGTH = 120;
 
-// From the outermost level of an outline to the innermost. null is a row with no marker.
-const MARKER_LEVELS = [
-  'heading',
-  'upperCase',
-  'level1',
-  'level2',
-  'level3',
-  'code',
-  'lowerCase',
-  'bullet',
-  null,
-];
-
-function isUpperCase(text) {
-  return text === text.toUpperCase() && text !== text.toLowerCase();
-}
-
-/** Returns `row` with its `lead`, the cell that has its text, and the traits of that cell. */
-function describeRow(row, columns) {
-  const textCell = getCell(row, columns.text);
-  const lead = textCell?.hasWords
-    ? textCell
-    : row.cells.find((cell) => cell.index < columns.text && isProse(cell));
-  if (!lead) {
-    return { row };
-  }
-  const markerCell = row.cells.findLast((cell) => cell.index < lead.index && cell.text === '');
-  return {
-    row,
-    lead,
-    markerStyle: lead.markerStyle ?? markerCell?.markerStyle ?? null,
-    isOutdented: lead !== textCell,
-    isQuestion: /^¿|\?$/.test(lead.text),
-    isUpperCase: isUpperCase(lead.text),
-    endsWithColon: lead.text.endsWith(':'),
-    isAlone: row.cells.length === 1,
-  };
-}
-
-/** Returns the traits that most of `lines` have, which are taken to be those of an item. */
-function findItemTraits(lines) {
-  const getShare = (trait) => lines.filter((line) => line[trait]).length / lines.length;
-  const [commonStyleLines] = [...groupRecordsBy(lines.toReversed(), 'markerStyle').values()].sort(
-    (first, second) => second.length - first.length,
-  );
-  return {
-    markerStyle: commonStyleLines?.[0].markerStyle ?? null,
-    isUpperCase: getShare('isUpperCase') > 0.5,
-    endsWithColon: getShare('endsWithColon') > 0.5,
-    isAlone: getShare('isAlone') > 0.35,
-  };
-}
-
-function isSectionLine(line, nextLine, itemTraits) {
-  const hasItemMarker = line.markerStyle === itemTraits.markerStyle;
-  if (line.isQuestion || (hasItemMarker && line.markerStyle !== null && !line.isOutdented)) {
-    return false;
-  }
-  const opensList =
-    !hasItemMarker &&
-    nextLine !== undefined &&
-    (line.markerStyle === null
-      ? nextLine.markerStyle !== null
-      : MARKER_LEVELS.indexOf(line.markerStyle) < MARKER_LEVELS.indexOf(nextLine.markerStyle));
+/** Returns true for the header of another table, such as "Finding, Action, Due date". */
+function headsOtherTable(row) {
+  const otherHeadingCount = row.cells.filter((cell) => cell.headingRole === 'other').length;
   return (
-    line.isOutdented ||
-    opensList ||
-    ['isUpperCase', 'endsWithColon', 'isAlone'].some((trait) => line[trait] && !itemTraits[trait])
+    otherHeadingCount >= 2 &&
+    row.cells.every((cell) => cell.headingRole !== null || cell.isFormField)
   );
 }
 
-export function classifyRows(rows, { headerRows, columns }) {
-  const lines = rows.map((row) => describeRow(row, columns));
-  const bodyLines = lines.filter(
-    ({ row, lead }) => lead && !headerRows.has(row) && !isFormField(lead),
-  );
-  const itemTraits = findItemTraits(bodyLines.filter((line) => !line.isOutdented));
-  const nextLines = new Map(bodyLines.map((line, index) => [line, bodyLines[index + 1]]));
-  const lastItemLine = bodyLines.findLast(
-    (line) =>
-      !line.isOutdented &&
-      (line.isQuestion || line.markerStyle !== null || itemTraits.markerStyle === null),
-  );
+function isFieldLine({ row, lead, isQuestion, markerStyle, hasMarkerCell }) {
+  const isListed = hasMarkerCell || (markerStyle !== null && !lead.text.endsWith(':'));
+  return (lead.isFormField && !isQuestion && !isListed) || headsOtherTable(row);
+}
 
-  function classifyLine(line) {
-    const { row, lead } = line;
+function isTitleLine({ markerStyle, isQuestion, isSentence }) {
+  return markerStyle === null && !isQuestion && !isSentence;
+}
+
+/** Returns the header rows whose lead names a section: it is no heading, and is not in every header. */
+function findSectionHeaderRows(headerLines) {
+  const namedLines = headerLines.filter(
+    ({ row, lead }) => lead.headingRole === null && !hasTextHeading(row),
+  );
+  const isConstant =
+    namedLines.length > 1 && namedLines.every(({ lead }) => lead.text === namedLines[0].lead.text);
+  return new Set(isConstant ? [] : namedLines.map(({ row }) => row));
+}
+
+/** A marker that no other line shares is part of the text, as in "E. coli test". */
+function getItemText({ lead }, itemStyle) {
+  const isListMarker =
+    lead.markerStyle === 'bullet' ||
+    [itemStyle.markerStyle, ...itemStyle.listMarkerStyles].includes(lead.markerStyle);
+  return isListMarker ? lead.text : lead.line;
+}
+
+/**
+ * Returns `{ row, type, text?, reason? }` for each of a table's `rows`. `type` is 'item', 'section'
+ * or 'skipped'.
+ */
+export function classifyRows(rows, { headings, headerRows, pageTitleRows }, columns) {
+  const linesByRow = new Map(rows.map((row) => [row, describeLine(row, columns, headings)]));
+  const bodyLines = [...linesByRow.values()].filter(
+    (line) => line && !headerRows.has(line.row) && !isFieldLine(line),
+  );
+  const itemStyle = findItemStyle(bodyLines);
+  const sectionHeaderRows = findSectionHeaderRows(
+    [...headerRows]
+      .filter((row) => !pageTitleRows.has(row))
+      .flatMap((row) => linesByRow.get(row) ?? []),
+  );
+  const sectionCellCount = bodyLines.filter(({ row }) => getCell(row, columns.section)).length;
+  const headingLines = findHeadingLines(bodyLines, itemStyle, {
+    knownSectionCount: sectionHeaderRows.size + sectionCellCount,
+    hasHeader: headerRows.size > 0,
+  });
+
+  function classifyRow(row) {
+    const line = linesByRow.get(row);
     const textCell = getCell(row, columns.text);
     if (headerRows.has(row)) {
-      return lead?.headingRole === null ? { type: 'section' } : { reason: 'header' };
+      return sectionHeaderRows.has(row)
+        ? { type: 'section', text: line.lead.text }
+        : { type: 'skipped', reason: 'header' };
     }
-    if (textCell && parseYesNo(getCell(row, columns.required)?.phrase) !== null) {
-      return { type: 'item', text: textCell.line };
+    if (textCell && hasItemFlags(row, columns)) {
+      return { type: 'item', text: textCell.line, isCertain: true };
     }
-    if (!lead) {
-      return { reason: 'noText' };
+    if (!line) {
+      return { type: 'skipped', reason: 'noText' };
+    }
+    const { text } = line.lead;
+    if (textCell?.hasWords && getCell(row, columns.section)?.isFormField === false) {
+      return { type: 'item', text: getItemText(line, itemStyle), isCertain: true };
+    }
+    if (isFieldLine(line)) {
+      return { line, text, type: 'skipped', reason: 'formField' };
     }
     if (
-      isFormField(lead) &&
-      (line.markerStyle === null || line.markerStyle !== itemTraits.markerStyle)
+      headerRows.size === 0 &&
+      line === bodyLines[0] &&
+      isTitleLine(line) &&
+      headingLines.has(bodyLines[1])
     ) {
-      return { reason: 'formField' };
+      return { line, text, type: 'skipped', reason: 'aboveTable' };
     }
-    if (row.rowNumber > lastItemLine?.row.rowNumber) {
-      return { reason: 'belowTable' };
+    if (!headingLines.has(line)) {
+      return { line, text: getItemText(line, itemStyle), type: 'item' };
     }
-    if (isSectionLine(line, nextLines.get(line), itemTraits)) {
-      return lead.text.length > MAX_SECTION_LENGTH ? { reason: 'note' } : { type: 'section' };
-    }
-    return { type: 'item' };
+    return text.length > MAX_SECTION_LENGTH || (line.isSentence && !line.isUpperCase)
+      ? { line, text, type: 'skipped', reason: 'note' }
+      : { line, text, type: 'section' };
   }
 
-  return lines.map((line) => ({
-    row: line.row,
-    text: line.lead?.text,
-    type: 'skipped',
-    ...classifyLine(line),
-  }));
+  const entries = rows.map((row) => ({ row, ...classifyRow(row) }));
+  return skipRowsOutsideTable(entries, itemStyle.markerStyle);
 }

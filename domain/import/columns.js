@@ -1,10 +1,15 @@
 import { groupRecordsBy } from '../collections.js';
-import { isProse } from './cells.js';
+import { getCell, isProse } from './cells.js';
 import { TEXT_ROLES } from './header.js';
 import { parseYesNo } from './vocabulary.js';
 
 // A few long notes must not outweigh many short items.
-const MAX_WEIGHED_LENGTH = 60;
+const MAX_WEIGHED_LENGTH = 40;
+const MIN_TEXT_WEIGHT_SHARE = 0.6;
+// A column with at most this many different texts for each item groups the items.
+const MAX_GROUP_SHARE = 0.7;
+
+const NON_TEXT_ROLES = ['number', 'section', 'guidance', 'other', 'required', 'photoRequired'];
 
 function describeColumn(index, cells, headings) {
   const columnHeadings = headings.filter((cell) => cell.index === index);
@@ -37,44 +42,56 @@ function findByRole(columns, roles) {
   return roles.flatMap((role) => columns.filter((column) => column.role === role))[0];
 }
 
-function findHeaviest(columns) {
-  return [...columns].sort((first, second) => second.weight - first.weight)[0];
+/** Returns the leftmost of `columns` that has much text: guidance is longer, but follows the item. */
+function findByWeight(columns) {
+  const maxWeight = Math.max(...columns.map((column) => column.weight));
+  return columns.find((column) => column.weight >= maxWeight * MIN_TEXT_WEIGHT_SHARE);
 }
 
 function findTextColumn(columns) {
   const proseColumns = columns.filter((column) => column.distinctCount > 0);
-  const candidates = proseColumns.filter(
-    ({ role }) => !['section', 'guidance', 'other', 'required', 'photoRequired'].includes(role),
-  );
+  const candidates = proseColumns.filter(({ role }) => !NON_TEXT_ROLES.includes(role));
   // "Item" also heads numbers, and names that span several rows.
   const maxDistinctCount = Math.max(...candidates.map((column) => column.distinctCount));
   const variedColumns = candidates.filter(
-    (column) => column.distinctCount > maxDistinctCount * 0.6,
+    (column) => column.distinctCount > maxDistinctCount * MAX_GROUP_SHARE,
   );
   return (
     findByRole(variedColumns, TEXT_ROLES) ??
-    findHeaviest(variedColumns) ??
+    findByWeight(variedColumns.filter(({ role }) => role !== 'area')) ??
     findByRole(columns, TEXT_ROLES) ??
-    findHeaviest(proseColumns)
+    findByWeight(proseColumns)
   );
 }
 
-function findSectionColumn(columns, textColumn, bodyRows) {
-  const textRows = bodyRows.filter((row) =>
-    row.cells.some(({ index }) => index === textColumn.index),
+/** Returns a column that groups the items although its heading, if any, does not say "section". */
+function findGroupingColumn(columns, textColumn, bodyRows) {
+  const firstRow = bodyRows.find((row) => getCell(row, textColumn.index));
+  const candidates = columns.filter((column) => {
+    const firstCell = firstRow && getCell(firstRow, column.index);
+    return firstCell && isProse(firstCell) && !firstCell.isFormField;
+  });
+  const repeatsTexts = (column) =>
+    column.distinctCount <= textColumn.distinctCount * MAX_GROUP_SHARE;
+  const leftColumns = candidates.filter(
+    ({ index, role }) =>
+      index < textColumn.index && !['other', 'number', 'guidance'].includes(role),
   );
-  const groupsItems = (column) =>
-    column.distinctCount <= textColumn.distinctCount * 0.7 &&
-    textRows[0]?.cells.some((cell) => cell.index === column.index && isProse(cell));
-  const groupingColumns = columns.filter(groupsItems);
   return (
+    leftColumns.find(
+      (column) => repeatsTexts(column) || column.role === 'area' || column.heading === '',
+    ) ?? findByRole(candidates.filter(repeatsTexts), ['area'])
+  );
+}
+
+function findGuidanceColumn(columns, textColumn) {
+  const proseColumns = columns.filter((column) => column.distinctCount > 0);
+  return (
+    findByRole(columns, ['guidance']) ??
+    findByRole(proseColumns, ['description']) ??
     findByRole(
-      columns.filter((column) => column.distinctCount > 0),
-      ['section'],
-    ) ??
-    findByRole(groupingColumns, ['area']) ??
-    groupingColumns.find(
-      ({ index, role }) => index < textColumn.index && role !== 'other' && role !== 'number',
+      proseColumns.filter(({ index }) => index > textColumn?.index),
+      ['item'],
     )
   );
 }
@@ -86,25 +103,27 @@ function findSectionColumn(columns, textColumn, bodyRows) {
 export function chooseColumns(columns, bodyRows, choices) {
   const freeColumns = columns.filter(({ index }) => !Object.values(choices).includes(index));
   const text = columns.find(({ index }) => index === choices.text) ?? findTextColumn(freeColumns);
-  const otherColumns = freeColumns.filter((column) => column !== text);
-  const section = text && findSectionColumn(otherColumns, text, bodyRows);
-  const proseColumns = otherColumns.filter(
-    (column) => column !== section && column.distinctCount > 0,
-  );
+  const otherColumns = freeColumns.filter((column) => column !== text && column.sample !== '');
   const yesNoColumns = otherColumns.filter((column) => column.hasYesNo);
+  const required = findByRole(yesNoColumns, ['required', 'optional']);
+  const photoRequired = findByRole(yesNoColumns, ['photoRequired']);
+  // In a printed form, "Section" can head the items' numbers. In an export, "1" is a section's name.
+  const nameColumns = otherColumns.filter(
+    (column) => column.distinctCount > 0 || (required && photoRequired),
+  );
+  const section =
+    findByRole(nameColumns, ['section']) ??
+    (text && findGroupingColumn(otherColumns, text, bodyRows));
+  const guidance = findGuidanceColumn(
+    otherColumns.filter((column) => column !== section),
+    text,
+  );
   return {
     section: section?.index ?? null,
     text: text?.index ?? null,
-    guidance:
-      (
-        findByRole(proseColumns, ['guidance', 'description']) ??
-        findByRole(
-          proseColumns.filter(({ index }) => index > text?.index),
-          ['item'],
-        )
-      )?.index ?? null,
-    required: findByRole(yesNoColumns, ['required', 'optional'])?.index ?? null,
-    photoRequired: findByRole(yesNoColumns, ['photoRequired'])?.index ?? null,
+    guidance: guidance?.index ?? null,
+    required: required?.index ?? null,
+    photoRequired: photoRequired?.index ?? null,
     ...choices,
   };
 }

@@ -1,9 +1,13 @@
-import { getCell, isProse } from './cells.js';
+import { getCell, hasItemFlags, isProse } from './cells.js';
+import { KEY_LABELS } from './vocabulary.js';
 
 export const TEXT_ROLES = ['text', 'item', 'description'];
 
-const MAX_SCORED_HEADING_COUNT = 5;
-const TEXT_HEADING_SCORE = 2;
+const MAX_SCORED_HEADING_COUNT = 4;
+const TEXT_HEADING_SCORE = 3;
+const MAX_WEAK_HEADER_INDEX = 4;
+// An answer that this share of the rows has is printed beside the items, not a repeated header.
+const PRINTED_ANSWER_SHARE = 0.4;
 
 function listHeadings(row) {
   return row.cells.filter((cell) => cell.headingRole !== null);
@@ -11,6 +15,14 @@ function listHeadings(row) {
 
 export function hasTextHeading(row) {
   return row.cells.some((cell) => TEXT_ROLES.includes(cell.headingRole));
+}
+
+function isShortLabel({ markerStyle, line }) {
+  return markerStyle === null && line.split(' ').length <= 4 && !line.endsWith(':');
+}
+
+function isAnswerKey(row) {
+  return KEY_LABELS.has(row.cells[0]?.phrase) && !hasTextHeading(row);
 }
 
 function toCellKey({ index, phrase }) {
@@ -23,7 +35,7 @@ function findPrintedAnswerKeys(rows) {
   for (const cell of rows.flatMap(listHeadings)) {
     counts.set(toCellKey(cell), (counts.get(toCellKey(cell)) ?? 0) + 1);
   }
-  const minCount = Math.max(3, rows.length * 0.4);
+  const minCount = Math.max(3, rows.length * PRINTED_ANSWER_SHARE);
   return new Set([...counts.keys()].filter((key) => counts.get(key) >= minCount));
 }
 
@@ -33,7 +45,7 @@ function scoreHeader(row, printedAnswerKeys) {
   );
   const headingCount = new Set(headings.map((cell) => cell.phrase)).size;
   const namesTable = headings.some((cell) => !['other', 'area'].includes(cell.headingRole));
-  if (headingCount < 2 || !namesTable) {
+  if (headingCount < 2 || !namesTable || isAnswerKey(row)) {
     return 0;
   }
   return (
@@ -50,7 +62,10 @@ function repeatsHeadings(row, headerRow, printedAnswerKeys) {
       cell.phrase === getCell(headerRow, cell.index)?.phrase &&
       !printedAnswerKeys.has(toCellKey(cell)),
   );
-  return repeatedCells.length >= 2 || hasTextHeading({ cells: repeatedCells });
+  return (
+    repeatedCells.length >= 2 ||
+    (row.rowNumber > headerRow.rowNumber && hasTextHeading({ cells: repeatedCells }))
+  );
 }
 
 function findBestHeaderRow(rows, printedAnswerKeys) {
@@ -62,7 +77,10 @@ function findBestHeaderRow(rows, printedAnswerKeys) {
   if (bestScore >= rows.length) {
     return rows[scores.indexOf(bestScore)];
   }
-  return rows.slice(0, 4).find((row) => row.cells.length === 1 && hasTextHeading(row));
+  // One known heading is enough for a header at the top.
+  return rows
+    .slice(0, MAX_WEAK_HEADER_INDEX + 1)
+    .find((row) => hasTextHeading(row) && row.cells.every(isShortLabel));
 }
 
 /** Returns true if `row`, which is next to `headerRow`, is another line of the same header. */
@@ -78,27 +96,52 @@ function continuesHeader(row, headerRow) {
   return hasTextHeading(row) && listHeadings(row).length >= row.cells.filter(isProse).length / 2;
 }
 
+/** Returns the set of rows that repeat the title block above a repeated header, as on a second page. */
+function findPageTitleRows(rows, startIndex, headerRows) {
+  const titleLines = new Set(rows.slice(0, startIndex).map((row) => row.cells[0]?.line));
+  const pageTitleRows = new Set();
+  for (let index = rows.length - 2; index > startIndex; index -= 1) {
+    const isAboveHeader = headerRows.has(rows[index + 1]) || pageTitleRows.has(rows[index + 1]);
+    if (isAboveHeader && titleLines.has(rows[index].cells[0]?.line)) {
+      pageTitleRows.add(rows[index]);
+    }
+  }
+  return pageTitleRows;
+}
+
 /**
- * Finds the header of the table in `rows`. Returns `{ startIndex, headings, headerRows }`: the index
- * of the table's first row, the header's cells, and the set of rows that are the header or repeat it.
+ * Finds the header of the table in `rows`. Returns the `startIndex` of the table, the header's cells
+ * as `headings`, and the set of `headerRows`: the header, its repeats and the `pageTitleRows`.
  */
 export function findHeader(rows) {
   const printedAnswerKeys = findPrintedAnswerKeys(rows);
   const bestRow = findBestHeaderRow(rows, printedAnswerKeys);
   if (!bestRow) {
-    return { startIndex: 0, headings: [], headerRows: new Set() };
+    return { startIndex: 0, headings: [], headerRows: new Set(), pageTitleRows: new Set() };
   }
   const lines = rows.filter(
     (row) =>
       row === bestRow ||
       (Math.abs(row.rowNumber - bestRow.rowNumber) === 1 && continuesHeader(row, bestRow)),
   );
-  const headerRows = rows.filter((row) =>
-    lines.some((line) => row === line || repeatsHeadings(row, line, printedAnswerKeys)),
+  const findColumn = (role) => bestRow.cells.find((cell) => cell.headingRole === role)?.index;
+  const flagColumns = {
+    required: findColumn('required'),
+    photoRequired: findColumn('photoRequired'),
+  };
+  const repeatedRows = rows.filter(
+    (row) =>
+      lines.includes(row) ||
+      (!hasItemFlags(row, flagColumns) &&
+        !isAnswerKey(row) &&
+        lines.some((line) => repeatsHeadings(row, line, printedAnswerKeys))),
   );
+  const startIndex = rows.indexOf(repeatedRows[0]);
+  const pageTitleRows = findPageTitleRows(rows, startIndex, new Set(repeatedRows));
   return {
-    startIndex: rows.indexOf(headerRows[0]),
+    startIndex,
+    pageTitleRows,
     headings: lines.flatMap((line) => line.cells),
-    headerRows: new Set(headerRows),
+    headerRows: new Set([...repeatedRows, ...pageTitleRows]),
   };
 }

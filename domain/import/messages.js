@@ -24,7 +24,13 @@ export const importFieldsSchema = z.object({
 export const importResponseSchema = z.looseObject({
   sheetNames: z.array(z.string()),
   sheetName: z.string().nullable(),
-  rows: z.array(z.object({ rowNumber: z.int(), cells: z.array(z.string()) })),
+  rows: z.array(
+    z.object({
+      rowNumber: z.int(),
+      cells: z.array(z.string()),
+      boldColumns: z.array(z.int()).optional(),
+    }),
+  ),
 });
 
 export const exportRequestSchema = z.object({

@@ -1,13 +1,10 @@
 import { MAX_ITEM_TEXT_LENGTH } from '../limits.js';
 import { groupItemsBySection } from '../templates.js';
 import { isLongerThan, normalizeText } from '../text.js';
-import { describeCells, getCell, isProse } from './cells.js';
-import { classifyRows } from './classifyRows.js';
-import { chooseColumns, describeColumns } from './columns.js';
-import { findHeader } from './header.js';
+import { describeCells, getCell, getYesNo, isProse } from './cells.js';
 import { assignSections, skipEmptySections } from './sections.js';
+import { parseTables } from './tables.js';
 import { findInspectionType, findTitle } from './titleBlock.js';
-import { parseYesNo } from './vocabulary.js';
 
 export const SKIP_REASONS = [
   'title',
@@ -22,17 +19,19 @@ export const SKIP_REASONS = [
   'userChoice',
 ];
 
-function parseTable(rows, columnChoices) {
-  const { startIndex, headings, headerRows } = findHeader(rows);
-  const tableRows = rows.slice(startIndex);
-  const bodyRows = tableRows.filter((row) => !headerRows.has(row));
-  const availableColumns = describeColumns(bodyRows, headings);
-  const columns = chooseColumns(availableColumns, bodyRows, columnChoices);
-  const entries = [
-    ...rows.slice(0, startIndex).map((row) => ({ row, type: 'skipped', reason: 'aboveTable' })),
-    ...classifyRows(tableRows, { headerRows, columns }),
-  ];
-  return { availableColumns, columns, entries: entries.map((entry) => ({ ...entry, columns })) };
+// The preview parses the same rows again after each correction, and this step takes the longest.
+const describedRows = new WeakMap();
+
+function describeRow(sourceRow) {
+  if (!describedRows.has(sourceRow)) {
+    const { rowNumber, cells, boldColumns } = sourceRow;
+    describedRows.set(sourceRow, {
+      rowNumber,
+      rowKey: String(rowNumber),
+      cells: describeCells(cells, boldColumns),
+    });
+  }
+  return describedRows.get(sourceRow);
 }
 
 function joinCells(row) {
@@ -50,15 +49,23 @@ function applyRowType(entry, rowType) {
   return { ...entry, text };
 }
 
-function toItem({ row, columns, section, text }) {
+function isRequired(row, requiredColumn) {
+  const isYes = getYesNo(row, requiredColumn?.index);
+  return requiredColumn?.role === 'optional' ? isYes !== true : isYes !== false;
+}
+
+function toItem({ row, columns, section, text }, availableColumns) {
   return {
     rowNumber: row.rowNumber,
     rowKey: row.rowKey,
     section,
     text,
     guidance: normalizeText(getCell(row, columns.guidance)?.value ?? '') || null,
-    required: parseYesNo(getCell(row, columns.required)?.phrase) ?? true,
-    photoRequired: parseYesNo(getCell(row, columns.photoRequired)?.phrase) ?? false,
+    required: isRequired(
+      row,
+      availableColumns.find(({ index }) => index === columns.required),
+    ),
+    photoRequired: getYesNo(row, columns.photoRequired) ?? false,
   };
 }
 
@@ -76,7 +83,7 @@ function toSkippedRow({ row, text, reason }, titleRow) {
 }
 
 /**
- * Turns a sheet's non-empty `sourceRows` (`[{ rowNumber, cells }]`) into a checklist, by the rules in
+ * Turns a sheet's non-empty `sourceRows` (`[{ rowNumber, cells, boldColumns? }]`) into a checklist, by the rules in
  * docs/import.md. Each row is in one of `items`, `sectionRows` and `skippedRows`. The options are the
  * user's corrections:
  * - `columns`: the index, or null, of `section`, `text`, `guidance`, `required` or `photoRequired`;
@@ -86,17 +93,13 @@ export function parseChecklist(
   sourceRows,
   { columns: columnChoices = {}, rowTypes = {}, defaultSectionName = 'General' } = {},
 ) {
-  const rows = sourceRows.map(({ rowNumber, cells }) => ({
-    rowNumber,
-    rowKey: String(rowNumber),
-    cells: describeCells(cells),
-  }));
-  const table = parseTable(rows, columnChoices);
+  const table = parseTables(sourceRows.map(describeRow), columnChoices);
   const typedEntries = table.entries.map((entry) =>
     applyRowType(entry, rowTypes[entry.row.rowKey]),
   );
   const entries = assignSections(skipEmptySections(typedEntries), defaultSectionName);
   const listEntries = (type) => entries.filter((entry) => entry.type === type);
+  const items = listEntries('item').map((entry) => toItem(entry, table.availableColumns));
   const title = findTitle(entries);
   return {
     name: title?.name ?? null,
@@ -107,7 +110,7 @@ export function parseChecklist(
       heading,
       sample,
     })),
-    items: groupItemsBySection(listEntries('item').map(toItem)).flatMap((section) => section.items),
+    items: groupItemsBySection(items).flatMap((section) => section.items),
     sectionRows: listEntries('section').map(toSectionRow),
     skippedRows: listEntries('skipped').map((entry) => toSkippedRow(entry, title?.row)),
   };

@@ -22,6 +22,7 @@ export function assignSections(entries, defaultSectionName) {
   const namesBySearchText = new Map();
   const repeatCounts = new Map();
   let section = null;
+  let lastColumnValue = null;
 
   /** Returns the first spelling of `name`. */
   function registerName(name) {
@@ -42,13 +43,18 @@ export function assignSections(entries, defaultSectionName) {
   }
 
   return entries.map((entry) => {
+    const columnValue = getCell(entry.row, entry.columns.section)?.line;
+    const isItemRow = entry.type === 'item' || ['userChoice', 'textTooLong'].includes(entry.reason);
     if (entry.type === 'section') {
-      section = createUniqueName(entry.text.replace(/ ?:$/, ''));
+      const name = entry.text.replace(/ ?:$/, '');
+      section = name === columnValue ? registerName(name) : createUniqueName(name);
+    } else if (isItemRow && columnValue && columnValue !== lastColumnValue) {
+      section = registerName(columnValue);
     } else if (entry.type === 'item') {
-      const sectionCell = getCell(entry.row, entry.columns.section);
-      section = sectionCell
-        ? registerName(sectionCell.line)
-        : (section ?? registerName(defaultSectionName));
+      section ??= registerName(defaultSectionName);
+    }
+    if (isItemRow || entry.type === 'section') {
+      lastColumnValue = columnValue ?? lastColumnValue;
     }
     return { ...entry, section };
   });

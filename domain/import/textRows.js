@@ -1,33 +1,47 @@
 import Papa from 'papaparse';
 
-import { groupRecordsBy } from '../collections.js';
 import { describeCells } from './cells.js';
 import { ImportError } from './errors.js';
 import { toRows } from './rows.js';
 
 // In order of precedence: a comma is the most likely to be part of the text.
 const DELIMITERS = ['\t', ';', '|', ','];
-const SAMPLE_LENGTH = 20_000;
+const SAMPLE_LENGTH = 10_000;
+const MIN_SPLIT_SHARE = 0.5;
 
 function unifyLineBreaks(text) {
   return text.replace(/\r\n?/g, '\n');
 }
 
-function countHeadings(values) {
-  return describeCells(values).filter((cell) => cell.headingRole !== null).length;
+/** Returns true if a row that was split into `values` reads as one text: "firm, and high", "1,5 m". */
+function isSplitSentence(values) {
+  return values
+    .slice(1)
+    .every(
+      (value, index) => /^ [^"]/.test(value) || (/^\d/.test(value) && /\d$/.test(values[index])),
+    );
 }
 
-/** Returns 2 or more if `delimiter` separates headings, else the share of rows that it splits alike. */
+/** Returns the number of headings in `values` if they can be a header, and otherwise 0. */
+function countHeadings(values) {
+  const cells = describeCells(values);
+  const headingCount = cells.filter((cell) => cell.headingRole !== null).length;
+  return headingCount < 2 || (isSplitSentence(values) && cells[0].headingRole === null)
+    ? 0
+    : headingCount;
+}
+
+/** Returns 2 or more if `delimiter` separates headings, else the share of rows that it splits. */
 function scoreDelimiter(sample, delimiter) {
   const table = Papa.parse(sample, { delimiter, skipEmptyLines: true }).data;
-  const headingCount = Math.max(0, ...table.map(countHeadings));
-  if (headingCount >= 2) {
-    return headingCount;
-  }
-  // In a sentence, a space follows the comma.
-  const splitRows = table.filter((values) => values.slice(1).some((value) => value[0] !== ' '));
-  const groups = [...groupRecordsBy(splitRows, 'length').values()];
-  return Math.max(0, ...groups.map((group) => group.length / table.length));
+  const splitRowCount = table.filter((values) => !isSplitSentence(values)).length;
+  return Math.max(splitRowCount / table.length, ...table.map(countHeadings));
+}
+
+/** Papa takes a quotation mark after a space for text, and would split that cell at its commas. */
+function removeSpacesBeforeQuotes(text, delimiter) {
+  const quotedCellPattern = new RegExp(`(^|[${delimiter}\\n]) *((?:"[^"]*")+)`, 'g');
+  return text.replace(quotedCellPattern, '$1$2');
 }
 
 // Papa's own guess reads ten rows, which in a printed form are the title block.
@@ -35,13 +49,14 @@ function findDelimiter(text) {
   const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
   const scores = DELIMITERS.map((delimiter) => scoreDelimiter(sample, delimiter));
   const bestScore = Math.max(...scores);
-  return bestScore >= 0.5 ? DELIMITERS[scores.indexOf(bestScore)] : '\t';
+  return bestScore > MIN_SPLIT_SHARE ? DELIMITERS[scores.indexOf(bestScore)] : '\t';
 }
 
 /** Returns the non-empty rows of the CSV `content`. Throws an ImportError for a stray quotation mark. */
 export function readCsvRows(content) {
   const text = unifyLineBreaks(content);
-  const { data, errors } = Papa.parse(text, { delimiter: findDelimiter(text) });
+  const delimiter = findDelimiter(text);
+  const { data, errors } = Papa.parse(removeSpacesBeforeQuotes(text, delimiter), { delimiter });
   if (errors.length > 0) {
     const reason = `file: row ${errors[0].row + 1} has a quotation mark that does not enclose its cell`;
     throw new ImportError('import_unclosed_quote', reason);

@@ -5,6 +5,10 @@ function toWordSet(words) {
   return new Set(words.trim().split(/\s+/));
 }
 
+function toPhrasePattern(alternatives) {
+  return new RegExp(`^(${alternatives.join('|')})$`);
+}
+
 // In order of precedence: "Item no." names a number column, and "Photo required" no required one.
 const HEADING_WORDS_BY_ROLE = {
   number: toWordSet(
@@ -40,32 +44,49 @@ const HEADING_WORDS_BY_ROLE = {
     sat unsat compliant non compliance applicable acceptable done status result results answer
     response score rating condition si s c nc cp b r m cumple cumplimiento aplica parcial
     parcialmente conforme bueno buena bien regular malo mala mal estado resultado respuesta puntaje
-    calificacion condicion`),
+    calificacion condicion mon tue wed thu fri sun monday tuesday wednesday thursday friday saturday
+    sunday lun mar mie jue vie sab dom lunes martes miercoles jueves viernes sabado domingo`),
 };
 
 const FILLER_WORDS = toWordSet(`
   to be of the for or and if any what look name title inspect inspected inspection checked verify
   verified audit safety needed taken de del la el los las por o e que se nombre titulo inspeccion
   inspeccionar verificar evaluar revisar observar comprobar evaluado evaluados evaluacion revision
-  control chequeo lista`);
+  control chequeo lista english spanish ingles espanol en es`);
 
-const NUMBER_HEADING_PATTERN = /^(n|no|(s|sl|sr|item|question) no?|no? (de )?(item|pregunta))$/;
+// "No" alone is an answer.
+const NUMBER_HEADING_PATTERN = /^((s|item|question) no?|no? (de )?(item|pregunta))$/;
 
-const FORM_LABEL_PATTERN = new RegExp(
-  `^(${[
-    '(\\w+ ){0,2}(signatures?|signed|date|name|comments?|remarks|observations|notes?)',
-    '(\\w+ ){1,2}(by|por)',
-    '(firmas?|fecha|nombres?|observacion(es)?|comentarios|notas?)( (y|de|del) .*| \\w+)?',
-    'inspector|auditor|supervisor|location|site|time|key|legend|instructions',
-    'responsable|cargo|lugar|hora|elaboro|reviso|aprobo|vo bo|leyenda|convenciones|instrucciones',
-    '(sub ?)?total( \\w+)?|(\\w+ )?score|puntaje( \\w+)?',
-  ].join('|')})$`,
-);
+const HEADING_WORD_SETS = Object.entries(HEADING_WORDS_BY_ROLE);
+
+// Labels that are never an item.
+const FORM_LABEL_PATTERN = toPhrasePattern([
+  '(\\w+ ){0,2}(signatures?|comments|remarks|observations)',
+  '(inspected|checked|audited|approved|reviewed|completed|prepared|verified|signed) by',
+  '(inspeccionado|revisado|auditado|aprobado|elaborado|realizado|verificado) por',
+  '(firmas?|observaciones|comentarios)( (y|de|del) .*| \\w+)?',
+  'name|nombre( y .*)?|date|fecha|notes|notas|signed|sign off',
+  'inspector|auditor|supervisor|responsable|elaboro|reviso|aprobo|vo bo',
+  '(sub ?)?total( score| points)?|score|puntaje( \\w+)?',
+  '(form|formato|formulario) .*(rev|revision|version) \\d+|(page|pagina) \\d+ (of|de) \\d+',
+]);
+
+// Labels that need a colon or a line to write on: "Expiry date" alone can be an item.
+const PROMPT_LABEL_PATTERN = toPhrasePattern([
+  '(\\w+ ){0,2}(date|name|comment|notes?)',
+  '(fecha|nombres?|notas?|observacion(es)?|comentarios?|responsable|comments|remarks)( .*)?',
+  'location|time|key|legend|instructions|important',
+  'cargo|lugar|hora|leyenda|convenciones|instrucciones|importante',
+]);
+
+const DESCRIPTION_HEADING_PATTERN =
+  /^(what to (check|look|inspect|verify)|que (comprobar|revisar|verificar))/;
 
 const YES_WORDS = toWordSet(`
   yes y si s true verdadero 1 x ✓ ✔ ☑ required mandatory obligatorio obligatoria requerido`);
 const NO_WORDS = toWordSet(`no n false falso 0 optional opcional`);
 
+export const KEY_LABELS = toWordSet('key legend leyenda convenciones simbologia nomenclatura');
 export const NAME_LABELS = toWordSet('template plantilla');
 export const TYPE_LABELS = toWordSet('type tipo');
 export const TITLE_PATTERN = /check|inspec|audit|chequeo|verificaci/i;
@@ -87,19 +108,24 @@ export function toPhrase(text) {
 
 /** Returns the role of a column that `phrase` heads, or null unless all its words are known. */
 export function getHeadingRole(phrase) {
-  if (NUMBER_HEADING_PATTERN.test(phrase) && phrase.includes(' ')) {
+  if (NUMBER_HEADING_PATTERN.test(phrase)) {
     return 'number';
   }
-  const wordSets = Object.entries(HEADING_WORDS_BY_ROLE);
+  if (DESCRIPTION_HEADING_PATTERN.test(phrase)) {
+    return 'description';
+  }
   const words = phrase.split(' ').filter((word) => !FILLER_WORDS.has(word));
-  if (!words.every((word) => wordSets.some(([, wordSet]) => wordSet.has(word)))) {
+  if (!words.every((word) => HEADING_WORD_SETS.some(([, wordSet]) => wordSet.has(word)))) {
     return null;
   }
-  return wordSets.find(([, wordSet]) => words.some((word) => wordSet.has(word)))?.[0] ?? null;
+  return (
+    HEADING_WORD_SETS.find(([, wordSet]) => words.some((word) => wordSet.has(word)))?.[0] ?? null
+  );
 }
 
-export function isFormLabel(phrase) {
-  return FORM_LABEL_PATTERN.test(phrase);
+/** `isPrompt` is true if a colon or a line to write on follows the label's `phrase`. */
+export function isFormLabel(phrase, isPrompt) {
+  return FORM_LABEL_PATTERN.test(phrase) || (isPrompt && PROMPT_LABEL_PATTERN.test(phrase));
 }
 
 /** Returns true for a word that means yes, false for one that means no, and otherwise null. */

@@ -1,6 +1,6 @@
 // read-excel-file returns a sheet as a full rectangle, so one value in cell XFD1048576 would cost 17
 // billion array elements. It is therefore given each sheet as a cell list: a sheet with one row for
-// each cell that has a value, holding that cell's row number, its column index and the cell itself.
+// each cell that has a value, holding its row number, column index and style index, and the cell itself.
 import { assertWithinLimit } from '@rondalog/domain/import/errors.js';
 import { MAX_IMPORT_CELLS } from '@rondalog/domain/import/limits.js';
 
@@ -8,6 +8,7 @@ import { MAX_IMPORT_CELLS } from '@rondalog/domain/import/limits.js';
 const CELL_END_PATTERN = /<\/(?:x:)?c>/;
 const VALUE_PATTERN = /<(x:)?(v|is)[ >]/;
 const ADDRESS_PATTERN = /\sr=["']([A-Z]{1,3})(\d{1,7})["']/;
+const STYLE_PATTERN = /^[^>]*\ss=["'](\d+)/;
 
 function findLastStartTag(xml, tagStart) {
   const index = xml.lastIndexOf(`<${tagStart}`);
@@ -37,7 +38,8 @@ function toListRow(cellXml, listRowNumber) {
     `<row r="${listRowNumber}">`,
     `<c r="A${listRowNumber}"><v>${rowNumber}</v></c>`,
     `<c r="B${listRowNumber}"><v>${toColumnIndex(columnLetters)}</v></c>`,
-    `<c r="C${listRowNumber}"${cellXml.replace(attribute, '')}</c>`,
+    `<c r="C${listRowNumber}"><v>${STYLE_PATTERN.exec(cellXml)?.[1] ?? 0}</v></c>`,
+    `<c r="D${listRowNumber}"${cellXml.replace(attribute, '')}</c>`,
     '</row>',
   ].join('');
 }

@@ -8,6 +8,7 @@ import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { fromBufferPromise } from 'yauzl';
 
+import { findBoldStyleIndexes } from './boldStyles.js';
 import { toCellListXml } from './cellList.js';
 
 // Bounds the time: a million empty rows with a height of their own unpack to about 130 MB.
@@ -16,6 +17,7 @@ export const MAX_UNPACKED_BYTES = 150_000_000;
 export const MAX_RETAINED_BYTES = 15_000_000;
 
 const WORKBOOK_PATH = 'xl/workbook.xml';
+const STYLES_PATH = 'xl/styles.xml';
 const SHEET_PATH_PATTERN = /^xl\/worksheets\/[^/]+\.xml$/;
 const OTHER_PATH_PATTERN =
   /^xl\/(_rels\/workbook\.xml\.rels|(workbook|styles|sharedStrings)\.xml)$/i;
@@ -64,12 +66,13 @@ async function unpackParts(bytes) {
   return parts;
 }
 
-/** Returns the non-empty rows of `cellList`, whose elements are `[rowNumber, columnIndex, value]`. */
-function groupCellsByRow(cellList) {
+/** Returns the non-empty rows of `cellList`, whose elements are `[rowNumber, columnIndex, styleIndex, value]`. */
+function groupCellsByRow(cellList, boldStyleIndexes) {
   const cells = cellList
-    .map(([rowNumber, columnIndex, value]) => ({
+    .map(([rowNumber, columnIndex, styleIndex, value]) => ({
       rowNumber,
       columnIndex,
+      isBold: boldStyleIndexes.has(styleIndex),
       text: formatCellValue(value),
     }))
     .filter((cell) => cell.text !== '');
@@ -80,19 +83,26 @@ function groupCellsByRow(cellList) {
   assertWithinLimit(cellsByRowNumber.size, MAX_IMPORT_ROWS, 'rows');
   assertWithinLimit(usedIndexes.length, MAX_IMPORT_COLUMNS, 'columns');
   const omitsEmptyColumns = usedIndexes.at(-1) >= MAX_IMPORT_COLUMNS;
+  const getIndex = ({ columnIndex }) =>
+    omitsEmptyColumns ? usedIndexes.indexOf(columnIndex) : columnIndex;
 
   return Array.from(cellsByRowNumber, ([rowNumber, rowCells]) => {
     const texts = [];
-    for (const { columnIndex, text } of rowCells) {
-      texts[omitsEmptyColumns ? usedIndexes.indexOf(columnIndex) : columnIndex] = text;
+    for (const cell of rowCells) {
+      texts[getIndex(cell)] = cell.text;
     }
-    return { rowNumber, cells: Array.from(texts, (text) => text ?? '') };
+    const boldColumns = rowCells.filter((cell) => cell.isBold).map(getIndex);
+    return { rowNumber, cells: Array.from(texts, (text) => text ?? ''), boldColumns };
   });
 }
 
 async function readCellLists(bytes) {
   try {
-    return await readExcelFile(zipSync(await unpackParts(bytes), { level: 0 }).buffer);
+    const parts = await unpackParts(bytes);
+    return {
+      sheets: await readExcelFile(zipSync(parts, { level: 0 }).buffer),
+      boldStyleIndexes: findBoldStyleIndexes(String(parts[STYLES_PATH] ?? '')),
+    };
   } catch (error) {
     if (error instanceof ImportError) {
       throw error;
@@ -103,6 +113,9 @@ async function readCellLists(bytes) {
 
 /** Resolves to `[{ name, rows }]` for the sheets of the XLSX `bytes`, or rejects with an ImportError. */
 export async function readWorkbook(bytes) {
-  const sheets = await readCellLists(bytes);
-  return sheets.map(({ sheet, data }) => ({ name: sheet, rows: groupCellsByRow(data ?? []) }));
+  const { sheets, boldStyleIndexes } = await readCellLists(bytes);
+  return sheets.map(({ sheet, data }) => ({
+    name: sheet,
+    rows: groupCellsByRow(data ?? [], boldStyleIndexes),
+  }));
 }

@@ -1,0 +1,103 @@
+// From the outermost level of an outline to the innermost. null is a line with no marker.
+const MARKER_LEVELS = [
+  'heading',
+  'upperCase',
+  'level1',
+  'level2',
+  'level3',
+  'code',
+  'lowerCase',
+  'bullet',
+  null,
+];
+
+// A table that shows its sections this often in one way is not searched for a weaker way.
+const MIN_PATTERN_COUNT = 2;
+
+function hasEmphasis({ line, itemStyle }, ...emphases) {
+  return emphases.some((emphasis) => line[emphasis] && itemStyle.rareEmphases.includes(emphasis));
+}
+
+function lacksMarker({ line, nextLine, itemStyle }) {
+  return (
+    line.markerStyle === null && itemStyle.markerStyle !== null && Boolean(nextLine?.markerStyle)
+  );
+}
+
+function hasOuterMarker({ line, nextLine, itemStyle, isFirst }) {
+  // Among lines without markers, a lone "E. coli test" heads nothing.
+  const isOutline =
+    isFirst ||
+    nextLine?.markerStyle !== null ||
+    itemStyle.listMarkerStyles.includes(line.markerStyle);
+  return (
+    isOutline &&
+    MARKER_LEVELS.indexOf(line.markerStyle) < MARKER_LEVELS.indexOf(nextLine?.markerStyle)
+  );
+}
+
+function canBeHeading(context) {
+  const { line, nextLine, itemStyle } = context;
+  if (line.isQuestion) {
+    return false;
+  }
+  if (line.markerStyle === null || line.markerStyle !== itemStyle.markerStyle) {
+    return line.isOutdented || !line.isSentence;
+  }
+  // Sections and items can be numbered alike, with the items starting again at 1.
+  return line.isOutdented
+    ? !line.isSentence
+    : nextLine?.startsNumbering && hasEmphasis(context, 'isBold', 'isUpperCase', 'endsWithColon');
+}
+
+function hasStrongSign(context) {
+  return (
+    context.line.isOutdented ||
+    context.line.markerStyle === 'heading' ||
+    hasOuterMarker(context) ||
+    hasEmphasis(context, 'isBold') ||
+    (lacksMarker(context) &&
+      (context.nextLine.startsNumbering || hasEmphasis(context, 'isUpperCase', 'endsWithColon')))
+  );
+}
+
+// From the most reliable to the least.
+const WEAK_SIGNS = [
+  (context) => lacksMarker(context) || hasEmphasis(context, 'endsWithColon'),
+  (context) => hasEmphasis(context, 'isUpperCase'),
+  (context) => hasEmphasis(context, 'lacksAnswerCells') && !context.nextLine.lacksAnswerCells,
+];
+
+/**
+ * Returns the set of `lines` that head the lines below them. `knownSectionCount` is the number of
+ * sections that the table has in header rows or in a section column. Unless it `hasHeader`, its first
+ * line can be a title.
+ */
+export function findHeadingLines(lines, itemStyle, { knownSectionCount, hasHeader }) {
+  const contexts = lines
+    .map((line, index) => ({ line, nextLine: lines[index + 1], isFirst: index === 0, itemStyle }))
+    .filter(canBeHeading);
+  const innerContexts = contexts.filter(({ nextLine }) => nextLine && !nextLine.isOutdented);
+  const headingLines = new Set(contexts.filter(hasStrongSign).map(({ line }) => line));
+  const countSections = () =>
+    knownSectionCount +
+    innerContexts.filter(
+      ({ line, nextLine }) => headingLines.has(line) && !headingLines.has(nextLine),
+    ).length;
+
+  for (const hasSign of WEAK_SIGNS) {
+    if (countSections() >= MIN_PATTERN_COUNT) {
+      break;
+    }
+    const matchingLines = innerContexts.filter(hasSign).map(({ line }) => line);
+    // Sections start at the top of a table. A lone "PPE" further down is an item.
+    const startsAtTop =
+      matchingLines[0] === lines[0] ||
+      (!hasHeader && matchingLines.length >= MIN_PATTERN_COUNT && matchingLines[0] === lines[1]) ||
+      (headingLines.has(lines[0]) && matchingLines[0] === lines[1]);
+    matchingLines
+      .filter((line) => startsAtTop || line.endsWithColon)
+      .forEach((line) => headingLines.add(line));
+  }
+  return headingLines;
+}

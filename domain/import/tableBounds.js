@@ -1,0 +1,78 @@
+// Finds where a table's items start and end, between a form's title block and its closing block.
+
+// The share of a table's items that can be taken for its closing block.
+const MAX_CLOSING_SHARE = 0.3;
+
+/** Returns true if `entry` is an item that looks like most others, which have `markerStyle`. */
+function isTypicalItem({ type, line, isCertain }, markerStyle) {
+  if (type !== 'item') {
+    return false;
+  }
+  if (isCertain || (markerStyle !== null && line.markerStyle === markerStyle)) {
+    return true;
+  }
+  return (
+    line.isInTextColumn && (markerStyle === null || line.isQuestion || line.markerStyle !== null)
+  );
+}
+
+function continuesTable(entry, previousEntry) {
+  if (entry.type !== 'item') {
+    return entry.type === 'section' || entry.reason === 'header';
+  }
+  const isAdjacent = entry.row.rowNumber === previousEntry.row.rowNumber + 1;
+  return !entry.line.isOutdented && (isAdjacent || previousEntry.type !== 'item');
+}
+
+/** Returns the index of the first empty signature or comment field after the last section. */
+function findClosingFieldIndex(entries) {
+  const itemIndexes = entries.flatMap((entry, index) => (entry.type === 'item' ? index : []));
+  const minIndex = Math.max(
+    itemIndexes[Math.floor(itemIndexes.length * (1 - MAX_CLOSING_SHARE)) - 1] ?? 0,
+    itemIndexes.findLast(
+      (index) =>
+        entries[index].isCertain ||
+        entries[index].line.isQuestion ||
+        entries[index - 1]?.type === 'section',
+    ) ?? itemIndexes[0],
+  );
+  const fieldIndex = entries.findIndex(
+    ({ reason, text }, index) =>
+      index > minIndex && reason === 'formField' && !/: \p{L}/u.test(text),
+  );
+  return fieldIndex === -1 ? entries.length : fieldIndex;
+}
+
+function findEndIndex(entries, lastTypicalIndex) {
+  let endIndex = lastTypicalIndex + 1;
+  while (endIndex < entries.length && continuesTable(entries[endIndex], entries[endIndex - 1])) {
+    endIndex += 1;
+  }
+  const tableEntries = entries.slice(0, Math.min(endIndex, findClosingFieldIndex(entries)));
+  return tableEntries.findLastIndex((entry) => entry.type === 'item') + 1;
+}
+
+/** Returns `entries` with those before and after the items skipped. Most items have `markerStyle`. */
+export function skipRowsOutsideTable(entries, markerStyle) {
+  const isTypical = (entry) => isTypicalItem(entry, markerStyle);
+  const startIndex = entries.findIndex(isTypical);
+  if (startIndex === -1) {
+    return entries;
+  }
+  const endIndex = findEndIndex(entries, entries.findLastIndex(isTypical));
+  const firstSectionIndex = entries.findIndex(
+    ({ type, reason }) => type === 'section' || reason === 'header',
+  );
+  const isInSection = (entry, index) =>
+    firstSectionIndex !== -1 && index > firstSectionIndex && entry.line.isInTextColumn;
+
+  return entries.map((entry, index) => {
+    if (index < startIndex && entry.type === 'item' && !isInSection(entry, index)) {
+      return { ...entry, type: 'skipped', reason: 'aboveTable' };
+    }
+    if (index >= endIndex && entry.type !== 'skipped') {
+      return { ...entry, type: 'skipped', reason: 'belowTable' };
+    }
+    return entry;
+  });
+}
