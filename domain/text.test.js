@@ -111,6 +111,13 @@ describe('matchesSearchQuery', () => {
     expect(matchesSearchQuery('Almacén Nº 2 / Łódź', query)).toBe(true);
   });
 
+  test.each(['nunez', 'NÚÑEZ', 'Nu\u0301n\u0303ez', 'aguero', 'ánA'])(
+    'matches a Spanish name with the query %j',
+    (query) => {
+      expect(matchesSearchQuery('Ana Núñez Agüero', query)).toBe(true);
+    },
+  );
+
   test('needs every word of the query', () => {
     expect(matchesSearchQuery('Plant North', 'plant south')).toBe(false);
   });

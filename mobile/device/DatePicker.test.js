@@ -9,7 +9,12 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
-jest.mock('react-i18next', () => ({ useTranslation: () => ({ t: (key) => key }) }));
+jest.mock('react-i18next', () => ({
+  useTranslation: () => ({ t: (key) => key, i18n: { language: 'es' } }),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'US' }],
+}));
 
 const RealDateTimeFormat = Intl.DateTimeFormat;
 
@@ -18,12 +23,14 @@ const getCalendar = () => screen.UNSAFE_getByType('DateTimePicker');
 
 const nativePicker = {
   android: {
+    getLanguageOptions: getDialogOptions,
     countOpened: () => DateTimePickerAndroid.open.mock.calls.length,
     getValue: () => getDialogOptions().value,
     confirm: (instant = getDialogOptions().value) => getDialogOptions().onValueChange({}, instant),
     cancel: () => getDialogOptions().onDismiss(),
   },
   ios: {
+    getLanguageOptions: () => getCalendar().props,
     countOpened: () => screen.UNSAFE_getAllByType('DateTimePicker').length,
     getValue: () => getCalendar().props.value,
     confirm(instant) {
@@ -98,4 +105,18 @@ test('does not open again when its parent renders', () => {
   screen.rerender(<DatePicker {...props} onClose={jest.fn()} />);
 
   expect(nativePicker.countOpened()).toBe(1);
+});
+
+test("uses the app's language", () => {
+  renderPicker();
+
+  expect(nativePicker.getLanguageOptions()).toMatchObject(
+    Platform.select({
+      android: {
+        positiveButton: { label: 'common.done' },
+        negativeButton: { label: 'common.cancel' },
+      },
+      ios: { locale: 'es_US' },
+    }),
+  );
 });

@@ -6,7 +6,7 @@ import {
   reopenReasonSchema,
 } from '@rondalog/domain/actionPlans.js';
 import { canEditFinding } from '@rondalog/domain/permissions.js';
-import { isSameName } from '@rondalog/domain/text.js';
+import { isSameName, toSearchText } from '@rondalog/domain/text.js';
 import { getLocalDate } from '@rondalog/domain/time.js';
 
 import { getActionPlan } from '../database/actionPlans.js';
@@ -55,7 +55,14 @@ async function findResponsibleUserId(edit, findingId, name) {
     return plan.responsibleUserId;
   }
   const users = await listUsers(edit);
-  const matches = users.filter((user) => user.active && isSameName(user.displayName, name));
+  const candidates = users.filter(
+    (user) => user.active && toSearchText(user.displayName) === toSearchText(name),
+  );
+  // Accents matter only where they distinguish two members.
+  const matches =
+    candidates.length > 1
+      ? candidates.filter((user) => isSameName(user.displayName, name))
+      : candidates;
   return matches.length === 1 ? matches[0].id : null;
 }
 

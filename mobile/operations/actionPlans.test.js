@@ -82,9 +82,16 @@ describe('typed text', () => {
 describe('a typed responsible name', () => {
   const member = buildUser({ displayName: 'Luis Paz' });
   const namesake = buildUser({ displayName: 'Luis Paz' });
+  const accentedMember = buildUser({ displayName: 'Luís Paz' });
 
   test.each([
     ['is the one active member with that name', [member], member.id],
+    ['is the member whose name differs only in accents', [accentedMember], accentedMember.id],
+    [
+      'is the member with the same accents, if two differ in them',
+      [accentedMember, member],
+      member.id,
+    ],
     ['is no member if two have that name', [member, namesake], null],
     ['is not a deactivated member', [{ ...member, active: false }], null],
   ])('%s', async (_name, users, expectedId) => {

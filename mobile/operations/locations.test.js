@@ -67,6 +67,15 @@ describe.each([
       });
     });
 
+    test.each(['ALMACÉN', 'Almace\u0301n'])(
+      'refuses %s as a duplicate of Almacén',
+      async (name) => {
+        await createWithName('Almacén');
+
+        await expect(createWithName(name)).rejects.toMatchObject({ code: 'duplicate_name' });
+      },
+    );
+
     test('says so if the name belongs to an archived record', async () => {
       await setArchived(true);
 

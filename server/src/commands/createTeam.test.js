@@ -17,10 +17,14 @@ function runCreateTeam({
   name = 'Acme Steel',
   email = buildEmail(),
   databaseUrl = server.database.url,
+  extraArguments = [],
 }) {
-  return runNodeCommand(['src/commands/createTeam.js', '--name', name, '--email', email], {
-    DATABASE_URL: databaseUrl,
-  });
+  return runNodeCommand(
+    ['src/commands/createTeam.js', '--name', name, '--email', email, ...extraArguments],
+    {
+      DATABASE_URL: databaseUrl,
+    },
+  );
 }
 
 test('creates a team whose supervisor can sign in and pull the starter templates', async () => {
@@ -34,6 +38,16 @@ test('creates a team whose supervisor can sign in and pull the starter templates
   expect(serverChanges.teams).toMatchObject([{ name: 'Almacén Nº 2' }]);
   expect(serverChanges.users).toMatchObject([{ email, role: 'supervisor' }]);
   expect(serverChanges.templates).toHaveLength(9);
+});
+
+test('creates Spanish starter templates with --language es', async () => {
+  const email = buildEmail();
+
+  await runCreateTeam({ email, extraArguments: ['--language', 'es'] });
+
+  const { accessToken } = await server.signIn(email);
+  const { templates } = (await server.getSync(accessToken)).body.serverChanges;
+  expect(templates.map(({ name }) => name)).toContain('Trabajo en altura');
 });
 
 test('migrates an empty database first', async () => {
