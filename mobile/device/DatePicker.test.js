@@ -51,7 +51,7 @@ function renderPicker(initialDate = '2027-01-07', timeZone = 'Europe/Madrid') {
       (locale, options) => new RealDateTimeFormat(locale, { timeZone, ...options }),
     );
   const props = { title: 'Date', initialDate, onSelect: jest.fn(), onClose: jest.fn() };
-  render(<DatePicker {...props} />);
+  render(<DatePicker {...props} minimumDate="2027-01-01" />);
   return props;
 }
 

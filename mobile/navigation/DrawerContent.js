@@ -9,7 +9,7 @@ import { Icon } from '../components/ui/Icon.js';
 import { Touchable } from '../components/ui/Touchable.js';
 import { useProfile, useSignOut } from '../hooks/account.js';
 import { layout } from '../styles/layout.js';
-import { colors, radii, sizes, spacing, tones } from '../styles/theme.js';
+import { colors, MAX_DRAWER_FONT_SCALE, radii, sizes, spacing, tones } from '../styles/theme.js';
 
 function DrawerEntry({ label, icon, isSelected = false, onPress }) {
   const tone = isSelected ? 'primary' : undefined;
@@ -22,7 +22,11 @@ function DrawerEntry({ label, icon, isSelected = false, onPress }) {
       style={[layout.row, styles.entry, isSelected && styles.selectedEntry]}
     >
       <Icon name={icon} size={sizes.largeIcon} tone={tone} />
-      <AppText variant={isSelected ? 'heading' : 'body'} tone={tone}>
+      <AppText
+        variant={isSelected ? 'heading' : 'body'}
+        tone={tone}
+        maxFontSizeMultiplier={MAX_DRAWER_FONT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -79,6 +79,8 @@ export const opacities = { pressed: 0.6, disabled: 0.45 };
 export const MAX_FONT_SCALE = 2;
 // Bars that do not scroll grow less, as the systems' own do, to leave room for the content.
 export const MAX_BAR_FONT_SCALE = 1.3;
+// Above this, a long word such as "Sincronización" is split in the drawer of a narrow phone.
+export const MAX_DRAWER_FONT_SCALE = 1.6;
 
 export const typography = {
   figure: { fontSize: 28, fontWeight: '700', color: colors.text },

@@ -6,7 +6,7 @@ export default {
   name: 'Nombre del equipo',
   renameTitle: 'Cambiar el nombre',
   logo: 'Logo',
-  noLogo: 'Aún no hay. Elija una imagen que se vea bien sobre papel blanco.',
+  noLogo: 'Aún no hay logo. Elija una imagen que se vea bien sobre papel blanco.',
   choose: 'Elegir logo',
   replace: 'Cambiar logo',
   remove: 'Quitar logo',

@@ -49,5 +49,5 @@ export default {
   generalFindingHint: '¿Vio un peligro que no está en la lista?',
   recordGeneralFinding: 'Registrar otro hallazgo',
   details: 'Datos y observaciones',
-  detailsHint: 'Zona, código del activo y observaciones generales',
+  detailsHint: 'Zona, ID del activo y observaciones generales',
 };

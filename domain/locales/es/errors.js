@@ -66,7 +66,7 @@ export default {
   supervisor_required: 'Solo un supervisor puede hacer esto.',
   template_item_limit:
     'Una plantilla admite hasta {{limit, number}} ítems. Elimine uno para agregar otro.',
-  export_offline: 'Está sin conexión. Conéctese a una red para exportar una plantilla.',
+  export_offline: 'No hay conexión. Conéctese a una red para exportar una plantilla.',
   location_deleted: 'Esta sede o zona se eliminó en otro teléfono.',
   inspection_locked: 'Esta inspección no se puede modificar porque se finalizó o se eliminó.',
   review_outdated: 'La inspección cambió mientras usted firmaba. Revísela y firme de nuevo.',

@@ -46,7 +46,7 @@ export default {
   descriptionPlaceholder: '¿Qué está mal y dónde?',
   severity: 'Gravedad',
   immediateActionPlaceholder: '¿Qué hizo en el momento?',
-  save: 'Guardar hallazgo',
+  save: 'Guardar',
   signedNotice: 'El informe firmado conserva este hallazgo tal como estaba al firmar.',
   inspectionFinished:
     'La inspección se finalizó o se eliminó en otro teléfono. Aún puede guardar este hallazgo, pero no constará en un informe firmado.',

@@ -8,12 +8,12 @@ export default {
     hint: 'Un libro de Excel (.xlsx) o un archivo CSV de hasta {{maxMegabytes}} MB. Úselo tal como está: los títulos, los encabezados y las firmas se omiten automáticamente.',
     choose: 'Elegir archivo',
     chooseAnother: 'Elegir otro archivo o pegar',
-    offline: 'Está sin conexión y un archivo la necesita. Puede pegar sus celdas aquí abajo.',
+    offline: 'Sin conexión no se puede importar un archivo, pero puede pegar sus celdas abajo.',
     pasteInstead: 'También puede volver y pegar las celdas, lo cual funciona sin conexión.',
   },
 
   paste: {
-    heading: 'O péguela',
+    heading: 'O pegue la lista',
     hint: 'Copie celdas de una hoja de cálculo o una lista con un ítem por línea. Funciona sin conexión.',
     label: 'Líneas o celdas',
     placeholder: 'Incendios:\nLas salidas están despejadas\nLos extintores están cargados',

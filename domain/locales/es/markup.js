@@ -8,7 +8,7 @@ export default {
   tools: 'Herramienta de dibujo',
   tool: { arrow: 'Flecha', circle: 'Círculo', freehand: 'Lápiz' },
   hint: {
-    arrow: 'Arrastre hacia el punto.',
+    arrow: 'Arrastre hacia lo que señala.',
     circle: 'Arrastre de lado a lado.',
     freehand: 'Dibuje con un dedo.',
   },

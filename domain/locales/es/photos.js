@@ -1,6 +1,6 @@
 export default {
   title: 'Fotos',
-  usage: '{{photoCount}} de {{limit}}',
+  usage: '{{photoCount}}/{{limit}}',
   camera: 'Cámara',
   gallery: 'Galería',
   adding: 'Agregando fotos…',

@@ -10,7 +10,7 @@ export default {
   closureNotesPlaceholder: '¿Qué se hizo y qué se verificó?',
   chooseMember: 'Elegir del equipo',
   teamMember: 'Integrante del equipo',
-  deactivatedMember: 'Integrante desactivado',
+  deactivatedMember: 'Cuenta desactivada',
   chooseDate: 'Elegir fecha',
   datePast: 'Esta fecha ya pasó.',
   dateRejected: 'Elija la fecha de hoy o una posterior.',

@@ -1,6 +1,6 @@
 export default {
   title: 'Revisar y firmar',
-  missing: 'Falta',
+  missing: 'Faltan',
   details: 'Datos',
   blockers: 'Antes de finalizar',
   blocker: {

@@ -121,7 +121,7 @@ export default {
     finding_protected:
       'No se eliminó porque ya se empezó a trabajar en él o consta en un informe firmado.',
     markup_discarded:
-      'No se conservaron sus marcas en una foto. Antes, otro teléfono quitó la foto, la firmó o cerró su hallazgo.',
+      'No se conservaron sus marcas en una foto. En otro teléfono ya se había quitado la foto, firmado el informe o cerrado el hallazgo.',
     photo_protected:
       'La foto no se quitó porque consta en un informe firmado o en un hallazgo cerrado.',
     location_referenced: 'Se archivó en lugar de eliminarse porque tiene inspecciones o hallazgos.',

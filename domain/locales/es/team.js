@@ -50,7 +50,7 @@ export default {
   deactivateMessage:
     '{{lastSync}}. El trabajo sin enviar quedará en su teléfono hasta que se reactive la cuenta.\n\nSe cerrarán todas las sesiones de {{name}} y perderá sus llaves de acceso. El equipo conserva el trabajo ya sincronizado.',
   ownDeactivation: 'Solo otro supervisor puede desactivar su cuenta.',
-  deactivated: 'Sin acceso',
+  deactivated: 'Cuenta desactivada',
   deactivatedNotice:
     'Cuenta desactivada. Cuando se reactive, la persona iniciará sesión con un código y se enviará el trabajo pendiente de su teléfono.',
   reactivate: 'Reactivar',

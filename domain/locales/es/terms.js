@@ -25,7 +25,7 @@ export default {
   started: 'Iniciada',
   signed: 'Firmada',
   timeZone: 'Zona horaria',
-  equipmentId: 'Código del activo',
+  equipmentId: 'ID del activo',
   remarks: 'Observaciones generales',
   findings: 'Hallazgos',
   immediateAction: 'Acción inmediata',

@@ -5,7 +5,7 @@ export default {
   columns: {
     section: 'Sección',
     text: 'Ítem',
-    guidance: 'Guía',
+    guidance: 'Indicaciones',
     required: 'Obligatorio',
     photoRequired: 'Foto obligatoria',
   },

@@ -1,5 +1,5 @@
 export default {
-  name: 'Almacenamiento de productos químicos',
+  name: 'Almacén de productos químicos',
   type: 'physical',
   sections: [
     {
@@ -21,7 +21,7 @@ export default {
       ],
     },
     {
-      name: 'Envases y almacenamiento',
+      name: 'Envases y almacén',
       items: [
         {
           text: 'Los envases están cerrados y sin fugas, abombamientos ni corrosión.',

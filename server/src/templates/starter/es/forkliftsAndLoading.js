@@ -8,7 +8,7 @@ export default {
         {
           text: 'La inspección preoperacional del turno está registrada.',
           guidance:
-            'Anote el número del montacargas como código del activo. Revíselo estacionado, con las horquillas abajo y el freno puesto.',
+            'Anote el número del montacargas como ID del activo. Revíselo estacionado, con las horquillas abajo y el freno puesto.',
         },
         {
           text: 'Las horquillas, el mástil y las cadenas están libres de fisuras, deformaciones y desgaste visible.',

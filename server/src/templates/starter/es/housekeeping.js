@@ -51,7 +51,7 @@ export default {
       ],
     },
     {
-      name: 'Almacenamiento',
+      name: 'Material almacenado',
       items: [
         { text: 'Los materiales están en su lugar señalizado.', photoRequired: true },
         {

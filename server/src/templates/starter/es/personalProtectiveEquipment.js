@@ -54,7 +54,7 @@ export default {
       ],
     },
     {
-      name: 'Estado y almacenamiento',
+      name: 'Estado y cuidado',
       items: [
         {
           text: 'Los cascos están dentro de su vida útil, sin grietas ni abolladuras.',
