@@ -33,6 +33,7 @@ const FULL_SIZE = {
   invalidRequestCount: 10_000,
   rateLimit: 3000,
   maxRefusalMs: 1000,
+  includesIdleTimeout: true,
   checkTimeoutMs: 1_200_000,
 };
 
@@ -42,9 +43,10 @@ const SMALL_SIZE = {
   killCount: 3,
   restorePhoneCount: 6,
   invalidRequestCount: 200,
-  // These two keep a busy machine from failing on a timing.
+  // These three keep a busy machine from failing on a timing.
   rateLimit: 100,
   maxRefusalMs: Infinity,
+  includesIdleTimeout: false,
   checkTimeoutMs: 600_000,
 };
 

@@ -14,7 +14,7 @@ const HEADERS_TOO_LARGE_STATUS = 431;
 
 function toClientException({ code }) {
   if (code === 'HPE_HEADER_OVERFLOW') {
-    const message = `headers: must be under ${maxHeaderSize} bytes, with the URL`;
+    const message = `headers: exceed ${maxHeaderSize - 1} bytes, with the URL`;
     return new HttpException(message, HEADERS_TOO_LARGE_STATUS, { errorCode: 'headers_too_large' });
   }
   if (code === 'ERR_HTTP_REQUEST_TIMEOUT') {

@@ -33,7 +33,7 @@ test('refuses a header of 16,384 bytes, and names the limit', async () => {
   expect(response.body).toEqual({
     statusCode: 431,
     errorCode: 'headers_too_large',
-    message: 'headers: must be under 16384 bytes, with the URL',
+    message: 'headers: exceed 16383 bytes, with the URL',
   });
 });
 

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { setTimeout as delay } from 'node:timers/promises';
 
+import { startPost } from '../../server/uploads.js';
 import { assertNone } from '../support/assertions.js';
 import { startDeployment } from '../support/deployment.js';
 import {
@@ -11,6 +13,7 @@ import {
 import { createSupervisorClient } from '../support/requests.js';
 
 const HEAP_LIMIT_MB = 256;
+const IDLE_TIMEOUT_MS = 120_000;
 
 function isAccepted({ status, json }) {
   const { refused = [], conflicts = [], deferred = [] } = json ?? {};
@@ -24,6 +27,43 @@ function isLimitNamed({ limit, reply: { status, json } }) {
 
 function formatResult({ name, reply: { status, bytes, latencyMs } }) {
   return `${name}: ${status} after ${Math.ceil(latencyMs)} ms, ${bytes.subarray(0, 300)}`;
+}
+
+/** Returns the largest `propertyName` among the replies of `refusals`, with that refusal's name. */
+function formatMaximum(refusals, propertyName) {
+  const [{ name, reply }] = refusals.toSorted(
+    (first, second) => second.reply[propertyName] - first.reply[propertyName],
+  );
+  return `${Math.ceil(reply[propertyName])} ms (${name})`;
+}
+
+/** Returns `client` with a `send` that adds to each reply `cpuMs`, the CPU time that `instance` used. */
+function addCpuTimes(client, instance) {
+  return {
+    ...client,
+    async send(request) {
+      const startCpuMs = instance.readCpuMs();
+      const reply = await client.send(request);
+      return { ...reply, cpuMs: instance.readCpuMs() - startCpuMs };
+    },
+  };
+}
+
+/** Asserts that a push may pause until just before the idle timeout, and is refused just after it. */
+async function assertIdleTimeout({ url }, { accessToken }) {
+  async function sendPausedPush(pauseMs) {
+    const headers = { 'content-type': 'application/json' };
+    const { request, replyPromise } = startPost({ url, accessToken }, '/sync', headers);
+    request.write('{');
+    await delay(pauseMs);
+    request.end('}');
+    return replyPromise;
+  }
+  const [acceptance, refusal] = await Promise.all(
+    [IDLE_TIMEOUT_MS - 1000, IDLE_TIMEOUT_MS + 1000].map(sendPausedPush),
+  );
+  assert.deepEqual(acceptance.refused, []);
+  assert.equal(refusal.message, `body: no byte arrived for ${IDLE_TIMEOUT_MS} ms`);
 }
 
 /** Returns `earlyRefusals`, the unexpected replies within a limit, and `refusals`, the replies past one. */
@@ -49,16 +89,16 @@ async function probeLimits(client, rateLimit) {
   return { earlyRefusals, refusals };
 }
 
-export async function checkLimits(context, { rateLimit, maxRefusalMs }) {
+export async function checkLimits(context, { rateLimit, maxRefusalMs, includesIdleTimeout }) {
   const settings = { RATE_LIMIT_PER_MINUTE: rateLimit };
   const deployment = await startDeployment(context, { heapLimitMb: HEAP_LIMIT_MB, settings });
   const [instance, secondInstance] = deployment.instances;
   // Each instance counts the rate limit separately.
   await secondInstance.stop('SIGTERM');
-  const client = await createSupervisorClient(deployment);
+  const client = addCpuTimes(await createSupervisorClient(deployment), instance);
 
   const { earlyRefusals, refusals } = await probeLimits(client, rateLimit);
-  const limitCount = refusals.length;
+  const limitCount = refusals.length + (includesIdleTimeout ? 1 : 0);
   for (const { name, limit, request } of listOversizedLists(client)) {
     refusals.push({ name, limit, reply: await client.send(request) });
   }
@@ -75,14 +115,15 @@ export async function checkLimits(context, { rateLimit, maxRefusalMs }) {
   refusals.push(invalidPush);
   const slowRefusals = refusals.filter(({ reply }) => reply.latencyMs > maxRefusalMs);
   assertNone(slowRefusals.map(formatResult), `Refusals slower than ${maxRefusalMs} ms`);
+  if (includesIdleTimeout) {
+    await assertIdleTimeout(instance, client);
+  }
   instance.assertRunning();
 
-  const [slowest] = refusals.toSorted(
-    (first, second) => second.reply.latencyMs - first.reply.latencyMs,
-  );
   return [
     `${limitCount} limits: each accepted at the limit, and refused past it with its number`,
-    `Slowest refusal: ${Math.ceil(slowest.reply.latencyMs)} ms (${slowest.name})`,
+    `Slowest refusal: ${formatMaximum(refusals, 'latencyMs')}`,
+    `Most CPU time for a refusal: ${formatMaximum(refusals, 'cpuMs')}`,
     `Peak memory with a ${HEAP_LIMIT_MB} MB heap: ${instance.readPeakMemoryMb()} MB`,
   ];
 }

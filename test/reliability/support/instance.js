@@ -9,6 +9,9 @@ import { waitUntil } from './waitUntil.js';
 
 // Without this capability, root obeys file permissions as the service's user does.
 const LAUNCHER = process.getuid() === 0 ? ['setpriv', '--bounding-set=-dac_override'] : [];
+// In /proc/PID/stat, counted from the field after the command's name.
+const UTIME_FIELD_INDEX = 11;
+const CLOCK_TICK_MS = 10;
 
 /** Returns a server process, not yet started. The shell `command` must `exec` Node. */
 export function createInstance({ releaseDirectory, command, port }) {
@@ -54,6 +57,13 @@ export function createInstance({ releaseDirectory, command, port }) {
       if (!instance.isListening) {
         throw new Error(`The server has exited:\n${instance.logLines.slice(-30).join('\n')}`);
       }
+    },
+
+    /** Returns the CPU time of all the process's threads so far. Other processes' load barely alters it. */
+    readCpuMs() {
+      const fields = readFileSync(`/proc/${child.pid}/stat`, 'utf8').split(') ')[1].split(' ');
+      const [userTicks, systemTicks] = fields.slice(UTIME_FIELD_INDEX).map(Number);
+      return (userTicks + systemTicks) * CLOCK_TICK_MS;
     },
 
     /** Returns the kernel's record of the process's highest resident memory. */

@@ -11,7 +11,7 @@ import {
   buildPlanRecord,
   buildSiteRecord,
 } from '../../records.js';
-import { buildEmail, buildUser } from '../../server/builders.js';
+import { buildEmail, buildUser, buildWrongCode } from '../../server/builders.js';
 import { buildPdf } from '../../server/uploads.js';
 import { addPasskey, buildJsonRequest, buildUploadRequest } from './requests.js';
 
@@ -32,13 +32,39 @@ function createLargeJpeg(pixelCount) {
     .toBuffer();
 }
 
-function buildFieldChanges(count) {
-  const change = { oldValue: 1, newValue: 2 };
-  return Object.fromEntries(Array.from({ length: count }, (_, index) => [`field${index}`, change]));
+/** Returns an object with `value` under each of `count` short keys. */
+function buildFields(count, value) {
+  return Object.fromEntries(
+    Array.from({ length: count }, (_, index) => [`f${index.toString(36)}`, value]),
+  );
 }
 
-/** Returns `[name, limit, buildRequest(size)]` for each limit on the size of one request. */
-export function listSizeLimits({ draft, finding }) {
+/** Returns a request whose URL, header names and header values have `byteCount` bytes in all. */
+function buildHeaderRequest(byteCount) {
+  const path = '/health';
+  const headers = { host: 'localhost', connection: 'close', authorization: '', padding: '' };
+  const paddingLength = byteCount - [path, ...Object.entries(headers).flat()].join('').length;
+  return { path, headers: { ...headers, padding: buildText(paddingLength) } };
+}
+
+/** Returns a request with the correct code, which is attempt `attemptNumber` for that code. */
+async function buildCodeAttempt({ user: { email }, fetchCode, send }, attemptNumber) {
+  const code = await fetchCode();
+  for (let index = 1; index < attemptNumber; index += 1) {
+    await send(buildJsonRequest('/auth/verify', { email, code: buildWrongCode(code) }));
+  }
+  return buildJsonRequest('/auth/verify', { email, code });
+}
+
+async function buildUploadWithFields(finding, fieldCount) {
+  const fields = buildPhotoUpload(finding);
+  const extraFields = buildFields(fieldCount - Object.keys(fields).length, 'a');
+  return buildUploadRequest('/photos', { ...fields, ...extraFields }, await createJpeg());
+}
+
+/** Returns `[name, limit, buildRequest(size)]` for each limit that one request can reach. */
+export function listSizeLimits(client) {
+  const { draft, finding } = client;
   const uploadPhoto = (bytes) => buildUploadRequest('/photos', buildPhotoUpload(finding), bytes);
   const uploadFile = (fileType, bytes) =>
     buildUploadRequest('/files', { inspectionId: draft.id, fileType }, bytes);
@@ -58,6 +84,9 @@ export function listSizeLimits({ draft, finding }) {
   const passkeyRequest = buildJsonRequest('/auth/passkey/authentication/options', {});
 
   return [
+    ['Bytes of headers', 16_383, buildHeaderRequest],
+    ['Attempts for a code', 5, (size) => buildCodeAttempt(client, size)],
+    ['Fields of an upload', 20, (size) => buildUploadWithFields(finding, size)],
     ['Bytes of a sign-in body', 4096, (size) => padBody(requestCode(buildEmail()), size)],
     ['Bytes of a user body', 4096, (size) => padBody(addUser(), size)],
     ['Bytes of a passkey body', 12_288, (size) => padBody(passkeyRequest, size)],
@@ -76,7 +105,11 @@ export function listSizeLimits({ draft, finding }) {
     ['Bytes of a report', 100_000_000, (size) => uploadFile('report', buildPdf(size))],
     ['Pixels of a photo', 16_777_216, async (size) => uploadPhoto(await createLargeJpeg(size))],
     ['Items of a checklist', 1000, (size) => pushTemplate(buildItems([size]))],
-    ['Fields of an event', 100, (size) => pushEvent({ fieldChanges: buildFieldChanges(size) })],
+    [
+      'Fields of an event',
+      100,
+      (size) => pushEvent({ fieldChanges: buildFields(size, { oldValue: 1, newValue: 2 }) }),
+    ],
     ['Length of a name', 80, (size) => pushSites(1, { name: buildText(size) })],
     ['Length of an item', 300, (size) => pushTemplate([buildItem({ text: buildText(size) })])],
     ['Length of a comment', 500, (size) => pushAnswer({ comment: buildText(size) })],
@@ -94,10 +127,19 @@ export function listSizeLimits({ draft, finding }) {
 }
 
 /** Returns `{ name, limit, request }` for pushes that fit in 5 MB but are far past a list's limit. */
-export function listOversizedLists({ draft }) {
+export function listOversizedLists({ draft, finding }) {
+  const event = buildAuditEventRecord('findings', finding, {
+    fieldChanges: buildFields(490_000, 0),
+  });
   const elements = Array(2_400_000).fill(0);
   return [
     { name: 'Millions of records', limit: 500, request: buildPush('sites', elements) },
+    {
+      name: 'Millions of objects',
+      limit: 500,
+      request: buildPush('sites', Array(1_600_000).fill({})),
+    },
+    { name: '490,000 event fields', limit: 100, request: buildPush('auditEvents', [event]) },
     {
       name: 'Millions of items',
       limit: 1000,

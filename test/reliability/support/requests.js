@@ -60,7 +60,7 @@ export async function verifyMailedCode(deployment, email) {
 
 /**
  * Signs in the supervisor of a new team. Returns the `user`, the stored `site`, `zone`, `draft` and
- * `finding`, and `send(request)`, which adds the access token.
+ * `finding`, `accessToken`, `send(request)`, which adds that token, and `fetchCode()`.
  */
 export async function createSupervisorClient(deployment) {
   const { email } = (await createTeam(deployment.manager, buildTeamFields())).supervisor;
@@ -70,6 +70,11 @@ export async function createSupervisorClient(deployment) {
   return {
     ...(await pushDraft(createClient(deployment.selectInstance().url, session))),
     user: session.user,
+    accessToken: session.accessToken,
+    async fetchCode() {
+      await sendRequest(deployment, buildJsonRequest('/auth/code', { email }));
+      return deployment.waitForCode(email);
+    },
     send: (request) =>
       sendRequest(deployment, { ...request, headers: { authorization, ...request.headers } }),
   };
