@@ -16,12 +16,25 @@ function countRecords(body) {
   return PUSHED_ENTITY_TYPES.reduce((sum, entityType) => sum + (body[entityType]?.length ?? 0), 0);
 }
 
+// Not z.array, which would copy millions of elements before they are counted.
+const recordListField = z
+  .unknown()
+  .refine(Array.isArray, { error: 'must be an array', abort: true });
+
+/** zod's own message lists every unknown key, and so can be as large as the body. */
+function formatUnknownKey({ code, keys }) {
+  return code === 'unrecognized_keys' ? `Unrecognized key: "${keys[0]}"` : undefined;
+}
+
 /** Checks only the envelope; parsePush validates each record alone. */
 export const pushRequestSchema = z
-  .strictObject({
-    checkpointId: allowNull(idField),
-    ...mapEntityTypes(PUSHED_ENTITY_TYPES, () => z.array(z.unknown()).nullish()),
-  })
+  .strictObject(
+    {
+      checkpointId: allowNull(idField),
+      ...mapEntityTypes(PUSHED_ENTITY_TYPES, () => recordListField.nullish()),
+    },
+    { error: formatUnknownKey },
+  )
   .refine((body) => countRecords(body) <= MAX_RECORDS_PER_REQUEST, {
     path: ['records'],
     error: `must not exceed ${MAX_RECORDS_PER_REQUEST} in one request`,

@@ -65,13 +65,18 @@ const siteSchema = z.object({ ...DELETABLE_FIELDS, name: nameField, archived: z.
 
 const auditValueField = allowNull(z.union([cleanStringField, z.number(), z.boolean()]));
 
-const fieldChangesField = z
-  .record(z.string(), z.unknown())
-  .refine(
-    (fieldChanges) => Object.keys(fieldChanges).length <= MAX_FIELD_CHANGES,
-    `must not exceed ${MAX_FIELD_CHANGES} fields`,
-  )
-  .pipe(z.record(nameField, z.object({ oldValue: auditValueField, newValue: auditValueField })));
+/** Runs before z.record, which would first copy and validate every field. */
+function checkFieldCount(input, context) {
+  if (typeof input === 'object' && Object.keys(input ?? {}).length > MAX_FIELD_CHANGES) {
+    context.addIssue(`must not exceed ${MAX_FIELD_CHANGES} fields`);
+  }
+  return input;
+}
+
+const fieldChangesField = z.preprocess(
+  checkFieldCount,
+  z.record(nameField, z.object({ oldValue: auditValueField, newValue: auditValueField })),
+);
 
 export const RECORD_SCHEMAS = {
   teams: teamSchema,

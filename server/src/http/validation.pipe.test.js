@@ -18,6 +18,12 @@ test('refuses too many records without reading them', async () => {
   expect(readName).not.toHaveBeenCalled();
 });
 
+test('names only the first unknown key of a push', async () => {
+  const resultPromise = parseBody({ first: 1, second: 2 }, pushRequestSchema);
+
+  await expect(resultPromise).rejects.toThrow(/^body: Unrecognized key: "first"$/);
+});
+
 test.each([
   ['an object', z.object({})],
   ['a loose object', z.looseObject({})],

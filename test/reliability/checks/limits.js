@@ -29,14 +29,6 @@ function formatResult({ name, reply: { status, bytes, latencyMs } }) {
   return `${name}: ${status} after ${Math.ceil(latencyMs)} ms, ${bytes.subarray(0, 300)}`;
 }
 
-/** Returns the largest `propertyName` among the replies of `refusals`, with that refusal's name. */
-function formatMaximum(refusals, propertyName) {
-  const [{ name, reply }] = refusals.toSorted(
-    (first, second) => second.reply[propertyName] - first.reply[propertyName],
-  );
-  return `${Math.ceil(reply[propertyName])} ms (${name})`;
-}
-
 /** Returns `client` with a `send` that adds to each reply `cpuMs`, the CPU time that `instance` used. */
 function addCpuTimes(client, instance) {
   return {
@@ -120,10 +112,12 @@ export async function checkLimits(context, { rateLimit, maxRefusalMs, includesId
   }
   instance.assertRunning();
 
+  const [{ name, reply }] = refusals.toSorted(
+    (first, second) => second.reply.latencyMs - first.reply.latencyMs,
+  );
   return [
     `${limitCount} limits: each accepted at the limit, and refused past it with its number`,
-    `Slowest refusal: ${formatMaximum(refusals, 'latencyMs')}`,
-    `Most CPU time for a refusal: ${formatMaximum(refusals, 'cpuMs')}`,
+    `Slowest refusal: ${Math.ceil(reply.latencyMs)} ms, with ${reply.cpuMs} ms of CPU time (${name})`,
     `Peak memory with a ${HEAP_LIMIT_MB} MB heap: ${instance.readPeakMemoryMb()} MB`,
   ];
 }
