@@ -6,6 +6,7 @@ import { SignInCode, SignInFailure } from '../auth/signInCode.entities.js';
 import { ActionPlan, Finding } from '../findings/finding.entities.js';
 import { Answer, Inspection, SignedRecord } from '../inspections/inspection.entities.js';
 import { Site, Zone } from '../locations/location.entities.js';
+import { getLoggableMessage } from '../logging/logger.js';
 import { InspectionFile, Photo } from '../media/media.entities.js';
 import { Passkey, PasskeyChallenge } from '../passkeys/passkey.entities.js';
 import { UserPreferences } from '../preferences/preferences.entities.js';
@@ -76,7 +77,7 @@ export function getDataSourceOptions(databaseUrl) {
 export function createDatabaseError(databaseUrl, cause) {
   const { host, pathname } = new URL(databaseUrl);
   // A host name with several addresses fails with an AggregateError, whose message is empty.
-  const reason = cause.message || cause.code;
+  const reason = getLoggableMessage(cause) || cause.code;
   return new Error(`Cannot use PostgreSQL at DATABASE_URL (${host}${pathname}): ${reason}`, {
     cause,
   });

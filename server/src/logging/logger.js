@@ -13,6 +13,11 @@ export const LOG_LEVELS = Object.keys(NEST_LEVELS_BY_LOG_LEVEL);
 export const requestIdStorage = new AsyncLocalStorage();
 
 class RequestAwareLogger extends ConsoleLogger {
+  /** Nest passes whole Errors, as on a failed migration, and would print their properties and causes. */
+  error(message, ...optionalParams) {
+    super.error(message instanceof Error ? formatError(message) : message, ...optionalParams);
+  }
+
   getJsonLogObject(message, options) {
     return {
       ...super.getJsonLogObject(message, options),
@@ -31,11 +36,12 @@ export function createLogger({ LOG_LEVEL, LOG_FORMAT }) {
   });
 }
 
-/** Returns all of `error` that may be logged. A query error's other properties hold its parameters. */
+/** Returns the message of `error`, unless it can quote a value, as in SQLSTATE class 22. */
+export function getLoggableMessage({ code, message }) {
+  return /^22\w{3}$/.test(code) ? `SQLSTATE ${code}` : message;
+}
+
+/** Returns all of `error` that may be logged. A query error's other properties hold row values. */
 export function formatError(error) {
-  // The message of a PostgreSQL data exception (SQLSTATE class 22) can quote the value.
-  if (/^22\w{3}$/.test(error.code)) {
-    return error.stack.replace(error.message, `SQLSTATE ${error.code}`);
-  }
-  return error.stack;
+  return error.stack.replace(error.message, () => getLoggableMessage(error));
 }

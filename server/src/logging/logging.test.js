@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { Logger } from '@nestjs/common';
 import { beforeAll, beforeEach, expect, test, vi } from 'vitest';
 
 import { buildPhotoUpload } from '../../../test/records.js';
@@ -7,6 +8,7 @@ import { pushDraft } from '../../../test/server/client.js';
 import { captureJsonLogs } from '../../../test/server/logs.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 import { listFilePaths, startUpload } from '../../../test/server/uploads.js';
+import { createDatabaseError } from '../database/dataSource.js';
 import { SyncService } from '../sync/sync.service.js';
 
 let server;
@@ -94,6 +96,19 @@ test("omits a failed statement's values", async () => {
   await waitForEntry(await sendFailingPush('Guard missing on press 4'));
 
   expect(JSON.stringify(entries)).not.toContain('Guard missing');
+});
+
+test.each([
+  ['the row that violates a constraint', 'UPDATE findings SET severity = NULL'],
+  ['the value that cannot be converted', 'SELECT description::integer FROM findings'],
+])('a failed migration omits %s', async (description, sql) => {
+  const { finding } = await pushDraft(client);
+  const cause = await server.manager.query(sql).catch((error) => error);
+
+  new Logger().error(createDatabaseError(server.database.url, cause));
+
+  expect(JSON.stringify(entries)).toContain('Cannot use PostgreSQL');
+  expect(JSON.stringify(entries)).not.toContain(finding.description);
 });
 
 test.each([
