@@ -1,5 +1,7 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
 import { useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
@@ -17,6 +19,17 @@ import { requestSync } from './sync.js';
 export function useProblemGroups() {
   return usePagedQuery(['problemGroups'], (database, page) =>
     database.transact((transaction) => listProblemGroups(transaction, page)),
+  );
+}
+
+/** Withdraws the banners that lead to the Sync screen, when it is reached in any other way. */
+export function useClearProblemBanners() {
+  const { clearError } = useFeedback();
+  useFocusEffect(
+    useCallback(() => {
+      clearError('sync_conflict');
+      clearError('sync_refusal');
+    }, [clearError]),
   );
 }
 

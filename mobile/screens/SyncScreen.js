@@ -13,7 +13,7 @@ import { Screen } from '../components/ui/Screen.js';
 import { SectionHeading } from '../components/ui/SectionHeading.js';
 import { useToday } from '../hooks/clock.js';
 import { useSyncActivity, useSyncOverview } from '../hooks/sync.js';
-import { useProblemGroups } from '../hooks/syncProblems.js';
+import { useClearProblemBanners, useProblemGroups } from '../hooks/syncProblems.js';
 import { layout } from '../styles/layout.js';
 
 function SyncNowButton() {
@@ -50,6 +50,7 @@ export function SyncScreen() {
   const { t } = useTranslation();
   const overview = useSyncOverview();
   const problemGroups = useProblemGroups();
+  useClearProblemBanners();
   return (
     <Screen title={t('sync.title')} footer={<SyncNowButton />}>
       {overview ? (

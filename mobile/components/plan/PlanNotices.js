@@ -27,9 +27,10 @@ export function PlanNotices({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openFindingEditor = useOpenFindingEditor();
+  const hasClosedNotice = finding.status === 'closed' && !problemTypes.includes('refusal');
   return (
     <>
-      {finding.status === 'closed' && <ClosedNotice plan={plan} closer={closer} />}
+      {hasClosedNotice && <ClosedNotice plan={plan} closer={closer} />}
       {finding.deletedAt && <Notice icon="trash" message={t('plans.deleted')} />}
       {problemTypes.map((problemType) => (
         <Notice key={problemType} message={t(`plans.problem.${problemType}`)}>

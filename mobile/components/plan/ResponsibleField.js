@@ -38,7 +38,9 @@ export function ResponsibleField({ form, assignee }) {
         enterKeyHint="done"
       />
       {shownMember?.active === false && (
-        <IconLabel icon="alert-circle" tone="warning" label={t('plans.deactivatedMember')} />
+        <View style={styles.warning}>
+          <IconLabel icon="alert-circle" tone="warning" label={t('plans.deactivatedMember')} />
+        </View>
       )}
       <Button
         variant="text"
@@ -65,6 +67,7 @@ export function ResponsibleField({ form, assignee }) {
 }
 
 const styles = StyleSheet.create({
+  warning: { marginTop: spacing.xs },
   memberButton: {
     justifyContent: 'flex-start',
     marginBottom: -spacing.xs,

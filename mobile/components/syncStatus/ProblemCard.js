@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -40,8 +41,9 @@ function ActionButton(buttonProps) {
   return <Button variant="outline" style={styles.action} {...buttonProps} />;
 }
 
-function OpenButton({ group: { subjectType, subject } }) {
+function OpenButton({ group: { subjectType, subject, problems } }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openInspection = useOpenInspection();
   const openFindingEditor = useOpenFindingEditor();
   const openDrawerScreen = useOpenDrawerScreen();
@@ -50,6 +52,10 @@ function OpenButton({ group: { subjectType, subject } }) {
   }
   if (!subject || subject.deletedAt) {
     return null;
+  }
+  if (problems.some(({ entityType }) => entityType === 'actionPlans')) {
+    const openPlan = () => navigation.navigate('ActionPlan', { findingId: subject.id });
+    return <ActionButton label={t('sync.open')} onPress={openPlan} />;
   }
   const openSubject = subjectType === 'findings' ? openFindingEditor : openInspection;
   return <ActionButton label={t('sync.open')} onPress={() => openSubject(subject)} />;

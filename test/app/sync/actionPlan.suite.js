@@ -63,6 +63,45 @@ test.each([
   expect(listComparedValues()).toContain('Yours: No bay');
 });
 
+describe('after a refused edit', () => {
+  beforeEach(async () => {
+    phone.server.switches.refusing = true;
+    await enterText('Root cause', 'No bay');
+    await leaveField('Root cause');
+    await resumeApp();
+  });
+
+  test('the banner does not follow the notice to the Sync screen', async () => {
+    expect(queryButton('Review')).toBeOnTheScreen();
+
+    await pressButton('Show what I entered');
+
+    expect(queryButton('Review')).not.toBeOnTheScreen();
+  });
+
+  test('Open on the Sync screen leads to the plan', async () => {
+    await pressButton('Review');
+
+    await pressButton('Open');
+
+    expect(getTextInput('Root cause')).toHaveDisplayValue('No bay');
+  });
+});
+
+test('a refused close is not announced as final', async () => {
+  await pullEdit((context, target) => advanceFinding(context, target, ['start', 'markDone']));
+  await killApp();
+  await launchActionPlan(supervisorPhone);
+  phone.server.switches.refusing = true;
+  await pressButton('Close');
+  await pressButton('Close finding');
+
+  await resumeApp();
+
+  expect(getAlert(/^The server did not accept your changes/)).toBeOnTheScreen();
+  expect(screen.queryByText(/It can no longer be changed/)).not.toBeOnTheScreen();
+});
+
 test('a closure photo taken offline is uploaded after reconnecting', async () => {
   await setConnected(phone, false);
   await takePhoto(phone);
