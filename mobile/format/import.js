@@ -1,4 +1,5 @@
 import {
+  MAX_IMPORT_CELLS,
   MAX_IMPORT_COLUMNS,
   MAX_IMPORT_FILE_BYTES,
   MAX_IMPORT_ROWS,
@@ -12,14 +13,16 @@ import { joinParts } from './text.js';
 export const IMPORT_LIMITS = {
   maxMegabytes: MAX_IMPORT_FILE_BYTES / 1_000_000,
   maxRowCount: MAX_IMPORT_ROWS,
+  maxCellCount: MAX_IMPORT_CELLS,
   maxColumnCount: MAX_IMPORT_COLUMNS,
   maxItemCount: MAX_ITEMS_PER_TEMPLATE,
   maxTextLength: MAX_ITEM_TEXT_LENGTH,
 };
 
-/** Returns the cause and the remedy if `error` refuses the file or text itself, and otherwise ''. */
-export function formatImportRefusal(t, error) {
-  return t(`import.refusals.${error.code}`, { ...IMPORT_LIMITS, defaultValue: '' });
+/** Returns the cause and the remedy if `error` refuses the file or text itself, and otherwise null. */
+export function formatImportRefusal(t, { code }) {
+  const isRefusal = code === 'payload_too_large' || code?.startsWith('import_');
+  return isRefusal ? t(`import.refusals.${code}`, IMPORT_LIMITS) : null;
 }
 
 /** Returns "B · Question" for one of parseChecklist's `availableColumns`. */

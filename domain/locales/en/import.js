@@ -106,13 +106,13 @@ export default {
       'This workbook is damaged or incomplete. Download it again, or open it and save a new copy as .xlsx.',
     import_unclosed_quote:
       'This CSV file has a quotation mark (") that is never closed, so its rows cannot be told apart. Close or remove the mark, or save the file as .xlsx.',
-    import_empty: 'This file or sheet is empty. Choose the one that has your checklist.',
+    import_empty: 'This file is empty. Choose the one that has your checklist.',
     import_not_utf8:
       'This CSV file is not saved as UTF-8, so its accents would be garbled. Save it as “CSV UTF-8” or as .xlsx, and choose the new file.',
     payload_too_large:
       'This file is larger than {{maxMegabytes}} MB. Save a copy without pictures or other sheets, or copy its cells and paste them.',
     import_content_too_large:
-      'This file holds too much data: a sheet can have {{maxRowCount, number}} rows and {{maxColumnCount}} columns. Copy only the checklist into a new workbook.',
+      'This file holds too much data: the limits are {{maxRowCount, number}} rows, {{maxColumnCount}} columns and {{maxCellCount, number}} cells. Copy only the checklist into a new workbook.',
     import_too_many_items:
       'This checklist has more than the {{maxItemCount, number}} items that a template can have. Split it, and import each part.',
     import_too_many_lines:

@@ -109,13 +109,13 @@ export default {
     import_unclosed_quote:
       'Este CSV tiene unas comillas (") sin cerrar, por lo que no se distinguen sus filas. Ciérrelas o quítelas, o guarde el archivo como .xlsx.',
     import_empty:
-      'No hay datos en este archivo o en esta hoja. Elija el archivo o la hoja que tiene su lista.',
+      'Este archivo está vacío. Elija el que contiene su lista.',
     import_not_utf8:
       'Este CSV no está guardado como UTF-8, por lo que las tildes y las eñes se dañarían. Guárdelo como «CSV UTF-8» o como .xlsx y elija el archivo nuevo.',
     payload_too_large:
       'Este archivo pesa más de {{maxMegabytes}} MB. Guarde una copia sin imágenes ni otras hojas, o copie sus celdas y péguelas.',
     import_content_too_large:
-      'Este archivo tiene demasiados datos: una hoja admite hasta {{maxRowCount, number}} filas y {{maxColumnCount}} columnas. Copie solo la lista en un libro nuevo.',
+      'Este archivo tiene demasiados datos: los límites son {{maxRowCount, number}} filas, {{maxColumnCount}} columnas y {{maxCellCount, number}} celdas. Copie solo la lista en un libro nuevo.',
     import_too_many_items:
       'Esta lista supera los {{maxItemCount, number}} ítems que admite una plantilla. Divídala e importe cada parte.',
     import_too_many_lines:
