@@ -1,11 +1,13 @@
 // `source` is described in operations/templateImport.js.
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { parseChecklist } from '@rondalog/domain/import/parseChecklist.js';
 import { assignColumn } from '@rondalog/domain/importPreview.js';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useId, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useFeedback } from '../context/FeedbackContext.js';
+import { useServices } from '../context/ServicesContext.js';
 import { useSession } from '../context/SessionContext.js';
 import { deleteTemporaryFile } from '../operations/mediaFiles.js';
 import {
@@ -50,13 +52,15 @@ export function usePickChecklistFile() {
 
 /** Deletes the picker's copy of `file`, if there is one, when the screen closes. */
 function useFileCleanup(file) {
-  const session = useSession();
-  const navigation = useNavigation();
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => file && deleteTemporaryFile(session, file.uri)),
-    [navigation, session, file],
-  );
+  const services = useServices();
+  const uri = file?.uri;
+  useEffect(() => {
+    return function deleteCopy() {
+      if (uri) {
+        deleteTemporaryFile(services, uri);
+      }
+    };
+  }, [services, uri]);
 }
 
 /**
@@ -85,6 +89,27 @@ export function useImportSheets(source) {
   };
 }
 
+/** Makes Back ask first while the preview `hasRowChanges`. Opening the editor is a RESET action. */
+function useBackConfirmation(hasRowChanges) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { requestConfirmation } = useFeedback();
+  usePreventRemove(hasRowChanges, async ({ data: { action } }) => {
+    const isConfirmed =
+      action.type === 'RESET' ||
+      (await requestConfirmation({
+        title: t('templates.discardTitle'),
+        message: t('import.preview.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('templates.keepEditing'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      navigation.dispatch(action);
+    }
+  });
+}
+
 /**
  * Returns the `checklist` that parseChecklist makes of `rows` with the user's corrections, the
  * functions that correct it, and `undoRowChange`, which is null while there is nothing to undo.
@@ -107,6 +132,7 @@ export function useChecklistPreview(rows) {
     (rowKey, rowType) => setRowChanges((changes) => [...changes, [rowKey, rowType]]),
     [],
   );
+  useBackConfirmation(rowChanges.length > 0);
 
   return {
     checklist,

@@ -45,6 +45,7 @@ export default {
     tooLong_other:
       '{{count, number}} rows, starting with row {{rowNumber}}, are skipped because an item can have at most {{maxTextLength}} characters. To keep them, restore them under Skipped and shorten them in the editor.',
     undo: 'Undo last row change',
+    discardMessage: 'Your changes to the rows will be lost. To keep them, open the editor.',
     finish: 'Open in editor',
   },
 

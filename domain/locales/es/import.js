@@ -48,6 +48,7 @@ export default {
     tooLong_other:
       'Se omiten {{count, number}} filas, a partir de la fila {{rowNumber}}, porque un ítem admite hasta {{maxTextLength}} caracteres. Para conservarlas, restáurelas en Omitidas y acórtelas en el editor.',
     undo: 'Deshacer el último cambio de fila',
+    discardMessage: 'Se perderán sus cambios en las filas. Para conservarlos, abra el editor.',
     finish: 'Abrir en el editor',
   },
 
@@ -108,8 +109,7 @@ export default {
       'Este libro está dañado o incompleto. Descárguelo de nuevo, o ábralo y guarde otra copia como .xlsx.',
     import_unclosed_quote:
       'Este CSV tiene unas comillas (") sin cerrar, por lo que no se distinguen sus filas. Ciérrelas o quítelas, o guarde el archivo como .xlsx.',
-    import_empty:
-      'Este archivo está vacío. Elija el que contiene su lista.',
+    import_empty: 'Este archivo está vacío. Elija el que contiene su lista.',
     import_not_utf8:
       'Este CSV no está guardado como UTF-8, por lo que las tildes y las eñes se dañarían. Guárdelo como «CSV UTF-8» o como .xlsx y elija el archivo nuevo.',
     payload_too_large:

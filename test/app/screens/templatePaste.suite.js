@@ -114,7 +114,7 @@ describe('in the preview', () => {
   test('a section becomes an item', async () => {
     await pressCardAction('Row 1', 'Make item');
 
-    expect(screen.getByText('4 items · 1 section · 1 row skipped')).toBeOnTheScreen();
+    expect(screen.getByText('Row 1 · Required')).toBeOnTheScreen();
   });
 
   test('Undo restores only the row that was skipped last', async () => {
@@ -124,6 +124,18 @@ describe('in the preview', () => {
     await pressButton('Undo last row change');
 
     expect(listTexts(/ are /)).toEqual(['Hoses are rolled', 'Alarms are tested']);
+  });
+
+  test.each([
+    ['Keep editing', 'Preview'],
+    ['Discard', 'Import a checklist'],
+  ])('Back asks after a row change, and %s leads to %s', async (answer, expectedTitle) => {
+    await pressCardAction('Row 2', 'Skip row');
+    await pressButton('Back');
+
+    await pressButton(answer);
+
+    expect(getTitle()).toBe(expectedTitle);
   });
 
   test('a double tap on Open in editor leaves one unsaved template', async () => {
