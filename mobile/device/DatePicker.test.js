@@ -50,8 +50,14 @@ function renderPicker(initialDate = '2027-01-07', timeZone = 'Europe/Madrid') {
     .mockImplementation(
       (locale, options) => new RealDateTimeFormat(locale, { timeZone, ...options }),
     );
-  const props = { title: 'Date', initialDate, onSelect: jest.fn(), onClose: jest.fn() };
-  render(<DatePicker {...props} minimumDate="2027-01-01" />);
+  const props = {
+    title: 'Date',
+    initialDate,
+    minimumDate: '2027-01-01',
+    onSelect: jest.fn(),
+    onClose: jest.fn(),
+  };
+  render(<DatePicker {...props} />);
   return props;
 }
 

@@ -69,3 +69,14 @@ describe('the passkey domain', () => {
     expect(getAppConfig).toThrow('PASSKEY_ORIGIN');
   });
 });
+
+test('offers English and Spanish in the system settings', () => {
+  expect(getAppConfig().plugins).toContainEqual([
+    'expo-localization',
+    expect.objectContaining({ supportedLocales: ['en', 'es'] }),
+  ]);
+});
+
+test('gives the reason for the camera permission in Spanish', () => {
+  expect(getAppConfig().locales.es.ios.NSCameraUsageDescription).toContain('usa la cámara');
+});
