@@ -46,6 +46,7 @@ export function renderSignatureSection(formatter, content, contentHash) {
   ];
   return html`<div class="unbreakable">
     <h2>${t('terms.signature')}</h2>
+    ${representativeSignature ? html`<h3>${t('terms.inspector')}</h3>` : ''}
     ${renderSignature(formatter, signature.strokes, details)}
     ${representativeSignature ? renderRepresentative(formatter, representativeSignature) : ''}
     <footer>

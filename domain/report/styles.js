@@ -80,6 +80,7 @@ figcaption b { display: block; }
 .signature dl { flex: 1; min-width: 0; }
 .signature .detail { width: 100%; }
 .representative { margin-top: 16px; padding-top: 10px; border-top: 1px solid var(--border); }
+.representative .signature { margin-top: 8px; }
 footer { margin-top: 16px; color: var(--secondary); font-size: 0.77rem; }
 `;
 

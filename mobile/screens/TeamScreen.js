@@ -13,9 +13,10 @@ import { QueryState } from '../components/ui/QueryState.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useMembers } from '../hooks/members.js';
 import { usePullToRefresh } from '../hooks/sync.js';
+import { useTeam } from '../hooks/team.js';
 import { layout } from '../styles/layout.js';
 
-function MemberList({ members }) {
+function MemberList({ team, members }) {
   const { t } = useTranslation();
   const refreshProps = usePullToRefresh();
   const [searchQuery, setSearchQuery] = useState('');
@@ -31,7 +32,7 @@ function MemberList({ members }) {
       renderItem={({ item }) => <MemberCard member={item} />}
       ListHeaderComponent={
         <View style={layout.column}>
-          <BrandingLink />
+          {team && <BrandingLink team={team} />}
           {hasSearch && (
             <SearchField
               label={t('team.search')}
@@ -55,6 +56,7 @@ function MemberList({ members }) {
 
 export function TeamScreen({ navigation }) {
   const { t } = useTranslation();
+  const team = useTeam();
   const members = useMembers();
   return (
     <Screen
@@ -68,7 +70,11 @@ export function TeamScreen({ navigation }) {
         />
       }
     >
-      {members.isSuccess ? <MemberList members={members.data} /> : <QueryState query={members} />}
+      {members.isSuccess ? (
+        <MemberList team={team.data} members={members.data} />
+      ) : (
+        <QueryState query={members} />
+      )}
     </Screen>
   );
 }

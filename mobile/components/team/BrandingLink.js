@@ -2,19 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useTeam } from '../../hooks/team.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../ui/AppText.js';
 import { LinkCard } from '../ui/Card.js';
 
 /** The team's name, which opens Name and logo. */
-export function BrandingLink() {
+export function BrandingLink({ team }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: team } = useTeam();
-  if (!team) {
-    return null;
-  }
   return (
     <LinkCard
       tone="primary"
