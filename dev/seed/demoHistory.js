@@ -2,6 +2,7 @@ import { createRandom } from '../../bench/random.js';
 import { createEditLog, DAY_MS, HOUR_MS } from './editLog.js';
 import { followUpFinding } from './followUps.js';
 import { completeDraft, fillDraft } from './inspections.js';
+import { saveSchedules } from './schedules.js';
 import { DEMO_SITES } from './sites.js';
 
 const RANDOM_SEED = 'demo';
@@ -86,5 +87,6 @@ export function buildDemoHistory({ team, users, templates, images, nowMs }) {
   for (const round of [rounds[0], rounds.at(-1)]) {
     fillDraft(demo, round, { startMs: nowMs - HOUR_MS / 2, answerCount: DRAFT_ANSWER_COUNT });
   }
+  saveSchedules(demo, rounds);
   return log.entries;
 }

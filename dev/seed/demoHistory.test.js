@@ -1,4 +1,6 @@
 import { FINDING_STATUSES, isFindingOverdue, SEVERITIES } from '@rondalog/domain/findings.js';
+import { hasSameSubject } from '@rondalog/domain/schedules/fields.js';
+import { listRounds } from '@rondalog/domain/schedules/rounds.js';
 import { parsePush } from '@rondalog/domain/sync/parsePush.js';
 import { mapEntityTypes, PUSHED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 import { buildStarterTemplates } from '@rondalog/server/src/templates/starterTemplates.js';
@@ -47,6 +49,25 @@ describe.each(['2027-01-04T00:05Z', '2027-03-31T12:00Z', '2028-02-27T23:50Z'])('
 
   test('every record is valid in a push', () => {
     expect(parsePush({ ...records, photos: [] }).refused).toEqual([]);
+  });
+
+  test("the inspections complete over 70% of the schedules' rounds", () => {
+    const today = now.slice(0, 10);
+    const rounds = records.schedules.flatMap((schedule) => {
+      const completionDates = records.inspections
+        .filter((inspection) => inspection.completedAt && hasSameSubject(schedule, inspection))
+        .map(({ completedAt }) => completedAt.slice(0, 10));
+      return listRounds(schedule, {
+        completionDates,
+        fromDate: schedule.firstDueDate,
+        toDate: today,
+        today,
+      });
+    });
+
+    const doneCount = rounds.filter(({ state }) => state === 'done').length;
+
+    expect(doneCount / rounds.length).toBeGreaterThan(0.7);
   });
 
   test('nothing has happened in the future', () => {

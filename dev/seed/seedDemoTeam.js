@@ -67,7 +67,7 @@ export async function seedDemoTeam(backend) {
 
   await pushRecords(
     supervisor,
-    mapEntityTypes(['sites', 'zones', 'findings', 'actionPlans'], (entityType) =>
+    mapEntityTypes(['sites', 'zones', 'schedules', 'findings', 'actionPlans'], (entityType) =>
       listRecords(history[entityType]),
     ),
   );

@@ -1,6 +1,7 @@
 // A schedule's calendar is its `interval` and `firstDueDate`. Its rounds are numbered from 0, and
 // each has a window of days around its due date. The windows adjoin, so every date from the first
 // window on belongs to exactly one round. Dates are YYYY-MM-DD; a day number counts from 1970-01-01.
+import { addDays } from '../time.js';
 
 const DAY_MS = 86_400_000;
 const DAYS_PER_WEEK = 7;
@@ -10,8 +11,14 @@ function toDayNumber(date) {
   return Date.parse(date) / DAY_MS;
 }
 
+// Formatting would be most of the time that listing rounds takes, and schedules share their dates.
+const datesByDayNumber = new Map();
+
 function toDate(dayNumber) {
-  return new Date(dayNumber * DAY_MS).toISOString().slice(0, 10);
+  if (!datesByDayNumber.has(dayNumber)) {
+    datesByDayNumber.set(dayNumber, addDays('1970-01-01', dayNumber));
+  }
+  return datesByDayNumber.get(dayNumber);
 }
 
 /** A `dayNumber` on a weekend counts as the following Monday. */

@@ -41,6 +41,11 @@ export function getScheduleStatus(schedule, today) {
   };
 }
 
+/** Takes the result of getScheduleStatus, and returns true if a round is waiting to be done. */
+export function isRoundOpen({ state }) {
+  return state === 'due' || state === 'overdue';
+}
+
 /**
  * Returns the rounds that are due from `fromDate` to `toDate` inclusive, oldest first, as
  * `{ dueDate, firstDate, lastDate, state, completionDate }`. `state` is 'done', with the date of

@@ -1,5 +1,5 @@
 // Read-only view of refusals, failed uploads and conflicts. A group is those of one `problemType`
-// whose records belong to one subject: an inspection, a finding, a site, a zone or a template.
+// whose records belong to one subject: an inspection, a finding, or any other single record.
 import { getAnswerId } from '@rondalog/domain/answers.js';
 import { getFieldChanges } from '@rondalog/domain/audit.js';
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
@@ -8,10 +8,18 @@ import { listShownPhotos } from '@rondalog/domain/markedPhotos.js';
 import { getFinding } from './findings.js';
 import { listUnsignedPhotos } from './finishedDrafts.js';
 import { getInspection } from './inspections.js';
-import { getLocation } from './locations.js';
 import { listPhotosByColumn } from './photos.js';
 import { listUnsentRecords } from './records.js';
+import { getSchedule } from './schedules.js';
 import { getSignedContent } from './signedContents.js';
+
+// By the name of the field that holds the id.
+const NAME_QUERIES = {
+  siteId: 'SELECT name FROM sites WHERE id = ?',
+  zoneId: 'SELECT name FROM zones WHERE id = ?',
+  templateId: 'SELECT name FROM templates WHERE id = ?',
+  inspectorId: 'SELECT displayName AS name FROM users WHERE id = ?',
+};
 
 const WITH_PROBLEMS = `WITH problems AS (
   SELECT syncProblems.rowid AS position, problemType, entityType, entityId, errorCode, title,
@@ -42,21 +50,23 @@ async function listGroupProblems(database, { problemType, subjectType, subjectId
   }));
 }
 
-async function getLocationName(database, entityType, id) {
-  return id && (await getLocation(database, entityType, id))?.name;
+async function getReferencedName(database, fieldName, id) {
+  return id && (await database.queryOne(NAME_QUERIES[fieldName], [id]))?.name;
 }
 
-/** Returns the group's inspection or finding, or null if it has none on this phone. */
+/** Returns the group's inspection, finding or schedule, or null if this phone has none. */
 async function loadSubject(database, { subjectType, subjectId }) {
-  const getRecord = { inspections: getInspection, findings: getFinding }[subjectType];
-  const record = await getRecord?.(database, subjectId);
+  const getters = { inspections: getInspection, findings: getFinding, schedules: getSchedule };
+  const record = await getters[subjectType]?.(database, subjectId);
   if (!record) {
     return null;
   }
   return {
     ...record,
-    siteName: await getLocationName(database, 'sites', record.siteId),
-    zoneName: await getLocationName(database, 'zones', record.zoneId),
+    templateName:
+      record.templateName ?? (await getReferencedName(database, 'templateId', record.templateId)),
+    siteName: await getReferencedName(database, 'siteId', record.siteId),
+    zoneName: await getReferencedName(database, 'zoneId', record.zoneId),
   };
 }
 
@@ -112,9 +122,9 @@ async function listChanges(database, { problemType, subjectId }, problems) {
     problemType === 'refusal'
       ? await listRefusedChanges(database, problems)
       : listLostChanges(problems, await getSignedContent(database, subjectId));
-  for (const change of changes.filter(({ fieldName }) => fieldName === 'zoneId')) {
-    change.localValue = await getLocationName(database, 'zones', change.localValue);
-    change.serverValue = await getLocationName(database, 'zones', change.serverValue);
+  for (const change of changes.filter(({ fieldName }) => fieldName in NAME_QUERIES)) {
+    change.localValue = await getReferencedName(database, change.fieldName, change.localValue);
+    change.serverValue = await getReferencedName(database, change.fieldName, change.serverValue);
   }
   return changes.filter(({ localValue, serverValue }) => localValue !== serverValue);
 }

@@ -16,20 +16,15 @@ export async function getSchedule(database, scheduleId) {
   return row && { ...row, pauses: JSON.parse(row.pauses) };
 }
 
-function toListedSchedule({ site, zone, template, inspector, ...schedule }) {
-  return {
-    ...schedule,
-    siteName: site.name,
-    zoneName: zone.name,
-    templateName: template.name,
-    inspectorName: inspector.name,
-    pauseReason: getPauseReason({ site, zone, template, inspector }),
-  };
-}
-
-function buildLocationObject(tableName) {
-  return `json_object('name', ${tableName}.name, 'archived', ${tableName}.archived,
-                      'deletedAt', ${tableName}.deletedAt)`;
+function toListedSchedule(row) {
+  const schedule = JSON.parse(row.json);
+  schedule.pauseReason = getPauseReason({
+    site: { archived: schedule.isSiteArchived, deletedAt: schedule.siteDeletedAt },
+    zone: { archived: schedule.isZoneArchived, deletedAt: schedule.zoneDeletedAt },
+    template: { active: schedule.isTemplateActive },
+    inspector: { active: schedule.isInspectorActive },
+  });
+  return schedule;
 }
 
 /**
@@ -41,15 +36,16 @@ function buildLocationObject(tableName) {
  * - `draftId`: the latest draft of the user `userId` with its zone and template.
  */
 export async function listSchedules(database, { userId, timestamp, relatedId = null }) {
-  // One JSON value is read several times faster than a column for each field.
+  // One JSON value is read faster than a column for each field.
   const rows = await database.queryAll(
     `SELECT json_object(
        'id', schedules.id, 'siteId', schedules.siteId, 'zoneId', zoneId, 'templateId', templateId,
        'inspectorId', inspectorId, 'interval', interval, 'firstDueDate', firstDueDate,
        'pauses', json(pauses), 'lastCompletedAt', lastCompletedAt,
-       'site', ${buildLocationObject('sites')}, 'zone', ${buildLocationObject('zones')},
-       'template', json_object('name', templates.name, 'active', templates.active),
-       'inspector', json_object('name', users.displayName, 'active', users.active),
+       'siteName', sites.name, 'isSiteArchived', sites.archived, 'siteDeletedAt', sites.deletedAt,
+       'zoneName', zones.name, 'isZoneArchived', zones.archived, 'zoneDeletedAt', zones.deletedAt,
+       'templateName', templates.name, 'isTemplateActive', templates.active,
+       'inspectorName', users.displayName, 'isInspectorActive', users.active,
        'localCompletedAt', (SELECT completedAt FROM inspections WHERE ${COUNTS_FOR_SCHEDULE}
                             ORDER BY ${COMPLETION_TIME} DESC LIMIT 1),
        'draftId', (SELECT id FROM inspections
@@ -66,7 +62,7 @@ export async function listSchedules(database, { userId, timestamp, relatedId = n
      ORDER BY sites.searchText, zones.searchText, templates.searchText, schedules.id`,
     [timestamp, userId, relatedId],
   );
-  return rows.map((row) => toListedSchedule(JSON.parse(row.json)));
+  return rows.map(toListedSchedule);
 }
 
 /**

@@ -23,9 +23,13 @@ export const FIELD_LABEL_KEYS = {
   responsible: 'terms.responsible',
   dueDate: 'terms.dueDate',
   closureNotes: 'terms.closureNotes',
+  templateId: 'terms.template',
+  inspectorId: 'terms.inspector',
+  interval: 'schedules.interval',
+  firstDueDate: 'schedules.firstDueDate',
 };
 
-/** `today` (YYYY-MM-DD) is needed only for a `dueDate`. */
+/** `today` (YYYY-MM-DD) is needed only for a date. */
 export function formatFieldValue(t, { entityType, fieldName }, value, today) {
   if (['archived', 'active', 'deletedAt'].includes(fieldName)) {
     return value ? t('common.yes') : t('common.no');
@@ -45,7 +49,10 @@ export function formatFieldValue(t, { entityType, fieldName }, value, today) {
       return t(`terms.severity.${value}`);
     case 'type':
       return t(`terms.inspectionType.${value}`);
+    case 'interval':
+      return t(`schedules.intervals.${value}`);
     case 'dueDate':
+    case 'firstDueDate':
       return formatDate(t, value, today);
     default:
       return value;

@@ -37,9 +37,9 @@ export function formatChanges(t, group, today) {
 
 export function formatSubjectName(t, { subjectType, subject, problems }) {
   const name =
-    subjectType === 'inspections'
-      ? joinParts(subject?.zoneName, subject?.siteName)
-      : subject?.description;
+    subjectType === 'findings'
+      ? subject?.description
+      : joinParts(subject?.zoneName, subject?.siteName);
   return name || problems[0].title || t(`sync.subject.${subjectType}`);
 }
 
@@ -50,6 +50,9 @@ export function formatSubjectDetails(t, { subjectType, subject }, today) {
   }
   if (subjectType === 'findings') {
     return joinParts(typeName, subject.zoneName, subject.siteName);
+  }
+  if (subjectType === 'schedules') {
+    return joinParts(typeName, subject.templateName);
   }
   const time = formatDateAndTime(t, subject.completedAt ?? subject.startedAt, today);
   return joinParts(typeName, subject.templateName, time);

@@ -6,21 +6,20 @@ import { useFeedback } from '../context/FeedbackContext.js';
 import { useSession } from '../context/SessionContext.js';
 import { listUnsignedPhotos } from '../database/finishedDrafts.js';
 import { getOldestInspectionTime, listInspections } from '../database/inspections.js';
-import { hasActiveSites, listSitesWithZones } from '../database/locations.js';
+import { listSitesWithZones } from '../database/locations.js';
 import { getSetting } from '../database/settings.js';
 import { listActiveTemplates } from '../database/templates.js';
-import { countTrackedFindings } from '../database/trackedFindings.js';
-import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
 import { completeInspection, loadReview } from '../operations/completeInspection.js';
 import { deleteDraft } from '../operations/deleteDraft.js';
 import { changeDraftZone, LAST_SITE_SETTING, startInspection } from '../operations/drafts.js';
+import { loadHomeSummary } from '../operations/loadHomeSummary.js';
+import { useTeamToday } from './clock.js';
 import { assertDraftAvailable } from './drafts.js';
 import { useOperation } from './mutations.js';
 import { DATABASE_KEY, useDatabaseQuery, usePagedQuery } from './queries.js';
 
 const SINGLE_ROW_PAGE = { limit: 1, offset: 0 };
-const RECENT_INSPECTIONS_PAGE = { limit: 5, offset: 0 };
 
 /** See listInspections for `filter`. */
 export function useInspections(filter) {
@@ -33,22 +32,14 @@ export function useOldestInspectionTime() {
   return useDatabaseQuery(['oldestInspectionTime'], getOldestInspectionTime);
 }
 
-/** `data` is `{ openCount, overdueCount, hasSites, hasInspections, recentInspections }`. */
+/** `data` is the result of loadHomeSummary. It reloads after the phone's and the team's midnight. */
 export function useHomeSummary(today) {
-  const { userId } = useSession();
-  const loadSummary = async (database) => ({
-    ...(await countTrackedFindings(database, await getUser(database, userId), today)),
-    hasSites: await hasActiveSites(database),
-    hasInspections: (await getOldestInspectionTime(database)) !== null,
-    recentInspections: await listInspections(
-      database,
-      { status: 'completed' },
-      RECENT_INSPECTIONS_PAGE,
-    ),
-  });
-  return useDatabaseQuery(['homeSummary', today], loadSummary, {
-    placeholderData: keepPreviousData,
-  });
+  const { userId, clock } = useSession();
+  return useDatabaseQuery(
+    ['homeSummary', today, useTeamToday()],
+    (database) => loadHomeSummary(database, { userId, timestamp: clock.getTimestamp() }),
+    { placeholderData: keepPreviousData },
+  );
 }
 
 /** `data` is `{ sites, templates, lastSiteId }`. */

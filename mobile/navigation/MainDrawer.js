@@ -5,6 +5,7 @@ import { AccountScreen } from '../screens/AccountScreen.js';
 import { FindingsScreen } from '../screens/FindingsScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { InspectionsScreen } from '../screens/InspectionsScreen.js';
+import { SchedulesScreen } from '../screens/SchedulesScreen.js';
 import { SitesScreen } from '../screens/SitesScreen.js';
 import { TeamScreen } from '../screens/TeamScreen.js';
 import { TemplatesScreen } from '../screens/TemplatesScreen.js';
@@ -39,6 +40,11 @@ export function MainDrawer() {
         name="Findings"
         component={FindingsScreen}
         options={{ title: t('terms.findings'), icon: 'warning' }}
+      />
+      <Drawer.Screen
+        name="Schedules"
+        component={SchedulesScreen}
+        options={{ title: t('schedules.title'), icon: 'calendar' }}
       />
       <Drawer.Screen
         name="Sites"

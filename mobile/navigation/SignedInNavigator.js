@@ -22,6 +22,7 @@ import { ReportScreen } from '../screens/ReportScreen.js';
 import { RepresentativeScreen } from '../screens/RepresentativeScreen.js';
 import { RepresentativeSignatureScreen } from '../screens/RepresentativeSignatureScreen.js';
 import { ReviewScreen } from '../screens/ReviewScreen.js';
+import { ScheduleEditorScreen } from '../screens/ScheduleEditorScreen.js';
 import { TemplateEditorScreen } from '../screens/TemplateEditorScreen.js';
 import { TemplateImportScreen } from '../screens/TemplateImportScreen.js';
 import { TemplateItemScreen } from '../screens/TemplateItemScreen.js';
@@ -95,6 +96,7 @@ export function SignedInNavigator() {
           <Stack.Screen name="Branding" component={BrandingScreen} />
           <Stack.Screen name="NewMember" component={NewMemberScreen} />
           <Stack.Screen name="Member" component={MemberScreen} />
+          <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -47,31 +47,34 @@ async function assertSiteHasZone(database, siteId, zoneId) {
   }
 }
 
-/** Creates a draft. The caller supplies `inspectionId`, so a repeated call creates nothing. */
-export function startInspection(context, { inspectionId, siteId, zoneId, templateId }) {
+export async function createDraft(edit, { inspectionId, siteId, zoneId, templateId }) {
+  await assertSiteHasZone(edit, siteId, zoneId);
+  const template = await getTemplate(edit, templateId);
+  await createRecord(edit, 'inspections', {
+    id: inspectionId,
+    type: template.type,
+    siteId,
+    zoneId,
+    templateId,
+    templateName: template.name,
+    templateVersion: template.version,
+    inspectorId: edit.userId,
+    status: 'draft',
+    startedAt: edit.timestamp,
+    equipmentId: '',
+    remarks: '',
+    itemCount: template.items.length,
+  });
+  await upsertInspectionItems(edit, inspectionId, snapshotItems(template.items));
+  await setSetting(edit, LAST_SITE_SETTING, siteId);
+}
+
+/** Runs createDraft. The caller supplies `fields.inspectionId`, so a repeated call creates nothing. */
+export function startInspection(context, fields) {
   return runEdit(context, async (edit) => {
-    if (await getInspection(edit, inspectionId)) {
-      return;
+    if (!(await getInspection(edit, fields.inspectionId))) {
+      await createDraft(edit, fields);
     }
-    await assertSiteHasZone(edit, siteId, zoneId);
-    const template = await getTemplate(edit, templateId);
-    await createRecord(edit, 'inspections', {
-      id: inspectionId,
-      type: template.type,
-      siteId,
-      zoneId,
-      templateId,
-      templateName: template.name,
-      templateVersion: template.version,
-      inspectorId: edit.userId,
-      status: 'draft',
-      startedAt: edit.timestamp,
-      equipmentId: '',
-      remarks: '',
-      itemCount: template.items.length,
-    });
-    await upsertInspectionItems(edit, inspectionId, snapshotItems(template.items));
-    await setSetting(edit, LAST_SITE_SETTING, siteId);
   });
 }
 

@@ -9,6 +9,7 @@ import {
 } from '../database/locations.js';
 import { AppError } from '../errors.js';
 import { createRecord, deleteRecords, runEdit, updateRecords } from './edits.js';
+import { recordSchedulePauses } from './schedulePauses.js';
 
 async function assertUniqueName(edit, entityType, { id, siteId, name }) {
   const siblings =
@@ -50,6 +51,9 @@ export function renameLocation(context, { entityType, id, name }) {
 export function setLocationArchived(context, { entityType, id, archived }) {
   return runEdit(context, async (edit) => {
     const location = await getLocation(edit, entityType, id);
+    if (!archived) {
+      await recordSchedulePauses(edit, id);
+    }
     await updateRecords(edit, entityType, [location], { archived });
   });
 }

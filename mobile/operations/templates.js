@@ -4,16 +4,20 @@ import { getTemplate } from '../database/templates.js';
 import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
 import { runEdit, saveRecords } from './edits.js';
+import { recordSchedulePauses } from './schedulePauses.js';
 
 export async function assertSupervisor(edit) {
   if (!isSupervisor(await getUser(edit, edit.userId))) {
-    throw new AppError('supervisor_required', `User ${edit.userId} may not change templates`);
+    throw new AppError('supervisor_required', `User ${edit.userId} is not a supervisor`);
   }
 }
 
 export function setTemplateActive(context, { templateId, active }) {
   return runEdit(context, async (edit) => {
     await assertSupervisor(edit);
+    if (active) {
+      await recordSchedulePauses(edit, templateId);
+    }
     const previous = await getTemplate(edit, templateId);
     await saveRecords(edit, 'templates', [
       { previous, next: { ...previous, active }, isBackdated: true },

@@ -6,6 +6,7 @@ import { FindingCounts } from '../components/finding/FindingCounts.js';
 import { UnsavedFindings } from '../components/finding/UnsavedFindings.js';
 import { InspectionCard } from '../components/inspection/InspectionCard.js';
 import { NewInspectionButton } from '../components/inspection/NewInspectionButton.js';
+import { DueRounds } from '../components/schedule/DueRounds.js';
 import { ClockNotice } from '../components/syncStatus/ClockNotice.js';
 import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
@@ -52,6 +53,7 @@ function Overview({ summary, hasDrafts }) {
             onPress={() => navigation.navigate('Sites')}
           />
         </ButtonRow>
+        <DueRounds {...summary.scheduleList} />
       </FirstSyncGate>
       <UnsavedFindings />
       {hasDrafts && <SectionHeading title={t('home.drafts')} />}

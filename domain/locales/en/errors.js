@@ -59,6 +59,8 @@ export default {
   template_item_limit: 'A template can have {{limit, number}} items. Delete one to add another.',
   export_offline: 'You are offline. Connect to a network to export a template.',
   location_deleted: 'This site or zone was deleted on another phone.',
+  schedule_deleted: 'This schedule was deleted.',
+  schedule_paused: 'This schedule has just been paused.',
   inspection_locked: 'This inspection is completed or deleted, so it cannot be changed.',
   review_outdated: 'The inspection changed while you were signing. Check it and sign again.',
   signature_missing: 'Sign in the box to complete.',

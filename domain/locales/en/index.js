@@ -21,6 +21,7 @@ import plans from './plans.js';
 import report from './report.js';
 import representative from './representative.js';
 import review from './review.js';
+import schedules from './schedules.js';
 import signIn from './signIn.js';
 import team from './team.js';
 import templates from './templates.js';
@@ -53,6 +54,7 @@ export default {
   report,
   representative,
   review,
+  schedules,
   signIn,
   team,
   templates,

@@ -60,6 +60,8 @@ export default {
     zones_other: '{{count}} zones',
     templates_one: '{{count}} template',
     templates_other: '{{count}} templates',
+    schedules_one: '{{count}} schedule',
+    schedules_other: '{{count}} schedules',
     photos_one: '{{count}} photo removal',
     photos_other: '{{count}} photo removals',
     photo_one: '{{count}} photo',
@@ -82,6 +84,7 @@ export default {
     sites: 'Site',
     zones: 'Zone',
     templates: 'Template',
+    schedules: 'Schedule',
     auditEvents: 'History entry',
   },
   failedFiles: 'Not uploaded: {{files}}.',
@@ -108,7 +111,8 @@ export default {
     closure_incomplete: 'A finding needs closure notes before it can be closed.',
     not_reporter: 'Only the person who recorded a finding, or a supervisor, can delete it.',
     not_inspector: 'Only its inspector can change this inspection.',
-    supervisor_required: 'Only a supervisor can change a template. Ask one to make this change.',
+    supervisor_required:
+      'Only a supervisor can change a template or a schedule. Ask one to make this change.',
     forbidden: 'Your account is not allowed to do this. Ask a supervisor.',
     invalid_record: 'Something in it is not valid. Correct it if you can, or tell a supervisor.',
     unsupported_format:
@@ -139,6 +143,7 @@ export default {
       'Everything in “{{name}}” that your team does not have yet will be lost: answers, photos, signature and report.',
     findings:
       'Everything in the finding “{{name}}” that your team does not have yet will be lost: its text, photos and action plan.',
+    schedules: 'The schedule for “{{name}}” will be removed from this phone.',
     record:
       '“{{name}}” will be removed from this phone. If your team has a version of it, that one comes back.',
     files:

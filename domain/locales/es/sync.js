@@ -69,6 +69,9 @@ export default {
     templates_one: '{{count}} plantilla',
     templates_many: '{{count}} de plantillas',
     templates_other: '{{count}} plantillas',
+    schedules_one: '{{count}} programa',
+    schedules_many: '{{count}} de programas',
+    schedules_other: '{{count}} programas',
     photos_one: '{{count}} foto quitada',
     photos_many: '{{count}} de fotos quitadas',
     photos_other: '{{count}} fotos quitadas',
@@ -102,6 +105,7 @@ export default {
     sites: 'Sede',
     zones: 'Zona',
     templates: 'Plantilla',
+    schedules: 'Programa',
     auditEvents: 'Registro del historial',
   },
   failedFiles: 'Sin subir: {{files}}.',
@@ -131,7 +135,7 @@ export default {
     not_reporter: 'Un hallazgo solo lo puede eliminar quien lo registró o un supervisor.',
     not_inspector: 'Solo quien realiza esta inspección puede modificarla.',
     supervisor_required:
-      'Solo un supervisor puede modificar una plantilla. Pídale a uno que haga este cambio.',
+      'Solo un supervisor puede modificar una plantilla o un programa. Pídale a uno que haga este cambio.',
     forbidden: 'Su cuenta no tiene permiso para hacer esto. Consulte a un supervisor.',
     invalid_record: 'Contiene un dato no válido. Corríjalo si puede o avise a un supervisor.',
     unsupported_format:
@@ -163,6 +167,7 @@ export default {
       'Se perderá todo lo de «{{name}}» que su equipo aún no tenga: respuestas, fotos, firma e informe.',
     findings:
       'Se perderá todo lo del hallazgo «{{name}}» que su equipo aún no tenga: texto, fotos y plan de acción.',
+    schedules: 'El programa de «{{name}}» se quitará de este teléfono.',
     record:
       '«{{name}}» se quitará de este teléfono. Si su equipo tiene una versión, se recuperará esa.',
     files:

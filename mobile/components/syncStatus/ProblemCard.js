@@ -34,6 +34,8 @@ const PROBLEM_CHIPS = {
   conflict: { icon: 'swap-horizontal', tone: 'warning' },
 };
 
+const SUBJECT_DRAWER_ROUTES = { sites: 'Sites', zones: 'Sites', schedules: 'Schedules' };
+
 // Any other failed file is intact evidence, which must not be given up.
 const LOST_FILE_ERROR_CODES = ['file_missing', 'invalid_file'];
 
@@ -47,8 +49,9 @@ function OpenButton({ group: { subjectType, subject, problems } }) {
   const openInspection = useOpenInspection();
   const openFindingEditor = useOpenFindingEditor();
   const openDrawerScreen = useOpenDrawerScreen();
-  if (subjectType === 'sites' || subjectType === 'zones') {
-    return <ActionButton label={t('sync.open')} onPress={() => openDrawerScreen('Sites')} />;
+  const routeName = SUBJECT_DRAWER_ROUTES[subjectType];
+  if (routeName) {
+    return <ActionButton label={t('sync.open')} onPress={() => openDrawerScreen(routeName)} />;
   }
   if (!subject || subject.deletedAt) {
     return null;

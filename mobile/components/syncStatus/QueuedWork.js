@@ -20,6 +20,7 @@ const QUEUE_ICONS = {
   sites: 'business-outline',
   zones: 'location-outline',
   templates: 'list-outline',
+  schedules: 'calendar-outline',
 };
 
 function QueueRow({ icon, label }) {

@@ -98,6 +98,7 @@ describe('the drawer', () => {
       'Home',
       'Inspections',
       'Findings',
+      'Schedules',
       'Sites',
       'Sync',
       'Account',

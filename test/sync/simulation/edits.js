@@ -1,6 +1,7 @@
 // What users do, through the app's own operations. Each edit takes the phone's session and a random
 // `choice`. It does nothing if the phone has no record to apply it to.
 import { ANSWER_VALUES } from '@rondalog/domain/answers.js';
+import { SCHEDULE_INTERVALS } from '@rondalog/domain/schedules/calendar.js';
 
 import { getPhoto } from '../../../mobile/database/photos.js';
 import { getTemplate } from '../../../mobile/database/templates.js';
@@ -17,9 +18,11 @@ import {
   createLocation,
   deleteLocation,
   renameLocation,
+  setLocationArchived,
 } from '../../../mobile/operations/locations.js';
 import { removeMarkup, saveMarkup } from '../../../mobile/operations/photoMarkup.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
+import { deleteSchedule, saveSchedule, startRound } from '../../../mobile/operations/schedules.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
 import {
   addPhotos,
@@ -28,6 +31,7 @@ import {
   reviseTemplate,
   signDraft,
 } from '../../scenarios.js';
+import { addSchedule } from '../../schedules.js';
 
 const OWN_DRAFT_ITEMS = `
   SELECT 'answer' AS ownerType, inspectionId, inspectionItems.id AS itemId, siteId
@@ -45,6 +49,12 @@ const MARKED_COPIES = `SELECT * FROM (${EDITABLE_PHOTOS}) WHERE originalPhotoId 
 const LOCATIONS = `
   SELECT 'sites' AS entityType, id FROM sites WHERE deletedAt IS NULL
   UNION ALL SELECT 'zones', id FROM zones WHERE deletedAt IS NULL`;
+const ZONE_TEMPLATES = `
+  SELECT siteId, zones.id AS zoneId, templates.id AS templateId
+  FROM zones JOIN sites ON sites.id = siteId, templates
+  WHERE zones.deletedAt IS NULL AND sites.deletedAt IS NULL`;
+const SCHEDULES =
+  'SELECT id AS scheduleId, inspectorId, firstDueDate FROM schedules WHERE deletedAt IS NULL';
 
 /** Returns an edit that calls `applyEdit(session, row, choice)` on one row of `sql`. */
 function editRow(sql, applyEdit) {
@@ -96,12 +106,25 @@ export const EDITS = {
     const template = await getTemplate(session.database, id);
     await reviseTemplate(session, template, { name: `List ${choice}` });
   }),
-  startInspection: editRow(
-    `SELECT siteId, zones.id AS zoneId, templates.id AS templateId
-     FROM zones JOIN sites ON sites.id = siteId, templates
-     WHERE zones.deletedAt IS NULL AND sites.deletedAt IS NULL`,
-    (session, fields) => startInspection(session, { ...fields, inspectionId: session.createId() }),
+  startInspection: editRow(ZONE_TEMPLATES, (session, fields) =>
+    startInspection(session, { ...fields, inspectionId: session.createId() }),
   ),
+  archiveAndRestoreLocation: editRow(LOCATIONS, async (session, location) => {
+    await setLocationArchived(session, { ...location, archived: true });
+    await setLocationArchived(session, { ...location, archived: false });
+  }),
+  addSchedule: editRow(ZONE_TEMPLATES, (session, fields) =>
+    addSchedule(session, { ...fields, firstDueDate: '2999-01-01' }),
+  ),
+  editSchedule: editRow(
+    `SELECT * FROM (${SCHEDULES}), (${ZONE_TEMPLATES})`,
+    (session, { scheduleId, ...fields }, choice) => {
+      const interval = SCHEDULE_INTERVALS[choice % SCHEDULE_INTERVALS.length];
+      return saveSchedule(session, { scheduleId, fields: { ...fields, interval } });
+    },
+  ),
+  deleteSchedule: editRow(SCHEDULES, deleteSchedule),
+  startRound: editRow(SCHEDULES, startRound),
   answerItem: editRow(OWN_DRAFT_ITEMS, (session, item, choice) =>
     setAnswerValue(session, {
       ...item,

@@ -8,6 +8,7 @@ const SERVER_TABLE_NAMES = {
   sites: 'sites',
   zones: 'zones',
   templates: 'templates',
+  schedules: 'schedules',
   inspections: 'inspections',
   answers: 'answers',
   findings: 'findings',
@@ -167,6 +168,7 @@ function expectLatestEditsStored({ ledger, refusals }, serverRows) {
   for (const entityType of [
     'sites',
     'zones',
+    'schedules',
     'inspections',
     'answers',
     'findings',
@@ -180,7 +182,7 @@ function expectLatestEditsStored({ ledger, refusals }, serverRows) {
       const serverRow = serverRows[entityType].get(id);
       const decidingRow =
         entityType === 'answers' ? serverRows.inspections.get(inspectionId) : serverRow;
-      if (!isFinal(decidingRow) && !refusals.some(({ entityId }) => entityId === id)) {
+      if (!refusals.some(({ entityId }) => entityId === id) && !isFinal(decidingRow)) {
         expect(serverRow?.updatedAt >= updatedAt, `the latest edit of ${entityType}`).toBe(true);
       }
     }
@@ -189,6 +191,17 @@ function expectLatestEditsStored({ ledger, refusals }, serverRows) {
     // A demoted supervisor's event on a colleague's draft is refused.
     const isRefused = refusals.some(({ entityId }) => entityId === id);
     expect(serverRows.auditEvents.has(id) || isRefused, 'an AuditEvent is stored').toBe(true);
+  }
+}
+
+function expectLastCompletionsPublished({ schedules, inspections }) {
+  for (const { zoneId, templateId, lastCompletedAt } of schedules.values()) {
+    const completionTimes = [...inspections.values()]
+      .filter((row) => row.completedAt && row.zoneId === zoneId && row.templateId === templateId)
+      .map((row) => Math.min(Date.parse(row.completedAt), Date.parse(row.cursorTimestamp)));
+    expect(lastCompletedAt && Date.parse(lastCompletedAt), 'lastCompletedAt').toBe(
+      completionTimes.length > 0 ? Math.max(...completionTimes) : null,
+    );
   }
 }
 
@@ -212,4 +225,5 @@ export async function expectInvariants(simulation, history) {
   expectPhotosStored(simulation, serverRows);
   expectCopiesDeletedWithOriginals(simulation, serverRows);
   expectLatestEditsStored(simulation, serverRows);
+  expectLastCompletionsPublished(serverRows);
 }

@@ -4,6 +4,7 @@
 const EDITED_TABLE_NAMES = [
   'sites',
   'zones',
+  'schedules',
   'inspections',
   'answers',
   'findings',

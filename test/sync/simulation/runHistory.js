@@ -29,6 +29,12 @@ async function createSimulation(server) {
       await phone.runSync();
     }
   }
+  const supervisorPhone = phones.at(-1);
+  await STEPS.edit(simulation, {
+    phone: supervisorPhone,
+    edits: [{ name: 'addSchedule', choice: 0 }],
+  });
+  await supervisorPhone.runSync();
   return simulation;
 }
 

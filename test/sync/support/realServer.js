@@ -55,7 +55,8 @@ export async function startRealServer() {
 
     /** Returns the team's rows of `tableName`, with dates and timestamps as the API writes them. */
     async listRows(team, tableName) {
-      const extraColumn = tableName === 'action_plans' ? ', "dueDate"::text' : '';
+      const dateColumn = { action_plans: 'dueDate', schedules: 'firstDueDate' }[tableName];
+      const extraColumn = dateColumn ? `, "${dateColumn}"::text` : '';
       const sql = `SELECT *${extraColumn} FROM ${tableName} WHERE "teamId" = $1`;
       return JSON.parse(JSON.stringify(await manager.query(sql, [team.id])));
     },
