@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { isSignatureDrawn, toSignaturePoint, toSvgPath } from './signature.js';
+import { isSignatureDrawn, toSignaturePoint } from './signature.js';
+import { toSvgPath } from './strokes.js';
 
 function buildLine(length) {
   return [

@@ -41,7 +41,8 @@ export async function createBrowserServices() {
     photoPicker,
     documentPicker,
     imageResizer,
-    captureView: (viewRef) => captureRef(viewRef, { format: 'png', result: 'data-uri' }),
+    captureView: (viewRef, pixelSize) =>
+      captureRef(viewRef, { format: 'png', result: 'data-uri', ...pixelSize }),
     printer: createPrinter(previewServerUrl),
     sharing: createSharing(getFileName),
     passkeys: createPasskeys(),

@@ -21,6 +21,15 @@ test.each([
   expect(rows.map((row) => listEmbeddedJpegs(row.source).length)).toEqual(expectedCounts);
 });
 
+test('says in the caption of a marked copy, and of no other photo, that it is marked up', () => {
+  const photos = [buildPhoto(), buildPhoto({ original: buildPhoto() })];
+
+  const [row] = renderPhotoRows(formatter, photos, 'F1');
+
+  const captions = row.source.match(/<figcaption>.*?<\/figcaption>/gs);
+  expect(captions.map((caption) => caption.includes('Marked up'))).toEqual([false, true]);
+});
+
 test("embeds each photo's own data", () => {
   const photos = [buildPhoto(), buildPhoto()];
   const [row] = renderPhotoRows(formatter, photos, 'F1');

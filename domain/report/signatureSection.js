@@ -1,9 +1,5 @@
-import {
-  SIGNATURE_HEIGHT,
-  SIGNATURE_STROKE_WIDTH,
-  SIGNATURE_WIDTH,
-  toSvgPath,
-} from '../signature.js';
+import { SIGNATURE_HEIGHT, SIGNATURE_STROKE_WIDTH, SIGNATURE_WIDTH } from '../signature.js';
+import { toSvgPath } from '../strokes.js';
 import { renderDetailList } from './blocks.js';
 import { html } from './markup.js';
 

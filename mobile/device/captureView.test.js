@@ -1,3 +1,4 @@
+import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
 import { captureView } from './captureView.js';
@@ -12,6 +13,20 @@ test('captures the view to a temporary PNG file', async () => {
   await captureView(viewRef);
 
   expect(captureRef).toHaveBeenLastCalledWith(viewRef, { format: 'png', result: 'tmpfile' });
+});
+
+test('passes pixelSize in pixels on Android and in points on iOS', async () => {
+  captureRef.mockResolvedValue('file:///cache/snapshot.png');
+  jest.spyOn(PixelRatio, 'get').mockReturnValue(3);
+
+  await captureView(viewRef, { width: 1500, height: 1200 });
+
+  expect(captureRef.mock.lastCall[1]).toMatchObject(
+    Platform.select({
+      android: { width: 1500, height: 1200 },
+      ios: { width: 500, height: 400, useRenderInContext: true },
+    }),
+  );
 });
 
 test('keeps the URI that Android returns', async () => {

@@ -1,8 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { useFeedback } from '../context/FeedbackContext.js';
 
 /**
  * Holds the strokes drawn for `content`; they are dropped when `content` changes, which sets
@@ -40,30 +36,4 @@ export function useSignatureStrokes(content) {
     extendStroke,
     clearStrokes: () => setStrokes([]),
   };
-}
-
-/**
- * Asks, with `title` and `message`, before Back discards a signature. Ignores Back while the
- * `mutation` that stores the signature runs, because the pad must stay mounted until it is captured.
- * `successActionType` is the type of the navigation action that only its success dispatches.
- */
-export function useSignatureGuard({ hasSignature, mutation, successActionType, title, message }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { requestConfirmation } = useFeedback();
-
-  function confirmDiscard() {
-    return requestConfirmation({
-      title,
-      message,
-      confirmLabel: t('review.discardConfirm'),
-      cancelLabel: t('review.discardCancel'),
-    });
-  }
-
-  usePreventRemove(hasSignature, async ({ data: { action } }) => {
-    if (action.type === successActionType || (!mutation.isPending && (await confirmDiscard()))) {
-      navigation.dispatch(action);
-    }
-  });
 }

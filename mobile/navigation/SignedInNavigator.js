@@ -17,6 +17,7 @@ import { MemberScreen } from '../screens/MemberScreen.js';
 import { NewInspectionScreen } from '../screens/NewInspectionScreen.js';
 import { NewMemberScreen } from '../screens/NewMemberScreen.js';
 import { NewTemplateItemScreen } from '../screens/NewTemplateItemScreen.js';
+import { PhotoMarkupScreen } from '../screens/PhotoMarkupScreen.js';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen.js';
 import { ReportScreen } from '../screens/ReportScreen.js';
 import { RepresentativeScreen } from '../screens/RepresentativeScreen.js';
@@ -80,11 +81,10 @@ export function SignedInNavigator() {
         <Stack.Screen name="SecondCompletion" component={SecondCompletionScreen} />
         {/* Sync is in the drawer too. A stacked screen opens this one, so that Back returns to it. */}
         <Stack.Screen name="Sync" component={SyncScreen} />
-        <Stack.Screen
-          name="PhotoViewer"
-          component={PhotoViewerScreen}
-          options={{ ...NO_BACK_SWIPE, animation: 'fade' }}
-        />
+        <Stack.Group screenOptions={{ ...NO_BACK_SWIPE, animation: 'fade' }}>
+          <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+          <Stack.Screen name="PhotoMarkup" component={PhotoMarkupScreen} />
+        </Stack.Group>
         <Stack.Group {...SUPERVISOR_GROUP_PROPS}>
           <Stack.Screen name="TemplateEditor" component={TemplateEditorScreen} />
           <Stack.Screen name="TemplateSection" component={TemplateSectionScreen} />

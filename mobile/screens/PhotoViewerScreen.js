@@ -1,3 +1,4 @@
+import { getOriginalPhotoId } from '@rondalog/domain/markedPhotos.js';
 import { formatPhotoOrigin } from '@rondalog/domain/photos.js';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
@@ -5,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { MarkupActions } from '../components/markup/MarkupActions.js';
 import { FullScreenPhoto } from '../components/photo/FullScreenPhoto.js';
 import { AppText } from '../components/ui/AppText.js';
 import { IconButton } from '../components/ui/IconButton.js';
@@ -12,7 +14,7 @@ import { useFeedback } from '../context/FeedbackContext.js';
 import { useCloseScreen } from '../hooks/navigation.js';
 import { useRemovePhoto } from '../hooks/photos.js';
 import { layout } from '../styles/layout.js';
-import { colors, spacing } from '../styles/theme.js';
+import { colors, MAX_BAR_FONT_SCALE, spacing } from '../styles/theme.js';
 
 function RemovePhotoButton({ owner, photoId, onRemoved }) {
   const { t } = useTranslation();
@@ -41,14 +43,26 @@ function RemovePhotoButton({ owner, photoId, onRemoved }) {
   );
 }
 
-/** The route's params are `photos`, `initialIndex`, and `owner` if photos may be removed. */
-export function PhotoViewerScreen({ route }) {
-  const { photos, initialIndex, owner } = route.params;
+/** The route's params are `photos`, `initialIndex`, and `owner` if photos may be changed. */
+export function PhotoViewerScreen({ navigation, route }) {
+  const { photos, initialIndex } = route.params;
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const [index, setIndex] = useState(initialIndex);
+  // The id of the marked copy whose original is shown, so that any other photo starts with its marks.
+  const [toggledCopyId, setToggledCopyId] = useState(null);
   const photo = photos[index];
+  const owner = photo.isSigned ? null : route.params.owner;
+  const isOriginalShown = toggledCopyId === photo.id;
+  // Signed content has no size for an original, which has that of its copy.
+  const shownPhoto = isOriginalShown
+    ? { width: photo.width, height: photo.height, ...photo.original }
+    : photo;
   const title = t('photos.position', { number: index + 1, total: photos.length });
+
+  function replacePhoto(nextPhoto) {
+    navigation.setParams({ photos: photos.map((entry) => (entry === photo ? nextPhoto : entry)) });
+  }
 
   return (
     <SafeAreaView style={styles.screen}>
@@ -58,11 +72,22 @@ export function PhotoViewerScreen({ route }) {
         <AppText role="heading" variant="heading" style={layout.fill} isInverse>
           {title}
         </AppText>
-        {owner && !photo.isSigned && (
-          <RemovePhotoButton owner={owner} photoId={photo.id} onRemoved={closeScreen} />
+        {owner && (
+          <RemovePhotoButton
+            owner={owner}
+            photoId={getOriginalPhotoId(photo)}
+            onRemoved={closeScreen}
+          />
         )}
       </View>
-      <FullScreenPhoto key={photo.id} photo={photo} label={title} />
+      <FullScreenPhoto key={shownPhoto.id} photo={shownPhoto} label={title} />
+      <MarkupActions
+        owner={owner}
+        photo={photo}
+        isOriginalShown={isOriginalShown}
+        onToggleOriginal={() => setToggledCopyId(isOriginalShown ? null : photo.id)}
+        onMarksRemoved={replacePhoto}
+      />
       <View style={[layout.row, styles.toolbar]}>
         <IconButton
           icon="chevron-back"
@@ -72,7 +97,12 @@ export function PhotoViewerScreen({ route }) {
           isRepeatable
           isInverse
         />
-        <AppText variant="secondary" style={[layout.fill, layout.centeredText]} isInverse>
+        <AppText
+          variant="secondary"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={[layout.fill, layout.centeredText]}
+          isInverse
+        >
           {formatPhotoOrigin(t, photo)}
         </AppText>
         <IconButton

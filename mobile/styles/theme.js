@@ -10,6 +10,7 @@ export const colors = {
   disabledSurface: '#E5E5E5',
   backdrop: 'rgba(0, 0, 0, 0.5)',
   viewerBackground: '#000000',
+  viewerControl: '#37474F',
   signatureInk: '#1A1A40',
 };
 
@@ -21,6 +22,13 @@ export const tones = {
   warning: { solid: '#92400E', text: '#92400E', tint: '#FEF3C7', border: '#FCD34D' },
   severe: { solid: '#C2410C', text: '#C2410C', tint: '#FFF7ED', border: '#FDBA74' },
   danger: { solid: '#C62828', text: '#C62828', tint: '#FFEBEE', border: '#EF9A9A' },
+};
+
+/** A mark's `outline` keeps it visible on a photo of the same colour as its `stroke`. */
+export const markColors = {
+  red: { stroke: '#F01818', outline: colors.inverseText },
+  yellow: { stroke: '#FFE600', outline: colors.viewerBackground },
+  blue: { stroke: '#0066FF', outline: colors.inverseText },
 };
 
 export const answerTones = { compliant: 'success', noncompliant: 'danger', na: 'neutral' };
@@ -53,6 +61,9 @@ export const radii = { control: 8, card: 12, logo: 20, pill: 999 };
 
 export const sizes = {
   touchTarget: 48,
+  largeTouchTarget: 56,
+  // A drag that starts this close to a side of the screen is Android's back gesture.
+  backGestureInset: 32,
   headerHeight: 60,
   smallIcon: 16,
   icon: 20,

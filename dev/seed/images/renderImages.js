@@ -5,8 +5,8 @@ import {
   SIGNATURE_HEIGHT,
   SIGNATURE_STROKE_WIDTH,
   SIGNATURE_WIDTH,
-  toSvgPath,
 } from '@rondalog/domain/signature.js';
+import { toSvgPath } from '@rondalog/domain/strokes.js';
 import sharp from 'sharp';
 
 import { drawHall, drawLine } from './shapes.js';

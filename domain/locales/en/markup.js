@@ -17,7 +17,6 @@ export default {
   undo: 'Undo',
   canvas: 'Photo to draw on',
   unreadable: 'The photo could not be opened. Close this screen and try again.',
-  discardTitle: 'Discard your marks?',
-  discardMessage: 'The marks that you have just drawn are not saved.',
-  keepDrawing: 'Keep drawing',
+  discardTitle: 'Leave without saving?',
+  discardMessage: 'The marks that you have just drawn will be lost.',
 };

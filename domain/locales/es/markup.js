@@ -17,7 +17,6 @@ export default {
   undo: 'Deshacer',
   canvas: 'Foto para marcar',
   unreadable: 'No se pudo abrir la foto. Cierre esta pantalla e inténtelo de nuevo.',
-  discardTitle: '¿Descartar sus marcas?',
-  discardMessage: 'Las marcas que acaba de dibujar no están guardadas.',
-  keepDrawing: 'Seguir marcando',
+  discardTitle: '¿Salir sin guardar?',
+  discardMessage: 'Se perderán las marcas que acaba de dibujar.',
 };

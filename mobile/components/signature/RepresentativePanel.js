@@ -1,8 +1,9 @@
 import { isSignatureDrawn } from '@rondalog/domain/signature.js';
 import { useTranslation } from 'react-i18next';
 
+import { useDrawingGuard } from '../../hooks/drawingGuard.js';
 import { useSignAsRepresentative } from '../../hooks/representatives.js';
-import { useSignatureGuard, useSignatureStrokes } from '../../hooks/signature.js';
+import { useSignatureStrokes } from '../../hooks/signature.js';
 import { Button } from '../ui/Button.js';
 import { DisabledReason } from '../ui/DisabledReason.js';
 import { SigningArea } from './SigningArea.js';
@@ -15,8 +16,8 @@ export function RepresentativePanel({ content, declaration, onSigned }) {
   const hasSignature = isSignatureDrawn(signature.strokes);
   const drawPrompt = signature.isOutdated ? t('review.signAgain') : t('representative.drawPrompt');
 
-  useSignatureGuard({
-    hasSignature,
+  useDrawingGuard({
+    hasDrawing: hasSignature,
     mutation: signing,
     successActionType: 'POP_TO',
     title: t('representative.discardTitle'),

@@ -2,8 +2,8 @@ import {
   SIGNATURE_HEIGHT,
   SIGNATURE_STROKE_WIDTH,
   SIGNATURE_WIDTH,
-  toSvgPath,
 } from '@rondalog/domain/signature.js';
+import { toSvgPath } from '@rondalog/domain/strokes.js';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
 

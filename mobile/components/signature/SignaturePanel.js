@@ -5,9 +5,10 @@ import { nameSchema } from '@rondalog/domain/text.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDrawingGuard } from '../../hooks/drawingGuard.js';
 import { useCompleteInspection } from '../../hooks/inspections.js';
 import { useIsSavingPhotos } from '../../hooks/photos.js';
-import { useSignatureGuard, useSignatureStrokes } from '../../hooks/signature.js';
+import { useSignatureStrokes } from '../../hooks/signature.js';
 import { useUnsubmittedText } from '../../hooks/textFields.js';
 import { TextField } from '../form/TextField.js';
 import { Button } from '../ui/Button.js';
@@ -30,9 +31,9 @@ export function SignaturePanel({ review: { content, blockers, representative }, 
     },
   });
 
-  useSignatureGuard({
+  useDrawingGuard({
     // Resolving a blocker clears the signature anyway.
-    hasSignature: blockerCount === 0 && isSignatureDrawn(signature.strokes),
+    hasDrawing: blockerCount === 0 && isSignatureDrawn(signature.strokes),
     mutation: completion,
     successActionType: 'RESET',
     title: t('review.discardTitle'),

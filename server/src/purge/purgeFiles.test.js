@@ -9,6 +9,7 @@ import { createJpeg, createPng } from '../../../test/images.js';
 import {
   buildAnswerRecord,
   buildCompletionRecord,
+  buildPhotoRecord,
   buildPhotoUpload,
   buildTombstone,
 } from '../../../test/records.js';
@@ -69,6 +70,30 @@ test('keeps a photo and a report that are in use', async () => {
   await purgeOnDays(0, 40, 80);
 
   expect(await countFiles()).toBe(2);
+});
+
+test('keeps a deleted photo that a completion names as the original of a marked copy', async () => {
+  await uploadPhoto(finding);
+  await pushApplied({ photos: [buildTombstone(buildPhotoRecord(finding, fields))] });
+  const findings = [
+    { ...finding, photos: [buildPhoto({ original: buildPhoto({ id: fields.id }) })] },
+  ];
+  await pushApplied({ inspections: [buildCompletionRecord(draft, { findings })] });
+
+  await purgeOnDays(0, 40, 80);
+
+  expect(await downloadPhoto()).toEqual(jpeg);
+});
+
+test('removes the file of a marked copy whose original alone was deleted', async () => {
+  await uploadPhoto(finding);
+  const copyFields = buildPhotoUpload(finding, { originalPhotoId: fields.id });
+  await client.upload('/photos', copyFields, await createJpeg()).expect(200);
+  await pushApplied({ photos: [buildTombstone(buildPhotoRecord(finding, fields))] });
+
+  await purgeOnDays(0, 40, 80);
+
+  expect(await countFiles()).toBe(0);
 });
 
 test('keeps a logo that nothing names, because an offline phone may sign with it', async () => {

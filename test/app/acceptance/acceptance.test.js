@@ -1,4 +1,4 @@
-import { toSvgPath } from '@rondalog/domain/signature.js';
+import { toSvgPath } from '@rondalog/domain/strokes.js';
 import { screen } from '@testing-library/react-native';
 
 import { tones } from '../../../mobile/styles/theme.js';

@@ -1,4 +1,4 @@
-import { toSvgPath } from '@rondalog/domain/signature.js';
+import { toSvgPath } from '@rondalog/domain/strokes.js';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SIGNATURE_STROKES } from '../../builders.js';
