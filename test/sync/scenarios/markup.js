@@ -4,6 +4,7 @@ import { deleteUploads, queuePhotoUploads } from '../../../mobile/database/uploa
 import { saveFinding } from '../../../mobile/operations/findings.js';
 import { removeMarkup } from '../../../mobile/operations/photoMarkup.js';
 import { listCurrentPhotos, removePhoto } from '../../../mobile/operations/photos.js';
+import { loseReply } from '../../fakes/network.js';
 import { addPhotos, advanceFinding, markPhoto, signDraft } from '../../scenarios.js';
 import { addTeamFinding, listProblems, readPhotoBytes, syncPhones } from '../support/phones.js';
 
@@ -123,6 +124,16 @@ export function describeMarkup() {
 
     await expectBothPhonesToShow([original]);
     expect(await listProblems(inspector)).toMatchObject([DISCARDED_MARKUP]);
+  });
+
+  test("tells the author of discarded marks even if the upload's reply is lost", async () => {
+    await markFindingPhoto(supervisor);
+    await signDraft(inspector, target);
+    supervisor.network.interceptNext('POST /photos', loseReply);
+
+    await syncPhones(inspector, supervisor);
+
+    expect(await listProblems(supervisor)).toMatchObject([DISCARDED_MARKUP]);
   });
 
   test('keeps marks on the finding if they arrive before a signature that lacks them', async () => {
