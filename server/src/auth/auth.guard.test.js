@@ -120,3 +120,20 @@ test('refuses a push whose session ended while its body arrived', async () => {
 
   expect(await replyPromise).toEqual(INVALID_TOKEN_BODY);
 });
+
+test('no route parses a large body without a token', async () => {
+  const { paths } = (await server.api.get('/openapi.json')).body;
+  const malformedJson = '{'.repeat(20_000);
+  const parsingRoutes = [];
+
+  for (const [path, operations] of Object.entries(paths)) {
+    for (const method of Object.keys(operations)) {
+      const { body } = await server.api[method](path).type('json').send(malformedJson);
+      if (body.errorCode === 'invalid_request') {
+        parsingRoutes.push(`${method} ${path}`);
+      }
+    }
+  }
+
+  expect(parsingRoutes).toEqual([]);
+});
