@@ -9,6 +9,7 @@ import {
   buildFindingRecord,
   buildPhotoUpload,
   buildPlanRecord,
+  buildScheduleRecord,
   buildSiteRecord,
 } from '../../records.js';
 import { buildEmail, buildUser, buildWrongCode } from '../../server/builders.js';
@@ -19,6 +20,9 @@ const IMAGE_WIDTH = 4096;
 
 const buildText = (length) => 'a'.repeat(length);
 const buildPush = (entityType, records) => buildJsonRequest('/sync', { [entityType]: records });
+const buildPatch = (path, json) => ({ ...buildJsonRequest(path, json), method: 'PATCH' });
+const buildExport = (fields) =>
+  buildJsonRequest('/templates/export', { template: buildTemplate(fields) });
 
 function padBody(request, byteCount) {
   return { ...request, body: request.body.padEnd(byteCount) };
@@ -81,6 +85,12 @@ export function listSizeLimits(client) {
     );
   const requestCode = (email) => buildJsonRequest('/auth/code', { email });
   const addUser = (fields) => buildJsonRequest('/users', buildUser(fields));
+  const uploadLogo = (bytes) => buildUploadRequest('/logos', {}, bytes);
+  const importText = (text) => buildUploadRequest('/templates/import', {}, Buffer.from(text));
+  const pushPauses = (count) => {
+    const pauses = Array(count).fill({ fromDate: '2027-01-07', toDate: '2027-01-08' });
+    return buildPush('schedules', [buildScheduleRecord(draft, { pauses })]);
+  };
   const passkeyRequest = buildJsonRequest('/auth/passkey/authentication/options', {});
 
   return [
@@ -90,6 +100,21 @@ export function listSizeLimits(client) {
     ['Bytes of a sign-in body', 4096, (size) => padBody(requestCode(buildEmail()), size)],
     ['Bytes of a user body', 4096, (size) => padBody(addUser(), size)],
     ['Bytes of a passkey body', 12_288, (size) => padBody(passkeyRequest, size)],
+    ['Bytes of a team body', 4096, (size) => padBody(buildPatch('/team', { name: 'Acme' }), size)],
+    [
+      'Bytes of preferences',
+      4096,
+      (size) => padBody(buildPatch('/me/preferences', { language: 'en' }), size),
+    ],
+    ['Bytes of an export', 5_000_000, (size) => padBody(buildExport(), size)],
+    ['Bytes of an import', 5_000_000, (size) => importText(''.padEnd(size, `${buildText(999)}\n`))],
+    [
+      'Bytes of a logo',
+      3_000_000,
+      async (size) => uploadLogo(Buffer.concat([await createPng()], size)),
+    ],
+    ['Width of a logo', 600, async (width) => uploadLogo(await createPng({ width }))],
+    ['Pauses of a schedule', 50, pushPauses],
     ['Bytes of a push', 5_000_000, (size) => padBody(pushSites(1), size)],
     ['Records of a push', 500, (size) => pushSites(size)],
     [
@@ -126,7 +151,7 @@ export function listSizeLimits(client) {
   ];
 }
 
-/** Returns `{ name, limit, request }` for pushes that fit in 5 MB but are far past a list's limit. */
+/** Returns `{ name, limit, request }` for requests that fit in 5 MB but are far past a list's limit. */
 export function listOversizedLists({ draft, finding }) {
   const event = buildAuditEventRecord('findings', finding, {
     fieldChanges: buildFields(490_000, 0),
@@ -145,6 +170,7 @@ export function listOversizedLists({ draft, finding }) {
       limit: 1000,
       request: buildPush('templates', [buildTemplate({ items: elements })]),
     },
+    { name: 'Millions of exported items', limit: 1000, request: buildExport({ items: elements }) },
     {
       name: 'Millions of item ids',
       limit: 1000,

@@ -10,6 +10,7 @@ import {
   buildPhotoRecord,
   buildPhotoUpload,
   buildPlanRecord,
+  buildScheduleRecord,
   buildSiteRecord,
   buildTombstone,
   buildZoneRecord,
@@ -42,6 +43,7 @@ export async function buildValidInputs({ site, draft, finding }) {
     ['findings', buildFindingRecord(draft)],
     ['actionPlans', buildPlanRecord(finding)],
     ['photos', buildTombstone(buildPhotoRecord(finding))],
+    ['schedules', buildScheduleRecord(draft)],
     ['auditEvents', buildAuditEventRecord('findings', finding)],
   ];
   const signatureFields = { id: randomUUID(), inspectionId: draft.id, fileType: 'signature' };
@@ -59,6 +61,7 @@ export async function buildValidInputs({ site, draft, finding }) {
     'POST /users': [{ json: { email: buildEmail(), displayName: 'Luis Vega', role: 'inspector' } }],
     'PATCH /users/{id}': [{ json: { displayName: 'Luis Vega', role: 'supervisor', active: true } }],
     'PATCH /team': [{ json: { name: 'Aceros del Sur', logoSha256: null } }],
+    'PATCH /me/preferences': [{ json: { language: 'es' } }],
     'POST /sync': records.map(([entityType, record]) => ({ entityType, record })),
     'GET /sync': [{ query: { since: draft.updatedAt, checkpointId: randomUUID() } }],
     'GET /audit-events': [{ query: { entityId: finding.id } }],
