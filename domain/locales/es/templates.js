@@ -81,7 +81,7 @@ export default {
     new: 'Nuevo ítem',
     noText: 'Aún sin texto',
     text: 'Qué verificar',
-    textPlaceholder: 'Las salidas están despejadas',
+    textPlaceholder: 'Salidas despejadas',
     guidance: 'Indicaciones (opcional)',
     guidancePlaceholder: '¿En qué debe fijarse quien inspecciona?',
     requiredHint: 'Debe responderse antes de firmar.',
