@@ -1,4 +1,4 @@
-import { getReviewHash, representativeSchema } from '@rondalog/domain/representative.js';
+import { representativeSchema } from '@rondalog/domain/representative.js';
 
 import { deleteRepresentative, setRepresentative } from '../database/representatives.js';
 import { getEditableDraft } from './drafts.js';
@@ -28,7 +28,7 @@ export async function signAsRepresentative(context, input) {
     await setRepresentative(edit, content.inspectionId, {
       ...fields,
       signature: { ...fields, statement, strokes, signedAt: edit.timestamp },
-      reviewHash: getReviewHash(content),
+      reviewedJson: JSON.stringify(content),
     });
   });
 }
