@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { createScratchDatabase } from '../../../dev/stack/database.js';
 import {
   buildCompletionRecord,
+  buildScheduleRecord,
   buildSiteRecord,
   buildTombstone,
   buildZoneRecord,
@@ -66,6 +67,20 @@ test('a push of 401 records runs as many statements as a push of 5', async () =>
   const largeCount = await countStatements(manager, () => applyPush(manager, user, buildBody(100)));
 
   expect([smallCount, largeCount]).toEqual([15, 15]);
+});
+
+test('a schedule adds no statement to the push of a draft of its template', async () => {
+  const [body, scheduledBody] = [buildBody(1), buildBody(1)];
+  const expectedCount = await countStatements(manager, () => applyPush(manager, user, body));
+  await applyPush(manager, user, {
+    schedules: [buildScheduleRecord(scheduledBody.inspections[0])],
+  });
+
+  const statementCount = await countStatements(manager, () =>
+    applyPush(manager, user, scheduledBody),
+  );
+
+  expect(statementCount).toBe(expectedCount);
 });
 
 describe.each([

@@ -156,6 +156,9 @@ function expectPhotosStored({ server, team, ledger }, { photos, findings }) {
     expect(photos.has(id), 'a photo is stored').toBe(true);
     if (!isDiscardableCopy(ledger, photos.get(id), findings)) {
       expect(photos.get(id), 'a photo').toMatchObject({ deletedAt: null });
+    } else if (photos.get(id).deletedAt && !photos.get(id).remotePath) {
+      // Phones delete a discarded copy's file, so after a restore only its tombstone comes back.
+      continue;
     }
     expect(fileHashes, 'files of a photo').toEqual([sha256 ?? photos.get(id).sha256]);
   }
