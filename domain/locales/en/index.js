@@ -15,6 +15,7 @@ import mail from './mail.js';
 import markup from './markup.js';
 import passkeys from './passkeys.js';
 import pdf from './pdf.js';
+import periods from './periods.js';
 import permissions from './permissions.js';
 import photos from './photos.js';
 import plans from './plans.js';
@@ -48,6 +49,7 @@ export default {
   markup,
   passkeys,
   pdf,
+  periods,
   permissions,
   photos,
   plans,

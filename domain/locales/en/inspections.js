@@ -25,9 +25,6 @@ export default {
   anyStatus: 'Any status',
   date: 'Date',
   anyDate: 'Any date',
-  today: 'Today',
-  last7Days: 'Last 7 days',
-  last30Days: 'Last 30 days',
 
   new: 'New inspection',
   start: 'Start',

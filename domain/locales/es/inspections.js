@@ -26,9 +26,6 @@ export default {
   anyStatus: 'Cualquier estado',
   date: 'Fecha',
   anyDate: 'Cualquier fecha',
-  today: 'Hoy',
-  last7Days: 'Últimos 7 días',
-  last30Days: 'Últimos 30 días',
 
   new: 'Nueva inspección',
   start: 'Iniciar',

@@ -5,7 +5,7 @@ import { getLocalDate } from '@rondalog/domain/time.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatMonth } from '../../format/dates.js';
+import { listPeriodOptions } from '../../format/periods.js';
 import { useCurrentUser } from '../../hooks/account.js';
 import { useOldestInspectionTime } from '../../hooks/inspections.js';
 import { useMembers } from '../../hooks/members.js';
@@ -25,13 +25,8 @@ export const EMPTY_FILTER = {
 function PeriodFilter({ today, value, onChange }) {
   const { t } = useTranslation();
   const oldestTime = useOldestInspectionTime().data;
-  const options = [
-    ...RECENT_PERIODS.map((period) => ({ value: period, label: t(`inspections.${period}`) })),
-    ...listMonths(today, oldestTime ? getLocalDate(oldestTime) : today).map((month) => ({
-      value: month,
-      label: formatMonth(t, month),
-    })),
-  ];
+  const months = listMonths(today, oldestTime ? getLocalDate(oldestTime) : today);
+  const options = listPeriodOptions(t, [...RECENT_PERIODS, ...months]);
   return (
     <FilterButton
       label={t('inspections.date')}
