@@ -58,7 +58,7 @@ function findTextColumn(columns) {
   );
   return (
     findByRole(variedColumns, TEXT_ROLES) ??
-    findByWeight(variedColumns.filter(({ role }) => role !== 'area')) ??
+    findByWeight(variedColumns) ??
     findByRole(columns, TEXT_ROLES) ??
     findByWeight(proseColumns)
   );
@@ -73,6 +73,7 @@ function findGroupingColumn(columns, textColumn, bodyRows) {
   });
   const repeatsTexts = (column) =>
     column.distinctCount <= textColumn.distinctCount * MAX_GROUP_SHARE;
+  const startsWithSectionRow = firstRow !== bodyRows[0];
   const leftColumns = candidates.filter(
     ({ index, role }) =>
       index < textColumn.index && !['other', 'number', 'guidance'].includes(role),
@@ -80,7 +81,7 @@ function findGroupingColumn(columns, textColumn, bodyRows) {
   return (
     leftColumns.find(
       (column) => repeatsTexts(column) || column.role === 'area' || column.heading === '',
-    ) ?? findByRole(candidates.filter(repeatsTexts), ['area'])
+    ) ?? (startsWithSectionRow ? undefined : findByRole(candidates.filter(repeatsTexts), ['area']))
   );
 }
 
