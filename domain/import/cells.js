@@ -43,11 +43,12 @@ function isFormField(text) {
   return isFormLabel(toShortPhrase(label), rest.length > 0) || BLANK_OR_KEY_PATTERN.test(text);
 }
 
-function describeCell(value, index, isBold) {
+function describeCell(value, index, { rowNumber, boldColumns = [] }) {
   const line = normalizeLine(value);
   const { markerStyle, text } = splitMarker(line);
   const phrase = toShortPhrase(line);
   return {
+    rowNumber,
     index,
     value,
     line,
@@ -57,20 +58,18 @@ function describeCell(value, index, isBold) {
     headingRole: getHeadingRole(phrase),
     hasWords: WORD_PATTERN.test(text),
     isFormField: isFormField(text),
-    isBold,
+    isBold: boldColumns.includes(index),
   };
 }
 
 /**
- * Returns the non-blank `values` of a row as cells. Each has its column `index`, its `value`, that
+ * Returns the non-blank cells of `sourceRow`. Each has its column `index`, its `value`, that
  * value as one `line`, the line's `text` after any list marker, the `markerStyle`, the `phrase` and
  * `headingRole` from the vocabulary, and `hasWords`, which is false for numbers, codes and ticks.
  */
-export function describeCells(values, boldColumns = []) {
-  return values
-    .flatMap((value, index) =>
-      value === '' ? [] : describeCell(value, index, boldColumns.includes(index)),
-    )
+export function describeCells(sourceRow) {
+  return sourceRow.cells
+    .flatMap((value, index) => (value === '' ? [] : describeCell(value, index, sourceRow)))
     .filter((cell) => cell.line !== '');
 }
 

@@ -17,21 +17,34 @@ function headsOtherTable(row) {
 
 function isFieldLine({ row, lead, isQuestion, markerStyle, hasMarkerCell }) {
   const isListed = hasMarkerCell || (markerStyle !== null && !lead.text.endsWith(':'));
-  return (lead.isFormField && !isQuestion && !isListed) || headsOtherTable(row);
+  const isField =
+    lead.isFormField ||
+    (lead.text.endsWith(':') &&
+      row.cells.some((cell) => cell.isFormField && cell.text.endsWith(':')));
+  return (isField && !isQuestion && !isListed) || headsOtherTable(row);
 }
 
 function isTitleLine({ markerStyle, isQuestion, isSentence }) {
   return markerStyle === null && !isQuestion && !isSentence;
 }
 
-/** Returns the header rows whose lead names a section: it is no heading, and is not in every header. */
-function findSectionHeaderRows(headerLines) {
-  const namedLines = headerLines.filter(
-    ({ row, lead }) => lead.headingRole === null && !hasTextHeading(row),
-  );
-  const isConstant =
-    namedLines.length > 1 && namedLines.every(({ lead }) => lead.text === namedLines[0].lead.text);
-  return new Set(isConstant ? [] : namedLines.map(({ row }) => row));
+/**
+ * Returns the section names that `headerRows` hold, by row: an unknown heading that differs between
+ * headers. A single header needs it at or left of `textColumn`, in place of a heading such as "Item".
+ */
+function findHeaderSectionNames(headerRows, textColumn) {
+  const isName = (cell) => cell.hasWords && cell.headingRole === null && !cell.isFormField;
+  const namedRows = headerRows
+    .map((row) => ({ row, cell: row.cells.find(isName) }))
+    .filter(({ cell }) => cell);
+  const leftRows = namedRows.filter(({ cell }) => cell.index <= textColumn);
+  const sectionRows =
+    leftRows.length > 0 ? leftRows : namedRows.filter(({ row }) => !hasTextHeading(row));
+  const namesSections =
+    leftRows.length === 1
+      ? !hasTextHeading(leftRows[0].row)
+      : new Set(sectionRows.map(({ cell }) => cell.text)).size > 1;
+  return new Map(namesSections ? sectionRows.map(({ row, cell }) => [row, cell.text]) : []);
 }
 
 /** A marker that no other line shares is part of the text, as in "E. coli test". */
@@ -52,14 +65,13 @@ export function classifyRows(rows, { headings, headerRows, pageTitleRows }, colu
     (line) => line && !headerRows.has(line.row) && !isFieldLine(line),
   );
   const itemStyle = findItemStyle(bodyLines);
-  const sectionHeaderRows = findSectionHeaderRows(
-    [...headerRows]
-      .filter((row) => !pageTitleRows.has(row))
-      .flatMap((row) => linesByRow.get(row) ?? []),
+  const headerSectionNames = findHeaderSectionNames(
+    [...headerRows].filter((row) => !pageTitleRows.has(row)),
+    columns.text,
   );
   const sectionCellCount = bodyLines.filter(({ row }) => getCell(row, columns.section)).length;
   const headingLines = findHeadingLines(bodyLines, itemStyle, {
-    knownSectionCount: sectionHeaderRows.size + sectionCellCount,
+    knownSectionCount: headerSectionNames.size + sectionCellCount,
     hasHeader: headerRows.size > 0,
   });
 
@@ -67,8 +79,8 @@ export function classifyRows(rows, { headings, headerRows, pageTitleRows }, colu
     const line = linesByRow.get(row);
     const textCell = getCell(row, columns.text);
     if (headerRows.has(row)) {
-      return sectionHeaderRows.has(row)
-        ? { type: 'section', text: line.lead.text }
+      return headerSectionNames.has(row)
+        ? { type: 'section', text: headerSectionNames.get(row) }
         : { type: 'skipped', reason: 'header' };
     }
     if (textCell && hasItemFlags(row, columns)) {

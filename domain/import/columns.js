@@ -9,7 +9,14 @@ const MIN_TEXT_WEIGHT_SHARE = 0.6;
 // A column with at most this many different texts for each item groups the items.
 const MAX_GROUP_SHARE = 0.7;
 
-const NON_TEXT_ROLES = ['number', 'section', 'guidance', 'other', 'required', 'photoRequired'];
+export const NON_TEXT_ROLES = [
+  'number',
+  'section',
+  'guidance',
+  'other',
+  'required',
+  'photoRequired',
+];
 
 function describeColumn(index, cells, headings) {
   const columnHeadings = headings.filter((cell) => cell.index === index);
@@ -21,6 +28,7 @@ function describeColumn(index, cells, headings) {
     heading: heading?.line ?? '',
     role: heading?.headingRole ?? null,
     sample: (proseCells[0] ?? cells[0])?.line ?? '',
+    rowNumbers: new Set(proseCells.map((cell) => cell.rowNumber)),
     distinctCount: texts.length,
     weight: texts.reduce((sum, text) => sum + Math.min(text.length, MAX_WEIGHED_LENGTH), 0),
     hasYesNo: cells.some((cell) => parseYesNo(cell.phrase) !== null),
@@ -42,10 +50,15 @@ function findByRole(columns, roles) {
   return roles.flatMap((role) => columns.filter((column) => column.role === role))[0];
 }
 
-/** Returns the leftmost of `columns` that has much text: guidance is longer, but follows the item. */
+/** Returns the column with the most text, or one before it in the same rows: guidance is longer. */
 function findByWeight(columns) {
-  const maxWeight = Math.max(...columns.map((column) => column.weight));
-  return columns.find((column) => column.weight >= maxWeight * MIN_TEXT_WEIGHT_SHARE);
+  const [heaviest] = [...columns].sort((first, second) => second.weight - first.weight);
+  const sharesRows = ({ rowNumbers }) =>
+    [...rowNumbers].filter((rowNumber) => heaviest.rowNumbers.has(rowNumber)).length >
+    rowNumbers.size / 2;
+  return columns.find(
+    (column) => column.weight >= heaviest.weight * MIN_TEXT_WEIGHT_SHARE && sharesRows(column),
+  );
 }
 
 function findTextColumn(columns) {

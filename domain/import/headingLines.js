@@ -24,15 +24,21 @@ function lacksMarker({ line, nextLine, itemStyle }) {
   );
 }
 
-function hasOuterMarker({ line, nextLine, itemStyle, isFirst }) {
-  // Among lines without markers, a lone "E. coli test" heads nothing.
-  const isOutline =
-    isFirst ||
-    nextLine?.markerStyle !== null ||
-    itemStyle.listMarkerStyles.includes(line.markerStyle);
+/** Returns true for a numbered heading above plain lines, but not a list's end or a lone "E. coli". */
+function headsUnmarkedLines({ previousLine, line, nextLine, itemStyle }) {
   return (
-    isOutline &&
-    MARKER_LEVELS.indexOf(line.markerStyle) < MARKER_LEVELS.indexOf(nextLine?.markerStyle)
+    line.markerStyle !== 'bullet' &&
+    line.markerStyle !== previousLine?.markerStyle &&
+    !nextLine.endsWithColon &&
+    (!previousLine || itemStyle.listMarkerStyles.includes(line.markerStyle))
+  );
+}
+
+function hasOuterMarker(context) {
+  const { line, nextLine } = context;
+  return (
+    MARKER_LEVELS.indexOf(line.markerStyle) < MARKER_LEVELS.indexOf(nextLine?.markerStyle) &&
+    (nextLine.markerStyle !== null || headsUnmarkedLines(context))
   );
 }
 
@@ -47,7 +53,8 @@ function canBeHeading(context) {
   // Sections and items can be numbered alike, with the items starting again at 1.
   return line.isOutdented
     ? !line.isSentence
-    : nextLine?.startsNumbering && hasEmphasis(context, 'isBold', 'isUpperCase', 'endsWithColon');
+    : nextLine?.startsNumbering &&
+        (itemStyle.startsTwice || hasEmphasis(context, 'isBold', 'isUpperCase', 'endsWithColon'));
 }
 
 function hasStrongSign(context) {
@@ -55,6 +62,7 @@ function hasStrongSign(context) {
     context.line.isOutdented ||
     context.line.markerStyle === 'heading' ||
     hasOuterMarker(context) ||
+    (context.itemStyle.startsTwice && context.nextLine?.startsNumbering) ||
     hasEmphasis(context, 'isBold') ||
     (lacksMarker(context) &&
       (context.nextLine.startsNumbering || hasEmphasis(context, 'isUpperCase', 'endsWithColon')))
@@ -75,7 +83,12 @@ const WEAK_SIGNS = [
  */
 export function findHeadingLines(lines, itemStyle, { knownSectionCount, hasHeader }) {
   const contexts = lines
-    .map((line, index) => ({ line, nextLine: lines[index + 1], isFirst: index === 0, itemStyle }))
+    .map((line, index) => ({
+      line,
+      nextLine: lines[index + 1],
+      previousLine: lines[index - 1],
+      itemStyle,
+    }))
     .filter(canBeHeading);
   const innerContexts = contexts.filter(({ nextLine }) => nextLine && !nextLine.isOutdented);
   const headingLines = new Set(contexts.filter(hasStrongSign).map(({ line }) => line));

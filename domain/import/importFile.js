@@ -1,12 +1,7 @@
 import { MAX_ITEM_TEXT_LENGTH, MAX_ITEMS_PER_TEMPLATE } from '../limits.js';
-import { assertWithinLimit, ImportError } from './errors.js';
+import { assertValuesWithinLimits, assertWithinLimit, ImportError } from './errors.js';
 import { assertSupportedFormat, decodeUtf8, isZipFile } from './fileFormats.js';
-import {
-  MAX_IMPORT_CELLS,
-  MAX_IMPORT_COLUMNS,
-  MAX_IMPORT_ROWS,
-  MAX_IMPORT_TEXT_LENGTH,
-} from './limits.js';
+import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from './limits.js';
 import { parseChecklist } from './parseChecklist.js';
 import { readCsvRows } from './textRows.js';
 
@@ -20,9 +15,7 @@ function assertContentWithinLimits(sheets) {
   assertWithinLimit(rows.length, MAX_IMPORT_ROWS, 'rows');
   rows.forEach((row) => assertWithinLimit(row.cells.length, MAX_IMPORT_COLUMNS, 'columns'));
   const cells = rows.flatMap((row) => row.cells.filter((cell) => cell !== ''));
-  assertWithinLimit(cells.length, MAX_IMPORT_CELLS, 'cells');
-  const textLength = cells.reduce((sum, cell) => sum + cell.length, 0);
-  assertWithinLimit(textLength, MAX_IMPORT_TEXT_LENGTH, 'characters');
+  assertValuesWithinLimits(cells);
   if (cells.some((cell) => COMBINING_MARK_RUN_PATTERN.test(cell))) {
     throw new ImportError('import_damaged', 'file: has a letter with 100 or more accents');
   }

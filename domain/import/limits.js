@@ -1,5 +1,7 @@
 export const MAX_IMPORT_FILE_BYTES = 5_000_000;
 
+export const MAX_IMPORT_SHEETS = 100;
+
 // These count only what has a value, over all the sheets of a file.
 export const MAX_IMPORT_ROWS = 10_000;
 export const MAX_IMPORT_CELLS = 50_000;

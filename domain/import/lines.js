@@ -49,6 +49,7 @@ export function describeLine(row, columns, headings) {
 /**
  * Returns what the items among `lines` look like: the commonest `markerStyle`, the
  * `listMarkerStyles` that more than one line has, and the `rareEmphases` that most lines lack.
+ * `startsTwice` is true if the numbers start 1, 1: a section and its first item.
  */
 export function findItemStyle(lines) {
   const innerLines = lines.filter((line) => !line.isOutdented);
@@ -56,7 +57,12 @@ export function findItemStyle(lines) {
   const groups = [...groupRecordsBy(innerLines.toReversed(), 'markerStyle')].sort(
     ([, first], [, second]) => second.length - first.length,
   );
+  const firstIndex = lines.findIndex((line) => line.startsNumbering);
+  const [firstLine, secondLine] = firstIndex === -1 ? [] : lines.slice(firstIndex, firstIndex + 2);
   return {
+    startsTwice:
+      Boolean(secondLine?.startsNumbering) &&
+      secondLine.row.rowNumber === firstLine.row.rowNumber + 1,
     markerStyle: groups[0]?.[0] ?? null,
     listMarkerStyles: groups.filter(([, group]) => group.length > 1).map(([style]) => style),
     rareEmphases: EMPHASES.filter(

@@ -24,11 +24,11 @@ const describedRows = new WeakMap();
 
 function describeRow(sourceRow) {
   if (!describedRows.has(sourceRow)) {
-    const { rowNumber, cells, boldColumns } = sourceRow;
+    const { rowNumber } = sourceRow;
     describedRows.set(sourceRow, {
       rowNumber,
       rowKey: String(rowNumber),
-      cells: describeCells(cells, boldColumns),
+      cells: describeCells(sourceRow),
     });
   }
   return describedRows.get(sourceRow);

@@ -12,11 +12,14 @@ export function formatCellValue(value) {
   return String(value ?? '').trim();
 }
 
-/** Returns the non-empty rows of `table`, an array of arrays of values, as `{ rowNumber, cells }`. */
+/** Returns the row `{ rowNumber, cells }` of `values`, or null if they are all empty. */
+export function toRow(values, rowNumber) {
+  const cells = values.map(formatCellValue);
+  const cellCount = cells.findLastIndex((cell) => cell !== '') + 1;
+  return cellCount > 0 ? { rowNumber, cells: cells.slice(0, cellCount) } : null;
+}
+
+/** Returns the non-empty rows of `table`, an array of arrays of values. */
 export function toRows(table) {
-  return table.flatMap((values, index) => {
-    const cells = values.map(formatCellValue);
-    const cellCount = cells.findLastIndex((cell) => cell !== '') + 1;
-    return cellCount > 0 ? { rowNumber: index + 1, cells: cells.slice(0, cellCount) } : [];
-  });
+  return table.flatMap((values, index) => toRow(values, index + 1) ?? []);
 }

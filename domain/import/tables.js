@@ -1,6 +1,7 @@
 import { classifyRows } from './classifyRows.js';
 import { chooseColumns, describeColumns } from './columns.js';
-import { findHeader, TEXT_ROLES } from './header.js';
+import { findHeader } from './header.js';
+import { findTableStartIndexes, sliceColumns } from './sideBySide.js';
 
 /** A form that names each section above a repeated header names the first one above the table. */
 function hasSectionAboveHeader(tableEntries) {
@@ -34,39 +35,12 @@ function parseTable(rows, columnChoices) {
     ...classifyRowsAbove(rows.slice(0, header.startIndex), tableEntries),
     ...tableEntries,
   ];
-  return { availableColumns, columns, entries: entries.map((entry) => ({ ...entry, columns })) };
-}
-
-/**
- * Returns the first column index of each table that is printed side by side in `columns`. Each ends
- * with the header's last heading, and has answer columns and a column of texts.
- */
-function findTableStartIndexes(columns) {
-  const lastHeading = columns.findLast((column) => column.heading !== '')?.heading;
-  const endIndexes = columns
-    .filter(({ heading }) => heading === lastHeading)
-    .map(({ index }) => index);
-  const startIndexes = [0, ...endIndexes.slice(0, -1).map((index) => index + 1)];
-  const isTable = (startIndex, tableIndex) => {
-    const tableColumns = columns.filter(
-      ({ index }) => index >= startIndex && index <= endIndexes[tableIndex],
-    );
-    return (
-      tableColumns.some(({ role }) => role === 'answer') &&
-      tableColumns.some(
-        ({ role, distinctCount }) => distinctCount >= 2 && [null, ...TEXT_ROLES].includes(role),
-      )
-    );
+  return {
+    availableColumns,
+    columns,
+    headerRows: header.headerRows,
+    entries: entries.map((entry) => ({ ...entry, columns })),
   };
-  return startIndexes.every(isTable) ? startIndexes : [0];
-}
-
-function sliceColumns(rows, startIndex, endIndex = Infinity) {
-  return rows.flatMap((row) => {
-    const cells = row.cells.filter(({ index }) => index >= startIndex && index < endIndex);
-    const rowKey = startIndex === 0 ? row.rowKey : `${row.rowKey}:${startIndex}`;
-    return cells.length > 0 ? { ...row, rowKey, cells } : [];
-  });
 }
 
 /**
@@ -75,7 +49,7 @@ function sliceColumns(rows, startIndex, endIndex = Infinity) {
  */
 export function parseTables(rows, columnChoices) {
   const wholeTable = parseTable(rows, columnChoices);
-  const startIndexes = findTableStartIndexes(wholeTable.availableColumns);
+  const startIndexes = findTableStartIndexes(rows, wholeTable);
   if (
     startIndexes.length === 1 ||
     Object.values(columnChoices).some((index) => index >= startIndexes[1])

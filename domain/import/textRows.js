@@ -1,8 +1,9 @@
 import Papa from 'papaparse';
 
 import { describeCells } from './cells.js';
-import { ImportError } from './errors.js';
-import { toRows } from './rows.js';
+import { assertWithinLimit, ImportError } from './errors.js';
+import { MAX_IMPORT_ROWS } from './limits.js';
+import { toRow, toRows } from './rows.js';
 
 // In order of precedence: a comma is the most likely to be part of the text.
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -24,7 +25,7 @@ function isSplitSentence(values) {
 
 /** Returns the number of headings in `values` if they can be a header, and otherwise 0. */
 function countHeadings(values) {
-  const cells = describeCells(values);
+  const cells = describeCells({ cells: values });
   const headingCount = cells.filter((cell) => cell.headingRole !== null).length;
   return headingCount < 2 || (isSplitSentence(values) && cells[0].headingRole === null)
     ? 0
@@ -56,12 +57,26 @@ function findDelimiter(text) {
 export function readCsvRows(content) {
   const text = unifyLineBreaks(content);
   const delimiter = findDelimiter(text);
-  const { data, errors } = Papa.parse(removeSpacesBeforeQuotes(text, delimiter), { delimiter });
-  if (errors.length > 0) {
-    const reason = `file: row ${errors[0].row + 1} has a quotation mark that does not enclose its cell`;
-    throw new ImportError('import_unclosed_quote', reason);
-  }
-  return toRows(data);
+  const rows = [];
+  let rowNumber = 0;
+  // Row by row, so that millions of empty or short lines are never held in memory.
+  Papa.parse(removeSpacesBeforeQuotes(text, delimiter), {
+    delimiter,
+    fastMode: false,
+    step({ data, errors }) {
+      rowNumber += 1;
+      if (errors.length > 0) {
+        const reason = `file: row ${rowNumber} has a quotation mark that does not enclose its cell`;
+        throw new ImportError('import_unclosed_quote', reason);
+      }
+      const row = toRow(data, rowNumber);
+      if (row) {
+        rows.push(row);
+        assertWithinLimit(rows.length, MAX_IMPORT_ROWS, 'rows');
+      }
+    },
+  });
+  return rows;
 }
 
 /** Returns the non-empty rows of pasted `content`: lines, or cells separated by tabs. */

@@ -86,6 +86,15 @@ describe('readPastedRows', () => {
     });
   });
 
+  test('reads a list in which only some sections have bullets', () => {
+    const text = 'Roof:\n- Hatch is locked\n- Rail is firm\nYard:\nGate shuts\nFence is whole';
+
+    expect(toOutline(parseChecklist(readPastedRows(text)))).toEqual({
+      Roof: ['Hatch is locked', 'Rail is firm'],
+      Yard: ['Gate shuts', 'Fence is whole'],
+    });
+  });
+
   test('keeps the quotation marks of typed lines', () => {
     expect(listCells(readPastedRows('"Exit" signs are lit\nGate shuts'))).toEqual([
       ['"Exit" signs are lit'],

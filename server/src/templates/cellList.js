@@ -21,6 +21,9 @@ function toColumnIndex(letters) {
 
 /** Returns each cell of `rowsXml` that has a value, as the XML after "<c" and before "</c>". */
 function listCellsWithValue(rowsXml) {
+  if (!VALUE_PATTERN.test(rowsXml)) {
+    return [];
+  }
   return rowsXml
     .split(CELL_END_PATTERN)
     .slice(0, -1)

@@ -1,8 +1,16 @@
 import { buffer } from 'node:stream/consumers';
 
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
-import { assertWithinLimit, ImportError } from '@rondalog/domain/import/errors.js';
-import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from '@rondalog/domain/import/limits.js';
+import {
+  assertValuesWithinLimits,
+  assertWithinLimit,
+  ImportError,
+} from '@rondalog/domain/import/errors.js';
+import {
+  MAX_IMPORT_COLUMNS,
+  MAX_IMPORT_ROWS,
+  MAX_IMPORT_SHEETS,
+} from '@rondalog/domain/import/limits.js';
 import { formatCellValue } from '@rondalog/domain/import/rows.js';
 import { zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
@@ -39,6 +47,8 @@ async function unpackParts(bytes) {
   if (!entries.some((entry) => entry.fileName === WORKBOOK_PATH)) {
     throw new ImportError('import_unsupported_format', 'file: is not an .xlsx workbook');
   }
+  const sheetCount = entries.filter((entry) => SHEET_PATH_PATTERN.test(entry.fileName)).length;
+  assertWithinLimit(sheetCount, MAX_IMPORT_SHEETS, 'sheets');
   // yauzl ends a stream with an error as soon as it exceeds the size that its entry declares.
   const unpackedByteCount = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   assertWithinLimit(unpackedByteCount, MAX_UNPACKED_BYTES, 'bytes when unpacked');
@@ -100,7 +110,8 @@ async function readCellLists(bytes) {
   try {
     const parts = await unpackParts(bytes);
     return {
-      sheets: await readExcelFile(zipSync(parts, { level: 0 }).buffer),
+      // Trimming waits for the limits: thousands of cells can share one huge string.
+      sheets: await readExcelFile(zipSync(parts, { level: 0 }).buffer, { trim: false }),
       boldStyleIndexes: findBoldStyleIndexes(String(parts[STYLES_PATH] ?? '')),
     };
   } catch (error) {
@@ -114,8 +125,11 @@ async function readCellLists(bytes) {
 /** Resolves to `[{ name, rows }]` for the sheets of the XLSX `bytes`, or rejects with an ImportError. */
 export async function readWorkbook(bytes) {
   const { sheets, boldStyleIndexes } = await readCellLists(bytes);
-  return sheets.map(({ sheet, data }) => ({
+  assertWithinLimit(sheets.length, MAX_IMPORT_SHEETS, 'sheets');
+  assertValuesWithinLimits(sheets.flatMap(({ data = [] }) => data.map((cell) => cell.at(-1))));
+  // A chart sheet has no `data`.
+  return sheets.map(({ sheet, data = [] }) => ({
     name: sheet,
-    rows: groupCellsByRow(data ?? [], boldStyleIndexes),
+    rows: groupCellsByRow(data, boldStyleIndexes),
   }));
 }
