@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { DEFAULT_LANGUAGE, LANGUAGES } from '../i18n.js';
-import { templateFieldsSchema } from '../templates.js';
+import { RECORD_SCHEMAS } from '../sync/records.js';
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -34,6 +34,6 @@ export const importResponseSchema = z.looseObject({
 });
 
 export const exportRequestSchema = z.object({
-  template: templateFieldsSchema,
+  template: RECORD_SCHEMAS.templates.pick({ name: true, type: true, items: true }),
   language: z.enum(LANGUAGES).default(DEFAULT_LANGUAGE),
 });

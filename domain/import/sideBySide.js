@@ -10,7 +10,7 @@ function listAnswerHeadings(row, headerRows) {
   const hasNeighbor = (cell, index) =>
     answerCells[index - 1]?.index === cell.index - 1 ||
     answerCells[index + 1]?.index === cell.index + 1;
-  return headerRows.has(row) ? answerCells : answerCells.filter(hasNeighbor);
+  return headerRows.has(row) || answerCells.some(hasNeighbor) ? answerCells : [];
 }
 
 /**

@@ -301,7 +301,11 @@ test('imports any exported template unchanged', async () => {
       'a\n\n\tb  c',
     ],
   );
-  const text = fc.oneof(misleadingText, fc.string({ unit: 'grapheme', maxLength: 20 }));
+  // write-excel-file omits the replacement character.
+  const anyText = fc
+    .string({ unit: 'grapheme', maxLength: 20 })
+    .filter((value) => !value.includes('\uFFFD'));
+  const text = fc.oneof(misleadingText, anyText);
   const line = text.map(normalizeLine).filter(Boolean);
   const item = fc.record({
     text: line,
