@@ -36,7 +36,7 @@ test('a failed migration also undoes those before it in the same upgrade', async
   vi.spyOn(console, 'log').mockImplementationOnce(() => {});
 
   await expect(migrateWith(["UPDATE teams SET name = 'Changed'", 'SELECT 1 / 0'])).rejects.toThrow(
-    'division by zero',
+    'SQLSTATE 22012', // division_by_zero
   );
 
   expect(await dataSource.query('SELECT name FROM teams')).toEqual([{ name: 'Acme Steel' }]);
