@@ -24,7 +24,7 @@ export default {
   keepEditing: 'Seguir editando',
 
   name: 'Nombre de la plantilla',
-  namePlaceholder: 'Escaleras portátiles',
+  namePlaceholder: 'Escaleras',
   nextVersion: 'Se guardará como versión {{version}}',
   outdatedNotice:
     'La versión {{version}} se guardó en otro teléfono después de que usted empezara. Si guarda, la reemplazará; para conservarla, toque Cancelar.',
