@@ -5,7 +5,12 @@ import { createTextSchema } from './text.js';
 
 export const ANSWER_VALUES = ['compliant', 'noncompliant', 'na'];
 
-export const EMPTY_ANSWER = { value: null, comment: '', answeredAt: null };
+export const EMPTY_ANSWER = {
+  value: null,
+  comment: '',
+  answeredAt: null,
+  stillOpenFindingId: null,
+};
 
 export const commentSchema = createTextSchema({ maxLength: MAX_COMMENT_LENGTH, isMultiline: true });
 
@@ -16,13 +21,14 @@ export function getAnswerId(inspectionId, itemId) {
 
 /**
  * Returns `answer` with `value` (one of ANSWER_VALUES, or null to clear) chosen at `timestamp`.
- * Choosing the current value again keeps `answeredAt`.
+ * Choosing the current value again keeps `answeredAt` and `stillOpenFindingId`.
  */
 export function applyAnswerValue(answer, value, timestamp) {
   if (answer.value === value) {
     return answer;
   }
-  return { ...answer, value, answeredAt: value === null ? null : timestamp };
+  const answeredAt = value === null ? null : timestamp;
+  return { ...answer, value, answeredAt, stillOpenFindingId: null };
 }
 
 /** Counts `items` by `item.answer.value`. */
@@ -48,4 +54,14 @@ export function computeScore({ compliantCount, noncompliantCount }) {
   }
   const score = Math.round((compliantCount * 100) / scoredCount);
   return noncompliantCount > 0 ? Math.min(score, 99) : score;
+}
+
+/** Returns the one of `item.earlierFindings` that the item's answer links to, or null. */
+export function getStillOpenFinding({ answer, earlierFindings }) {
+  return earlierFindings.find((finding) => finding.id === answer.stillOpenFindingId) ?? null;
+}
+
+/** Returns true if the answer of `item` links to a finding that is now closed, deleted or moved. */
+export function hasOutdatedLink(item) {
+  return item.answer.stillOpenFindingId !== null && getStillOpenFinding(item) === null;
 }

@@ -54,6 +54,7 @@ describe('applyAnswerValue', () => {
       value: null,
       comment: 'Checked twice',
       answeredAt: null,
+      stillOpenFindingId: null,
     });
   });
 });

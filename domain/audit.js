@@ -21,7 +21,7 @@ const AUDITED_FIELDS = {
     'contentHash',
     'deletedAt',
   ],
-  answers: ['value', 'comment'],
+  answers: ['value', 'comment', 'stillOpenFindingId'],
   findings: [
     'zoneId',
     'description',
@@ -76,4 +76,19 @@ export function getAuditParentId(entityType, record) {
     return record.ownerType === 'answer' ? record.inspectionId : record.ownerId;
   }
   return null;
+}
+
+/**
+ * Returns the fields of the AuditEvent for a link of listStillOpenLinks. The whole team sees a
+ * finding's events, so it holds nothing of the inspection but `inspectionId`.
+ */
+export function buildStillOpenEvent(inspectionId, { findingId, seenOpenAt }) {
+  return {
+    entityType: 'findings',
+    entityId: findingId,
+    parentId: null,
+    action: 'still_open',
+    fieldChanges: { inspectionId: { oldValue: null, newValue: inspectionId } },
+    at: seenOpenAt,
+  };
 }

@@ -31,6 +31,9 @@ const SEVERITIES_REQUIRING_ACTION = ['high', 'critical'];
 /** A finding with one of these is never overdue. */
 export const RESOLVED_STATUSES = ['done', 'closed'];
 
+/** A finding is a repeat until this many calendar days after the close of one on its zone and item. */
+export const REPEAT_PERIOD_DAYS = 90;
+
 export function isImmediateActionMissing({ severity, immediateAction }) {
   return SEVERITIES_REQUIRING_ACTION.includes(severity) && immediateAction.trim() === '';
 }
@@ -70,4 +73,12 @@ export function sortFindingsBySeverity(findings) {
       SEVERITIES.indexOf(second.severity) - SEVERITIES.indexOf(first.severity) ||
       Date.parse(first.createdAt) - Date.parse(second.createdAt),
   );
+}
+
+/** Returns `finding` with the later of its `lastSeenOpenAt` and `seenOpenAt`; either can be null. */
+export function applySeenOpenAt(finding, seenOpenAt) {
+  const { lastSeenOpenAt } = finding;
+  const isLater =
+    seenOpenAt && (!lastSeenOpenAt || Date.parse(seenOpenAt) > Date.parse(lastSeenOpenAt));
+  return isLater ? { ...finding, lastSeenOpenAt: seenOpenAt } : finding;
 }

@@ -29,7 +29,7 @@ function toSignedItem(item) {
 }
 
 function toSignedFinding(finding) {
-  const { id, itemId, description, severity, immediateAction, createdAt } = finding;
+  const { id, itemId, description, severity, immediateAction, createdAt, repeatOf } = finding;
   return {
     id,
     itemId,
@@ -37,13 +37,19 @@ function toSignedFinding(finding) {
     severity,
     immediateAction,
     createdAt,
+    repeatOf: repeatOf ? { id: repeatOf.id, closedAt: repeatOf.closedAt } : null,
     photos: finding.photos.map(toSignedPhoto),
   };
 }
 
+function toStillOpenFinding({ id, itemId, description, severity, status, createdAt }) {
+  return { id, itemId, description, severity, status, createdAt };
+}
+
 /**
  * Returns everything that the signer reviews. Each of `items` has `answer` and `photos`, and each
- * of `findings` has `photos`. Names are copied, so a later rename does not change a report.
+ * of `findings` has `photos`. `stillOpenFindings` are those of other inspections that answers link
+ * to. Names and texts are copied, so a later edit does not change a report.
  */
 export function buildSignedContent({
   inspection,
@@ -53,6 +59,7 @@ export function buildSignedContent({
   inspector,
   items,
   findings,
+  stillOpenFindings = [],
   language,
 }) {
   return {
@@ -75,6 +82,7 @@ export function buildSignedContent({
     startedAt: inspection.startedAt,
     items: items.map(toSignedItem),
     findings: sortFindingsBySeverity(findings).map(toSignedFinding),
+    stillOpenFindings: sortFindingsBySeverity(stillOpenFindings).map(toStillOpenFinding),
   };
 }
 
@@ -114,6 +122,20 @@ export function getCompletionFields(content) {
 /** Returns the hexadecimal SHA-256 of the `signedContent` JSON string. */
 export function hashSignedContent(signedContent) {
   return bytesToHex(sha256(utf8ToBytes(signedContent)));
+}
+
+/** Returns the ids of the findings that `content` records or reports as still open. */
+export function listSignedFindingIds(content) {
+  return [...content.findings, ...content.stillOpenFindings].map((finding) => finding.id);
+}
+
+/** Returns `{ findingId, seenOpenAt }` for each still-open finding of `content`: its answer's time. */
+export function listStillOpenLinks({ items, stillOpenFindings }) {
+  const answersByItemId = new Map(items.map((item) => [item.id, item.answer]));
+  return stillOpenFindings.map(({ id, itemId }) => ({
+    findingId: id,
+    seenOpenAt: answersByItemId.get(itemId).answeredAt,
+  }));
 }
 
 /** Returns every photo that `content` shows: those of its findings, then those of its items. */

@@ -59,6 +59,7 @@ describe('buildSignedContent', () => {
       startedAt: '2027-01-07T09:00:00.000+01:00',
       items: [],
       findings: [],
+      stillOpenFindings: [],
     });
   });
 

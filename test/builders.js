@@ -142,6 +142,7 @@ export function buildCompletedContent(overrides) {
     startedAt: TIMESTAMP,
     items: [buildAnsweredItem()],
     findings: [],
+    stillOpenFindings: [],
     completedAt: '2027-01-07T09:41:00.000+01:00',
     timeZone: 'Europe/Madrid',
     signature: { signerName: 'Ana Ruiz', strokes: SIGNATURE_STROKES },

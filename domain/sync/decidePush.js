@@ -1,5 +1,6 @@
 import { getAuditParentId } from '../audit.js';
 import { groupRecordsBy } from '../collections.js';
+import { applySeenOpenAt } from '../findings.js';
 import { canSeeInspection } from '../permissions.js';
 import { buildRefusalEvent, buildSecondCompletionEvent } from './auditEvents.js';
 import { indexClosures } from './decideFinding.js';
@@ -40,6 +41,15 @@ function protectSignedRecords(inspection, current) {
   }
 }
 
+/** A finding that is not stored yet gets its `lastSeenOpenAt` from the signer's push of it. */
+function applyStillOpenLinks(inspection, { findings }) {
+  for (const { findingId, seenOpenAt } of inspection.stillOpenLinks) {
+    if (findings.has(findingId)) {
+      findings.set(findingId, applySeenOpenAt(findings.get(findingId), seenOpenAt));
+    }
+  }
+}
+
 /** Lets the marked copies that the applied `plan` names arrive after the close that it makes. */
 function protectAwaitedCopies(plan, { initial, current }) {
   if (initial.actionPlans.get(plan.id)?.closedBy) {
@@ -61,6 +71,7 @@ function decideRecords(state) {
       }
       if (record.signedContent && ['applied', 'conflicts'].includes(decision.outcome)) {
         protectSignedRecords(record, state.current);
+        applyStillOpenLinks(record, state.current);
       }
       if (record.markedCopyIds && decision.outcome === 'applied') {
         protectAwaitedCopies(record, state);

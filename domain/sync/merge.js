@@ -1,6 +1,6 @@
 // Each function returns what the server holds after an `incoming` record meets the `stored` one.
 // Permissions are decided elsewhere.
-import { FINDING_STATUSES } from '../findings.js';
+import { applySeenOpenAt, FINDING_STATUSES } from '../findings.js';
 import { hasSameSubject } from '../schedules/fields.js';
 import { mergePauses } from '../schedules/pauses.js';
 
@@ -59,6 +59,7 @@ function mergeFindings(stored, incoming) {
     ...later,
     status,
     reopenCount: Math.max(stored.reopenCount, incoming.reopenCount),
+    lastSeenOpenAt: applySeenOpenAt(stored, incoming.lastSeenOpenAt).lastSeenOpenAt,
     deletedAt: status === 'open' ? later.deletedAt : null,
   };
 }

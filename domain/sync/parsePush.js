@@ -6,7 +6,9 @@ import { MAX_RECORDS_PER_REQUEST } from '../limits.js';
 import {
   getCompletionFields,
   hashSignedContent,
+  listSignedFindingIds,
   listSignedPhotoIds,
+  listStillOpenLinks,
   SIGNED_CONTENT_FORMAT_VERSION,
 } from '../signedContent.js';
 import { cleanStringField, createBoundedListField, idField } from './fields.js';
@@ -91,8 +93,9 @@ function parseCompletion(inspection, signedContent) {
     deletedAt: null,
     signedContent,
     signedLogoId: content.team.logo?.id,
-    signedFindingIds: content.findings.map((finding) => finding.id),
+    signedFindingIds: listSignedFindingIds(content),
     signedPhotoIds: listSignedPhotoIds(content),
+    stillOpenLinks: listStillOpenLinks(content),
   };
 }
 
@@ -133,6 +136,10 @@ function parseRecord(entityType, input) {
         (record.value === null) === (record.answeredAt === null),
         'answeredAt: must be null exactly when value is null',
       );
+      assertValid(
+        record.stillOpenFindingId === null || record.value === 'noncompliant',
+        'stillOpenFindingId: must be null unless value is noncompliant',
+      );
       return record;
     case 'findings':
       assertValid(
@@ -153,7 +160,7 @@ function parseRecord(entityType, input) {
 /**
  * Validates each record of a push `body` alone. Returns `{ records, refused }`: the valid records
  * by entity type, and an entry for each invalid one. A completed inspection also has
- * `signedContent`, `signedLogoId`, `signedFindingIds` and `signedPhotoIds`.
+ * `signedContent`, `signedLogoId`, `signedFindingIds`, `signedPhotoIds` and `stillOpenLinks`.
  */
 export function parsePush(body) {
   const records = mapEntityTypes(PUSHED_ENTITY_TYPES, () => []);

@@ -140,6 +140,7 @@ export const RECORD_SCHEMAS = {
     value: allowNull(z.enum(ANSWER_VALUES)),
     comment: createOptionalTextField(MAX_COMMENT_LENGTH),
     answeredAt: allowNull(localTimestampField),
+    stillOpenFindingId: allowNull(idField),
   }),
   findings: z.object({
     ...DELETABLE_FIELDS,
@@ -155,6 +156,8 @@ export const RECORD_SCHEMAS = {
     status: z.enum(FINDING_STATUSES),
     reopenCount: countField.default(0),
     createdAt: localTimestampField,
+    // The time of the latest signed answer that reports it as still open.
+    lastSeenOpenAt: allowNull(localTimestampField),
   }),
   // A field that was never filled in is null; one that was emptied is ''.
   actionPlans: z.object({

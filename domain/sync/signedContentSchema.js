@@ -63,7 +63,22 @@ const signedFindingSchema = findings
     immediateAction: true,
     createdAt: true,
   })
-  .extend({ photos: photosField });
+  .extend({
+    repeatOf: z.object({ id: idField, closedAt: localTimestampField }).nullable(),
+    photos: photosField,
+  });
+
+const stillOpenFindingSchema = signedFindingSchema
+  .pick({ id: true, description: true, severity: true, createdAt: true })
+  .extend({ itemId: idField, status: findings.shape.status.exclude(['closed']) });
+
+function hasValidStillOpenLinks({ items, stillOpenFindings }) {
+  const linkedItemIds = new Set(stillOpenFindings.map((finding) => finding.itemId));
+  const linkedItems = items.filter(
+    (item) => linkedItemIds.has(item.id) && item.answer.value === 'noncompliant',
+  );
+  return linkedItems.length === stillOpenFindings.length;
+}
 
 const strokeField = createListField(z.tuple([z.number(), z.number()])).refine(
   (points) => points.length > 0,
@@ -95,6 +110,7 @@ export const signedContentSchema = inspections
     inspector: z.object({ id: idField, displayName: nameField }),
     items: createItemsField(signedItemSchema),
     findings: createListField(signedFindingSchema),
+    stillOpenFindings: createListField(stillOpenFindingSchema),
     completedAt: localTimestampField,
     timeZone: nameField,
     signature: signatureSchema,
@@ -103,4 +119,5 @@ export const signedContentSchema = inspections
   .refine(
     (content) => listCompletionBlockers(content).length === 0,
     'has an unanswered required item, or lacks a required photo',
-  );
+  )
+  .refine(hasValidStillOpenLinks, 'needs a distinct noncompliant item for each still-open finding');

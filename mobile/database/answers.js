@@ -22,7 +22,8 @@ export async function getAnswersByItemId(database, inspectionId) {
 /** Like getAnswersByItemId, but faster, because it reads only the columns that screens use. */
 export async function getAnswerSummariesByItemId(database, inspectionId) {
   const answers = await database.queryAll(
-    'SELECT id, itemId, value, comment, answeredAt FROM answers WHERE inspectionId = ?',
+    `SELECT id, itemId, value, comment, answeredAt, stillOpenFindingId
+     FROM answers WHERE inspectionId = ?`,
     [inspectionId],
   );
   return indexByItemId(answers);

@@ -25,7 +25,14 @@ export async function listFindingProblemTypes(database, findingId) {
 }
 
 /** Leaves out the columns that triggers copy from the finding's plan. */
-function toRow({ dueDate, responsibleUserId, isPlanComplete, planSearchText, ...finding }) {
+function toRow({
+  dueDate,
+  responsibleUserId,
+  isPlanComplete,
+  planSearchText,
+  planClosedAt,
+  ...finding
+}) {
   return {
     ...finding,
     severityRank: SEVERITIES.indexOf(finding.severity),

@@ -1,4 +1,4 @@
-import { listSignedPhotoIds } from '@rondalog/domain/signedContent.js';
+import { listSignedFindingIds, listSignedPhotoIds } from '@rondalog/domain/signedContent.js';
 
 /** Returns the JSON string, or null if the phone has none for `inspectionId`. */
 export async function getSignedContentText(database, inspectionId) {
@@ -45,8 +45,5 @@ export async function listSignedIds(database, inspectionId) {
   );
   return rows
     .map((row) => JSON.parse(row.signedContent))
-    .flatMap((content) => [
-      ...content.findings.map(({ id }) => id),
-      ...listSignedPhotoIds(content),
-    ]);
+    .flatMap((content) => [...listSignedFindingIds(content), ...listSignedPhotoIds(content)]);
 }

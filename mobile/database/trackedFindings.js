@@ -11,6 +11,7 @@ import {
 import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
 
+import { addRepeatOf } from './earlierFindings.js';
 import { IN_JSON_ARRAY } from './rows.js';
 import { listUsers } from './users.js';
 
@@ -157,7 +158,7 @@ export async function listTrackedFindings(database, { user, today, filter }, { l
      ORDER BY page.key`,
     [JSON.stringify(leadingIds.slice(offset))],
   );
-  return rows.map((row) => ({
+  return (await addRepeatOf(database, rows)).map((row) => ({
     ...row,
     summary,
     needsPlan: row.isPlanComplete === 0 && UNRESOLVED_STATUSES.includes(row.status),

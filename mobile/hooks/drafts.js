@@ -103,8 +103,8 @@ export function useAutosavedAnswer(inspectionId, item) {
   const queryClient = useQueryClient();
 
   // Only the fields that loadDraft reads, so that the reload after a sync finds the item unchanged.
-  function updateCachedAnswer({ id, itemId, value, comment, answeredAt }) {
-    const answer = { id, itemId, value, comment, answeredAt };
+  function updateCachedAnswer({ id, itemId, value, comment, answeredAt, stillOpenFindingId }) {
+    const answer = { id, itemId, value, comment, answeredAt, stillOpenFindingId };
     queryClient.setQueryData(getDraftKey(inspectionId), (draft) => {
       if (!draft) {
         return undefined;

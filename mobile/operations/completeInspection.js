@@ -18,6 +18,7 @@ import {
   markFileUsed,
 } from './mediaFiles.js';
 import { assertSignatureDrawn, buildReview, requireCurrentReview } from './review.js';
+import { recordStillOpenLinks } from './stillOpen.js';
 import { commitTextDrafts } from './textFields.js';
 
 /** Commits the text that is being typed, and returns the result of buildReview. */
@@ -63,6 +64,7 @@ async function storeCompletion(edit, { reviewedContent, signature, signaturePath
     signaturePath,
   });
   await insertSignedContent(edit, inspectionId, signedContent);
+  await recordStillOpenLinks(edit, completedContent);
   await deleteDraftRows(edit, inspectionId);
   if (signaturePath) {
     await markFileUsed(edit, signaturePath);

@@ -1,7 +1,7 @@
 import { canEditFinding, canEditInspection } from '@rondalog/domain/permissions.js';
 import { snapshotItems } from '@rondalog/domain/templates.js';
 
-import { deleteAnswers } from '../database/answers.js';
+import { deleteAnswers, getAnswersByItemId } from '../database/answers.js';
 import { listInspectionFindings } from '../database/findings.js';
 import { deleteInspectionItems, upsertInspectionItems } from '../database/inspectionItems.js';
 import { getInspection } from '../database/inspections.js';
@@ -78,7 +78,10 @@ export function startInspection(context, fields) {
   });
 }
 
-/** Moves a draft and its unclosed findings to another zone of the same site. */
+/**
+ * Moves a draft and its unclosed findings to another zone of the same site, and removes its answers'
+ * links to the findings of the previous zone.
+ */
 export function changeDraftZone(context, { inspectionId, zoneId }) {
   return runEdit(context, async (edit) => {
     const inspection = await getEditableDraft(edit, inspectionId);
@@ -86,6 +89,10 @@ export function changeDraftZone(context, { inspectionId, zoneId }) {
     const findings = await listInspectionFindings(edit, inspectionId);
     await updateRecords(edit, 'inspections', [inspection], { zoneId });
     await updateRecords(edit, 'findings', findings.filter(canEditFinding), { zoneId });
+    if (zoneId !== inspection.zoneId) {
+      const answers = Array.from((await getAnswersByItemId(edit, inspectionId)).values());
+      await updateRecords(edit, 'answers', answers, { stillOpenFindingId: null });
+    }
   });
 }
 

@@ -59,7 +59,7 @@ export async function loadFindingForm(database, userId, target) {
   const user = await getUser(database, userId);
   const content = await getSignedContent(database, target.inspectionId);
   const signedIds = await listSignedIds(database, target.inspectionId);
-  const isSigned = signedIds.includes(target.findingId);
+  const isSigned = signedIds.includes(target.findingId) || Boolean(finding?.lastSeenOpenAt);
   const photos = listShownPhotos(await listDraftPhotoRecords(database, draft));
   return {
     item:

@@ -2,6 +2,7 @@ import { EMPTY_ACTION_PLAN, PLAN_TEXT_FIELDS } from '@rondalog/domain/actionPlan
 import { canSeeInspection } from '@rondalog/domain/permissions.js';
 
 import { getActionPlan } from '../database/actionPlans.js';
+import { addRepeatOf } from '../database/earlierFindings.js';
 import { getFindingDraft } from '../database/findingDrafts.js';
 import { getFinding, listFindingProblemTypes } from '../database/findings.js';
 import { getInspection } from '../database/inspections.js';
@@ -22,10 +23,11 @@ async function getVisibleInspection(database, user, inspectionId) {
  * `assignee` is the responsible member or null; `plan.responsible` is that member's current name.
  */
 export async function loadActionPlan(database, userId, findingId) {
-  const finding = await getFinding(database, findingId);
-  if (!finding) {
+  const findingRow = await getFinding(database, findingId);
+  if (!findingRow) {
     return null;
   }
+  const [finding] = await addRepeatOf(database, [findingRow]);
   const user = await getUser(database, userId);
   const storedPlan = (await getActionPlan(database, findingId)) ?? EMPTY_ACTION_PLAN;
   const assignee = await getUser(database, storedPlan.responsibleUserId);

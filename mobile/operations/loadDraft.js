@@ -2,6 +2,7 @@ import { EMPTY_ANSWER, getAnswerId } from '@rondalog/domain/answers.js';
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
 
 import { getAnswerSummariesByItemId } from '../database/answers.js';
+import { addRepeatOf, listEarlierFindings } from '../database/earlierFindings.js';
 import { listFindingDrafts } from '../database/findingDrafts.js';
 import { listInspectionFindings } from '../database/findings.js';
 import { listInspectionItems } from '../database/inspectionItems.js';
@@ -18,8 +19,8 @@ function hasPhotoWithoutAnswer(photos, answersByItemId) {
 
 /**
  * Returns all that a draft inspection holds: `{ inspection, site, zone, items, findings,
- * findingDrafts, textDrafts }`. Each finding has its `photos`. Each item has its `answer`,
- * `photos`, `findings`, `findingDrafts` and `commentDraft` (null if it has none).
+ * findingDrafts, textDrafts }`. Each finding has its `photos` and `repeatOf`. Each item has its
+ * `answer`, `photos`, `findings`, `earlierFindings`, `findingDrafts` and `commentDraft` (or null).
  */
 export async function loadDraft(database, inspectionId) {
   const inspection = await getInspection(database, inspectionId);
@@ -28,15 +29,18 @@ export async function loadDraft(database, inspectionId) {
   const answersByItemId = await getAnswerSummariesByItemId(database, inspectionId);
   const photos = await listInspectionPhotos(database, inspectionId);
   const findingDrafts = await listFindingDrafts(database, inspectionId);
+  const earlierFindings = await listEarlierFindings(database, inspection);
   const textDrafts = await listTextDrafts(database, inspectionId);
 
   const photosByOwnerId = groupRecordsBy(photos, 'ownerId');
-  const findings = (await listInspectionFindings(database, inspectionId)).map((finding) => ({
+  const findingRows = await listInspectionFindings(database, inspectionId);
+  const findings = (await addRepeatOf(database, findingRows)).map((finding) => ({
     ...finding,
     photos: photosByOwnerId.get(finding.id) ?? [],
   }));
 
   const findingsByItemId = groupRecordsBy(findings, 'itemId');
+  const earlierFindingsByItemId = groupRecordsBy(earlierFindings, 'itemId');
   const findingDraftsByItemId = groupRecordsBy(findingDrafts, 'itemId');
   // getAnswerId hashes its input, which is too slow to do for each item of every draft.
   const needsAnswerIds = hasPhotoWithoutAnswer(photos, answersByItemId);
@@ -48,6 +52,7 @@ export async function loadDraft(database, inspectionId) {
       answer,
       photos: photosByOwnerId.get(answerId) ?? [],
       findings: findingsByItemId.get(item.id) ?? [],
+      earlierFindings: earlierFindingsByItemId.get(item.id) ?? [],
       findingDrafts: findingDraftsByItemId.get(item.id) ?? [],
       commentDraft: textDrafts.find((draft) => draft.itemId === item.id)?.text ?? null,
     };

@@ -1,3 +1,4 @@
+import { getStillOpenFinding, hasOutdatedLink } from '@rondalog/domain/answers.js';
 import { listCompletionBlockers } from '@rondalog/domain/inspections.js';
 import { reviewRepresentative } from '@rondalog/domain/representative.js';
 import { isSignatureDrawn } from '@rondalog/domain/signature.js';
@@ -27,6 +28,11 @@ function listUnsavedBlockers({ items, textDrafts, findingDrafts }) {
   ];
 }
 
+/** An outdated link blocks completion, because no unclosed finding would track its hazard. */
+function listLinkBlockers({ items }) {
+  return items.filter(hasOutdatedLink).map((item) => ({ reason: 'linkOutdated', item }));
+}
+
 /**
  * Returns the `content` that completion would sign, the `blockers` that prevent any signature, and
  * the `representative` of reviewRepresentative.
@@ -35,10 +41,15 @@ export async function buildReview(database, { inspectionId, language }) {
   const draft = await loadDraft(database, inspectionId);
   const team = await getTeam(database);
   const inspector = await getUser(database, draft.inspection.inspectorId);
-  const content = buildSignedContent({ ...draft, team, inspector, language });
+  const stillOpenFindings = draft.items.flatMap((item) => getStillOpenFinding(item) ?? []);
+  const content = buildSignedContent({ ...draft, stillOpenFindings, team, inspector, language });
   return {
     content,
-    blockers: [...listUnsavedBlockers(draft), ...listCompletionBlockers(content)],
+    blockers: [
+      ...listUnsavedBlockers(draft),
+      ...listLinkBlockers(draft),
+      ...listCompletionBlockers(content),
+    ],
     representative: reviewRepresentative(await getRepresentative(database, inspectionId), content),
   };
 }

@@ -51,7 +51,8 @@ export async function dropInspections(edit, inspections) {
  */
 export async function dropDiscardedRecord(edit, entityType, id) {
   const finding = entityType === 'findings' ? await getFinding(edit, id) : null;
-  if (finding && (await listSignedIds(edit, finding.inspectionId)).includes(id)) {
+  const signedIds = finding ? await listSignedIds(edit, finding.inspectionId) : [];
+  if (signedIds.includes(id) || finding?.lastSeenOpenAt) {
     throw new AppError('discard_signed', `Finding ${id} is named by a completion`);
   }
   if (entityType === 'inspections') {

@@ -2,6 +2,7 @@ import account from './account.js';
 import branding from './branding.js';
 import checklist from './checklist.js';
 import common from './common.js';
+import earlier from './earlier.js';
 import errors from './errors.js';
 import findings from './findings.js';
 import followUp from './followUp.js';
@@ -36,6 +37,7 @@ export default {
   branding,
   checklist,
   common,
+  earlier,
   errors,
   findings,
   followUp,

@@ -5,6 +5,7 @@ import { FINDINGS_TRACKER } from './004-findingsTracker.js';
 import { SCHEDULES } from './005-schedules.js';
 import { TEAM_LOGO } from './006-teamLogo.js';
 import { MARKED_COPIES } from './007-markedCopies.js';
+import { EARLIER_FINDINGS } from './008-earlierFindings.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   SCHEDULES,
   TEAM_LOGO,
   MARKED_COPIES,
+  EARLIER_FINDINGS,
 ];

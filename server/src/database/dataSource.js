@@ -25,6 +25,7 @@ import { AddSchedules1799381544331 } from './migrations/1799381544331-AddSchedul
 import { AddMarkedCopies1799381813879 } from './migrations/1799381813879-AddMarkedCopies.js';
 import { AddUserPreferences1799381905419 } from './migrations/1799381905419-AddUserPreferences.js';
 import { AddTeamLogo1799381949716 } from './migrations/1799381949716-AddTeamLogo.js';
+import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddStillOpenLinks.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -69,6 +70,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddMarkedCopies1799381813879,
       AddUserPreferences1799381905419,
       AddTeamLogo1799381949716,
+      AddStillOpenLinks1799383357695,
     ],
   };
 }

@@ -29,6 +29,7 @@ export const Finding = new EntitySchema({
     status: { type: 'enum', enum: FINDING_STATUSES, enumName: 'finding_status' },
     reopenCount: { type: 'integer' },
     createdAt: LOCAL_TIMESTAMP_COLUMN,
+    lastSeenOpenAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
   },
   indices: [CURSOR_INDEX, { columns: ['siteId'] }, { columns: ['zoneId'] }],
   foreignKeys: [createForeignKey('siteId', 'Site'), createForeignKey('zoneId', 'Zone')],

@@ -70,6 +70,8 @@ export const Answer = new EntitySchema({
     value: { type: 'enum', enum: ANSWER_VALUES, enumName: 'answer_value', nullable: true },
     comment: { type: 'text' },
     answeredAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
+    // No foreign key: answers are pushed before findings.
+    stillOpenFindingId: { type: 'uuid', nullable: true },
   },
   indices: [CURSOR_INDEX, { columns: ['inspectionId'] }],
   foreignKeys: [createForeignKey('inspectionId', 'Inspection')],
