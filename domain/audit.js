@@ -22,6 +22,7 @@ const AUDITED_FIELDS = {
     'deletedAt',
   ],
   answers: ['value', 'comment', 'stillOpenFindingId'],
+  voids: ['reason'],
   findings: [
     'zoneId',
     'description',
@@ -66,6 +67,9 @@ export function getFieldChanges(entityType, previous, next) {
 
 /** Returns the id of the inspection or finding whose history includes `record`, or null. */
 export function getAuditParentId(entityType, record) {
+  if (entityType === 'voids') {
+    return record.id;
+  }
   if (entityType === 'answers') {
     return record.inspectionId;
   }

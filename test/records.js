@@ -61,6 +61,16 @@ export function buildScheduleRecord({ siteId, zoneId, templateId, inspectorId },
   });
 }
 
+export function buildVoidRecord(inspection, supervisor, overrides) {
+  return buildRecord('voids', {
+    id: inspection.id,
+    voidedBy: supervisor.id,
+    voidedAt: '2027-01-07T15:30:00.000+01:00',
+    reason: 'Recorded against the wrong zone',
+    ...overrides,
+  });
+}
+
 export function buildDraftRecord({ zone, inspector }, overrides) {
   const items = overrides?.items ?? buildItems([2]);
   return buildRecord('inspections', {

@@ -10,7 +10,7 @@ function getCountedAt({ completedAt, cursorMs }) {
 
 function findLastCompletedAt(store, schedule) {
   const [latestTimestamp = null] = Object.values(store.inspections)
-    .filter((inspection) => inspection.status === 'completed')
+    .filter((inspection) => inspection.status === 'completed' && !store.voids[inspection.id])
     .filter((inspection) => hasSameSubject(schedule, inspection))
     .map(getCountedAt)
     .sort((first, second) => Date.parse(second) - Date.parse(first));

@@ -24,6 +24,7 @@ import {
   buildPlanRecord,
   buildScheduleRecord,
   buildTombstone,
+  buildVoidRecord,
   editRecord,
   UPDATED_AT,
 } from '../../test/records.js';
@@ -66,6 +67,7 @@ function listValidEntries({ site, zone, draft, supervisor }) {
     zones: [zone, buildTombstone(zone)],
     templates: [buildTemplate()],
     schedules: [buildScheduleRecord(draft)],
+    voids: [buildVoidRecord(draft, supervisor)],
     inspections: [
       draft,
       buildTombstone(draft),

@@ -149,9 +149,11 @@ function listChangedRecords(entityType, stored, current) {
   });
 }
 
-function listScheduleZoneIds({ schedules, inspections }) {
+function listScheduleZoneIds({ schedules, inspections, voids }, current) {
   const completions = inspections.filter((inspection) => inspection.status === 'completed');
-  return Array.from(new Set([...schedules, ...completions].map((record) => record.zoneId)));
+  const voidedInspections = voids.map(({ id }) => current.inspections.get(id));
+  const records = [...schedules, ...completions, ...voidedInspections];
+  return Array.from(new Set(records.map((record) => record.zoneId)));
 }
 
 /** Prefers the stored record to the pushed one. An invalid record that is not stored has no parent. */
@@ -227,6 +229,6 @@ export function decidePush({ user, push, stored, receivedAt }) {
     auditEvents: listAuditEvents({ results, refused, state, receivedAt }),
     signedIds: Array.from(current.signedIds).filter((id) => !stored.signedIds.has(id)),
     finishedInspectionIds: writes.inspections.filter(isFinished).map(({ id }) => id),
-    scheduleZoneIds: listScheduleZoneIds(writes),
+    scheduleZoneIds: listScheduleZoneIds(writes, current),
   };
 }

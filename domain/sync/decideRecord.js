@@ -3,6 +3,7 @@ import { decideActionPlan, decideFinding } from './decideFinding.js';
 import { decideAnswer, decideInspection } from './decideInspection.js';
 import { decidePhotoDeletion } from './decidePhotoDeletion.js';
 import { decideSchedule } from './decideSchedule.js';
+import { decideVoid } from './decideVoid.js';
 import {
   applyIfLater,
   applyRecord,
@@ -38,6 +39,7 @@ const DECISION_FUNCTIONS = {
   templates: decideTemplate,
   schedules: decideSchedule,
   inspections: decideInspection,
+  voids: decideVoid,
   answers: decideAnswer,
   findings: decideFinding,
   actionPlans: decideActionPlan,

@@ -94,6 +94,7 @@ const MERGE_FUNCTIONS = {
   templates: pickLater,
   schedules: mergeSchedules,
   inspections: mergeInspections,
+  voids: (stored) => stored,
   answers: pickLater,
   findings: mergeFindings,
   actionPlans: mergeActionPlans,

@@ -11,6 +11,7 @@ export const PUSH_READ_ORDER = [
   'answers',
   'actionPlans',
   'findings',
+  'voids',
   'inspections',
   'users',
   'zones',
@@ -40,6 +41,7 @@ function listReferencedIds(entityType, records, stored) {
     case 'inspections':
       return [
         ...listValues([...listKnown('answers'), ...listKnown('photos')], 'inspectionId'),
+        ...listValues(listKnown('voids'), 'id'),
         ...records.auditEvents.flatMap((auditEvent) => getAuditInspectionId(auditEvent) ?? []),
       ];
     case 'users':

@@ -132,6 +132,13 @@ export const RECORD_SCHEMAS = {
       createBoundedListField(idField, { maxLength: MAX_ITEMS_PER_TEMPLATE }),
     ),
   }),
+  // A void has its inspection's id.
+  voids: z.object({
+    ...EDITABLE_FIELDS,
+    voidedBy: idField,
+    voidedAt: localTimestampField,
+    reason: createRequiredTextField(MAX_COMMENT_LENGTH),
+  }),
   answers: z.object({
     ...EDITABLE_FIELDS,
     inspectionId: idField,
@@ -204,6 +211,7 @@ export const EDITABLE_ENTITY_TYPES = [
   'templates',
   'schedules',
   'inspections',
+  'voids',
   'answers',
   'findings',
   'actionPlans',

@@ -3,7 +3,7 @@ import { canSeeInspection, isSupervisor } from '../permissions.js';
 
 /** Returns the id of the inspection whose viewers alone may see `record`, or null if the team may. */
 export function getRestrictingInspectionId(entityType, record) {
-  if (entityType === 'inspections') {
+  if (entityType === 'inspections' || entityType === 'voids') {
     return record.id;
   }
   return entityType === 'answers' || record.ownerType === 'answer' ? record.inspectionId : null;
@@ -11,7 +11,7 @@ export function getRestrictingInspectionId(entityType, record) {
 
 /** Returns the id under which `auditEvent` would be in an inspection's history, or null. */
 export function getAuditInspectionId({ entityType, entityId, parentId }) {
-  return entityType === 'inspections' ? entityId : parentId;
+  return entityType === 'inspections' || entityType === 'voids' ? entityId : parentId;
 }
 
 /**
@@ -21,8 +21,7 @@ export function getAuditInspectionId({ entityType, entityId, parentId }) {
 export function canSeeAuditEvent(user, auditEvent, { inspections, findings }) {
   const { entityType, parentId, userId } = auditEvent;
   const isRestricted =
-    entityType === 'inspections' ||
-    entityType === 'answers' ||
+    ['inspections', 'voids', 'answers'].includes(entityType) ||
     (entityType === 'photos' && (inspections.has(parentId) || !findings.has(parentId)));
   if (!isRestricted || isSupervisor(user)) {
     return true;

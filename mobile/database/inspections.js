@@ -4,6 +4,7 @@ import { addDays } from '@rondalog/domain/time.js';
 
 import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 import { INSPECTION_SYNC_STATUS } from './syncOverview.js';
+import { IS_NOT_VOIDED } from './voids.js';
 
 // Must equal the expression in the table's indexes.
 const LIST_TIME = 'coalesce(completedAt, startedAt)';
@@ -62,7 +63,7 @@ export function listInspections(database, filter, { limit, offset }) {
             equipmentId, itemCount, compliantCount, noncompliantCount, contentHash,
             sites.name AS siteName, zones.name AS zoneName,
             users.displayName AS inspectorName, users.active AS isInspectorActive,
-            ${INSPECTION_SYNC_STATUS} AS syncStatus,
+            ${INSPECTION_SYNC_STATUS} AS syncStatus, NOT ${IS_NOT_VOIDED} AS isVoided,
             coalesce(
               compliantCount + noncompliantCount + notApplicableCount,
               (SELECT count(*) FROM answers

@@ -56,7 +56,12 @@ async function getReferencedName(database, fieldName, id) {
 
 /** Returns the group's inspection, finding or schedule, or null if this phone has none. */
 async function loadSubject(database, { subjectType, subjectId }) {
-  const getters = { inspections: getInspection, findings: getFinding, schedules: getSchedule };
+  const getters = {
+    inspections: getInspection,
+    voids: getInspection,
+    findings: getFinding,
+    schedules: getSchedule,
+  };
   const record = await getters[subjectType]?.(database, subjectId);
   if (!record) {
     return null;

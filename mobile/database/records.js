@@ -12,6 +12,7 @@ import { IN_JSON_ARRAY } from './rows.js';
 import { upsertSchedules } from './schedules.js';
 import { getSignedContentText } from './signedContents.js';
 import { upsertTemplates } from './templates.js';
+import { upsertVoids } from './voids.js';
 
 const UPSERT_FUNCTIONS = {
   sites: upsertSites,
@@ -19,6 +20,7 @@ const UPSERT_FUNCTIONS = {
   templates: upsertTemplates,
   schedules: upsertSchedules,
   inspections: upsertInspections,
+  voids: upsertVoids,
   answers: upsertAnswers,
   findings: upsertFindings,
   actionPlans: upsertActionPlans,

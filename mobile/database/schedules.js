@@ -1,6 +1,7 @@
 import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
 
 import { IN_JSON_ARRAY, upsertRows } from './rows.js';
+import { IS_NOT_VOIDED } from './voids.js';
 
 // These conditions and COMPLETION_TIME must match the index inspectionsByZone.
 const HAS_SCHEDULE_SUBJECT = `inspections.zoneId = schedules.zoneId
@@ -9,7 +10,15 @@ const COMPLETION_TIME = 'unixepoch(inspections.completedAt)';
 
 // True if a row of `inspections` counts for a row of `schedules`. Its parameter is the current
 // timestamp: an inspection from a phone whose clock was ahead must not complete a future round.
-const COUNTS_FOR_SCHEDULE = `${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} <= unixepoch(?)`;
+const COUNTS_FOR_SCHEDULE = `${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} <= unixepoch(?)
+  AND ${IS_NOT_VOIDED}`;
+
+// Until a void has synced, the server's value can be the time of the voided inspection.
+const LAST_COMPLETED_AT = `iif(EXISTS (
+  SELECT 1 FROM inspections
+  WHERE ${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} = unixepoch(lastCompletedAt)
+    AND completedAt = lastCompletedAt AND NOT ${IS_NOT_VOIDED}
+), NULL, lastCompletedAt)`;
 
 export async function getSchedule(database, scheduleId) {
   const row = await database.queryOne('SELECT * FROM schedules WHERE id = ?', [scheduleId]);
@@ -41,7 +50,7 @@ export async function listSchedules(database, { userId, timestamp, relatedId = n
     `SELECT json_object(
        'id', schedules.id, 'siteId', schedules.siteId, 'zoneId', zoneId, 'templateId', templateId,
        'inspectorId', inspectorId, 'interval', interval, 'firstDueDate', firstDueDate,
-       'pauses', json(pauses), 'lastCompletedAt', lastCompletedAt,
+       'pauses', json(pauses), 'lastCompletedAt', ${LAST_COMPLETED_AT},
        'siteName', sites.name, 'isSiteArchived', sites.archived, 'siteDeletedAt', sites.deletedAt,
        'zoneName', zones.name, 'isZoneArchived', zones.archived, 'zoneDeletedAt', zones.deletedAt,
        'templateName', templates.name, 'isTemplateActive', templates.active,

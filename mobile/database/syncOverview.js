@@ -13,6 +13,7 @@ export const INSPECTION_SYNC_STATUS = `CASE
     OR EXISTS (SELECT 1 FROM answers WHERE inspectionId = inspections.id AND syncState != 'synced')
     OR EXISTS (SELECT 1 FROM findings WHERE inspectionId = inspections.id AND syncState != 'synced')
     OR inspections.id IN (SELECT inspectionId FROM photos WHERE syncState != 'synced')
+    OR inspections.id IN (SELECT id FROM voids WHERE syncState != 'synced')
     THEN 'waiting'
   ELSE 'synced' END`;
 

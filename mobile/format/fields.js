@@ -13,6 +13,7 @@ export const FIELD_LABEL_KEYS = {
   equipmentId: 'terms.equipmentId',
   remarks: 'terms.remarks',
   signerName: 'review.signerName',
+  reason: 'sync.field.reason',
   value: 'checklist.answer',
   comment: 'checklist.comment',
   description: 'findings.description',

@@ -6,12 +6,22 @@ import { getFinding } from '../database/findings.js';
 import { listPhotosByColumn } from '../database/photos.js';
 import { getSyncProblem, saveSyncProblem } from '../database/syncProblems.js';
 
-const HISTORY_ENTITY_TYPES = ['inspections', 'answers', 'findings', 'actionPlans', 'photos'];
+const HISTORY_ENTITY_TYPES = [
+  'inspections',
+  'voids',
+  'answers',
+  'findings',
+  'actionPlans',
+  'photos',
+];
 
 /** Returns the `title` and `inspectionId` that name a record, even after its row is deleted. */
 async function describeRecord(database, entityType, record) {
   if (entityType === 'inspections') {
     return { title: record.templateName, inspectionId: record.id };
+  }
+  if (entityType === 'voids') {
+    return { title: record.reason, inspectionId: record.id };
   }
   const findingId = record.findingId ?? record.ownerId;
   const subject = (findingId && (await getFinding(database, findingId))) ?? record;

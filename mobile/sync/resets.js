@@ -6,7 +6,8 @@ import { restartPull, updateSyncPosition } from '../database/syncPosition.js';
 import { replaceSyncState } from '../database/syncStates.js';
 import { queueFileUpload, queuePhotoUploads } from '../database/uploads.js';
 import { deleteOtherUsers } from '../database/users.js';
-import { dropInspections, dropPhotos } from './dropRecords.js';
+import { listOthersVoids } from '../database/voids.js';
+import { dropInspections, dropPhotos, dropRows } from './dropRecords.js';
 import { queueLogoResends } from './logoResends.js';
 import { requeueRefusedRecords } from './refusals.js';
 
@@ -35,6 +36,7 @@ export async function resetForRole(edit, role) {
     inspections.filter(({ inspectorId }) => inspectorId !== userId),
   );
   await deleteOthersAnswers(edit, userId);
+  await dropRows(edit, 'voids', await listOthersVoids(edit, userId));
   await requeueRefusedRecords(edit);
   await restartPull(edit);
   await updateSyncPosition(edit, { role });

@@ -20,6 +20,7 @@ import { addMember } from './support.js';
 import { describeTeam } from './team.js';
 import { describeTemplates } from './templates.js';
 import { describeUsers } from './users.js';
+import { describeVoids } from './voids.js';
 
 async function startServer() {
   const server = await startBackend();
@@ -69,6 +70,7 @@ describe.each([
   describePush(api);
   describePull(api);
   describeSchedules(api);
+  describeVoids(api);
   describeCheckpoints(api);
   describePhotos(api);
   describeMarkedCopies(api);

@@ -54,6 +54,7 @@ export function describePull(api) {
         sites: [site],
         zones: [zone],
         inspections: [draft],
+        voids: [],
         answers: [answer],
         findings: [finding],
         photos: [],

@@ -61,6 +61,7 @@ export default {
   location_deleted: 'This site or zone was deleted on another phone.',
   schedule_deleted: 'This schedule was deleted.',
   schedule_paused: 'This schedule has just been paused.',
+  inspection_voided: 'This inspection has already been voided.',
   inspection_locked: 'This inspection is completed or deleted, so it cannot be changed.',
   review_outdated: 'The inspection changed while you were signing. Check it and sign again.',
   signature_missing: 'Sign in the box to complete.',

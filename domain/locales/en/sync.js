@@ -48,6 +48,8 @@ export default {
   queued: {
     inspections_one: '{{count}} inspection',
     inspections_other: '{{count}} inspections',
+    voids_one: '{{count}} voided inspection',
+    voids_other: '{{count}} voided inspections',
     answers_one: '{{count}} answer',
     answers_other: '{{count}} answers',
     findings_one: '{{count}} finding',
@@ -80,6 +82,7 @@ export default {
   problemType: { refusal: 'Not accepted', failure: 'Upload failed', conflict: 'Changed elsewhere' },
   subject: {
     inspections: 'Inspection',
+    voids: 'Voided inspection',
     findings: 'Finding',
     sites: 'Site',
     zones: 'Zone',
@@ -96,6 +99,10 @@ export default {
     inspection_deleted: 'This draft was deleted on another phone, so your changes were not kept.',
     second_completion:
       'It was also signed on another phone, and that report arrived first and stands. The version that you signed is kept in the inspection’s history. If you shared your PDF, share the report again.',
+    second_void:
+      'It was voided on another phone first, and that reason is on the report. Yours is kept in the inspection’s history.',
+    not_voider:
+      'The server lost this void when it was restored from a backup. It comes back when the supervisor who made it syncs. If they cannot, discard it and have a supervisor void the inspection again.',
     finding_closed: 'A supervisor closed this finding before your changes arrived.',
     finding_deleted: 'This finding was deleted on another phone, so your changes were not kept.',
     finding_protected:
@@ -112,7 +119,7 @@ export default {
     not_reporter: 'Only the person who recorded a finding, or a supervisor, can delete it.',
     not_inspector: 'Only its inspector can change this inspection.',
     supervisor_required:
-      'Only a supervisor can change a template or a schedule. Ask one to make this change.',
+      'Only a supervisor can change a template or a schedule, or void an inspection. Ask one to make this change.',
     forbidden: 'Your account is not allowed to do this. Ask a supervisor.',
     invalid_record: 'Something in it is not valid. Correct it if you can, or tell a supervisor.',
     unsupported_format:
@@ -126,7 +133,13 @@ export default {
     failure: 'Several tries did not get through. Try again where the signal is better.',
     conflict: 'A change from another phone was kept.',
   },
-  field: { name: 'Name', active: 'In use', deleted: 'Deleted', photoRemoved: 'Photo removed' },
+  field: {
+    name: 'Name',
+    reason: 'Reason',
+    active: 'In use',
+    deleted: 'Deleted',
+    photoRemoved: 'Photo removed',
+  },
   itemComment: 'Comment on “{{title}}”',
   localValue: 'Yours',
   serverValue: 'Kept',
@@ -144,6 +157,7 @@ export default {
     findings:
       'Everything in the finding “{{name}}” that your team does not have yet will be lost: its text, photos and action plan.',
     schedules: 'The schedule for “{{name}}” will be removed from this phone.',
+    voids: 'This phone will no longer show “{{name}}” as void, unless a supervisor has voided it.',
     record:
       '“{{name}}” will be removed from this phone. If your team has a version of it, that one comes back.',
     files:

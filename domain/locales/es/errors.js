@@ -70,6 +70,7 @@ export default {
   location_deleted: 'Esta sede o zona se eliminó en otro teléfono.',
   schedule_deleted: 'Este programa se eliminó.',
   schedule_paused: 'Este programa acaba de quedar en pausa.',
+  inspection_voided: 'Esta inspección ya está anulada.',
   inspection_locked: 'Esta inspección no se puede modificar porque se finalizó o se eliminó.',
   review_outdated: 'La inspección cambió mientras usted firmaba. Revísela y firme de nuevo.',
   signature_missing: 'Firme en el recuadro para finalizar.',

@@ -51,6 +51,9 @@ export default {
     inspections_one: '{{count}} inspección',
     inspections_many: '{{count}} de inspecciones',
     inspections_other: '{{count}} inspecciones',
+    voids_one: '{{count}} inspección anulada',
+    voids_many: '{{count}} de inspecciones anuladas',
+    voids_other: '{{count}} inspecciones anuladas',
     answers_one: '{{count}} respuesta',
     answers_many: '{{count}} de respuestas',
     answers_other: '{{count}} respuestas',
@@ -101,6 +104,7 @@ export default {
   },
   subject: {
     inspections: 'Inspección',
+    voids: 'Inspección anulada',
     findings: 'Hallazgo',
     sites: 'Sede',
     zones: 'Zona',
@@ -118,6 +122,10 @@ export default {
       'Este borrador se eliminó en otro teléfono, así que sus cambios no se conservaron.',
     second_completion:
       'También se firmó en otro teléfono; ese informe llegó primero y es el válido. La versión que usted firmó se conserva en el historial de la inspección. Si ya compartió su PDF, vuelva a compartir el informe.',
+    second_void:
+      'Se anuló primero en otro teléfono, y ese motivo es el que figura en el informe. El suyo se conserva en el historial de la inspección.',
+    not_voider:
+      'El servidor perdió esta anulación al restaurarse una copia de seguridad. Volverá cuando sincronice el supervisor que la hizo. Si no puede, descártela y pida a un supervisor que anule la inspección de nuevo.',
     finding_closed:
       'Un supervisor cerró este hallazgo antes de que llegaran los cambios que usted hizo.',
     finding_deleted:
@@ -135,7 +143,7 @@ export default {
     not_reporter: 'Un hallazgo solo lo puede eliminar quien lo registró o un supervisor.',
     not_inspector: 'Solo quien realiza esta inspección puede modificarla.',
     supervisor_required:
-      'Solo un supervisor puede modificar una plantilla o un programa. Pídale a uno que haga este cambio.',
+      'Solo un supervisor puede modificar una plantilla o un programa, o anular una inspección. Pídale a uno que haga este cambio.',
     forbidden: 'Su cuenta no tiene permiso para hacer esto. Consulte a un supervisor.',
     invalid_record: 'Contiene un dato no válido. Corríjalo si puede o avise a un supervisor.',
     unsupported_format:
@@ -149,7 +157,13 @@ export default {
     failure: 'Fallaron varios intentos. Inténtelo de nuevo donde haya mejor señal.',
     conflict: 'Se conservó un cambio de otro teléfono.',
   },
-  field: { name: 'Nombre', active: 'En uso', deleted: 'Se eliminó', photoRemoved: 'Foto quitada' },
+  field: {
+    name: 'Nombre',
+    reason: 'Motivo',
+    active: 'En uso',
+    deleted: 'Se eliminó',
+    photoRemoved: 'Foto quitada',
+  },
   itemComment: 'Comentario de «{{title}}»',
   localValue: 'Su versión',
   serverValue: 'Se conservó',
@@ -168,6 +182,8 @@ export default {
     findings:
       'Se perderá todo lo del hallazgo «{{name}}» que su equipo aún no tenga: texto, fotos y plan de acción.',
     schedules: 'El programa de «{{name}}» se quitará de este teléfono.',
+    voids:
+      'Este teléfono dejará de mostrar «{{name}}» como anulada, salvo que un supervisor la haya anulado.',
     record:
       '«{{name}}» se quitará de este teléfono. Si su equipo tiene una versión, se recuperará esa.',
     files:

@@ -10,6 +10,7 @@ import { SectionHeading } from '../ui/SectionHeading.js';
 // By entity type or upload type, in the order shown.
 const QUEUE_ICONS = {
   inspections: 'clipboard-outline',
+  voids: 'ban-outline',
   answers: 'checkmark-circle-outline',
   findings: 'warning-outline',
   actionPlans: 'construct-outline',

@@ -6,6 +6,7 @@ import { SCHEDULES } from './005-schedules.js';
 import { TEAM_LOGO } from './006-teamLogo.js';
 import { MARKED_COPIES } from './007-markedCopies.js';
 import { EARLIER_FINDINGS } from './008-earlierFindings.js';
+import { VOIDS } from './009-voids.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
 export const MIGRATIONS = [
@@ -17,4 +18,5 @@ export const MIGRATIONS = [
   TEAM_LOGO,
   MARKED_COPIES,
   EARLIER_FINDINGS,
+  VOIDS,
 ];

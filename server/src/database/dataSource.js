@@ -4,7 +4,7 @@ import { AuditEvent } from '../audit/audit.entities.js';
 import { RefreshToken, Session } from '../auth/session.entities.js';
 import { SignInCode, SignInFailure } from '../auth/signInCode.entities.js';
 import { ActionPlan, Finding } from '../findings/finding.entities.js';
-import { Answer, Inspection, SignedRecord } from '../inspections/inspection.entities.js';
+import { Answer, Inspection, SignedRecord, Void } from '../inspections/inspection.entities.js';
 import { Site, Zone } from '../locations/location.entities.js';
 import { getLoggableMessage } from '../logging/logger.js';
 import { InspectionFile, Photo } from '../media/media.entities.js';
@@ -26,6 +26,7 @@ import { AddMarkedCopies1799381813879 } from './migrations/1799381813879-AddMark
 import { AddUserPreferences1799381905419 } from './migrations/1799381905419-AddUserPreferences.js';
 import { AddTeamLogo1799381949716 } from './migrations/1799381949716-AddTeamLogo.js';
 import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddStillOpenLinks.js';
+import { AddVoids1799383317548 } from './migrations/1799383317548-AddVoids.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -43,6 +44,7 @@ export function getDataSourceOptions(databaseUrl) {
       Zone,
       Schedule,
       Inspection,
+      Void,
       Answer,
       SignedRecord,
       Finding,
@@ -71,6 +73,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddUserPreferences1799381905419,
       AddTeamLogo1799381949716,
       AddStillOpenLinks1799383357695,
+      AddVoids1799383317548,
     ],
   };
 }

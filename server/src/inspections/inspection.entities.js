@@ -43,7 +43,12 @@ export const Inspection = new EntitySchema({
     notApplicableCount: { type: 'integer', nullable: true },
     noncompliantItemIds: { type: 'uuid', array: true, nullable: true },
   },
-  indices: [CURSOR_INDEX, { columns: ['siteId'] }, { columns: ['zoneId'] }],
+  indices: [
+    CURSOR_INDEX,
+    { columns: ['siteId'] },
+    { columns: ['zoneId'] },
+    { columns: ['contentHash'] },
+  ],
   foreignKeys: [
     createForeignKey('siteId', 'Site'),
     createForeignKey('zoneId', 'Zone'),
@@ -56,6 +61,20 @@ export const Inspection = new EntitySchema({
     },
     { name: 'inspections_deletion_check', expression: `status = 'draft' OR "deletedAt" IS NULL` },
   ],
+});
+
+/** Has its inspection's id, and never changes. */
+export const Void = new EntitySchema({
+  name: 'Void',
+  tableName: 'voids',
+  columns: {
+    ...EDITABLE_COLUMNS,
+    voidedBy: { type: 'uuid' },
+    voidedAt: LOCAL_TIMESTAMP_COLUMN,
+    reason: { type: 'text' },
+  },
+  indices: [CURSOR_INDEX],
+  foreignKeys: [createForeignKey('id', 'Inspection'), createForeignKey('voidedBy', 'User')],
 });
 
 /** Exists only while its inspection is a draft; a completion embeds the answers. */

@@ -1,6 +1,7 @@
 import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 
 import { buildSelectList, TEAM_FILTER } from '../database/sql.js';
+import { IS_NOT_VOIDED } from '../inspections/voids.js';
 import { saveRecords } from '../sync/syncedTables.js';
 import { Schedule } from './schedule.entities.js';
 
@@ -20,7 +21,7 @@ export const SELECT_COUNTED_COMPLETIONS = `
     END AS "countedAt"
   FROM inspections
   WHERE "zoneId" = schedules."zoneId" AND "templateId" = schedules."templateId"
-    AND status = 'completed' AND ${TEAM_FILTER}`;
+    AND status = 'completed' AND ${IS_NOT_VOIDED} AND ${TEAM_FILTER}`;
 
 const SELECT_ZONE_SCHEDULES = `
   SELECT ${buildSelectList(Schedule, FIELD_NAMES.schedules)}, (

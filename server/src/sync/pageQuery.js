@@ -12,14 +12,17 @@ const PULLED_TABLES = Object.entries({ teams: Team, ...SYNCED_ENTITIES }).map(
   ([entityType, entity]) => ({ entityType, entity, teamColumn: entity === Team ? 'id' : 'teamId' }),
 );
 
-const HAS_OWN_INSPECTION = `
-  (SELECT "inspectorId" FROM inspections WHERE "teamId" = $1 AND id = changed."inspectionId") = $3`;
+function buildOwnInspectionCondition(columnName) {
+  return `
+    (SELECT "inspectorId" FROM inspections WHERE "teamId" = $1 AND id = changed."${columnName}") = $3`;
+}
 
 // The rows that the inspector $3 may see. The team sees every row of the other tables.
 const INSPECTOR_CONDITIONS = {
   inspections: '"inspectorId" = $3',
-  answers: HAS_OWN_INSPECTION,
-  photos: `"ownerType" <> 'answer' OR ${HAS_OWN_INSPECTION}`,
+  voids: buildOwnInspectionCondition('id'),
+  answers: buildOwnInspectionCondition('inspectionId'),
+  photos: `"ownerType" <> 'answer' OR ${buildOwnInspectionCondition('inspectionId')}`,
 };
 
 function buildChangesClause({ entity, teamColumn }) {

@@ -3,7 +3,7 @@ import { FIELD_NAMES, toRecord } from '@rondalog/domain/sync/records.js';
 
 import { buildSelectByIds, buildUpsert } from '../database/sql.js';
 import { ActionPlan, Finding } from '../findings/finding.entities.js';
-import { Answer, Inspection } from '../inspections/inspection.entities.js';
+import { Answer, Inspection, Void } from '../inspections/inspection.entities.js';
 import { Site, Zone } from '../locations/location.entities.js';
 import { Photo } from '../media/media.entities.js';
 import { Schedule } from '../schedules/schedule.entities.js';
@@ -18,6 +18,7 @@ export const SYNCED_ENTITIES = {
   templates: Template,
   schedules: Schedule,
   inspections: Inspection,
+  voids: Void,
   answers: Answer,
   findings: Finding,
   actionPlans: ActionPlan,

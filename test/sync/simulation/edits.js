@@ -24,6 +24,7 @@ import { removeMarkup, saveMarkup } from '../../../mobile/operations/photoMarkup
 import { removePhoto } from '../../../mobile/operations/photos.js';
 import { deleteSchedule, saveSchedule, startRound } from '../../../mobile/operations/schedules.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
+import { voidInspection } from '../../../mobile/operations/voids.js';
 import {
   addPhotos,
   addSiteWithZone,
@@ -53,6 +54,8 @@ const ZONE_TEMPLATES = `
   SELECT siteId, zones.id AS zoneId, templates.id AS templateId
   FROM zones JOIN sites ON sites.id = siteId, templates
   WHERE zones.deletedAt IS NULL AND sites.deletedAt IS NULL`;
+const VOIDABLE_INSPECTIONS = `
+  SELECT id FROM inspections WHERE status = 'completed' AND id NOT IN (SELECT id FROM voids)`;
 const SCHEDULES =
   'SELECT id AS scheduleId, inspectorId, firstDueDate FROM schedules WHERE deletedAt IS NULL';
 
@@ -125,6 +128,9 @@ export const EDITS = {
   ),
   deleteSchedule: editRow(SCHEDULES, deleteSchedule),
   startRound: editRow(SCHEDULES, startRound),
+  voidInspection: editRow(VOIDABLE_INSPECTIONS, (session, { id }, choice) =>
+    voidInspection(session, { inspectionId: id, reason: `Reason ${choice}` }),
+  ),
   answerItem: editRow(OWN_DRAFT_ITEMS, (session, item, choice) =>
     setAnswerValue(session, {
       ...item,
@@ -205,6 +211,7 @@ export const EDITS = {
 export const EDIT_WEIGHTS = {
   ...Object.fromEntries(Object.keys(EDITS).map((name) => [name, 1])),
   startInspection: 3,
+  voidInspection: 6,
   answerItem: 5,
   addAnswerPhoto: 3,
   saveMarkup: 5,

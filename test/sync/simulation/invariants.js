@@ -10,6 +10,7 @@ const SERVER_TABLE_NAMES = {
   templates: 'templates',
   schedules: 'schedules',
   inspections: 'inspections',
+  voids: 'voids',
   answers: 'answers',
   findings: 'findings',
   actionPlans: 'action_plans',
@@ -24,6 +25,7 @@ const PERMISSION_ERROR_CODES = [
   'reopen_forbidden',
   'not_reporter',
   'not_inspector',
+  'not_voider',
 ];
 
 async function readServerRows({ server, team }) {
@@ -37,9 +39,12 @@ async function readServerRows({ server, team }) {
 }
 
 function isVisible(user, entityType, row, serverRows) {
-  const inspectionId = { inspections: row.id, answers: row.inspectionId, photos: row.inspectionId }[
-    entityType
-  ];
+  const inspectionId = {
+    inspections: row.id,
+    voids: row.id,
+    answers: row.inspectionId,
+    photos: row.inspectionId,
+  }[entityType];
   return (
     !inspectionId ||
     user.role === 'supervisor' ||
@@ -197,10 +202,21 @@ function expectLatestEditsStored({ ledger, refusals }, serverRows) {
   }
 }
 
-function expectLastCompletionsPublished({ schedules, inspections }) {
+/** A void can be lost only by a refusal that its own author received. */
+function expectVoidsStored({ ledger, refusals }, { voids }) {
+  for (const { id } of ledger.voids) {
+    const isRefused = refusals.some(
+      ({ entityId, errorCode }) => entityId === id && errorCode === 'supervisor_required',
+    );
+    expect(voids.has(id) || isRefused, 'a void is stored').toBe(true);
+  }
+}
+
+function expectLastCompletionsPublished({ schedules, inspections, voids }) {
   for (const { zoneId, templateId, lastCompletedAt } of schedules.values()) {
     const completionTimes = [...inspections.values()]
       .filter((row) => row.completedAt && row.zoneId === zoneId && row.templateId === templateId)
+      .filter((row) => !voids.has(row.id))
       .map((row) => Math.min(Date.parse(row.completedAt), Date.parse(row.cursorTimestamp)));
     expect(lastCompletedAt && Date.parse(lastCompletedAt), 'lastCompletedAt').toBe(
       completionTimes.length > 0 ? Math.max(...completionTimes) : null,
@@ -228,5 +244,6 @@ export async function expectInvariants(simulation, history) {
   expectPhotosStored(simulation, serverRows);
   expectCopiesDeletedWithOriginals(simulation, serverRows);
   expectLatestEditsStored(simulation, serverRows);
+  expectVoidsStored(simulation, serverRows);
   expectLastCompletionsPublished(serverRows);
 }

@@ -6,6 +6,7 @@ const EDITED_TABLE_NAMES = [
   'zones',
   'schedules',
   'inspections',
+  'voids',
   'answers',
   'findings',
   'actionPlans',

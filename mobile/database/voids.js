@@ -1,0 +1,23 @@
+import { upsertRows } from './rows.js';
+
+/** True for a row of `inspections` that has no void on this phone, sent or unsent. */
+export const IS_NOT_VOIDED = 'inspections.id NOT IN (SELECT id FROM voids)';
+
+/** Returns the void of `inspectionId`, or null. */
+export function getVoid(database, inspectionId) {
+  return database.queryOne('SELECT * FROM voids WHERE id = ?', [inspectionId]);
+}
+
+/** Returns the voids of others' inspections, except those that `userId` made and has not sent. */
+export function listOthersVoids(database, userId) {
+  return database.queryAll(
+    `SELECT id FROM voids
+     WHERE id NOT IN (SELECT id FROM inspections WHERE inspectorId = ?)
+       AND (voidedBy != ? OR syncState = 'synced')`,
+    [userId, userId],
+  );
+}
+
+export function upsertVoids(database, voids) {
+  return upsertRows(database, 'voids', voids);
+}
