@@ -6,7 +6,7 @@ const DAY_MS = 86_400_000;
 const CLOCK_CHANGE_RESOLUTION_MS = 15 * MINUTE_MS;
 const CACHED_SPANS_MS = [14 * DAY_MS, DAY_MS];
 
-const dateConvertersByTimeZone = new Map();
+const convertersByTimeZone = new Map();
 
 /**
  * Returns a function from `epochMs` to the UTC offset in minutes, positive east of UTC, of the IANA
@@ -33,7 +33,7 @@ export function createOffsetReader(timeZone) {
   };
 }
 
-function createDateConverter(timeZone) {
+function createConverter(timeZone) {
   const readOffsetMinutes = createOffsetReader(timeZone);
   const offsetsByEpochMs = new Map();
 
@@ -45,12 +45,12 @@ function createDateConverter(timeZone) {
     return offsetsByEpochMs.get(startMs);
   }
 
-  return function convertToDate(timestamp) {
+  return function convertTimestamp(timestamp) {
     const epochMs = Date.parse(timestamp);
     const hasOneOffset = (spanMs) =>
       getSpanStartOffset(epochMs, spanMs) === getSpanStartOffset(epochMs + spanMs, spanMs);
     const spanMs = CACHED_SPANS_MS.find(hasOneOffset) ?? CLOCK_CHANGE_RESOLUTION_MS;
-    return getLocalDate(toLocalTimestamp(epochMs, getSpanStartOffset(epochMs, spanMs)));
+    return toLocalTimestamp(epochMs, getSpanStartOffset(epochMs, spanMs));
   };
 }
 
@@ -65,13 +65,18 @@ function isKnownTimeZone(timeZone) {
 }
 
 /**
- * Returns the YYYY-MM-DD date in the IANA `timeZone` at `localTimestamp`; if the system does not
- * know that zone, the date at the timestamp's own offset. Offsets are cached, so it suits a loop.
+ * Returns `localTimestamp` at the UTC offset of the IANA `timeZone`, or unchanged if the system does
+ * not know that zone. Offsets are cached, so it suits a loop.
  */
-export function getDateInZone(localTimestamp, timeZone) {
-  if (!dateConvertersByTimeZone.has(timeZone)) {
-    const converter = isKnownTimeZone(timeZone) ? createDateConverter(timeZone) : getLocalDate;
-    dateConvertersByTimeZone.set(timeZone, converter);
+export function getTimestampInZone(localTimestamp, timeZone) {
+  if (!convertersByTimeZone.has(timeZone)) {
+    const converter = isKnownTimeZone(timeZone) ? createConverter(timeZone) : String;
+    convertersByTimeZone.set(timeZone, converter);
   }
-  return dateConvertersByTimeZone.get(timeZone)(localTimestamp);
+  return convertersByTimeZone.get(timeZone)(localTimestamp);
+}
+
+/** Returns the YYYY-MM-DD part of getTimestampInZone. */
+export function getDateInZone(localTimestamp, timeZone) {
+  return getLocalDate(getTimestampInZone(localTimestamp, timeZone));
 }
