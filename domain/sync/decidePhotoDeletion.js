@@ -40,11 +40,12 @@ export function decidePhotoDeletion(tombstone, state) {
 /** Extends the applied `tombstone` to the photo's marked copies, which its sender may not know of. */
 export function deleteMarkedCopies(tombstone, state) {
   const { photos } = state.current;
-  if (isPhotoProtected(photos.get(tombstone.id), state)) {
+  const original = photos.get(tombstone.id);
+  if (isPhotoProtected(original, state)) {
     return;
   }
   for (const photo of photos.values()) {
-    if (photo.originalPhotoId === tombstone.id) {
+    if (photo.originalPhotoId === original.id && photo.ownerId === original.ownerId) {
       photos.set(photo.id, mergeRecords('photos', photo, tombstone));
     }
   }

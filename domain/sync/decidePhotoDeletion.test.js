@@ -112,3 +112,13 @@ test('deletes a photo that a supervisor removed offline before closing its findi
 
   expect(team.store.photos[findingPhoto.id]).toMatchObject(tombstone);
 });
+
+test("keeps a marked copy if its absent original's id is deleted under another owner", () => {
+  const absentPhoto = buildPhotoRecord(buildAnswerRecord(team.draft));
+  const copy = buildPhotoRecord(finding, { originalPhotoId: absentPhoto.id });
+  team.saveRecords({ photos: [copy] });
+
+  deletePhoto(absentPhoto);
+
+  expect(team.store.photos[copy.id].deletedAt).toBeNull();
+});
