@@ -1,5 +1,7 @@
+import { REPEAT_PERIOD_DAYS, RESOLVED_STATUSES } from '@rondalog/domain/findings.js';
+
 import { createRandom } from '../../bench/random.js';
-import { createEditLog, DAY_MS, HOUR_MS } from './editLog.js';
+import { createEditLog, DAY_MS, HOUR_MS, toTimestamp } from './editLog.js';
 import { followUpFinding } from './followUps.js';
 import { completeDraft, fillDraft } from './inspections.js';
 import { saveSchedules } from './schedules.js';
@@ -44,20 +46,40 @@ function listStartTimes({ random, nowMs }, { intervalDays }, lastDaysAgo) {
     .filter((startMs) => startMs + HOUR_MS < nowMs);
 }
 
+/** Returns the observation (see fillDraft) of `hazard` at `startMs`, after the zone's `findings`. */
+function observeHazard(hazard, findings, startMs) {
+  const earlierFindings = findings
+    .filter((finding) => finding.hazard === hazard)
+    .map((finding) => ({
+      ...finding,
+      ...finding.statusChanges.findLast(({ timeMs }) => timeMs <= startMs),
+    }));
+  const stillOpenFinding = earlierFindings.find(
+    ({ status }) => !RESOLVED_STATUSES.includes(status),
+  );
+  if (stillOpenFinding) {
+    return { hazard, stillOpenFinding };
+  }
+  const closed = earlierFindings.findLast(
+    ({ status, timeMs }) => status === 'closed' && startMs - timeMs < REPEAT_PERIOD_DAYS * DAY_MS,
+  );
+  return { hazard, repeatOf: closed && { id: closed.id, closedAt: toTimestamp(closed.timeMs) } };
+}
+
 function runRounds(demo, round, startTimes) {
-  const correctionTimes = new Map();
+  const findings = [];
   for (const [roundIndex, startMs] of startTimes.entries()) {
     // Each hazard is certain in one round, so that all of them occur.
     const isFound = (hazardIndex) =>
       demo.random.getInteger(100) < NEW_HAZARD_PERCENT || hazardIndex === roundIndex;
     const observations = round.hazards
-      .map((hazard) => ({ hazard, isReported: (correctionTimes.get(hazard) ?? 0) > startMs }))
-      .filter(({ isReported }, hazardIndex) => isFound(hazardIndex) || isReported);
+      .map((hazard) => observeHazard(hazard, findings, startMs))
+      .filter(({ stillOpenFinding }, hazardIndex) => isFound(hazardIndex) || stillOpenFinding);
     const filledDraft = fillDraft(demo, round, { startMs, observations });
     completeDraft(demo, round, filledDraft);
     for (const finding of filledDraft.findings) {
-      const correctedMs = followUpFinding(demo, { ...finding, reporter: round.inspector });
-      correctionTimes.set(finding.hazard, correctedMs);
+      const statusChanges = followUpFinding(demo, { ...finding, reporter: round.inspector });
+      findings.push({ ...finding, statusChanges });
     }
   }
 }

@@ -30,6 +30,12 @@ function buildRecords(now) {
   );
 }
 
+function listSignedContents({ inspections }) {
+  return inspections.flatMap(({ signedContent }) =>
+    signedContent ? JSON.parse(signedContent) : [],
+  );
+}
+
 function collectValues(records, fieldName) {
   return new Set(records.map((record) => record[fieldName]));
 }
@@ -68,6 +74,20 @@ describe.each(['2027-01-04T00:05Z', '2027-03-31T12:00Z', '2028-02-27T23:50Z'])('
     const doneCount = rounds.filter(({ state }) => state === 'done').length;
 
     expect(doneCount / rounds.length).toBeGreaterThan(0.7);
+  });
+
+  test('some signed reports have a still-open finding', () => {
+    expect(listSignedContents(records).flatMap((content) => content.stillOpenFindings)).not.toEqual(
+      [],
+    );
+  });
+
+  test('some signed findings are repeats and some are not', () => {
+    const findings = listSignedContents(records).flatMap((content) => content.findings);
+
+    expect(new Set(findings.map(({ repeatOf }) => repeatOf !== null))).toEqual(
+      new Set([true, false]),
+    );
   });
 
   test('nothing has happened in the future', () => {

@@ -18,13 +18,17 @@ export function toTimestamp(epochMs) {
 export function createEditLog(createId) {
   const entries = mapEntityTypes(PUSHED_ENTITY_TYPES, () => new Map());
 
+  function saveAuditEvent(fields, user) {
+    const id = createId();
+    entries.auditEvents.set(id, { record: { id, ...fields }, user });
+  }
+
   /** Creates a record, or assigns `fields` to the one with `fields.id`, and logs its AuditEvent. */
   function saveRecord(entityType, fields, { user, timeMs, action, reason }) {
     const id = fields.id ?? createId();
     const previous = entries[entityType].get(id)?.record ?? null;
     const record = { ...previous, ...fields, id, updatedAt: new Date(timeMs).toISOString() };
     const auditEvent = {
-      id: createId(),
       entityType,
       entityId: id,
       parentId: getAuditParentId(entityType, record),
@@ -36,7 +40,7 @@ export function createEditLog(createId) {
       auditEvent.fieldChanges.reason = { oldValue: null, newValue: reason };
     }
     entries[entityType].set(id, { record, user });
-    entries.auditEvents.set(auditEvent.id, { record: auditEvent, user });
+    saveAuditEvent(auditEvent, user);
     return record;
   }
 
@@ -49,5 +53,5 @@ export function createEditLog(createId) {
     );
   }
 
-  return { entries, saveRecord, savePhoto };
+  return { entries, saveRecord, savePhoto, saveAuditEvent };
 }

@@ -81,20 +81,21 @@ function takeNextSequence({ nowMs, sequenceCounts }, { severity, createdAt }) {
 }
 
 /**
- * Logs what has happened to `finding` until `demo.nowMs`. Returns the time at which its hazard was
- * corrected, or Infinity if it is still there.
+ * Logs what has happened to `finding` until `demo.nowMs`. Returns `{ timeMs, status }` for its
+ * creation and for each step, oldest first.
  */
 export function followUpFinding(demo, finding) {
   const steps = takeNextSequence(demo, finding);
   let timeMs = Date.parse(finding.createdAt);
-  let correctedMs = Infinity;
+  const statusChanges = [{ timeMs, status: finding.status }];
   for (const runStep of steps) {
     const maxDayCount = runStep === markDone ? ALLOWED_DAYS_BY_SEVERITY[finding.severity] : 2;
     timeMs += demo.random.getInteger(maxDayCount + 1) * DAY_MS + HOUR_MS;
     if (timeMs < demo.nowMs) {
       runStep(demo, finding, timeMs);
-      correctedMs = runStep === markDone ? timeMs : correctedMs;
+      const { status } = demo.log.entries.findings.get(finding.id).record;
+      statusChanges.push({ timeMs, status });
     }
   }
-  return correctedMs;
+  return statusChanges;
 }

@@ -1,11 +1,13 @@
 // `demo` is the context that buildDemoHistory creates. A `round` is that of a zone in DEMO_SITES,
 // with its `site`, `zone`, `template` and `inspector` records.
 import { getAnswerId } from '@rondalog/domain/answers.js';
+import { buildStillOpenEvent } from '@rondalog/domain/audit.js';
 import {
   addSignature,
   buildSignedContent,
   getCompletionFields,
   hashSignedContent,
+  listStillOpenLinks,
 } from '@rondalog/domain/signedContent.js';
 
 import { MINUTE_MS, toTimestamp } from './editLog.js';
@@ -41,19 +43,20 @@ function answerItem({ log, random, images }, { draft, item, observation }, edit)
     itemId: item.id,
     itemTextSnapshot: item.text,
     value: observation ? 'noncompliant' : passingValue,
-    comment: observation?.isReported ? 'Reported on an earlier round and not yet corrected.' : '',
+    comment: observation?.stillOpenFinding ? 'Unchanged since the last round.' : '',
     answeredAt: toTimestamp(edit.timeMs),
+    stillOpenFindingId: observation?.stillOpenFinding?.id ?? null,
   };
   const answer = log.saveRecord('answers', fields, edit);
   const owner = { ownerType: 'answer', ownerId: answer.id, inspectionId: draft.id };
-  const photos = observation?.isReported
+  const photos = observation?.stillOpenFinding
     ? [log.savePhoto({ ...owner, ...images.get(observation.hazard).answer }, edit)]
     : [];
   return { ...item, answer, photos };
 }
 
-/** Returns the new finding with its `photos` and `hazard`. */
-function recordFinding({ log, images }, { draft, item, observation: { hazard } }, edit) {
+/** Returns the new finding with its `photos`, `hazard` and `repeatOf`. */
+function recordFinding({ log, images }, { draft, item, observation: { hazard, repeatOf } }, edit) {
   const fields = {
     inspectionId: draft.id,
     answerId: getAnswerId(draft.id, item.id),
@@ -73,14 +76,15 @@ function recordFinding({ log, images }, { draft, item, observation: { hazard } }
   return {
     ...finding,
     hazard,
+    repeatOf,
     photos: [log.savePhoto({ ...owner, ...images.get(hazard).finding }, edit)],
   };
 }
 
 /**
  * Starts a draft at `startMs` and answers its first `answerCount` items, or all of them.
- * `observations` are `{ hazard, isReported }`; a hazard that is not yet reported gets a finding.
- * Returns `{ draft, items, findings, endMs }`.
+ * `observations` are `{ hazard, stillOpenFinding }`, or `{ hazard, repeatOf }` for a new finding.
+ * Returns `{ draft, items, findings, stillOpenFindings, endMs }`.
  */
 export function fillDraft(demo, round, { startMs, observations = [], answerCount }) {
   const draft = startDraft(demo, round, startMs);
@@ -92,19 +96,20 @@ export function fillDraft(demo, round, { startMs, observations = [], answerCount
     const observation = observations.find(({ hazard }) => hazard.itemPattern.test(item.text));
     const subject = { draft, item, observation };
     items.push(answerItem(demo, subject, { user: round.inspector, timeMs }));
-    if (observation && !observation.isReported) {
+    if (observation && !observation.stillOpenFinding) {
       timeMs += 3 * MINUTE_MS;
       findings.push(recordFinding(demo, subject, { user: round.inspector, timeMs }));
     }
   }
-  return { draft, items, findings, endMs: timeMs };
+  const stillOpenFindings = observations.flatMap(({ stillOpenFinding }) => stillOpenFinding ?? []);
+  return { draft, items, findings, stillOpenFindings, endMs: timeMs };
 }
 
 /** Signs the result of fillDraft. */
 export function completeDraft(
   { log, team },
   { site, zone, inspector },
-  { draft, items, findings, endMs },
+  { draft, items, findings, stillOpenFindings, endMs },
 ) {
   const timeMs = endMs + 2 * MINUTE_MS;
   const { language, timeZone } = team;
@@ -117,6 +122,7 @@ export function completeDraft(
       inspector,
       items,
       findings,
+      stillOpenFindings,
       language,
     }),
     {
@@ -136,4 +142,8 @@ export function completeDraft(
   };
   log.saveRecord('inspections', fields, { user: inspector, timeMs, action: 'complete' });
   items.forEach(({ answer }) => log.entries.answers.delete(answer.id));
+  for (const link of listStillOpenLinks(content)) {
+    log.entries.findings.get(link.findingId).record.lastSeenOpenAt = link.seenOpenAt;
+    log.saveAuditEvent(buildStillOpenEvent(draft.id, link), inspector);
+  }
 }

@@ -56,6 +56,7 @@ function buildEntry(event, references) {
     userId,
     userName: references.usersById.get(userId)?.displayName ?? null,
     item: references.itemsByAnswerId.get(photo?.ownerId ?? entityId) ?? null,
+    inspection: references.inspectionsById.get(fieldChanges.inspectionId?.newValue) ?? null,
     changes: listChanges(event, references),
     lostFieldNames,
     isLost: lostFieldNames.length > 0,
@@ -109,8 +110,8 @@ function isSameAction(first, second) {
 
 /**
  * Returns the history entries of the `events` of mergeAuditEvents, newest first. `references` has
- * the Maps `usersById`, `zonesById`, `photosById` and `itemsByAnswerId`, which may lack any id.
- * An entry's `photos` are those of its `photoCount` that can still be shown.
+ * the Maps `usersById`, `zonesById`, `photosById`, `inspectionsById` and `itemsByAnswerId`, which
+ * may lack any id. An entry's `photos` are those of its `photoCount` that can still be shown.
  */
 export function buildHistoryEntries(events, references) {
   const entries = [];

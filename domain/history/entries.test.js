@@ -18,6 +18,7 @@ const REFERENCES = {
     ['photo', PHOTO],
     ['removed', { ...PHOTO, id: 'removed', deletedAt: '2027-01-07T08:30:00.000Z' }],
   ]),
+  inspectionsById: new Map(),
   itemsByAnswerId: new Map([['answer', ITEM]]),
 };
 

@@ -21,9 +21,12 @@ function getInspectionEntryType({ action }) {
   }
 }
 
-function getAnswerEntryType({ fieldChanges: { value } }) {
+function getAnswerEntryType({ fieldChanges: { value, stillOpenFindingId } }) {
+  if (stillOpenFindingId?.newValue) {
+    return 'answerLinked';
+  }
   if (!value) {
-    return 'commentChanged';
+    return stillOpenFindingId ? 'answerUnlinked' : 'commentChanged';
   }
   if (value.newValue === null) {
     return 'answerCleared';
@@ -37,6 +40,9 @@ function getFindingEntryType({ action, fieldChanges: { status, reopenCount } }) 
   }
   if (action === 'delete') {
     return 'findingDeleted';
+  }
+  if (action === 'still_open') {
+    return 'findingSeenOpen';
   }
   if (reopenCount) {
     return 'findingReopened';

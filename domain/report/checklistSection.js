@@ -1,6 +1,7 @@
 import { computeScore, countAnswers } from '../answers.js';
 import { groupRecordsBy } from '../collections.js';
 import { getItemNumber, groupItemsBySection } from '../templates.js';
+import { getLocalDate } from '../time.js';
 import { prependHeading, renderNote } from './blocks.js';
 import { html } from './markup.js';
 import { listNumberedFindings } from './numbering.js';
@@ -24,8 +25,14 @@ function renderFindingReference({ t }, { findingNumber, severity }) {
   return html`<span class="badge finding-reference ${severity}">${label}</span> `;
 }
 
+function renderStillOpenReference({ t }, { severity, createdAt }) {
+  const since = t('earlier.stillOpenSince', { date: getLocalDate(createdAt) });
+  const label = `${since} · ${t(`terms.severity.${severity}`)}`;
+  return html`<span class="badge finding-reference ${severity}">${label}</span> `;
+}
+
 /** Returns the item's blocks: its row with the first row of photos, then each further row. */
-function renderItem(formatter, item, findings) {
+function renderItem(formatter, item, findingReferences) {
   const { t, formatTime } = formatter;
   const { value, answeredAt, comment } = item.answer;
   const answerKey = value ?? 'unanswered';
@@ -40,7 +47,7 @@ function renderItem(formatter, item, findings) {
       <p class="answer-time">${answeredAt ? formatTime(answeredAt) : ''}</p>
     </div>
     ${renderNote(t('pdf.comment'), comment)}
-    <p>${findings.map((finding) => renderFindingReference(formatter, finding))}</p>
+    <p>${findingReferences}</p>
     ${firstRow}
   </div>`;
   return [firstBlock, ...otherRows.map((row) => html`<div class="item continuation">${row}</div>`)];
@@ -48,9 +55,18 @@ function renderItem(formatter, item, findings) {
 
 export function renderChecklistSection(formatter, content) {
   const findingsByItemId = groupRecordsBy(listNumberedFindings(content), 'itemId');
+  const stillOpenByItemId = groupRecordsBy(content.stillOpenFindings, 'itemId');
+  const renderReferences = ({ id }) => [
+    ...(findingsByItemId.get(id) ?? []).map((finding) =>
+      renderFindingReference(formatter, finding),
+    ),
+    ...(stillOpenByItemId.get(id) ?? []).map((finding) =>
+      renderStillOpenReference(formatter, finding),
+    ),
+  ];
   const blocks = groupItemsBySection(content.items).flatMap((section) => {
     const itemBlocks = section.items.flatMap((item) =>
-      renderItem(formatter, item, findingsByItemId.get(item.id) ?? []),
+      renderItem(formatter, item, renderReferences(item)),
     );
     return prependHeading(renderSectionHeading(formatter, section), itemBlocks);
   });

@@ -1,11 +1,13 @@
 import { groupRecordsBy } from '../collections.js';
 import { getItemNumber } from '../templates.js';
+import { getLocalDate } from '../time.js';
 import { prependHeading, renderFindingBlocks, renderNote } from './blocks.js';
 import { html } from './markup.js';
 import { listNumberedFindings } from './numbering.js';
 import { renderPhotoRows } from './photoRows.js';
+import { renderRepeatNote } from './repeatNote.js';
 
-function renderHeading({ t }, findings) {
+function renderHeading({ t }, title, findings) {
   const severityCounts = Array.from(groupRecordsBy(findings, 'severity'), ([severity, group]) =>
     t('pdf.severityCount', {
       severity: t(`terms.severity.${severity}`),
@@ -13,7 +15,7 @@ function renderHeading({ t }, findings) {
     }),
   );
   return html`<div class="columns heading">
-    <h2>${t('terms.findings')}</h2>
+    <h2>${title}</h2>
     <p class="secondary">${severityCounts.join(' · ')}</p>
   </div>`;
 }
@@ -35,19 +37,54 @@ function renderFinding(formatter, finding, item) {
       <p class="secondary">${t('pdf.findingTime', { time: formatTime(finding.createdAt) })}</p>
     </div>
     <p class="description user-text">${finding.description}</p>
+    ${renderRepeatNote(formatter, finding)}
     <p class="secondary">${renderItemReference(formatter, item)}</p>
     ${renderNote(t('terms.immediateAction'), immediateAction)}`;
   return renderFindingBlocks(severity, body, renderPhotoRows(formatter, finding.photos, label));
 }
 
-export function renderFindingsSection(formatter, content) {
-  const heading = renderHeading(formatter, content.findings);
+function renderStillOpenFinding(formatter, { description, severity, status, createdAt }, item) {
+  const { t } = formatter;
+  const body = html`<div class="columns heading">
+      <h3><span class="badge">${t(`terms.severity.${severity}`)}</span></h3>
+      <p><b>${t('earlier.stillOpenSince', { date: getLocalDate(createdAt) })}</b></p>
+    </div>
+    <p class="description user-text">${description}</p>
+    <p class="secondary">${renderItemReference(formatter, item)}</p>
+    ${status === 'done' ? html`<p class="secondary">${t('earlier.markedDone')}</p>` : ''}`;
+  return renderFindingBlocks(severity, body, []);
+}
+
+function renderNewFindings(formatter, content, itemsById) {
+  const { t } = formatter;
+  const hasStillOpen = content.stillOpenFindings.length > 0;
+  const title = t(hasStillOpen ? 'earlier.newFindings' : 'terms.findings');
+  const heading = renderHeading(formatter, title, content.findings);
   if (content.findings.length === 0) {
-    return prependHeading(heading, [html`<p>${formatter.t('pdf.noFindings')}</p>`]);
+    const emptyText = t(hasStillOpen ? 'earlier.noNewFindings' : 'pdf.noFindings');
+    return prependHeading(heading, [html`<p>${emptyText}</p>`]);
   }
-  const itemsById = new Map(content.items.map((item) => [item.id, item]));
   const blocks = listNumberedFindings(content).flatMap((finding) =>
     renderFinding(formatter, finding, itemsById.get(finding.itemId)),
   );
   return prependHeading(heading, blocks);
+}
+
+function renderStillOpenFindings(formatter, { stillOpenFindings }, itemsById) {
+  if (stillOpenFindings.length === 0) {
+    return [];
+  }
+  const title = formatter.t('earlier.stillOpenHeading');
+  const blocks = stillOpenFindings.flatMap((finding) =>
+    renderStillOpenFinding(formatter, finding, itemsById.get(finding.itemId)),
+  );
+  return prependHeading(renderHeading(formatter, title, stillOpenFindings), blocks);
+}
+
+export function renderFindingsSection(formatter, content) {
+  const itemsById = new Map(content.items.map((item) => [item.id, item]));
+  return [
+    ...renderNewFindings(formatter, content, itemsById),
+    ...renderStillOpenFindings(formatter, content, itemsById),
+  ];
 }

@@ -200,3 +200,35 @@ test('does not expand translation syntax in a name', () => {
 
   expect(renderText({ template })).toContain('{{version}} $t(terms.site) $&amp;, v3');
 });
+
+describe('earlier findings', () => {
+  const EARLIER_TIME = '2026-12-20T23:30:00.000-05:00';
+
+  function renderStillOpenText(overrides) {
+    const item = buildAnsweredItem({ value: 'noncompliant', text: 'Exits are clear' });
+    const finding = buildFinding({ itemId: item.id, createdAt: EARLIER_TIME, ...overrides });
+    return renderText({ items: [item], stillOpenFindings: [finding] });
+  }
+
+  test.each([
+    ['summary', '0 New findings 1 Still open'],
+    ['findings', 'Medium Still open since 2026-12-20 Pallets block the east exit Item 1'],
+    ['checklist', 'Non-compliant 2027-01-07 09:00 Still open since 2026-12-20 · Medium'],
+  ])('a still-open finding is in the %s', (_, expectedText) => {
+    expect(renderStillOpenText()).toContain(expectedText);
+  });
+
+  test('a report with only a still-open finding does not say that it has no findings', () => {
+    expect(renderStillOpenText()).not.toContain('No findings');
+  });
+
+  test('a still-open finding that was done says so', () => {
+    expect(renderStillOpenText({ status: 'done' })).toContain('It had been marked done.');
+  });
+
+  test('a repeat has the date of the earlier close', () => {
+    const findings = [buildFinding({ repeatOf: { closedAt: EARLIER_TIME } })];
+
+    expect(renderText({ findings })).toContain('Repeat of a finding closed on 2026-12-20');
+  });
+});

@@ -15,7 +15,7 @@ html {
 .compliant { --accent: #2e7d32; --tint: #e8f5e9; }
 .noncompliant, .critical { --accent: #c62828; --tint: #ffebee; }
 .high { --accent: #c2410c; --tint: #fff1e6; }
-.medium, .unanswered { --accent: #92400e; --tint: #fef3c7; }
+.medium, .unanswered, .still-open { --accent: #92400e; --tint: #fef3c7; }
 .low, .findings { --accent: #1565c0; --tint: #e8f4ff; }
 
 .unbreakable, .item, .finding, .photo-row { page-break-inside: avoid; break-inside: avoid; }
@@ -53,6 +53,7 @@ dd { min-width: 0; font-weight: 500; }
 
 .finding { margin-top: 18px; padding-left: 12px; border-left: 4px solid var(--accent); }
 .heading + .finding { margin-top: 2px; }
+.repeat { color: #92400e; font-size: 0.92rem; font-weight: 700; }
 .description { margin-top: 5px; font-size: 1.08rem; font-weight: 500; }
 
 .section-heading { margin-top: 10px; padding: 6px 8px; background: #e8f4ff; }

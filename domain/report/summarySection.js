@@ -42,14 +42,23 @@ function listInspectionDetails({ t, formatTime }, content) {
   ];
 }
 
-function renderCounts({ t }, counts, findingCount) {
+function renderFindingCounts({ t }, { findings, stillOpenFindings }) {
+  if (stillOpenFindings.length === 0) {
+    return renderCount(t('terms.findings'), findings.length, 'findings');
+  }
+  return html`${renderCount(t('earlier.newFindings'), findings.length, 'findings')}
+  ${renderCount(t('earlier.stillOpenCount'), stillOpenFindings.length, 'still-open')}`;
+}
+
+function renderCounts(formatter, counts, content) {
+  const { t } = formatter;
   const unansweredCount = counts.itemCount - counts.answeredCount;
   return html`<ul class="counts">
     ${renderCount(t('terms.answer.compliant'), counts.compliantCount, 'compliant')}
     ${renderCount(t('terms.answer.noncompliant'), counts.noncompliantCount, 'noncompliant')}
     ${renderCount(t('terms.answer.na'), counts.notApplicableCount, 'na')}
     ${renderCount(t('terms.answer.unanswered'), unansweredCount, 'unanswered')}
-    ${renderCount(t('terms.findings'), findingCount, 'findings')}
+    ${renderFindingCounts(formatter, content)}
   </ul>`;
 }
 
@@ -64,7 +73,7 @@ export function renderSummarySection(formatter, content, logoBase64) {
   return [
     renderHeader(formatter, content, counts, logoBase64),
     renderDetailList(listInspectionDetails(formatter, content)),
-    renderCounts(formatter, counts, content.findings.length),
+    renderCounts(formatter, counts, content),
     content.remarks && renderRemarks(formatter, content.remarks),
   ];
 }

@@ -1,13 +1,14 @@
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
 import { listShownPhotos } from '@rondalog/domain/markedPhotos.js';
 
+import { addRepeatOf } from './earlierFindings.js';
 import { IN_JSON_ARRAY } from './rows.js';
 
 function listFindingRows(database, findingIds) {
   // CROSS JOIN makes SQLite look up each id, instead of scanning the findings.
   return database.queryAll(
     `SELECT findings.id, inspectionId, description, severity, immediateAction, findings.status,
-            reopenCount, createdAt, rootCause, correctiveAction, plans.dueDate,
+            reopenCount, createdAt, lastSeenOpenAt, rootCause, correctiveAction, plans.dueDate,
             coalesce(assignees.displayName, plans.responsible) AS responsible,
             closureNotes, closedAt, sites.name AS siteName, zones.name AS zoneName,
             reporters.displayName AS reporterName, closers.displayName AS closerName,
@@ -40,10 +41,10 @@ function listPhotoRows(database, findingIds) {
 
 /**
  * Returns the findings of `findingIds` that are not deleted, in that order, each with its plan's
- * fields, the names of what it references, `beforePhotos` and `afterPhotos`.
+ * fields, the names of what it references, `repeatOf`, `beforePhotos` and `afterPhotos`.
  */
 export async function listFollowUpFindings(database, findingIds) {
-  const rows = await listFindingRows(database, findingIds);
+  const rows = await addRepeatOf(database, await listFindingRows(database, findingIds));
   const shownPhotos = listShownPhotos(await listPhotoRows(database, findingIds));
   const photosByOwnerId = groupRecordsBy(shownPhotos, 'ownerId');
   return rows.map((row) => {

@@ -16,6 +16,7 @@ export const FIELD_LABEL_KEYS = {
   reason: 'sync.field.reason',
   value: 'checklist.answer',
   comment: 'checklist.comment',
+  stillOpenFindingId: 'earlier.stillOpen',
   description: 'findings.description',
   severity: 'findings.severity',
   immediateAction: 'terms.immediateAction',
@@ -32,7 +33,7 @@ export const FIELD_LABEL_KEYS = {
 
 /** `today` (YYYY-MM-DD) is needed only for a date. */
 export function formatFieldValue(t, { entityType, fieldName }, value, today) {
-  if (['archived', 'active', 'deletedAt'].includes(fieldName)) {
+  if (['archived', 'active', 'deletedAt', 'stillOpenFindingId'].includes(fieldName)) {
     return value ? t('common.yes') : t('common.no');
   }
   if (fieldName === 'value') {

@@ -1,6 +1,7 @@
 import { NOT_CLOSED } from '@rondalog/domain/findings.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { normalizeLine } from '@rondalog/domain/text.js';
+import { countDaysBetween, getLocalDate } from '@rondalog/domain/time.js';
 
 import { joinParts } from './text.js';
 
@@ -53,4 +54,10 @@ export function formatBlockers(t, transition, blockers) {
   const [first, second, third] = blockers.map((blocker) => t(`plans.missingField.${blocker}`));
   const goal = t(`plans.goal.${transition}`);
   return t(`plans.missingFields.${blockers.length}`, { goal, first, second, third });
+}
+
+/** Returns "12 days old" on the date `today`. A colleague's clock can put `createdAt` after it. */
+export function formatFindingAge(t, { createdAt }, today) {
+  const count = countDaysBetween(getLocalDate(createdAt), today);
+  return count > 0 ? t('earlier.age', { count }) : t('earlier.ageToday');
 }

@@ -10,6 +10,9 @@ function formatFieldLabel(t, { entityType, title, fieldName }) {
   if (entityType === 'photos') {
     return t('sync.field.photoRemoved');
   }
+  if (fieldName === 'stillOpenFindingId') {
+    return t('earlier.stillOpenLabel', { description: title });
+  }
   if (entityType === 'answers') {
     return fieldName === 'comment' ? t('sync.itemComment', { title }) : title;
   }

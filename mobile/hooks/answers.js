@@ -2,21 +2,40 @@ import { useTranslation } from 'react-i18next';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useServices } from '../context/ServicesContext.js';
+import { setAnswerValue } from '../operations/answers.js';
+import { linkStillOpenFinding, unlinkStillOpenFinding } from '../operations/stillOpen.js';
 import { useAutosavedAnswer } from './drafts.js';
 import { useDeleteFindings } from './findings.js';
 import { useOpenFindingEditor } from './navigation.js';
 
+/** Returns a function that opens the editor for the unsaved finding of `item`, or for a new one. */
+export function useRecordFinding(inspectionId, item) {
+  const openFindingEditor = useOpenFindingEditor();
+  return () => openFindingEditor({ id: item.findingDrafts[0]?.id, inspectionId, itemId: item.id });
+}
+
+/** Returns `linkFinding(findingId)` and `unlinkFinding()` for the answer of `item`. */
+export function useStillOpenLink(inspectionId, item) {
+  const link = useAutosavedAnswer(inspectionId, item, linkStillOpenFinding);
+  const unlink = useAutosavedAnswer(inspectionId, item, unlinkStillOpenFinding);
+  return {
+    linkFinding: (findingId) => link.save({ findingId }),
+    unlinkFinding: () => unlink.save({}),
+  };
+}
+
 /**
  * Returns `chooseAnswer(value)`, which saves the answer of `item` and then asks about its finding:
- * whether to record one for Non-compliant, or to keep one when Non-compliant is changed.
+ * whether to record one for Non-compliant, or to keep one when Non-compliant is changed. If the
+ * item has earlier findings, `offerStillOpen()` replaces the first question.
  */
-export function useChooseAnswer(inspectionId, item) {
+export function useChooseAnswer(inspectionId, item, offerStillOpen) {
   const { t } = useTranslation();
   const { haptics, logger } = useServices();
   const { requestConfirmation } = useFeedback();
-  const { save: saveAnswer } = useAutosavedAnswer(inspectionId, item);
+  const { save: saveAnswer } = useAutosavedAnswer(inspectionId, item, setAnswerValue);
   const deleteFindings = useDeleteFindings();
-  const openFindingEditor = useOpenFindingEditor();
+  const recordFinding = useRecordFinding(inspectionId, item);
 
   async function offerNewFinding() {
     const isConfirmed = await requestConfirmation({
@@ -26,7 +45,7 @@ export function useChooseAnswer(inspectionId, item) {
       cancelLabel: t('checklist.notNow'),
     });
     if (isConfirmed) {
-      openFindingEditor({ id: item.findingDrafts[0]?.id, inspectionId, itemId: item.id });
+      recordFinding();
     }
   }
 
@@ -48,7 +67,10 @@ export function useChooseAnswer(inspectionId, item) {
     const wasNoncompliant = item.answer.value === 'noncompliant';
     const isNoncompliant = answer.value === 'noncompliant';
     const hasFinding = item.findings.length > 0;
-    if (isNoncompliant && !wasNoncompliant && !hasFinding) {
+    const needsFinding = isNoncompliant && !wasNoncompliant && !hasFinding;
+    if (needsFinding && item.earlierFindings.length > 0) {
+      offerStillOpen();
+    } else if (needsFinding) {
       offerNewFinding();
     } else if (wasNoncompliant && !isNoncompliant && hasFinding) {
       offerFindingDeletion();
@@ -57,6 +79,6 @@ export function useChooseAnswer(inspectionId, item) {
 
   return function chooseAnswer(value) {
     haptics.signalSelection().catch((error) => logger.warn('Haptic feedback failed', error));
-    saveAnswer(value, { onSuccess: askAboutFinding });
+    saveAnswer({ value }, { onSuccess: askAboutFinding });
   };
 }

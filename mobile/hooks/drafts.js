@@ -12,7 +12,7 @@ import { useSession } from '../context/SessionContext.js';
 import { getDraftErrorCode } from '../database/finishedDrafts.js';
 import { setCurrentSectionIndex } from '../database/inspections.js';
 import { AppError } from '../errors.js';
-import { markUnansweredNotApplicable, setAnswerValue } from '../operations/answers.js';
+import { markUnansweredNotApplicable } from '../operations/answers.js';
 import { loadDraft } from '../operations/loadDraft.js';
 import { useAutosave, useOperation } from './mutations.js';
 import { DATABASE_KEY } from './queries.js';
@@ -98,8 +98,8 @@ export function useGeneralFindings(inspectionId) {
   return useDraftPart(inspectionId, selectGeneralFindings);
 }
 
-/** The input of `save` is the new answer value of `item`, or null to clear it. */
-export function useAutosavedAnswer(inspectionId, item) {
+/** Returns useAutosave for `operation(session, fields)`, which returns the new answer of `item`. */
+export function useAutosavedAnswer(inspectionId, item, operation) {
   const queryClient = useQueryClient();
 
   // Only the fields that loadDraft reads, so that the reload after a sync finds the item unchanged.
@@ -117,7 +117,7 @@ export function useAutosavedAnswer(inspectionId, item) {
 
   return useAutosave(
     `answer/${inspectionId}/${item.id}`,
-    (session, value) => setAnswerValue(session, { inspectionId, itemId: item.id, value }),
+    (session, fields) => operation(session, { inspectionId, itemId: item.id, ...fields }),
     { onSuccess: updateCachedAnswer },
   );
 }

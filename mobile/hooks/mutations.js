@@ -1,5 +1,11 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useId, useRef } from 'react';
+import {
+  MutationObserver,
+  noop,
+  notifyManager,
+  useMutation,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useCallback, useEffect, useId, useRef, useState, useSyncExternalStore } from 'react';
 
 import { useFeedback } from '../context/FeedbackContext.js';
 import { useSession } from '../context/SessionContext.js';
@@ -56,6 +62,26 @@ export function useOperation(operation, options) {
   });
 }
 
+/** Like useMutation, but renders only when `isError` changes, not as each call starts and ends. */
+function useBackgroundMutation(options) {
+  const queryClient = useQueryClient();
+  const [observer] = useState(() => new MutationObserver(queryClient, options));
+  useEffect(() => observer.setOptions(options));
+  const subscribe = useCallback(
+    (onChange) => observer.subscribe(notifyManager.batchCalls(onChange)),
+    [observer],
+  );
+  const isError = useSyncExternalStore(subscribe, () => observer.getCurrentResult().isError);
+  const mutate = useCallback(
+    (variables, callbacks) => {
+      // `options.onError` has already received the rejection.
+      observer.mutate(variables, callbacks).catch(noop);
+    },
+    [observer],
+  );
+  return { mutate, isError };
+}
+
 /**
  * Returns `save(input, callbacks?)` and `isError` for an `operation` that runs at each tap or
  * keystroke. No call is dropped and no query reloads. A failure shows in the error banner with
@@ -65,7 +91,7 @@ export function useOperation(operation, options) {
 export function useAutosave(saveKey, operation, options) {
   const session = useSession();
   const { showError, clearError } = useFeedback();
-  const { mutate, isError } = useMutation({
+  const { mutate, isError } = useBackgroundMutation({
     mutationKey: [saveKey],
     async mutationFn({ input }) {
       const result = await operation(session, input);

@@ -24,6 +24,16 @@ export function useOpenFindingEditor() {
   };
 }
 
+/** Returns a function that opens a finding's action plan on top of this screen, even another plan. */
+export function useOpenActionPlan() {
+  const navigation = useNavigation();
+  return function openActionPlan(findingId) {
+    if (navigation.isFocused()) {
+      navigation.push('ActionPlan', { findingId });
+    }
+  };
+}
+
 /** Returns a function that opens the Findings Tracker at its top, with `filter` as its filter. */
 export function useOpenFilteredFindings() {
   const navigation = useNavigation();

@@ -53,7 +53,10 @@ async function loadReferences(database, subject, events) {
     .filter((event) => event.entityType === 'photos')
     .map((event) => event.entityId);
   const zoneIds = events.flatMap((event) => Object.values(event.fieldChanges.zoneId ?? {}));
+  const inspectionIds = events.flatMap((event) => event.fieldChanges.inspectionId?.newValue ?? []);
   return {
+    // A phone holds only the inspections that its user may see.
+    inspectionsById: await getRowsById(database, 'inspections', inspectionIds),
     usersById: await getRowsById(database, 'users', userIds),
     photosById: await getRowsById(database, 'photos', photoIds),
     zonesById: await getRowsById(database, 'zones', zoneIds),

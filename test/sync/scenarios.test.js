@@ -3,6 +3,7 @@
 import { beforeAll, beforeEach, describe } from 'vitest';
 
 import { disposeTestServices } from '../fakes/services.js';
+import { describeEarlierFindings } from './scenarios/earlierFindings.js';
 import { describeFieldCases } from './scenarios/fieldCases.js';
 import { describeFindings } from './scenarios/findings.js';
 import { describeInspections } from './scenarios/inspections.js';
@@ -27,6 +28,7 @@ beforeEach(async (context) => {
 
 describe('inspections', describeInspections);
 describe('findings', describeFindings);
+describe('earlier findings', describeEarlierFindings);
 describe('photo markup', describeMarkup);
 describe('network faults', describeNetwork);
 describe('sessions', describeSessions);

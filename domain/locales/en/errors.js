@@ -67,6 +67,7 @@ export default {
   signature_missing: 'Sign in the box to complete.',
   representative_pending: 'Get the representative’s signature, or remove them above.',
   finding_limit: 'An inspection can have {{limit}} findings. Record this one in a new inspection.',
+  finding_not_open: 'That finding has just been closed, deleted or moved. Record a new finding.',
   finding_locked: 'This finding is closed or deleted, so it cannot be changed.',
   transition_blocked: 'The finding or the date has just changed. Check the plan and try again.',
   finding_not_deletable: 'Only an open finding that is not in a signed report can be deleted.',

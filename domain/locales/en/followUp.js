@@ -44,6 +44,7 @@ export default {
     reportNumber: 'Report no.',
     noPlan: 'No action plan yet.',
     emptyField: 'Not entered',
+    lastSeenOpen: 'Last seen open',
     reopened: 'Reopened',
     reopenCount_one: 'Once',
     reopenCount_other: '{{count}} times',

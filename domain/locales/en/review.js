@@ -7,6 +7,8 @@ export default {
     unanswered: 'Required item not answered',
     photoMissing: 'Non-compliant item needs a photo',
     textTooLong: 'Text is too long',
+    linkOutdated:
+      'Its earlier finding is no longer open here: record a new one or undo “Still open”',
     findingUnsaved: 'Finding not saved: save it or discard it',
   },
   sign: 'Sign',

@@ -77,6 +77,8 @@ export default {
   representative_pending: 'Pida la firma del representante o quítelo más arriba.',
   finding_limit:
     'Una inspección admite hasta {{limit}} hallazgos. Registre este en una inspección nueva.',
+  finding_not_open:
+    'Ese hallazgo se acaba de cerrar, eliminar o cambiar de zona. Registre uno nuevo.',
   finding_locked: 'Este hallazgo no se puede modificar porque se cerró o se eliminó.',
   transition_blocked:
     'Acaba de cambiar el hallazgo o la fecha. Revise el plan e inténtelo de nuevo.',

@@ -48,6 +48,7 @@ export default {
     reportNumber: 'Informe n.º',
     noPlan: 'Aún no tiene plan de acción.',
     emptyField: 'Sin registrar',
+    lastSeenOpen: 'Seguía abierto',
     reopened: 'Reabierto',
     reopenCount_one: 'Una vez',
     reopenCount_many: '{{count}} de veces',

@@ -7,6 +7,8 @@ export default {
     unanswered: 'Ítem obligatorio sin responder',
     photoMissing: 'Falta la foto de un ítem que no cumple',
     textTooLong: 'El texto es demasiado largo',
+    linkOutdated:
+      'Su hallazgo anterior ya no está abierto aquí: registre uno nuevo o deshaga «Sigue abierto»',
     findingUnsaved: 'Hallazgo sin guardar: guárdelo o descártelo',
   },
   sign: 'Firmar',

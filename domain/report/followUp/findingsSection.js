@@ -1,6 +1,7 @@
 import { prependHeading, renderDetailList, renderFindingBlocks, renderNote } from '../blocks.js';
 import { html } from '../markup.js';
 import { labelPhotos, renderLabeledPhotoRows } from '../photoRows.js';
+import { renderRepeatNote } from '../repeatNote.js';
 import { renderOverdueBadge, renderStatusBadge } from './badges.js';
 
 // Rows are lower than the signed report's, so that two typical findings fit on a page.
@@ -13,6 +14,7 @@ function renderOrigin({ t, formatTime }, finding) {
     [t('followUp.pdf.reporter'), finding.reporterName],
     [t('followUp.pdf.createdAt'), formatTime(finding.createdAt)],
     [t('followUp.pdf.reportNumber'), finding.reportNumber],
+    [t('followUp.pdf.lastSeenOpen'), finding.lastSeenOpenAt && formatTime(finding.lastSeenOpenAt)],
   ]);
 }
 
@@ -66,7 +68,7 @@ function renderFinding(formatter, finding) {
       <p>${renderOverdueBadge(formatter, finding)} ${renderStatusBadge(formatter, finding)}</p>
     </div>
     <p class="description user-text">${finding.description}</p>
-    ${renderOrigin(formatter, finding)}
+    ${renderRepeatNote(formatter, finding)} ${renderOrigin(formatter, finding)}
     ${renderNote(t('terms.immediateAction'), finding.immediateAction)}
     ${renderPlan(formatter, finding)} ${renderClosure(formatter, finding)}
     ${finding.isUnsent ? unsentNote : ''}`;

@@ -171,3 +171,21 @@ test('prints markup in any user text as text', () => {
   expect(html).not.toContain(markup);
   expect(html).toContain('&lt;script&gt;');
 });
+
+describe('a recurring finding', () => {
+  const repeatOf = { closedAt: '2026-12-20T10:00:00.000+01:00' };
+
+  test('is marked as a repeat in the overview', () => {
+    expect(renderText({ repeatOf }, {})).toContain('Medium · Repeat · Boiler Room');
+  });
+
+  test('has the date of the close that it repeats', () => {
+    expect(renderText({ repeatOf })).toContain('Repeat of a finding closed on 2026-12-20');
+  });
+
+  test('has the time at which it was last seen open', () => {
+    expect(renderText({ lastSeenOpenAt: '2027-01-14T10:00:00.000+01:00' })).toContain(
+      'Last seen open 2027-01-14 10:00',
+    );
+  });
+});

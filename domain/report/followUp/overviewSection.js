@@ -13,6 +13,7 @@ function renderRow(formatter, finding) {
         <p class="user-text">${finding.description}</p>
         <p class="secondary">
           <b class="severity ${severity}">${t(`terms.severity.${severity}`)}</b> ·
+          ${finding.repeatOf ? html`<b class="repeat">${t('earlier.repeat')}</b> ·` : ''}
           <bdi>${finding.zoneName ?? ''}</bdi> · <bdi>${finding.siteName ?? ''}</bdi>
         </p>
       </div>

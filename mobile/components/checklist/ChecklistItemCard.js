@@ -3,11 +3,10 @@ import { MAX_COMMENT_LENGTH, MAX_PHOTOS_PER_OWNER } from '@rondalog/domain/limit
 import { getItemNumber } from '@rondalog/domain/templates.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 
 import { joinParts } from '../../format/text.js';
-import { useChooseAnswer } from '../../hooks/answers.js';
-import { useOpenFindingEditor } from '../../hooks/navigation.js';
+import { useChooseAnswer, useRecordFinding } from '../../hooks/answers.js';
 import { usePhotoPicker } from '../../hooks/photos.js';
 import { layout } from '../../styles/layout.js';
 import { answerTones, MAX_BAR_FONT_SCALE } from '../../styles/theme.js';
@@ -19,8 +18,10 @@ import { PhotoPickerStatus } from '../photo/PhotoPickerStatus.js';
 import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { ClearAnswerButton } from './ClearAnswerButton.js';
+import { EarlierFindings } from './EarlierFindings.js';
 import { ItemActions } from './ItemActions.js';
 import { ItemTitle } from './ItemTitle.js';
+import { StillOpenModal } from './StillOpenModal.js';
 
 const ANSWER_ICONS = { compliant: 'checkmark', noncompliant: 'close', na: 'remove' };
 
@@ -62,17 +63,25 @@ export function ChecklistItemCard({ inspectionId, item }) {
   const { t } = useTranslation();
   const owner = { ownerType: 'answer', inspectionId, itemId: item.id };
   const picker = usePhotoPicker(owner);
-  const chooseAnswer = useChooseAnswer(inspectionId, item);
-  const openFindingEditor = useOpenFindingEditor();
+  const chooseAnswer = useChooseAnswer(inspectionId, item, offerStillOpen);
+  const recordFinding = useRecordFinding(inspectionId, item);
+  const [isOfferingStillOpen, setIsOfferingStillOpen] = useState(false);
   const [isEditingComment, setIsEditingComment] = useState(false);
   const commentInputRef = useRef(null);
   const isLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
 
   const comment = item.commentDraft ?? item.answer.comment;
   const isAtPhotoLimit = item.photos.length >= MAX_PHOTOS_PER_OWNER;
+  const hasEarlierFindings =
+    item.earlierFindings.length > 0 || item.answer.stillOpenFindingId !== null;
   const clearButton = (
     <ClearAnswerButton answeredAt={item.answer.answeredAt} onPress={() => chooseAnswer(null)} />
   );
+
+  function offerStillOpen() {
+    Keyboard.dismiss();
+    setIsOfferingStillOpen(true);
+  }
 
   function editComment() {
     setIsEditingComment(true);
@@ -108,14 +117,20 @@ export function ChecklistItemCard({ inspectionId, item }) {
       <PhotoGrid photos={item.photos} owner={owner} isCompact />
       <PhotoPickerStatus picker={picker} isAtLimit={isAtPhotoLimit} />
       <FindingLinks findings={item.findings} findingDrafts={item.findingDrafts} />
+      {hasEarlierFindings && <EarlierFindings inspectionId={inspectionId} item={item} />}
       <ItemActions
         picker={picker}
         isAtPhotoLimit={isAtPhotoLimit}
         onComment={editComment}
-        onFinding={() =>
-          openFindingEditor({ id: item.findingDrafts[0]?.id, inspectionId, itemId: item.id })
-        }
+        onFinding={recordFinding}
       />
+      {isOfferingStillOpen && (
+        <StillOpenModal
+          inspectionId={inspectionId}
+          item={item}
+          onClose={() => setIsOfferingStillOpen(false)}
+        />
+      )}
     </Card>
   );
 }

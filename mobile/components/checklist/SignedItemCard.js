@@ -4,14 +4,15 @@ import { View } from 'react-native';
 
 import { layout } from '../../styles/layout.js';
 import { answerTones } from '../../styles/theme.js';
+import { StillOpenLabel } from '../finding/StillOpenLabel.js';
 import { PhotoGrid } from '../photo/PhotoGrid.js';
 import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { LabeledValue } from '../ui/LabeledValue.js';
 import { ItemTitle } from './ItemTitle.js';
 
-/** A read-only item of signed content. */
-export function SignedItemCard({ item }) {
+/** A read-only item of signed content. `stillOpenFinding` is undefined unless its answer links to one. */
+export function SignedItemCard({ item, stillOpenFinding }) {
   const { t } = useTranslation();
   const { value, answeredAt, comment } = item.answer;
   return (
@@ -23,6 +24,7 @@ export function SignedItemCard({ item }) {
         </AppText>
         {answeredAt && <AppText variant="secondary">{formatTimestamp(answeredAt)}</AppText>}
       </View>
+      {stillOpenFinding && <StillOpenLabel finding={stillOpenFinding} />}
       <LabeledValue label={t('checklist.comment')} value={comment} />
       <PhotoGrid photos={item.photos} isCompact />
     </Card>

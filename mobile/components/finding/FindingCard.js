@@ -9,6 +9,7 @@ import { TouchableCard } from '../ui/Card.js';
 import { Chip } from '../ui/Chip.js';
 import { IconLabel } from '../ui/IconLabel.js';
 import { DueLabel } from './DueLabel.js';
+import { RepeatChip } from './RepeatChip.js';
 import { SeverityChip } from './SeverityChip.js';
 
 function getTone(finding, today) {
@@ -32,6 +33,7 @@ export function FindingCard({ finding, today, onPress }) {
             label={t(`terms.findingStatus.${status}`)}
             tone={status === 'closed' ? 'neutral' : 'primary'}
           />
+          {finding.repeatOf && <RepeatChip />}
         </View>
         <DueLabel finding={finding} today={today} />
       </View>

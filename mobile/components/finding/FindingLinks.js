@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText.js';
 import { Chip } from '../ui/Chip.js';
 import { Icon } from '../ui/Icon.js';
 import { Touchable } from '../ui/Touchable.js';
+import { RepeatChip } from './RepeatChip.js';
 import { SeverityChip } from './SeverityChip.js';
 
 function FindingLink({ finding, isUnsaved }) {
@@ -21,6 +22,7 @@ function FindingLink({ finding, isUnsaved }) {
         ) : (
           <SeverityChip severity={finding.severity} />
         )}
+        {finding.repeatOf && <RepeatChip />}
         <AppText variant="secondary" style={styles.description}>
           {finding.description || t('findings.noDescription')}
         </AppText>

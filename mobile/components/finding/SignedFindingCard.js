@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
 import { LabeledValue } from '../ui/LabeledValue.js';
+import { RepeatChip } from './RepeatChip.js';
 import { SeverityChip } from './SeverityChip.js';
 
 /** A finding of signed content. `item` is undefined if it has none; `onEdit` is optional. */
@@ -18,6 +19,7 @@ export function SignedFindingCard({ finding, item, onEdit }) {
       <View style={layout.row}>
         <View style={[layout.wrappingRow, layout.fill]}>
           <SeverityChip severity={finding.severity} />
+          {finding.repeatOf && <RepeatChip />}
           <AppText variant="secondary">
             {item ? t('checklist.item', { number: getItemNumber(item) }) : t('findings.noItem')}
           </AppText>

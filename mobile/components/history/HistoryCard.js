@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatHistoryEntry } from '../../format/history.js';
 import { layout } from '../../styles/layout.js';
 import { radii, spacing, syncStatuses, tones } from '../../styles/theme.js';
+import { InspectionButton } from '../inspection/InspectionButton.js';
 import { PhotoGrid } from '../photo/PhotoGrid.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
@@ -63,6 +64,7 @@ export function HistoryCard({ entry, subjectId, utcOffset }) {
       {entry.type === 'secondCompletion' && (
         <SecondCompletionButton signedContent={entry.signedContent} />
       )}
+      {entry.inspection && <InspectionButton inspection={entry.inspection} />}
       {hasOwnHistory && (
         <HistoryButton
           entityType="findings"

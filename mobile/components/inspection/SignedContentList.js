@@ -6,6 +6,7 @@ import { layout } from '../../styles/layout.js';
 import { spacing } from '../../styles/theme.js';
 import { SignedItemCard } from '../checklist/SignedItemCard.js';
 import { SignedFindingCard } from '../finding/SignedFindingCard.js';
+import { StillOpenFindingCard } from '../finding/StillOpenFindingCard.js';
 import { RepresentativeSignatureCard } from '../signature/RepresentativeSignatureCard.js';
 import { SignatureCard } from '../signature/SignatureCard.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
@@ -41,6 +42,9 @@ export function SignedContentList({
   onEditFinding,
 }) {
   const { t } = useTranslation();
+  const findItem = (finding) => content.items.find((item) => item.id === finding.itemId);
+  const findStillOpenFinding = (item) =>
+    content.stillOpenFindings.find((finding) => finding.itemId === item.id);
   const sections = [
     {
       key: 'blockers',
@@ -62,9 +66,17 @@ export function SignedContentList({
       renderItem: ({ item: finding }) => (
         <SignedFindingCard
           finding={finding}
-          item={content.items.find((item) => item.id === finding.itemId)}
+          item={findItem(finding)}
           onEdit={onEditFinding && (() => onEditFinding(finding))}
         />
+      ),
+    },
+    {
+      key: 'stillOpenFindings',
+      title: t('earlier.stillOpenHeading'),
+      data: content.stillOpenFindings,
+      renderItem: ({ item: finding }) => (
+        <StillOpenFindingCard finding={finding} item={findItem(finding)} />
       ),
     },
     {
@@ -88,7 +100,9 @@ export function SignedContentList({
       key: `section/${name}`,
       title: name,
       data: items,
-      renderItem: ({ item }) => <SignedItemCard item={item} />,
+      renderItem: ({ item }) => (
+        <SignedItemCard item={item} stillOpenFinding={findStillOpenFinding(item)} />
+      ),
     })),
   ];
 

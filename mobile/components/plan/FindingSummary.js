@@ -15,6 +15,7 @@ import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
 import { LabeledValue } from '../ui/LabeledValue.js';
+import { FindingRecurrence } from './FindingRecurrence.js';
 import { StatusSteps } from './StatusSteps.js';
 
 export function FindingSummary({ findingWithPlan: { finding, photos, reporter } }) {
@@ -48,6 +49,7 @@ export function FindingSummary({ findingWithPlan: { finding, photos, reporter } 
       </View>
       <AppText variant="heading">{finding.description}</AppText>
       <AppText variant="secondary">{origin}</AppText>
+      <FindingRecurrence finding={finding} />
       <LabeledValue label={t('terms.immediateAction')} value={finding.immediateAction} />
       <PhotoGrid photos={photos} isCompact />
       <View style={styles.steps}>

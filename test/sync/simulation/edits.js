@@ -23,6 +23,10 @@ import {
 import { removeMarkup, saveMarkup } from '../../../mobile/operations/photoMarkup.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
 import { deleteSchedule, saveSchedule, startRound } from '../../../mobile/operations/schedules.js';
+import {
+  linkStillOpenFinding,
+  unlinkStillOpenFinding,
+} from '../../../mobile/operations/stillOpen.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
 import { voidInspection } from '../../../mobile/operations/voids.js';
 import {
@@ -40,6 +44,11 @@ const OWN_DRAFT_ITEMS = `
 const UNCLOSED_FINDINGS = `
   SELECT 'finding' AS ownerType, id AS findingId, inspectionId, itemId, status
   FROM findings WHERE deletedAt IS NULL AND status != 'closed'`;
+const LINKABLE_FINDINGS = `
+  SELECT inspections.id AS inspectionId, itemId, findings.id AS findingId
+  FROM inspections JOIN findings USING (zoneId)
+  WHERE inspectorId = :userId AND inspections.status = 'draft' AND inspections.deletedAt IS NULL
+    AND inspectionId != inspections.id AND findings.deletedAt IS NULL AND findings.status != 'closed'`;
 const EDITABLE_PHOTOS = `
   SELECT photos.id AS photoId, originalPhotoId, ownerType, NULL AS findingId, answers.inspectionId, itemId
   FROM photos JOIN answers ON answers.id = ownerId WHERE deletedAt IS NULL
@@ -137,6 +146,25 @@ export const EDITS = {
       value: ANSWER_VALUES[Math.floor(choice / 100) % 4] ?? null,
     }),
   ),
+  inspectFindingAgain: editRow(
+    `SELECT findings.id AS findingId, itemId, siteId, zoneId, templates.id AS templateId
+     FROM findings, templates WHERE deletedAt IS NULL AND status != 'closed'
+       AND zoneId IN (SELECT id FROM zones WHERE deletedAt IS NULL)`,
+    async (session, fields) => {
+      const inspectionId = session.createId();
+      await startInspection(session, { ...fields, inspectionId });
+      await linkStillOpenFinding(session, { ...fields, inspectionId });
+    },
+  ),
+  linkFinding: editRow(LINKABLE_FINDINGS, linkStillOpenFinding),
+  linkFindingAndSign: editRow(LINKABLE_FINDINGS, async (session, link) => {
+    await linkStillOpenFinding(session, link);
+    await signDraft(session, link);
+  }),
+  unlinkFinding: editRow(
+    'SELECT inspectionId, itemId FROM answers WHERE stillOpenFindingId IS NOT NULL',
+    unlinkStillOpenFinding,
+  ),
   writeComment: editRow(OWN_DRAFT_ITEMS, (session, item, choice) =>
     commitText(session, { field: { ...item, fieldName: 'comment' }, text: `Comment ${choice}` }),
   ),
@@ -213,6 +241,7 @@ export const EDIT_WEIGHTS = {
   startInspection: 3,
   voidInspection: 6,
   answerItem: 5,
+  inspectFindingAgain: 2,
   addAnswerPhoto: 3,
   saveMarkup: 5,
   signDraft: 2,

@@ -124,6 +124,18 @@ function expectFindingsStored({ ledger }, { findings }) {
   }
 }
 
+function expectStillOpenLinksStored({ ledger }, { findings }) {
+  for (const signedContent of new Set(ledger.signedContents.map((row) => row.signedContent))) {
+    const { items, stillOpenFindings } = JSON.parse(signedContent);
+    for (const { id, itemId } of stillOpenFindings) {
+      const { answeredAt } = items.find((item) => item.id === itemId).answer;
+      expect(Date.parse(findings.get(id).lastSeenOpenAt), 'lastSeenOpenAt').toBeGreaterThanOrEqual(
+        Date.parse(answeredAt),
+      );
+    }
+  }
+}
+
 function isPhotoRemoved(ledger, id) {
   return listVersions(ledger.photos, id).some(({ deletedAt }) => deletedAt !== null);
 }
@@ -241,6 +253,7 @@ export async function expectInvariants(simulation, history) {
   }
   expectSignedContentsStored(simulation, serverRows);
   expectFindingsStored(simulation, serverRows);
+  expectStillOpenLinksStored(simulation, serverRows);
   expectPhotosStored(simulation, serverRows);
   expectCopiesDeletedWithOriginals(simulation, serverRows);
   expectLatestEditsStored(simulation, serverRows);

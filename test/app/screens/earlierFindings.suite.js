@@ -1,0 +1,115 @@
+import { screen } from '@testing-library/react-native';
+
+import { deleteDraft } from '../../../mobile/operations/deleteDraft.js';
+import { deleteFindings } from '../../../mobile/operations/findings.js';
+import { buildItems } from '../../builders.js';
+import { closeFinding, linkFinding, startNextDraft } from '../../earlierFindings.js';
+import { addFinding, startDraft } from '../../scenarios.js';
+import { listRows } from '../../storedState.js';
+import { answerItem, openDrawerScreen, pressButton } from '../support/actions.js';
+import { launchReview, launchRunner } from '../support/launch.js';
+import { createSignedInPhone, launchApp } from '../support/phone.js';
+import { getButton, getItemCard, getTitle, listTexts } from '../support/queries.js';
+
+let phone;
+let context;
+let target;
+let otherTarget;
+let draft;
+
+beforeEach(async () => {
+  phone = await createSignedInPhone({ role: 'supervisor' });
+  context = phone.context;
+  context.clock.setTime('2026-12-26T09:00:00.000+01:00');
+  const firstDraft = await startDraft(context, { items: buildItems([1]) });
+  target = await addFinding(context, firstDraft, { description: 'Oil leak' });
+  otherTarget = await addFinding(context, firstDraft, { description: 'Loose cable' });
+  await deleteDraft(context, firstDraft);
+  context.clock.setTime('2027-01-07T09:00:00.000+01:00');
+  draft = await startNextDraft(context, firstDraft);
+});
+
+test('an item shows the severity, status and age of each earlier finding', async () => {
+  await launchRunner(phone);
+
+  expect(listTexts(/Medium|days old/, getItemCard(1))).toEqual([
+    'Medium',
+    'Open · 12 days old',
+    'Medium',
+    'Open · 12 days old',
+  ]);
+});
+
+test('an earlier finding opens its plan', async () => {
+  await launchRunner(phone);
+
+  await pressButton('Oil leak', getItemCard(1));
+
+  expect(getButton('Edit finding')).toBeOnTheScreen();
+});
+
+test('Non-compliant offers each earlier finding, and links the chosen one', async () => {
+  await launchRunner(phone);
+
+  await answerItem(1, 'Non-compliant');
+  await pressButton('Still open: Loose cable');
+
+  expect(getItemCard(1).getByText('Still open since 26 Dec 2026')).toBeOnTheScreen();
+  expect(await listRows(context, 'answers')).toMatchObject([
+    { stillOpenFindingId: otherTarget.findingId },
+  ]);
+});
+
+test('Non-compliant offers a new finding', async () => {
+  await launchRunner(phone);
+
+  await answerItem(1, 'Non-compliant');
+  await pressButton('New finding');
+
+  expect(getTitle()).toBe('Record finding');
+});
+
+test('Undo offers the linked finding again', async () => {
+  await linkFinding(context, draft, target);
+  await launchRunner(phone);
+
+  await pressButton('Undo “Still open”');
+
+  expect(getButton('Still open: Oil leak')).toBeOnTheScreen();
+});
+
+test('Review shows the linked finding with its date', async () => {
+  await linkFinding(context, draft, target);
+
+  await launchReview(phone);
+
+  expect(listTexts(/Still open|Oil leak/)).toEqual([
+    'Still open from earlier inspections',
+    'Oil leak',
+    'Still open since 26 Dec 2026',
+  ]);
+});
+
+test('Review leads from an outdated link to a new finding', async () => {
+  await linkFinding(context, draft, target);
+  await deleteFindings(context, { findingIds: [target.findingId] });
+  await launchReview(phone);
+
+  await pressButton(/no longer open/);
+  await pressButton('New finding');
+
+  expect(getTitle()).toBe('Record finding');
+  expect(await listRows(context, 'answers')).toMatchObject([{ stillOpenFindingId: null }]);
+});
+
+test('the tracker marks a repeat, whose plan leads to the closed finding', async () => {
+  await closeFinding(context, target);
+  await addFinding(context, draft, { description: 'Oil on the floor' });
+  await launchApp(phone);
+  await openDrawerScreen('Findings');
+
+  await pressButton(/Repeat/);
+  await pressButton('Repeat of a finding closed on 7 Jan 2027');
+
+  expect(screen.getByText('Oil leak')).toBeOnTheScreen();
+});
