@@ -1,62 +1,12 @@
-// The user's words for a record's fields and their values.
+import { translateFieldValue } from '@rondalog/domain/fieldLabels.js';
+
 import { formatDate } from './dates.js';
 
-// Fields that are not listed, such as hashes and counters, mean nothing to the user.
-export const FIELD_LABEL_KEYS = {
-  name: 'sync.field.name',
-  archived: 'locations.archived',
-  active: 'sync.field.active',
-  deletedAt: 'sync.field.deleted',
-  type: 'terms.type',
-  zoneId: 'terms.zone',
-  status: 'inspections.status',
-  equipmentId: 'terms.equipmentId',
-  remarks: 'terms.remarks',
-  signerName: 'review.signerName',
-  reason: 'sync.field.reason',
-  value: 'checklist.answer',
-  comment: 'checklist.comment',
-  stillOpenFindingId: 'earlier.stillOpen',
-  description: 'findings.description',
-  severity: 'findings.severity',
-  immediateAction: 'terms.immediateAction',
-  rootCause: 'terms.rootCause',
-  correctiveAction: 'terms.correctiveAction',
-  responsible: 'terms.responsible',
-  dueDate: 'terms.dueDate',
-  closureNotes: 'terms.closureNotes',
-  templateId: 'terms.template',
-  inspectorId: 'terms.inspector',
-  interval: 'schedules.interval',
-  firstDueDate: 'schedules.firstDueDate',
-};
+const DATE_FIELDS = ['dueDate', 'firstDueDate'];
 
-/** `today` (YYYY-MM-DD) is needed only for a date. */
-export function formatFieldValue(t, { entityType, fieldName }, value, today) {
-  if (['archived', 'active', 'deletedAt', 'stillOpenFindingId'].includes(fieldName)) {
-    return value ? t('common.yes') : t('common.no');
-  }
-  if (fieldName === 'value') {
-    return t(`terms.answer.${value ?? 'unanswered'}`);
-  }
-  if (!value) {
-    return t('sync.emptyValue');
-  }
-  switch (fieldName) {
-    case 'status':
-      return t(
-        `terms.${entityType === 'findings' ? 'findingStatus' : 'inspectionStatus'}.${value}`,
-      );
-    case 'severity':
-      return t(`terms.severity.${value}`);
-    case 'type':
-      return t(`terms.inspectionType.${value}`);
-    case 'interval':
-      return t(`schedules.intervals.${value}`);
-    case 'dueDate':
-    case 'firstDueDate':
-      return formatDate(t, value, today);
-    default:
-      return value;
-  }
+/** `field` is `{ entityType, fieldName }`. `today` (YYYY-MM-DD) is needed only for a date. */
+export function formatFieldValue(t, field, value, today) {
+  return value && DATE_FIELDS.includes(field.fieldName)
+    ? formatDate(t, value, today)
+    : translateFieldValue(t, field, value);
 }

@@ -1,10 +1,11 @@
 // The user's words for an `entry` of buildHistoryEntries.
+import { FIELD_LABEL_KEYS } from '@rondalog/domain/fieldLabels.js';
 import { dateField } from '@rondalog/domain/sync/fields.js';
 import { getItemNumber } from '@rondalog/domain/templates.js';
 import { getLocalTime, getUtcOffset } from '@rondalog/domain/time.js';
 
 import { formatFullDate } from './dates.js';
-import { FIELD_LABEL_KEYS, formatFieldValue } from './fields.js';
+import { formatFieldValue } from './fields.js';
 import { joinParts } from './text.js';
 
 const LABEL_KEYS = { ...FIELD_LABEL_KEYS, reason: 'history.reason' };

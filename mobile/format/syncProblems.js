@@ -1,6 +1,8 @@
 // The user's words for a `group` of listProblemGroups.
+import { FIELD_LABEL_KEYS } from '@rondalog/domain/fieldLabels.js';
+
 import { formatDateAndTime } from './dates.js';
-import { FIELD_LABEL_KEYS, formatFieldValue } from './fields.js';
+import { formatFieldValue } from './fields.js';
 import { joinParts } from './text.js';
 
 // The card's heading already shows these, so they are listed only beside a server value.

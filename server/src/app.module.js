@@ -4,6 +4,7 @@ import { ConfigModule } from '@nestjs/config';
 import { AuditModule } from './audit/audit.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { DatabaseModule } from './database/database.module.js';
+import { ExportsModule } from './exports/exports.module.js';
 import { HealthModule } from './health/health.module.js';
 import { InspectionsModule } from './inspections/inspections.module.js';
 import { MediaModule } from './media/media.module.js';
@@ -28,6 +29,7 @@ import { UsersModule } from './users/users.module.js';
     AuditModule,
     TeamModule,
     TemplatesModule,
+    ExportsModule,
     UsersModule,
     PreferencesModule,
     PasskeysModule,

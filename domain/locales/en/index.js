@@ -4,6 +4,7 @@ import checklist from './checklist.js';
 import common from './common.js';
 import earlier from './earlier.js';
 import errors from './errors.js';
+import exportFiles from './exportFiles.js';
 import findings from './findings.js';
 import followUp from './followUp.js';
 import history from './history.js';
@@ -39,6 +40,7 @@ export default {
   common,
   earlier,
   errors,
+  exportFiles,
   findings,
   followUp,
   history,

@@ -6,6 +6,14 @@
  */
 export const TEAM_FILTER = '("teamId" = $1) IS TRUE';
 
+/**
+ * Returns an expression for the timestamptz of a local timestamp in `columnName`. A cast would fail
+ * on a UTC offset above 15:59, which a valid record can have.
+ */
+export function buildInstantSql(columnName) {
+  return `((left("${columnName}", -6)::timestamp - right("${columnName}", 6)::interval) AT TIME ZONE 'UTC')`;
+}
+
 function quoteNames(names) {
   return names.map((name) => `"${name}"`);
 }

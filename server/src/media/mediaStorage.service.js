@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { statSync } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
@@ -85,6 +85,15 @@ export class MediaStorageService {
       type: MIME_TYPES[fileKey.fileType],
       length: size,
     }).setErrorHandler(sendError);
+  }
+
+  async getByteCount(fileKey) {
+    return (await fs.stat(this.#getPath(fileKey))).size;
+  }
+
+  /** Opens the file only when the first chunk is requested. */
+  async *readChunks(fileKey) {
+    yield* createReadStream(this.#getPath(fileKey));
   }
 
   /** Yields the team's published files, as arrays of `{ fileName, id, sha256 }`. */

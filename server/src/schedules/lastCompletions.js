@@ -1,13 +1,11 @@
 import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 
-import { buildSelectList, TEAM_FILTER } from '../database/sql.js';
+import { buildInstantSql, buildSelectList, TEAM_FILTER } from '../database/sql.js';
 import { IS_NOT_VOIDED } from '../inspections/voids.js';
 import { saveRecords } from '../sync/syncedTables.js';
 import { Schedule } from './schedule.entities.js';
 
-// A cast to timestamptz would fail on a UTC offset above 15:59, which a valid record can have.
-const COMPLETION_TIME = `
-  ((left("completedAt", -6)::timestamp - right("completedAt", 6)::interval) AT TIME ZONE 'UTC')`;
+const COMPLETION_TIME = buildInstantSql('completedAt');
 
 /**
  * A subquery for a row of `schedules` in the team $1: when each of its inspections counts, as the

@@ -1,0 +1,89 @@
+import { groupRecordsBy } from '@rondalog/domain/collections.js';
+import {
+  createPathDeduplicator,
+  getFindingDirectory,
+  getInspectionDirectory,
+  listFindingFiles,
+  listInspectionFiles,
+} from '@rondalog/domain/exports/packFiles.js';
+import { listSignedPhotoIds } from '@rondalog/domain/signedContent.js';
+import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
+
+import { buildSelectByIds, buildSelectList } from '../database/sql.js';
+import { Photo } from '../media/media.entities.js';
+import { readEventsByOwnerId } from './auditTrail.js';
+import { readFindingBatches } from './readFindings.js';
+import { readContentBatches } from './readInspections.js';
+
+const SELECT_SIGNED_PHOTOS = buildSelectByIds(Photo, [
+  'id',
+  'inspectionId',
+  'sha256',
+  'remotePath',
+]);
+
+const SELECT_INSPECTION_FILES = `
+  SELECT id, "inspectionId", "fileType", sha256 FROM inspection_files
+  WHERE "teamId" = $1 AND "inspectionId" = ANY ($2) ORDER BY "receivedAt", id`;
+
+const SELECT_FINDING_PHOTOS = `
+  SELECT ${buildSelectList(Photo, FIELD_NAMES.photos)} FROM photos
+  WHERE "teamId" = $1 AND "ownerType" != 'answer' AND "ownerId" = ANY ($2) ORDER BY "updatedAt", id`;
+
+async function* readSignedFiles(context, { deduplicatePath, signedPhotoIds, logosById }) {
+  const { manager, teamId } = context;
+  for await (const inspections of readContentBatches(context, context.inspectionKeys)) {
+    const photoIds = inspections.flatMap(({ content }) => listSignedPhotoIds(content));
+    const photos = await manager.query(SELECT_SIGNED_PHOTOS, [teamId, photoIds]);
+    const photosById = new Map(photos.map((photo) => [photo.id, photo]));
+    const inspectionIds = inspections.map(({ id }) => id);
+    const inspectionFiles = await manager.query(SELECT_INSPECTION_FILES, [teamId, inspectionIds]);
+    photoIds.forEach((id) => signedPhotoIds.add(id));
+    for (const inspection of inspections) {
+      const directory = deduplicatePath(getInspectionDirectory(context, inspection));
+      const { logo } = inspection.content.team;
+      if (logo) {
+        logosById.set(logo.id, logo);
+      }
+      const contentPath = `${directory}/${context.getTerm('exportFiles.path.signedContent')}`;
+      yield { path: contentPath, text: inspection.signedContent };
+      yield* listInspectionFiles(context, inspection, { directory, photosById, inspectionFiles });
+    }
+  }
+}
+
+async function* readFindingFiles(context, { deduplicatePath, signedPhotoIds }) {
+  for await (const findings of readFindingBatches(context)) {
+    const findingIds = findings.map(({ id }) => id);
+    const photos = await context.manager.query(SELECT_FINDING_PHOTOS, [context.teamId, findingIds]);
+    const photosByOwnerId = groupRecordsBy(photos, 'ownerId');
+    const eventsByOwnerId = await readEventsByOwnerId(context, findings, ['photos']);
+    for (const finding of findings) {
+      yield* listFindingFiles(context, {
+        directory: deduplicatePath(getFindingDirectory(context, finding)),
+        photos: photosByOwnerId.get(finding.id) ?? [],
+        photoEvents: eventsByOwnerId.get(finding.id) ?? [],
+        signedPhotoIds,
+      });
+    }
+  }
+}
+
+/**
+ * Yields each signed content of an audit pack as `{ path, text }`, and each uploaded file as
+ * `{ path, fileKey }`, whose `fileKey` is null if the server has not received it.
+ */
+export async function* readEvidenceFiles(context, storage) {
+  const state = {
+    deduplicatePath: createPathDeduplicator(),
+    signedPhotoIds: new Set(),
+    logosById: new Map(),
+  };
+  yield* readSignedFiles(context, state);
+  yield* readFindingFiles(context, state);
+  for (const logo of state.logosById.values()) {
+    // A logo has no row.
+    const fileKey = { ...logo, teamId: context.teamId, fileType: 'logo' };
+    yield { path: `Logos/${logo.id}.png`, fileKey: storage.hasFile(fileKey) ? fileKey : null };
+  }
+}

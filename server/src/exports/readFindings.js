@@ -1,0 +1,72 @@
+import { groupRecordsBy, splitIntoChunks } from '@rondalog/domain/collections.js';
+import { findRepeatedId } from '@rondalog/domain/exports/rows.js';
+import { REPEAT_PERIOD_DAYS } from '@rondalog/domain/findings.js';
+
+import { TEAM_FILTER } from '../database/sql.js';
+import { findVisibleKeys, readContentBatches } from './readInspections.js';
+
+const BATCH_SIZE = 250;
+
+const SELECT_FINDINGS = `
+  SELECT found.* FROM unnest($2::uuid[]) WITH ORDINALITY AS requested (id, position), LATERAL (
+    SELECT id, "inspectionId", "itemId", "siteId", "zoneId", "reporterId", description, severity,
+      "immediateAction", status, "createdAt", "lastSeenOpenAt", "rootCause", "correctiveAction",
+      responsible, "responsibleUserId", to_char("dueDate"::timestamp, 'YYYY-MM-DD') AS "dueDate",
+      "closureNotes", "closedBy", "closedAt"
+    FROM findings LEFT JOIN action_plans USING ("teamId", id)
+    WHERE "teamId" = $1 AND id = requested.id LIMIT 1
+  ) AS found ORDER BY position`;
+
+// The closed findings that those created from $4 to $5 could repeat. 4 days cover the UTC offsets.
+const SELECT_CLOSED_FINDINGS = `
+  SELECT id, "zoneId", "itemId", "closedAt" FROM findings, LATERAL (
+    SELECT "closedAt" FROM action_plans WHERE "teamId" = $1 AND id = findings.id LIMIT 1
+  ) AS plan
+  WHERE "zoneId" = ANY ($2) AND "itemId" = ANY ($3) AND status = 'closed' AND "deletedAt" IS NULL
+    AND left("closedAt", 10)::date
+      BETWEEN left($4, 10)::date - ${REPEAT_PERIOD_DAYS} - 4 AND left($5, 10)::date + 4
+    AND ${TEAM_FILTER}`;
+
+/** Yields the export's findings in arrays, oldest first, each with the fields of its plan. */
+export async function* readFindingBatches({ manager, teamId, findingIds }) {
+  for (const ids of splitIntoChunks(findingIds, BATCH_SIZE)) {
+    yield manager.query(SELECT_FINDINGS, [teamId, ids]);
+  }
+}
+
+/** Returns a Map from finding id to `{ inspection, item }`, for the inspections that the user may see. */
+async function readOrigins(context, findings) {
+  const findingsByInspectionId = groupRecordsBy(findings, 'inspectionId');
+  const keys = await findVisibleKeys(context, Array.from(findingsByInspectionId.keys()));
+  const originsById = new Map();
+  for await (const inspections of readContentBatches(context, keys)) {
+    for (const { id, startedAt, voidedAt, content, items } of inspections) {
+      for (const finding of findingsByInspectionId.get(id)) {
+        const item = (content?.items ?? items)?.find(
+          (candidate) => candidate.id === finding.itemId,
+        );
+        originsById.set(finding.id, { inspection: { id, startedAt, voidedAt }, item: item?.text });
+      }
+    }
+  }
+  return originsById;
+}
+
+/** Returns a batch of `findings` with the further fields that buildFindingRow needs. */
+export async function addFindingLinks(context, findings) {
+  const originsById = await readOrigins(context, findings);
+  const listDistinct = (fieldName) => Array.from(groupRecordsBy(findings, fieldName).keys());
+  const closedFindings = await context.manager.query(SELECT_CLOSED_FINDINGS, [
+    context.teamId,
+    listDistinct('zoneId'),
+    listDistinct('itemId'),
+    findings[0].createdAt,
+    findings.at(-1).createdAt,
+  ]);
+  const closedByItemId = groupRecordsBy(closedFindings, 'itemId');
+  return findings.map((finding) => ({
+    ...finding,
+    ...originsById.get(finding.id),
+    repeatOf: findRepeatedId(finding, closedByItemId.get(finding.itemId) ?? []),
+  }));
+}

@@ -1,0 +1,48 @@
+import { assertWithinLimits } from './exportContext.js';
+import { readEvidenceFiles } from './readEvidence.js';
+import { readRoundRows } from './readRounds.js';
+
+// Compressed sizes in the demo team's exports. An audit pack adds a history and a signed content.
+const BYTES_PER_RECORD = {
+  workbook: { inspections: 220, answers: 110, findings: 400, rounds: 50 },
+  auditPack: { inspections: 2500, answers: 300, findings: 2000, rounds: 50 },
+};
+const EMPTY_WORKBOOK_BYTES = 6000;
+
+async function countRounds(context) {
+  let roundCount = 0;
+  for await (const rows of readRoundRows(context)) {
+    roundCount += rows.length;
+  }
+  return roundCount;
+}
+
+async function countUploadedBytes(context, storage) {
+  let byteCount = 0;
+  let fileCount = 0;
+  for await (const { fileKey } of readEvidenceFiles(context, storage)) {
+    fileCount += 1;
+    assertWithinLimits('auditPack', { files: fileCount });
+    byteCount += fileKey ? await storage.getByteCount({ teamId: context.teamId, ...fileKey }) : 0;
+  }
+  return byteCount;
+}
+
+/** Returns the fields of exportSummarySchema. */
+export async function summarizeExport(context, storage) {
+  const { exportType } = context;
+  const counts = { ...context.counts, rounds: await countRounds(context) };
+  assertWithinLimits(exportType, counts);
+  const recordByteCount = Object.entries(BYTES_PER_RECORD[exportType]).reduce(
+    (sum, [name, byteCount]) => sum + counts[name] * byteCount,
+    EMPTY_WORKBOOK_BYTES,
+  );
+  const uploadedByteCount =
+    exportType === 'auditPack' ? await countUploadedBytes(context, storage) : 0;
+  return {
+    isEmpty: counts.inspections + counts.rounds === 0 && !context.hasFindingActivity,
+    inspectionCount: counts.inspections,
+    findingCount: counts.findings,
+    estimatedByteCount: recordByteCount + uploadedByteCount,
+  };
+}
