@@ -12,7 +12,7 @@ export const FIELD_LABEL_KEYS = {
   equipmentId: 'terms.equipmentId',
   remarks: 'terms.remarks',
   signerName: 'review.signerName',
-  reason: 'sync.field.reason',
+  reason: 'terms.reason',
   value: 'checklist.answer',
   comment: 'checklist.comment',
   stillOpenFindingId: 'earlier.stillOpen',

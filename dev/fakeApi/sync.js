@@ -17,6 +17,9 @@ import { assertFound, parseRequest, SWITCH_REFUSAL } from './errors.js';
 import { updateLastCompletions } from './schedules.js';
 import { assertCheckpointKnown, getLatestCheckpointId, writeRecords } from './teamStore.js';
 
+// No browser can reach the fake API, so it has no verification page.
+const PUBLIC_URL = 'https://rondalog.invalid';
+
 function getReplyFields(store) {
   return { checkpointId: getLatestCheckpointId(store), serverTime: new Date().toISOString() };
 }
@@ -106,7 +109,14 @@ export function pullChanges({ database, store, user, query }) {
   }
   const nextCursor = new Date(hasMore ? page.at(-1).row.cursorMs : store.latestCursorMs);
   return {
-    body: { serverChanges, nextCursor, hasMore, role: user.role, ...getReplyFields(store) },
+    body: {
+      serverChanges,
+      nextCursor,
+      hasMore,
+      role: user.role,
+      publicUrl: PUBLIC_URL,
+      ...getReplyFields(store),
+    },
   };
 }
 

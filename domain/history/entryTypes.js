@@ -75,6 +75,8 @@ export function getEntryType(auditEvent, photo) {
   switch (auditEvent.entityType) {
     case 'inspections':
       return getInspectionEntryType(auditEvent);
+    case 'voids':
+      return 'inspectionVoided';
     case 'answers':
       return getAnswerEntryType(auditEvent);
     case 'findings':

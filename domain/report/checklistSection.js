@@ -7,9 +7,9 @@ import { html } from './markup.js';
 import { listNumberedFindings } from './numbering.js';
 import { renderPhotoRows } from './photoRows.js';
 
-function renderSectionHeading({ t }, { name, items }) {
+function renderSectionHeading({ t }, { name, items }, isVoided) {
   const counts = countAnswers(items);
-  const score = computeScore(counts);
+  const score = isVoided ? null : computeScore(counts);
   const scoreText = score === null ? t('pdf.noScore') : t('pdf.score', { score });
   return html`<div class="columns heading section-heading">
     <h3><bdi>${name}</bdi></h3>
@@ -53,7 +53,7 @@ function renderItem(formatter, item, findingReferences) {
   return [firstBlock, ...otherRows.map((row) => html`<div class="item continuation">${row}</div>`)];
 }
 
-export function renderChecklistSection(formatter, content) {
+export function renderChecklistSection(formatter, content, { isVoided }) {
   const findingsByItemId = groupRecordsBy(listNumberedFindings(content), 'itemId');
   const stillOpenByItemId = groupRecordsBy(content.stillOpenFindings, 'itemId');
   const renderReferences = ({ id }) => [
@@ -68,7 +68,7 @@ export function renderChecklistSection(formatter, content) {
     const itemBlocks = section.items.flatMap((item) =>
       renderItem(formatter, item, renderReferences(item)),
     );
-    return prependHeading(renderSectionHeading(formatter, section), itemBlocks);
+    return prependHeading(renderSectionHeading(formatter, section, isVoided), itemBlocks);
   });
   return prependHeading(html`<h2>${formatter.t('pdf.checklist')}</h2>`, blocks);
 }

@@ -40,9 +40,16 @@ function buildFileName(names, localTimestamp) {
   return `${segments.filter(Boolean).join('-')}.pdf`;
 }
 
-/** Returns a name such as Plant-North-Boiler-Room-2027-01-07.pdf, with the date of signing. */
-export function getReportFileName({ site, zone, completedAt }) {
-  return buildFileName([site.name, zone.name], completedAt);
+/**
+ * Returns a name such as Plant-North-Boiler-Room-2027-01-07.pdf, with the date of signing. That of
+ * a voided report starts with VOID.
+ */
+export function getReportFileName(
+  { site, zone, completedAt, language },
+  { isVoided = false } = {},
+) {
+  const prefix = isVoided ? createI18n(language).t('voids.stamp') : '';
+  return buildFileName([`${prefix} ${site.name}`, zone.name], completedAt);
 }
 
 /** Returns a name such as Follow-up-Overdue-Plant-North-2027-01-07.pdf. */

@@ -2,6 +2,7 @@ import { SIGNATURE_HEIGHT, SIGNATURE_STROKE_WIDTH, SIGNATURE_WIDTH } from '../si
 import { toSvgPath } from '../strokes.js';
 import { renderDetailList } from './blocks.js';
 import { html } from './markup.js';
+import { renderVerificationLink } from './verificationLink.js';
 
 function renderSignature({ t }, strokes, details) {
   return html`<div class="columns signature">
@@ -31,7 +32,7 @@ function renderRepresentative(formatter, { signerName, role, statement, strokes,
 }
 
 /** The section repeats what identifies the inspection, because it can be alone on its page. */
-export function renderSignatureSection(formatter, content, contentHash) {
+export function renderSignatureSection(formatter, content, { contentHash, verificationUrl }) {
   const { t, formatTime } = formatter;
   const { signature, representativeSignature, completedAt, reportNumber, site, zone } = content;
   const details = [
@@ -45,6 +46,7 @@ export function renderSignatureSection(formatter, content, contentHash) {
     ${representativeSignature ? html`<h3>${t('terms.inspector')}</h3>` : ''}
     ${renderSignature(formatter, signature.strokes, details)}
     ${representativeSignature ? renderRepresentative(formatter, representativeSignature) : ''}
+    ${verificationUrl ? renderVerificationLink(formatter, verificationUrl) : ''}
     <footer>
       <p>${t('pdf.reportNumber', { reportNumber })} · ${t('pdf.producer')}</p>
       <p>${t('pdf.contentHash', { contentHash })}</p>

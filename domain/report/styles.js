@@ -30,6 +30,10 @@ h2 { padding: 20px 0 6px; color: var(--primary); font-size: 1.3rem; }
 h3 { min-width: 0; font-size: 1.05rem; }
 .heading { flex-wrap: wrap; justify-content: space-between; column-gap: 16px; }
 
+.notice { margin-bottom: 16px; padding: 10px 14px; border: 2px solid var(--accent); border-radius: 6px; background: var(--tint); }
+.notice h2 { padding: 0 0 4px; color: var(--accent); font-size: 1.45rem; line-height: 1.25; }
+.notice > p + p { margin-top: 6px; }
+
 header.columns { align-items: flex-end; margin-bottom: 12px; padding-bottom: 10px; border-bottom: 3px solid #1976d2; }
 .team { display: flex; flex-wrap: wrap; align-items: center; }
 .team img { flex: none; width: auto; max-width: 18rem; max-height: 4.6rem; margin: 0 12px 6px 0; background: none; }
@@ -82,6 +86,11 @@ figcaption b { display: block; }
 .signature .detail { width: 100%; }
 .representative { margin-top: 16px; padding-top: 10px; border-top: 1px solid var(--border); }
 .representative .signature { margin-top: 8px; }
+.verification { margin-top: 14px; }
+.verification .columns { align-items: center; column-gap: 8px; }
+.qr-code { flex: none; width: 136px; }
+.qr-code svg { display: block; width: 136px; height: 136px; shape-rendering: crispEdges; }
+.verification-url { display: block; color: var(--primary); font-size: 0.69rem; word-break: break-all; }
 footer { margin-top: 16px; color: var(--secondary); font-size: 0.77rem; }
 `;
 
@@ -109,5 +118,7 @@ export const PREVIEW_STYLES = `
   img { flex: none; width: 50%; }
   figcaption { min-width: 0; font-size: 0.86rem; }
   .signature svg { max-width: 100%; }
+  .verification .columns { flex-wrap: wrap; }
+  .verification .main-column { flex-basis: 10rem; }
 }
 `;

@@ -4,15 +4,14 @@ import { renderCount, renderDetailList } from './blocks.js';
 import { html } from './markup.js';
 import { renderTeamHeading } from './teamHeading.js';
 
-function renderScore({ t }, counts) {
-  const score = computeScore(counts);
+function renderScore({ t }, score) {
   if (score === null) {
     return html`<b>${t('pdf.noScore')}</b>`;
   }
   return html`<b class="score-value">${t('pdf.score', { score })}</b> ${t('pdf.scoreCaption')}`;
 }
 
-function renderHeader(formatter, { team, reportNumber }, counts, logoBase64) {
+function renderHeader(formatter, { team, reportNumber }, counts, { logoBase64, isVoided }) {
   const { t } = formatter;
   return html`<header class="columns">
     <div class="main-column">
@@ -21,7 +20,7 @@ function renderHeader(formatter, { team, reportNumber }, counts, logoBase64) {
       <p class="secondary">${t('pdf.reportNumber', { reportNumber })}</p>
     </div>
     <div class="score">
-      <p>${renderScore(formatter, counts)}</p>
+      <p>${renderScore(formatter, isVoided ? null : computeScore(counts))}</p>
       <p class="secondary">${t('pdf.answeredCount', counts)}</p>
     </div>
   </header>`;
@@ -68,10 +67,10 @@ function renderRemarks({ t }, remarks) {
     <p class="user-text">${remarks}</p>`;
 }
 
-export function renderSummarySection(formatter, content, logoBase64) {
+export function renderSummarySection(formatter, content, { logoBase64, isVoided }) {
   const counts = countAnswers(content.items);
   return [
-    renderHeader(formatter, content, counts, logoBase64),
+    renderHeader(formatter, content, counts, { logoBase64, isVoided }),
     renderDetailList(listInspectionDetails(formatter, content)),
     renderCounts(formatter, counts, content),
     content.remarks && renderRemarks(formatter, content.remarks),

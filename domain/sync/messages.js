@@ -73,6 +73,8 @@ export const pullResponseSchema = z.object({
   hasMore: z.boolean(),
   // The role whose view this page is. The user's own record can be on a later page.
   role: z.enum(ROLES),
+  // The base of verification links. The phone can reach the server at another address.
+  publicUrl: z.string().regex(/^https?:\/\/[!-~]+$/),
   checkpointId: idField,
   serverTime: utcTimestampField,
 });

@@ -122,10 +122,10 @@ export function setCurrentSectionIndex(database, inspectionId, sectionIndex) {
   ]);
 }
 
-export function setStoredReport(database, inspectionId, { reportPath, isLogoMissing }) {
+export function setStoredReport(database, inspectionId, { reportPath, isLogoMissing, voidedAt }) {
   return database.run(
-    'UPDATE inspections SET reportPath = ?, isReportLogoMissing = ? WHERE id = ?',
-    [reportPath, Number(isLogoMissing), inspectionId],
+    'UPDATE inspections SET reportPath = ?, isReportLogoMissing = ?, reportVoidedAt = ? WHERE id = ?',
+    [reportPath, Number(isLogoMissing), voidedAt, inspectionId],
   );
 }
 

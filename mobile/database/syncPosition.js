@@ -9,6 +9,8 @@ const INITIAL_POSITION = {
   cursor: null,
   role: null,
   checkpointId: null,
+  // The server's PUBLIC_URL at the last pull. A phone has no template before its first pull.
+  publicUrl: null,
   // The server's clock minus the phone's.
   clockOffsetMs: 0,
   // True from a sync that could not reach the server until one that does.

@@ -3,9 +3,13 @@ import { upsertRows } from './rows.js';
 /** True for a row of `inspections` that has no void on this phone, sent or unsent. */
 export const IS_NOT_VOIDED = 'inspections.id NOT IN (SELECT id FROM voids)';
 
-/** Returns the void of `inspectionId`, or null. */
+/** Returns the void of `inspectionId`, or null. `voiderName` is null until that user is pulled. */
 export function getVoid(database, inspectionId) {
-  return database.queryOne('SELECT * FROM voids WHERE id = ?', [inspectionId]);
+  return database.queryOne(
+    `SELECT voids.*, displayName AS voiderName FROM voids LEFT JOIN users ON users.id = voidedBy
+     WHERE voids.id = ?`,
+    [inspectionId],
+  );
 }
 
 /** Returns the voids of others' inspections, except those that `userId` made and has not sent. */

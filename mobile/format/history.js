@@ -8,8 +8,6 @@ import { formatFullDate } from './dates.js';
 import { formatFieldValue } from './fields.js';
 import { joinParts } from './text.js';
 
-const LABEL_KEYS = { ...FIELD_LABEL_KEYS, reason: 'history.reason' };
-
 function formatValue(t, field, value) {
   if (field.fieldName !== 'dueDate' || !value) {
     return formatFieldValue(t, field, value);
@@ -20,7 +18,7 @@ function formatValue(t, field, value) {
 
 function formatChange(t, { entityType, lostFieldNames }, { fieldName, oldValue, newValue }) {
   const field = { entityType, fieldName };
-  const label = t(LABEL_KEYS[fieldName]);
+  const label = t(FIELD_LABEL_KEYS[fieldName]);
   return {
     label: lostFieldNames.includes(fieldName) ? t('history.lostField', { label }) : label,
     oldText: oldValue ? formatValue(t, field, oldValue) : null,

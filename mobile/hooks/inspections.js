@@ -9,6 +9,7 @@ import { getOldestInspectionTime, listInspections } from '../database/inspection
 import { listSitesWithZones } from '../database/locations.js';
 import { getSetting } from '../database/settings.js';
 import { listActiveTemplates } from '../database/templates.js';
+import { getVoid } from '../database/voids.js';
 import { AppError } from '../errors.js';
 import { completeInspection, loadReview } from '../operations/completeInspection.js';
 import { deleteDraft } from '../operations/deleteDraft.js';
@@ -65,7 +66,7 @@ export function useReview(inspectionId) {
   });
 }
 
-/** `data` is the inspection's row of listInspections. */
+/** `data` is the inspection's row of listInspections, with the `voidRecord` of getVoid. */
 export function useCompletedInspection(inspectionId) {
   return useDatabaseQuery(['completedInspection', inspectionId], async (database) => {
     const filter = { id: inspectionId, status: 'completed' };
@@ -73,7 +74,7 @@ export function useCompletedInspection(inspectionId) {
     if (!inspection) {
       throw new AppError('inspection_missing', `No completed inspection has id ${inspectionId}`);
     }
-    return inspection;
+    return { ...inspection, voidRecord: await getVoid(database, inspectionId) };
   });
 }
 

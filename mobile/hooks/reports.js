@@ -6,7 +6,11 @@ import { useSession } from '../context/SessionContext.js';
 import { listInspectionFindings } from '../database/findings.js';
 import { AppError } from '../errors.js';
 import { generateFollowUp } from '../operations/generateFollowUp.js';
-import { downloadAndGenerateReport, findStoredReport } from '../operations/generateReport.js';
+import {
+  assertReportCurrent,
+  downloadAndGenerateReport,
+  findStoredReport,
+} from '../operations/generateReport.js';
 import { useExclusiveMutation, useOperation } from './mutations.js';
 import { useDatabaseQuery } from './queries.js';
 import { requestSync } from './sync.js';
@@ -60,7 +64,8 @@ export function useReport(inspectionId) {
   }
 
   // A reopened screen waits for a build that is still running, which deletes the stored report.
-  return useReportBuild(loadOrBuildReport, { scope: { id: `report/${inspectionId}` } });
+  const build = useReportBuild(loadOrBuildReport, { scope: { id: `report/${inspectionId}` } });
+  return { ...build, report: build.report && { ...build.report, inspectionId } };
 }
 
 /** Builds the follow-up of `selection` (`{ findingIds, scope, language }`). Unmounting stops it. */
@@ -87,14 +92,24 @@ export function useInspectionFindingIds(inspectionId) {
   });
 }
 
+/** Runs `operation(session, report)`. Only a signed `report` has an `inspectionId`. */
+function useReportOperation(operation) {
+  return useOperation(async (session, report) => {
+    if (report.inspectionId) {
+      await assertReportCurrent(session, report);
+    }
+    return operation(session, report);
+  });
+}
+
 export function useShareReport() {
-  return useOperation(({ sharing }, { pdfUri, title }) =>
+  return useReportOperation(({ sharing }, { pdfUri, title }) =>
     sharing.shareFile(pdfUri, { mimeType: 'application/pdf', title }),
   );
 }
 
 export function useOpenReport() {
-  return useOperation(async ({ sharing }, { pdfUri }) => {
+  return useReportOperation(async ({ sharing }, { pdfUri }) => {
     try {
       await sharing.openFile(pdfUri);
     } catch (error) {

@@ -3,11 +3,15 @@
 import { getReportFileName } from '@rondalog/domain/report/fileName.js';
 import { renderReportLayout } from '@rondalog/domain/report/layout.js';
 import { listPhotoReferences } from '@rondalog/domain/report/numbering.js';
+import { getVerificationUrl } from '@rondalog/domain/report/verificationLink.js';
 import { listSignedPhotos } from '@rondalog/domain/signedContent.js';
 
 import { getInspection, setStoredReport } from '../database/inspections.js';
 import { getSignedContent } from '../database/signedContents.js';
+import { getSyncPosition } from '../database/syncPosition.js';
 import { queueFileUpload } from '../database/uploads.js';
+import { getVoid } from '../database/voids.js';
+import { AppError } from '../errors.js';
 import { loadSignedContent } from '../sync/downloads.js';
 import { getPreviewPath, getReportDirectory } from './mediaFiles.js';
 import { buildMutex, deleteBuild, getPageSetup, writeBuild } from './printReport.js';
@@ -16,12 +20,12 @@ import { downloadReportLogo, readReportLogo } from './reportLogo.js';
 import { assertPhotosStored, downloadReportPhotos } from './reportPhotos.js';
 
 /** Only the inspector's first build is uploaded: later ones show the same signed content. */
-async function recordReport(transaction, { userId, inspectionId, contentHash, build }) {
+async function recordReport(transaction, { userId, inspectionId, contentHash, build, voidedAt }) {
   const inspection = await getInspection(transaction, inspectionId);
   if (inspection?.contentHash !== contentHash) {
     throw new Error(`A sync replaced the content of inspection ${inspectionId} during the build`);
   }
-  await setStoredReport(transaction, inspectionId, build);
+  await setStoredReport(transaction, inspectionId, { ...build, voidedAt });
   if (inspection.reportPath === null && inspection.inspectorId === userId) {
     await queueFileUpload(transaction, inspection, 'report');
   }
@@ -37,17 +41,28 @@ async function replaceReport(context, { inspectionId, onProgress }) {
   await assertPhotosStored(context, listPhotoReferences(content));
   const { paper, cssMargin } = getPageSetup(context);
   const { logoBase64, isLogoMissing } = await readReportLogo(context, content.team.logo);
+  const { publicUrl } = await getSyncPosition(database);
+  const voidRecord = await getVoid(database, inspectionId);
+  const layoutHtml = renderReportLayout(content, {
+    contentHash,
+    cssMargin,
+    logoBase64,
+    verificationUrl: publicUrl && getVerificationUrl(publicUrl, { inspectionId, contentHash }),
+    voidRecord,
+  });
   const html = await buildReportHtml(context, {
-    layoutHtml: renderReportLayout(content, { contentHash, cssMargin, logoBase64 }),
+    layoutHtml,
     photos: listSignedPhotos(content),
     onProgress,
   });
 
-  const reportPath = `${getReportDirectory(userId, createId())}/${getReportFileName(content)}`;
+  const voidedAt = voidRecord?.voidedAt ?? null;
+  const fileName = getReportFileName(content, { isVoided: voidedAt !== null });
+  const reportPath = `${getReportDirectory(userId, createId())}/${fileName}`;
   const build = { ...(await writeBuild(context, reportPath, { html, paper })), isLogoMissing };
   try {
     await database.transact((transaction) =>
-      recordReport(transaction, { userId, inspectionId, contentHash, build }),
+      recordReport(transaction, { userId, inspectionId, contentHash, build, voidedAt }),
     );
   } catch (error) {
     await deleteBuild(context, reportPath);
@@ -79,10 +94,27 @@ export async function downloadAndGenerateReport(context, { inspectionId, onProgr
   return generateReport(context, { inspectionId, onProgress });
 }
 
-/** Returns the result of the latest generateReport, or null unless both files exist. */
+/** Returns true if `inspection` has a PDF, and no void has come, changed or gone since its build. */
+async function hasCurrentReport(database, inspection) {
+  if (!inspection?.reportPath) {
+    return false;
+  }
+  const voidRecord = await getVoid(database, inspection.id);
+  return inspection.reportVoidedAt === (voidRecord?.voidedAt ?? null);
+}
+
+/** Throws if a sync has outdated the stored report, which an open screen learns only later. */
+export async function assertReportCurrent({ database }, { inspectionId }) {
+  const inspection = await getInspection(database, inspectionId);
+  if (!(await hasCurrentReport(database, inspection))) {
+    throw new AppError('report_outdated', `The report of inspection ${inspectionId} is outdated`);
+  }
+}
+
+/** Returns the result of the latest generateReport, or null if it is outdated or lacks a file. */
 export async function findStoredReport({ database, fileStorage }, { inspectionId }) {
   const inspection = await getInspection(database, inspectionId);
-  if (!inspection?.reportPath) {
+  if (!(await hasCurrentReport(database, inspection))) {
     return null;
   }
   const { reportPath } = inspection;

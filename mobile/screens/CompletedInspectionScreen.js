@@ -6,6 +6,8 @@ import { InspectionLabels } from '../components/inspection/InspectionLabels.js';
 import { InspectionLinks } from '../components/inspection/InspectionLinks.js';
 import { PendingInspectionScreen } from '../components/inspection/PendingInspectionScreen.js';
 import { SignedContentList } from '../components/inspection/SignedContentList.js';
+import { VoidButton } from '../components/inspection/VoidButton.js';
+import { VoidCard, VoidChip } from '../components/inspection/VoidCard.js';
 import { PhotoGrid } from '../components/photo/PhotoGrid.js';
 import { DownloadFailure } from '../components/syncStatus/DownloadFailure.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
@@ -34,26 +36,55 @@ function UnsignedPhotos({ inspectionId }) {
   );
 }
 
+function InspectionStatus({ inspection }) {
+  const { t } = useTranslation();
+  const { voidRecord } = inspection;
+  return (
+    <>
+      <View style={[layout.wrappingRow, layout.spaceBetween]}>
+        {voidRecord ? (
+          <VoidChip />
+        ) : (
+          <Chip label={t('terms.inspectionStatus.completed')} icon="lock-closed" tone="success" />
+        )}
+        <InspectionLabels inspection={inspection} />
+      </View>
+      {voidRecord && <VoidCard voidRecord={voidRecord} />}
+    </>
+  );
+}
+
 function SignedInspection({ inspection }) {
   const { t } = useTranslation();
   const content = useSignedContent(inspection);
   if (content.isError) {
-    return <DownloadFailure message={t('inspections.notDownloaded')} query={content} />;
+    return (
+      <DownloadFailure
+        message={t('inspections.notDownloaded')}
+        query={content}
+        header={
+          <>
+            <InspectionStatus inspection={inspection} />
+            <VoidButton inspection={inspection} />
+          </>
+        }
+      />
+    );
   }
   if (!content.isSuccess) {
     return <LoadingState />;
   }
   const header = (
     <>
-      <View style={[layout.wrappingRow, layout.spaceBetween]}>
-        <Chip label={t('terms.inspectionStatus.completed')} icon="lock-closed" tone="success" />
-        <InspectionLabels inspection={inspection} />
-      </View>
+      <InspectionStatus inspection={inspection} />
       <InspectionLinks content={content.data} />
+      <VoidButton inspection={inspection} />
       <UnsignedPhotos inspectionId={inspection.id} />
     </>
   );
-  return <SignedContentList content={content.data} header={header} />;
+  return (
+    <SignedContentList content={content.data} header={header} isVoided={inspection.isVoided} />
+  );
 }
 
 export function CompletedInspectionScreen({ navigation, route }) {

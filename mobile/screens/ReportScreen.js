@@ -42,6 +42,7 @@ export function ReportScreen({ route }) {
       />
     );
   }
-  // The key starts a new build if a sync replaces this phone's completion with an earlier one.
-  return <Report key={inspection.data.contentHash} inspection={inspection.data} />;
+  // The key starts a new build if a sync brings a void, or an earlier completion than this phone's.
+  const { contentHash, voidRecord } = inspection.data;
+  return <Report key={`${contentHash}/${voidRecord?.voidedAt}`} inspection={inspection.data} />;
 }

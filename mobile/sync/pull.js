@@ -52,7 +52,7 @@ async function storeUneditedRecords(edit, entityType, records) {
 
 /** Stores the `page` that follows the cursor `since`. Returns true if the pull is complete. */
 async function storePage(edit, page, since) {
-  const { serverChanges, nextCursor, hasMore, role } = page;
+  const { serverChanges, nextCursor, hasMore, role, publicUrl } = page;
   const position = await getSyncPosition(edit);
   // The user can restart the pull while a page is in flight.
   if (position.cursor !== since) {
@@ -76,6 +76,7 @@ async function storePage(edit, page, since) {
   await updateSyncPosition(edit, {
     cursor: nextCursor,
     role,
+    publicUrl,
     ...(!hasMore && { lastSyncAt: edit.timestamp }),
   });
   return !hasMore;

@@ -27,6 +27,7 @@ function replyWithPage({ hasMore = false, ...records } = {}) {
     nextCursor: CURSOR,
     hasMore,
     role: 'inspector',
+    publicUrl: 'https://rondalog.example.com',
     checkpointId: CHECKPOINT_ID,
     serverTime: '2027-01-07T09:00:00.000Z',
   });

@@ -16,6 +16,7 @@ import { SyncModule } from './sync/sync.module.js';
 import { TeamModule } from './team/team.module.js';
 import { TemplatesModule } from './templates/templates.module.js';
 import { UsersModule } from './users/users.module.js';
+import { VerificationModule } from './verification/verification.module.js';
 
 @Module({
   imports: [
@@ -25,6 +26,7 @@ import { UsersModule } from './users/users.module.js';
     RateLimitModule,
     SyncModule,
     InspectionsModule,
+    VerificationModule,
     MediaModule,
     AuditModule,
     TeamModule,

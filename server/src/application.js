@@ -9,6 +9,7 @@ import { RequestValidationPipe } from './http/validation.pipe.js';
 import { createLogger } from './logging/logger.js';
 import { logRequest } from './logging/requestLog.js';
 import { serveOpenApiDocument } from './openapi/openapi.js';
+import { refuseMalformedLink } from './verification/pageReplies.js';
 
 function disableCaching(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
@@ -31,6 +32,7 @@ export async function createApplication(config) {
   application.disable('etag');
   application.useSecurityHeaders();
   application.use(logRequest, disableCaching, refuseIdleRequest, compression());
+  application.use('/verify', refuseMalformedLink);
   application.useGlobalFilters(new ErrorFilter());
   application.useGlobalPipes(new RequestValidationPipe());
   serveOpenApiDocument(application, config.PUBLIC_URL);

@@ -4,6 +4,7 @@ import { hashSignedContent, listSignedPhotos } from '@rondalog/domain/signedCont
 
 import { getInspection, upsertInspections } from '../../mobile/database/inspections.js';
 import { insertSignedContent } from '../../mobile/database/signedContents.js';
+import { updateSyncPosition } from '../../mobile/database/syncPosition.js';
 import { getPhotoPath } from '../../mobile/operations/mediaFiles.js';
 import { buildAnsweredItem, buildCompletedContent, buildPhoto } from '../builders.js';
 import { createJpeg } from '../images.js';
@@ -26,6 +27,7 @@ export async function storeCompletedInspection(context, contentOverrides, jpegs 
   };
   await upsertInspections(database, [inspection]);
   await insertSignedContent(database, inspectionId, signedContent);
+  await updateSyncPosition(database, { publicUrl: 'https://rondalog.example.com' });
 
   const defaultJpeg = await createJpeg();
   for (const [index, photo] of listSignedPhotos(content).entries()) {

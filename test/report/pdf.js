@@ -1,16 +1,17 @@
 // Reads a PDF Buffer with PDF.js. Its legacy build is the one for Node.
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+const POINTS_PER_INCH = 72;
 const ROUND_LINE_CAP = 1;
 const MOVE_TO_COMMAND = 0;
 const OPERATOR_NAMES = new Map(Object.entries(OPS).map(([name, code]) => [code, name]));
 
-/** Returns the result of `readPage(page)` for each page of `pdf`. */
+/** Returns the result of `readPage(page, document)` for each page of `pdf`. */
 async function mapPages(pdf, readPage) {
   const document = await getDocument({ data: new Uint8Array(pdf) }).promise;
   const results = [];
   for (let pageNumber = 1; pageNumber <= document.numPages; pageNumber += 1) {
-    results.push(await readPage(await document.getPage(pageNumber)));
+    results.push(await readPage(await document.getPage(pageNumber), document));
   }
   await document.destroy();
   return results;
@@ -30,6 +31,22 @@ export function readPageTexts(pdf) {
     const { items } = await page.getTextContent();
     return items.map(({ str, hasEOL }) => (hasEOL ? `${str}\n` : str)).join('');
   });
+}
+
+/** Returns each page's ImageData at `dotsPerInch`. */
+export function renderPages(pdf, dotsPerInch) {
+  return mapPages(pdf, async (page, { canvasFactory }) => {
+    const viewport = page.getViewport({ scale: dotsPerInch / POINTS_PER_INCH });
+    const { canvas, context } = canvasFactory.create(viewport.width, viewport.height);
+    await page.render({ canvas, viewport }).promise;
+    return context.getImageData(0, 0, canvas.width, canvas.height);
+  });
+}
+
+/** Returns the target of each clickable link. */
+export async function listLinkUrls(pdf) {
+  const annotations = await mapPages(pdf, (page) => page.getAnnotations());
+  return annotations.flat().map(({ url }) => url);
 }
 
 /** Returns the first page's `[width, height]` in whole millimetres. */

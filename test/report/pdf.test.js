@@ -2,12 +2,14 @@ import { MAX_REPORT_HTML_BYTES } from '@rondalog/domain/limits.js';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 
 import { launchChromium, printHtmlToPdf } from '../../dev/browser/chromium.js';
+import { upsertVoids } from '../../mobile/database/voids.js';
 import { generateReport } from '../../mobile/operations/generateReport.js';
 import { buildAnsweredItem, buildFinding, buildPhoto } from '../builders.js';
+import { buildVoidRecord } from '../records.js';
 import { createTestContext } from '../scenarios.js';
 import { listEmbeddedJpegs } from './html.js';
 import { storeCompletedInspection, storeInspectionWithPhotographs } from './inspections.js';
-import { listDrawnImages, readPageTexts, readPaperSize, readSignatureStrokes } from './pdf.js';
+import { listDrawnImages, readPageTexts, readPaperSize, readSignatureStrokes, renderPages } from './pdf.js';
 import { createPhotographs } from './photographs.js';
 
 let browser;
@@ -62,6 +64,36 @@ test('draws every stroke of the signature, dots included', async () => {
   const pdf = await printContent({ signature: { signerName: 'Ana Ruiz', strokes } });
 
   expect(await readSignatureStrokes(pdf)).toEqual(strokes);
+});
+
+describe('a voided report', () => {
+  let pdf;
+
+  beforeAll(async () => {
+    const context = await createPrintingContext();
+    const items = Array.from({ length: 45 }, (_, order) => buildAnsweredItem({ order }));
+    const { inspectionId } = await storeCompletedInspection(context, { items, language: 'es' });
+    const voidRecord = buildVoidRecord({ id: inspectionId }, { id: context.userId });
+    await upsertVoids(context.database, [{ ...voidRecord, syncState: 'synced' }]);
+    pdf = context.disk.readDocument((await generateReport(context, { inspectionId })).reportPath);
+  });
+
+  function getRedPixelShare({ data }) {
+    const redValues = data.filter((red, index) => index % 4 === 0 && red > data[index + 1] + 20);
+    return redValues.length / (data.length / 4);
+  }
+
+  test("says so in each page's footer, in the report's language", async () => {
+    const expectedText = expect.stringContaining('ANULADO · Informe');
+
+    expect(await readPageTexts(pdf)).toEqual([expectedText, expectedText, expectedText]);
+  });
+
+  test('has a red watermark on each page', async () => {
+    const redPixelShares = (await renderPages(pdf, 36)).map(getRedPixelShare);
+
+    expect(Math.min(...redPixelShares)).toBeGreaterThan(0.005);
+  });
 });
 
 describe("users' text", () => {

@@ -62,6 +62,7 @@ export default {
   schedule_deleted: 'This schedule was deleted.',
   schedule_paused: 'This schedule has just been paused.',
   inspection_voided: 'This inspection has already been voided.',
+  report_outdated: 'This report has just changed. Check the new version before you share it.',
   inspection_locked: 'This inspection is completed or deleted, so it cannot be changed.',
   review_outdated: 'The inspection changed while you were signing. Check it and sign again.',
   signature_missing: 'Sign in the box to complete.',

@@ -31,6 +31,8 @@ import templates from './templates.js';
 import sync from './sync.js';
 import terms from './terms.js';
 import validation from './validation.js';
+import verification from './verification.js';
+import voids from './voids.js';
 import workbook from './workbook.js';
 
 export default {
@@ -67,5 +69,7 @@ export default {
   sync,
   terms,
   validation,
+  verification,
+  voids,
   workbook,
 };

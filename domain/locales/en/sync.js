@@ -135,7 +135,6 @@ export default {
   },
   field: {
     name: 'Name',
-    reason: 'Reason',
     active: 'In use',
     deleted: 'Deleted',
     photoRemoved: 'Photo removed',

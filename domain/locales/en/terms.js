@@ -26,6 +26,7 @@ export default {
   signed: 'Signed',
   timeZone: 'Time zone',
   equipmentId: 'Equipment ID',
+  reason: 'Reason',
   remarks: 'General remarks',
   findings: 'Findings',
   immediateAction: 'Immediate action',

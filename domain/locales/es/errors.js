@@ -71,6 +71,7 @@ export default {
   schedule_deleted: 'Este programa se eliminó.',
   schedule_paused: 'Este programa acaba de quedar en pausa.',
   inspection_voided: 'Esta inspección ya está anulada.',
+  report_outdated: 'Este informe acaba de cambiar. Revise la nueva versión antes de compartirlo.',
   inspection_locked: 'Esta inspección no se puede modificar porque se finalizó o se eliminó.',
   review_outdated: 'La inspección cambió mientras usted firmaba. Revísela y firme de nuevo.',
   signature_missing: 'Firme en el recuadro para finalizar.',

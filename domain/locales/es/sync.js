@@ -159,7 +159,6 @@ export default {
   },
   field: {
     name: 'Nombre',
-    reason: 'Motivo',
     active: 'En uso',
     deleted: 'Se eliminó',
     photoRemoved: 'Foto quitada',

@@ -26,6 +26,7 @@ export default {
   signed: 'Firmada',
   timeZone: 'Zona horaria',
   equipmentId: 'ID del activo',
+  reason: 'Motivo',
   remarks: 'Observaciones generales',
   findings: 'Hallazgos',
   immediateAction: 'Acción inmediata',

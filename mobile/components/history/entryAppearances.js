@@ -7,6 +7,7 @@ export const ENTRY_APPEARANCES = {
   inspectionChanged: EDIT,
   inspectionSigned: { icon: 'lock-closed', tone: 'success' },
   secondCompletion: { icon: 'copy-outline', tone: 'warning' },
+  inspectionVoided: { icon: 'ban', tone: 'danger' },
   draftDeleted: DELETION,
   answerChosen: { icon: 'list', tone: 'primary' },
   answerChanged: { icon: 'swap-horizontal', tone: 'warning' },

@@ -94,7 +94,7 @@ function CompletedCard({ inspection, today }) {
     <LinkCard onPress={() => openInspection(inspection)}>
       <View style={[layout.wrappingRow, layout.fill]}>
         <InspectionDescription inspection={inspection} statusText={statusText} />
-        <Score counts={inspection} />
+        <Score counts={inspection} isVoided={inspection.isVoided} />
       </View>
     </LinkCard>
   );

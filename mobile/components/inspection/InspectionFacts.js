@@ -10,7 +10,7 @@ import { LabeledValue } from '../ui/LabeledValue.js';
 import { Score } from './Score.js';
 
 /** The header fields of signed `content`. Those without a value are left out. */
-export function InspectionFacts({ content }) {
+export function InspectionFacts({ content, isVoided }) {
   const { t } = useTranslation();
   const valuesByTerm = {
     site: content.site.name,
@@ -29,7 +29,7 @@ export function InspectionFacts({ content }) {
         <AppText variant="heading" style={styles.templateName}>
           {t('terms.templateVersion', content.template)}
         </AppText>
-        <Score counts={countAnswers(content.items)} />
+        <Score counts={countAnswers(content.items)} isVoided={isVoided} />
       </View>
       <View style={[layout.wrappingRow, styles.grid]}>
         {Object.entries(valuesByTerm).map(([term, value]) => (

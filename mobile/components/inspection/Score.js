@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../ui/AppText.js';
 import { Chip } from '../ui/Chip.js';
+import { VoidChip } from './VoidCard.js';
 
 const MIN_SUCCESS_SCORE = 90;
 const MIN_WARNING_SCORE = 70;
@@ -18,9 +19,12 @@ function getScoreTone(score) {
   return score >= MIN_WARNING_SCORE ? 'warning' : 'danger';
 }
 
-/** The score with answered/total. `counts` has the fields of countAnswers. */
-export function Score({ counts }) {
+/** The score with answered/total, or a mark if it `isVoided`. `counts` is that of countAnswers. */
+export function Score({ counts, isVoided }) {
   const { t } = useTranslation();
+  if (isVoided) {
+    return <VoidChip />;
+  }
   const score = computeScore(counts);
   const { answeredCount, itemCount } = counts;
   const scoreText = score === null ? t('inspections.noScore') : t('inspections.score', { score });

@@ -39,6 +39,7 @@ export function SignedContentList({
   blockers = [],
   representativeCard,
   header,
+  isVoided,
   onEditFinding,
 }) {
   const { t } = useTranslation();
@@ -83,7 +84,7 @@ export function SignedContentList({
       key: 'facts',
       title: t('review.details'),
       data: [content],
-      renderItem: () => <InspectionFacts content={content} />,
+      renderItem: () => <InspectionFacts content={content} isVoided={isVoided} />,
     },
     {
       key: 'signature',

@@ -10,15 +10,18 @@ import { formatError } from '../../format/errors.js';
 import { useUnsubmittedText } from '../../hooks/textFields.js';
 import { layout } from '../../styles/layout.js';
 import { FormTextField } from '../form/FormTextField.js';
+import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
 import { ModalCard } from './ModalCard.js';
 
 function TextPromptForm({
   title,
+  message,
   initialName = '',
   schema = nameSchema,
   submitLabel,
+  submitTone,
   storedText,
   mutation,
   toInput = (name) => name,
@@ -59,6 +62,7 @@ function TextPromptForm({
         style={layout.fitContent}
         contentContainerStyle={layout.column}
       >
+        {message && <AppText>{message}</AppText>}
         <FormTextField
           control={control}
           name="name"
@@ -77,6 +81,7 @@ function TextPromptForm({
         <Button variant="outline" label={t('common.cancel')} onPress={discardAndClose} />
         <Button
           label={submitLabel ?? t('common.save')}
+          tone={submitTone}
           isBusy={mutation.isPending}
           onPress={submitText}
         />
@@ -88,8 +93,8 @@ function TextPromptForm({
 /**
  * Asks for a name, runs `mutation` with it or with `toInput(name)`, and passes the result to the
  * optional `onSaved`. Typed text is kept under `storageKey` until it is saved or cancelled.
- * `children` go below the field, which takes any other props, such as `label`. `schema`
- * replaces the rules for a name.
+ * `message` goes above the field and `children` below it. The field takes any other props, such as
+ * `label`. `schema` replaces the rules for a name.
  */
 export function TextPromptModal({ storageKey, ...formProps }) {
   const storedText = useUnsubmittedText(storageKey);

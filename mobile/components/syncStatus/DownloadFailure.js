@@ -6,12 +6,16 @@ import { useIsConnected } from '../../hooks/network.js';
 import { layout } from '../../styles/layout.js';
 import { ErrorState } from '../ui/ErrorState.js';
 
-/** `message` says what the phone lacks; `query` is the failed one from hooks/downloads.js. */
-export function DownloadFailure({ message, query }) {
+/**
+ * `message` says what the phone lacks; `query` is the failed one from hooks/downloads.js. `header`
+ * is an optional element above them.
+ */
+export function DownloadFailure({ message, query, header }) {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   return (
     <ScrollView contentContainerStyle={layout.scrollContent}>
+      {header}
       <ErrorState
         icon="cloud-offline-outline"
         tone="neutral"

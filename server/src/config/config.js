@@ -23,6 +23,12 @@ function createUrlSchema(protocols) {
     );
 }
 
+/** Returns `url` in ASCII, without credentials, query, fragment or trailing slash. */
+function toBaseUrl(url) {
+  const { origin, pathname } = new URL(url);
+  return origin + pathname.replace(/\/+$/, '');
+}
+
 function isMailbox(text) {
   const mailboxes = parseAddresses(text);
   return mailboxes.length === 1 && emailSchema.safeParse(mailboxes[0].address).success;
@@ -78,7 +84,7 @@ const serverConfigSchema = databaseConfigSchema.extend({
     .string()
     .trim()
     .overwrite((directory) => path.resolve(directory)),
-  PUBLIC_URL: createUrlSchema(['https', 'http']),
+  PUBLIC_URL: createUrlSchema(['https', 'http']).transform(toBaseUrl),
   PASSKEY_ORIGIN: createUrlSchema(['https', 'http']).optional(),
   IOS_APP_ID: iosAppIdSchema.optional(),
   ANDROID_PACKAGE_NAME: packageNameSchema.optional(),

@@ -25,8 +25,8 @@ import { AddSchedules1799381544331 } from './migrations/1799381544331-AddSchedul
 import { AddMarkedCopies1799381813879 } from './migrations/1799381813879-AddMarkedCopies.js';
 import { AddUserPreferences1799381905419 } from './migrations/1799381905419-AddUserPreferences.js';
 import { AddTeamLogo1799381949716 } from './migrations/1799381949716-AddTeamLogo.js';
-import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddStillOpenLinks.js';
 import { AddVoids1799383317548 } from './migrations/1799383317548-AddVoids.js';
+import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddStillOpenLinks.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -72,8 +72,8 @@ export function getDataSourceOptions(databaseUrl) {
       AddMarkedCopies1799381813879,
       AddUserPreferences1799381905419,
       AddTeamLogo1799381949716,
-      AddStillOpenLinks1799383357695,
       AddVoids1799383317548,
+      AddStillOpenLinks1799383357695,
     ],
   };
 }

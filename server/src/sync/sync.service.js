@@ -1,4 +1,5 @@
 import { Dependencies, Injectable } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
 import { EntityManager } from 'typeorm';
 
 import { LastSyncService } from '../users/lastSync.service.js';
@@ -6,11 +7,12 @@ import { readPage } from './pull.js';
 import { applyPush } from './push.js';
 
 @Injectable()
-@Dependencies(EntityManager, LastSyncService)
+@Dependencies(EntityManager, LastSyncService, ConfigService)
 export class SyncService {
-  constructor(manager, lastSyncService) {
+  constructor(manager, lastSyncService, configService) {
     this.manager = manager;
     this.lastSyncService = lastSyncService;
+    this.publicUrl = configService.get('PUBLIC_URL');
   }
 
   pushChanges(user, body) {
@@ -20,6 +22,6 @@ export class SyncService {
   async pullChanges(user, { since, checkpointId }) {
     const page = await readPage(this.manager, user, { since: new Date(since ?? 0), checkpointId });
     await this.lastSyncService.recordSync(user);
-    return { ...page, role: user.role, serverTime: new Date() };
+    return { ...page, role: user.role, publicUrl: this.publicUrl, serverTime: new Date() };
   }
 }

@@ -1,0 +1,28 @@
+import { formatTimestamp } from '@rondalog/domain/time.js';
+import { useTranslation } from 'react-i18next';
+
+import { joinParts } from '../../format/text.js';
+import { AppText } from '../ui/AppText.js';
+import { Card } from '../ui/Card.js';
+import { Chip } from '../ui/Chip.js';
+import { LabeledValue } from '../ui/LabeledValue.js';
+
+export function VoidChip() {
+  const { t } = useTranslation();
+  return <Chip label={t('voids.status')} icon="ban" tone="danger" isSolid />;
+}
+
+/** `voidRecord` is the result of getVoid. */
+export function VoidCard({ voidRecord: { reason, voiderName, voidedAt } }) {
+  const { t } = useTranslation();
+  return (
+    <Card tone="danger">
+      <LabeledValue label={t('terms.reason')} value={reason} />
+      <LabeledValue
+        label={t('voids.voidedBy')}
+        value={joinParts(voiderName ?? t('history.unknownUser'), formatTimestamp(voidedAt))}
+      />
+      <AppText variant="secondary">{t('voids.explanation')}</AppText>
+    </Card>
+  );
+}

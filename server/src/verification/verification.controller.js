@@ -1,0 +1,28 @@
+import { Bind, Controller, Dependencies, Get, Param, Res } from '@nestjs/common';
+import { ApiNotFoundResponse, ApiParam } from '@nestjs/swagger';
+
+import { Public } from '../auth/auth.decorators.js';
+import { ApiIdParam, ApiRoute } from '../openapi/openapi.decorators.js';
+import { sendPage } from './pageReplies.js';
+import { VerificationService } from './verification.service.js';
+
+@Controller('verify')
+@Dependencies(VerificationService)
+export class VerificationController {
+  constructor(verificationService) {
+    this.verificationService = verificationService;
+  }
+
+  /** refuseMalformedLink has validated both parameters. */
+  @Public()
+  @Get(':id/:contentHash')
+  @ApiRoute("Show a report's recipient what was signed", { mimeTypes: ['text/html'] })
+  @ApiNotFoundResponse({ description: 'No such report', content: { 'text/html': {} } })
+  @ApiIdParam()
+  @ApiParam({ name: 'contentHash', schema: { type: 'string' } })
+  @Bind(Param(), Res())
+  async getPage({ id, contentHash }, response) {
+    const link = { id, contentHash: contentHash.toLowerCase() };
+    sendPage(response, await this.verificationService.findPage(link));
+  }
+}

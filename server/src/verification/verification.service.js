@@ -1,0 +1,32 @@
+import { Dependencies, Injectable } from '@nestjs/common';
+import { renderVerificationPage } from '@rondalog/domain/report/verificationPage.js';
+import { EntityManager } from 'typeorm';
+
+// Several teams can have an inspection with one id, but not with one hash: the content names its
+// inspector, whose id the server chose. A completed row is never written again, so its cursor is
+// the time of receipt.
+const SELECT_COMPLETION = `
+  SELECT "signedContent", inspections."cursorTimestamp" AS "receivedAt", "voidedAt"
+  FROM inspections LEFT JOIN voids USING ("teamId", id)
+  WHERE id = $1 AND "contentHash" = $2`;
+
+@Injectable()
+@Dependencies(EntityManager)
+export class VerificationService {
+  constructor(manager) {
+    this.manager = manager;
+  }
+
+  /** Returns the HTML page of the completion with `id` and `contentHash`, or null. */
+  async findPage({ id, contentHash }) {
+    const [row] = await this.manager.query(SELECT_COMPLETION, [id, contentHash]);
+    if (!row) {
+      return null;
+    }
+    return renderVerificationPage(JSON.parse(row.signedContent), {
+      contentHash,
+      receivedMs: row.receivedAt.getTime(),
+      voidedAt: row.voidedAt,
+    });
+  }
+}
