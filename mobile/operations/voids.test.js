@@ -10,7 +10,11 @@ import { createSyncTeam } from '../../test/sync/support/team.js';
 import { listInspections } from '../database/inspections.js';
 import { getVoid } from '../database/voids.js';
 import { discardRefusedRecord } from '../sync/refusals.js';
-import { assertReportCurrent, downloadAndGenerateReport, findStoredReport } from './generateReport.js';
+import {
+  assertReportCurrent,
+  downloadAndGenerateReport,
+  findStoredReport,
+} from './generateReport.js';
 import { downloadHistory, loadHistory } from './history.js';
 import { voidInspection } from './voids.js';
 
@@ -128,7 +132,10 @@ describe('after a role change', () => {
     await team.updateUser(team.supervisor, { role: 'inspector' });
     await syncPhones(supervisor, inspector);
 
-    expect([await readReason(supervisor), await readReason(inspector)]).toEqual([undefined, 'Wrong zone']);
+    expect([await readReason(supervisor), await readReason(inspector)]).toEqual([
+      undefined,
+      'Wrong zone',
+    ]);
   });
 
   test("a demoted supervisor's unsent void stays as a refusal until it is discarded", async () => {
@@ -191,7 +198,9 @@ describe('the report', () => {
 
     await receiveVoid();
 
-    await expect(assertReportCurrent(inspector, draft)).rejects.toMatchObject({ code: 'report_outdated' });
+    await expect(assertReportCurrent(inspector, draft)).rejects.toMatchObject({
+      code: 'report_outdated',
+    });
   });
 
   test('that was printing when the void arrived is not found', async () => {

@@ -3,6 +3,7 @@ import decodeQrCode from 'jsqr';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { launchChromium, printHtmlToPdf } from '../../dev/browser/chromium.js';
+import { findFreePort } from '../../dev/stack/ports.js';
 import { generateReport } from '../../mobile/operations/generateReport.js';
 import { voidInspection } from '../../mobile/operations/voids.js';
 import { disposeTestServices } from '../fakes/services.js';
@@ -29,7 +30,9 @@ beforeAll(async () => {
 });
 
 beforeAll(async () => {
-  server = await startRealServer();
+  const port = await findFreePort();
+  // Phones reach the same server at 127.0.0.1.
+  server = await startRealServer({ PORT: String(port), PUBLIC_URL: `http://localhost:${port}` });
   return server.close;
 });
 
@@ -63,7 +66,8 @@ async function openScannedUrl() {
   return { text, width, requestedUrls };
 }
 
-test('the PDF links to the address in its QR code', async () => {
+test('the QR code and the link have one address, under PUBLIC_URL', async () => {
+  expect(scannedUrl).toMatch(/^http:\/\/localhost:/);
   expect(new Set(await listLinkUrls(pdf))).toEqual(new Set([scannedUrl]));
 });
 

@@ -24,7 +24,7 @@ export async function startTestServer(environmentOverrides) {
   const resources = await createServerResources();
   const config = parseServerConfig({ ...resources.environment, ...environmentOverrides });
   const application = await createApplication(config);
-  await application.listen(0, config.HOST);
+  await application.listen(environmentOverrides?.PORT ?? 0, config.HOST);
   const url = await application.getUrl();
   const api = supertest(url);
   const manager = application.get(EntityManager);

@@ -13,8 +13,9 @@ import { createBackup, restoreBackup } from './backups.js';
 const sendOverHttp = getAdapter('http');
 
 /** Starts the real server on PostgreSQL, inside the test's process, as a server for createSyncTeam. */
-export async function startRealServer() {
-  const { url, config, manager, smtpSink, createSession, close } = await startTestServer();
+export async function startRealServer(environmentOverrides) {
+  const { url, config, manager, smtpSink, createSession, close } =
+    await startTestServer(environmentOverrides);
   const mediaDirectory = config.MEDIA_DIRECTORY;
 
   function writeRecords(teamId, recordsByType) {
