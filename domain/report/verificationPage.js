@@ -1,6 +1,7 @@
 // The public pages behind a report's verification link.
 import { createI18n, DEFAULT_LANGUAGE, LANGUAGES } from '../i18n.js';
-import { formatTimestamp, getUtcOffset, getUtcOffsetMinutes, toLocalTimestamp } from '../time.js';
+import { formatTimestamp, getUtcOffset, toLocalTimestamp } from '../time.js';
+import { getTimestampInZone } from '../timeZones.js';
 import { renderDocument } from './document.js';
 import { createFormatter } from './formatter.js';
 import { renderReportSections } from './layout.js';
@@ -33,9 +34,9 @@ function renderReceipt({ t }, receivedAt, isVoided) {
  * `receivedMs`. `voidedAt` is null unless it is void. A void's author and reason are not public.
  */
 export function renderVerificationPage(content, { contentHash, receivedMs, voidedAt }) {
-  const { language, completedAt, reportNumber } = content;
+  const { language, completedAt, reportNumber, timeZone } = content;
   const formatter = createFormatter(language, completedAt);
-  const receivedAt = toLocalTimestamp(receivedMs, getUtcOffsetMinutes(completedAt));
+  const receivedAt = getTimestampInZone(toLocalTimestamp(receivedMs, 0), timeZone);
   const isVoided = voidedAt !== null;
   return renderDocument({
     language,

@@ -54,12 +54,12 @@ describe('the page of a completion', () => {
     expect((await readPageText(completion)).slice(-pdfText.length)).toBe(pdfText);
   });
 
-  test("has the time of receipt, at the report's UTC offset", async () => {
-    const completion = await pushCompletion({ completedAt: '2025-01-07T05:15:00.000-03:30' });
+  test("has the time of receipt, in the report's time zone", async () => {
+    const completion = await pushCompletion({ timeZone: 'Asia/Kolkata' });
     const receivedMs = Date.parse((await client.pull()).body.nextCursor);
 
     expect(await readPageText(completion)).toContain(
-      `Received by this server on ${formatTimestamp(toLocalTimestamp(receivedMs, -210))} (UTC-03:30)`,
+      `Received by this server on ${formatTimestamp(toLocalTimestamp(receivedMs, 330))} (UTC+05:30)`,
     );
   });
 
