@@ -18,3 +18,13 @@ export function splitIntoChunks(values, chunkSize) {
   }
   return chunks;
 }
+
+/** Returns the sum of the field `fieldName` over `records`. */
+export function sumField(records, fieldName) {
+  return records.reduce((sum, record) => sum + record[fieldName], 0);
+}
+
+/** Returns an object with the sum of each of `fieldNames` over `records`. */
+export function sumFields(records, fieldNames) {
+  return Object.fromEntries(fieldNames.map((name) => [name, sumField(records, name)]));
+}

@@ -44,6 +44,11 @@ export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
 }
 
+/** A comparator that sorts YYYY-MM-DD dates in ascending order. */
+export function compareDates(firstDate, secondDate) {
+  return Number(firstDate > secondDate) - Number(firstDate < secondDate);
+}
+
 /**
  * Returns the UTC `updatedAt` of an edit made at `timestamp`, on a phone whose clock is
  * `clockOffsetMs` behind the server's. It is later than `previousUpdatedAt` (undefined for a new

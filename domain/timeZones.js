@@ -3,8 +3,9 @@ import { getLocalDate, toLocalTimestamp } from './time.js';
 const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 // Clocks change on a quarter hour, and never twice in 14 days.
-const CLOCK_CHANGE_RESOLUTION_MS = 15 * MINUTE_MS;
-const CACHED_SPANS_MS = [14 * DAY_MS, DAY_MS];
+export const CLOCK_CHANGE_RESOLUTION_MS = 15 * MINUTE_MS;
+export const MIN_CLOCK_CHANGE_GAP_MS = 14 * DAY_MS;
+const CACHED_SPANS_MS = [MIN_CLOCK_CHANGE_GAP_MS, DAY_MS];
 
 const convertersByTimeZone = new Map();
 
@@ -55,7 +56,7 @@ function createConverter(timeZone) {
 }
 
 /** Hermes accepts only the names that the system lists, and some phones list an older spelling. */
-function isKnownTimeZone(timeZone) {
+export function isKnownTimeZone(timeZone) {
   try {
     createOffsetReader(timeZone);
     return true;

@@ -7,14 +7,18 @@ const DAY_MS = 86_400_000;
 const DAYS_PER_WEEK = 7;
 const WEEKDAYS_PER_WEEK = 5;
 
-function toDayNumber(date) {
-  return Date.parse(date) / DAY_MS;
-}
-
-// Formatting would be most of the time that listing rounds takes, and schedules share their dates.
+// Converting would be most of the time that listing rounds takes, and schedules share their dates.
+const dayNumbersByDate = new Map();
 const datesByDayNumber = new Map();
 
-function toDate(dayNumber) {
+function toDayNumber(date) {
+  if (!dayNumbersByDate.has(date)) {
+    dayNumbersByDate.set(date, Date.parse(date) / DAY_MS);
+  }
+  return dayNumbersByDate.get(date);
+}
+
+export function formatDayNumber(dayNumber) {
   if (!datesByDayNumber.has(dayNumber)) {
     datesByDayNumber.set(dayNumber, addDays('1970-01-01', dayNumber));
   }
@@ -56,27 +60,44 @@ export function getEarlyDayCount(interval) {
   return INTERVALS[interval].earlyDays;
 }
 
+/** Returns a number of days that no round's window of `interval` exceeds. */
+export function getMaxWindowDayCount(interval) {
+  return Math.ceil(INTERVALS[interval].meanDays) + 1;
+}
+
 /** Returns the round's `dueDate`, and the inclusive `firstDate` and `lastDate` of its window. */
 export function getRoundDates({ interval, firstDueDate }, roundIndex) {
   const { earlyDays, advance } = INTERVALS[interval];
   const firstDueDay = toDayNumber(firstDueDate);
   const dueDay = advance(firstDueDay, roundIndex);
   return {
-    dueDate: toDate(dueDay),
-    firstDate: toDate(dueDay - earlyDays),
-    lastDate: toDate(advance(firstDueDay, roundIndex + 1) - earlyDays - 1),
+    dueDate: formatDayNumber(dueDay),
+    firstDate: formatDayNumber(dueDay - earlyDays),
+    lastDate: formatDayNumber(advance(firstDueDay, roundIndex + 1) - earlyDays - 1),
   };
 }
 
-/** Returns the index of the round whose window holds `date`, or -1 before the first window. */
-export function findRoundIndex({ interval, firstDueDate }, date) {
-  const { earlyDays, meanDays, advance } = INTERVALS[interval];
+/** Returns the index of the last round that is due by `latestDueDay`, or -1. */
+function findLastDueIndex({ interval, firstDueDate }, latestDueDay) {
+  const { meanDays, advance } = INTERVALS[interval];
   const firstDueDay = toDayNumber(firstDueDate);
-  const latestDueDay = toDayNumber(date) + earlyDays;
   // The estimate is never too high, and saves stepping through every earlier round.
   let roundIndex = Math.max(-1, Math.floor((latestDueDay - firstDueDay) / meanDays) - 2);
   while (advance(firstDueDay, roundIndex + 1) <= latestDueDay) {
     roundIndex += 1;
   }
   return roundIndex;
+}
+
+/** Returns the index of the round whose window holds `date`, or -1 before the first window. */
+export function findRoundIndex(schedule, date) {
+  return findLastDueIndex(schedule, toDayNumber(date) + INTERVALS[schedule.interval].earlyDays);
+}
+
+/** Returns the inclusive indexes of the rounds that are due from `fromDate` to `toDate`. */
+export function findDueIndexRange(schedule, { fromDate, toDate }) {
+  return {
+    firstIndex: findLastDueIndex(schedule, toDayNumber(fromDate) - 1) + 1,
+    lastIndex: findLastDueIndex(schedule, toDayNumber(toDate)),
+  };
 }

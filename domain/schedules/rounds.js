@@ -1,18 +1,22 @@
 // Here a `schedule` is its record with two more fields, each of which can be null: `pauseReason`
 // (see getPauseReason) and `lastCompletedDate`. Dates are YYYY-MM-DD in the team's time zone.
-import { findRoundIndex, getRoundDates } from './calendar.js';
+import { findDueIndexRange, findRoundIndex, getRoundDates } from './calendar.js';
 import { getCurrentPause } from './pauses.js';
 
-/** Returns 'due' or 'missed' for a `round` with no inspection, or null if a pause excuses it. */
-function getUndoneState(schedule, round, today) {
-  if (round.lastDate >= today) {
-    return schedule.pauseReason ? null : 'due';
+export const ROUND_STATES = ['done', 'missed', 'due'];
+
+/** Returns the Set of the indexes of the rounds whose window ended during a pause. */
+function getExcusedIndexes(schedule, today) {
+  const { pauses, pauseReason } = schedule;
+  const allPauses = pauseReason ? [...pauses, getCurrentPause(schedule, today)] : pauses;
+  const indexes = new Set();
+  for (const { fromDate, toDate } of allPauses) {
+    const endIndex = findRoundIndex(schedule, toDate < today ? toDate : today);
+    for (let index = findRoundIndex(schedule, fromDate); index < endIndex; index += 1) {
+      indexes.add(index);
+    }
   }
-  const endsIn = ({ fromDate, toDate }) => round.lastDate >= fromDate && round.lastDate < toDate;
-  const isExcused =
-    schedule.pauses.some(endsIn) ||
-    (schedule.pauseReason && endsIn(getCurrentPause(schedule, today)));
-  return isExcused ? null : 'missed';
+  return indexes;
 }
 
 /**
@@ -32,12 +36,13 @@ export function getScheduleStatus(schedule, today) {
     return { state: 'upcoming', dueDate, missedDueDate: null };
   }
   const { dueDate } = getRoundDates(schedule, roundIndex);
-  const undoneRound = lastDoneIndex < roundIndex - 1 && getRoundDates(schedule, roundIndex - 1);
-  const isMissed = undoneRound && getUndoneState(schedule, undoneRound, today) === 'missed';
+  const previousIndex = roundIndex - 1;
+  const isMissed =
+    lastDoneIndex < previousIndex && !getExcusedIndexes(schedule, today).has(previousIndex);
   return {
     state: dueDate < today ? 'overdue' : 'due',
     dueDate,
-    missedDueDate: isMissed ? undoneRound.dueDate : null,
+    missedDueDate: isMissed ? getRoundDates(schedule, previousIndex).dueDate : null,
   };
 }
 
@@ -47,29 +52,47 @@ export function isRoundOpen({ state }) {
 }
 
 /**
- * Returns the rounds that are due from `fromDate` to `toDate` inclusive, oldest first, as
- * `{ dueDate, firstDate, lastDate, state, completionDate }`. `state` is 'done', with the date of
- * the window's first inspection; 'due' while the window is open, even past `dueDate`; or 'missed'.
- * It omits a round whose window has not opened by `today`, and one that a pause excuses.
- * `completionDates` ascend, and cover the time from 30 days before `fromDate` to `today`.
+ * Classifies the rounds that are due from `fromDate` to `toDate` inclusive, without building their
+ * dates. `indexesByState` has their ascending indexes under 'done'; 'due', while the window is open,
+ * even past the due date; and 'missed'. It omits a round whose window has not opened by `today`, and
+ * one that a pause excuses. `completionDatesByIndex` has the date of each window's first inspection.
+ * `completionDates` ascend, and cover the windows of those rounds.
  */
-export function listRounds(schedule, { completionDates, fromDate, toDate, today }) {
-  const rounds = [];
-  const firstIndex = Math.max(0, findRoundIndex(schedule, fromDate));
-  const lastIndex = findRoundIndex(schedule, toDate < today ? toDate : today);
-  let completionIndex = 0;
-  for (let roundIndex = firstIndex; roundIndex <= lastIndex; roundIndex += 1) {
-    const round = getRoundDates(schedule, roundIndex);
-    const { dueDate, firstDate, lastDate } = round;
-    while (completionDates[completionIndex] < firstDate) {
-      completionIndex += 1;
-    }
-    const nextDate = completionDates[completionIndex];
-    const completionDate = nextDate <= lastDate && nextDate <= today ? nextDate : null;
-    const state = completionDate ? 'done' : getUndoneState(schedule, round, today);
-    if (state && dueDate >= fromDate && dueDate <= toDate) {
-      rounds.push({ dueDate, firstDate, lastDate, state, completionDate });
+export function classifyRounds(schedule, { completionDates, fromDate, toDate, today }) {
+  const completionDatesByIndex = new Map();
+  for (const date of completionDates) {
+    const index = findRoundIndex(schedule, date);
+    if (date <= today && !completionDatesByIndex.has(index)) {
+      completionDatesByIndex.set(index, date);
     }
   }
-  return rounds;
+  const { firstIndex, lastIndex } = findDueIndexRange(schedule, { fromDate, toDate });
+  const currentIndex = findRoundIndex(schedule, today);
+  const excusedIndexes = getExcusedIndexes(schedule, today);
+  const indexesByState = { done: [], missed: [], due: [] };
+  for (let index = firstIndex; index <= lastIndex && index <= currentIndex; index += 1) {
+    if (completionDatesByIndex.has(index)) {
+      indexesByState.done.push(index);
+    } else if (index < currentIndex && !excusedIndexes.has(index)) {
+      indexesByState.missed.push(index);
+    } else if (index === currentIndex && !schedule.pauseReason) {
+      indexesByState.due.push(index);
+    }
+  }
+  return { indexesByState, completionDatesByIndex };
+}
+
+/**
+ * Returns the rounds of classifyRounds, oldest first, as
+ * `{ dueDate, firstDate, lastDate, state, completionDate }`.
+ */
+export function listRounds(schedule, options) {
+  const { indexesByState, completionDatesByIndex } = classifyRounds(schedule, options);
+  return ROUND_STATES.flatMap((state) => indexesByState[state].map((index) => ({ index, state })))
+    .sort((first, second) => first.index - second.index)
+    .map(({ index, state }) => ({
+      ...getRoundDates(schedule, index),
+      state,
+      completionDate: completionDatesByIndex.get(index) ?? null,
+    }));
 }

@@ -30,6 +30,7 @@ function toRow({
   responsibleUserId,
   isPlanComplete,
   planSearchText,
+  planResponsible,
   planClosedAt,
   ...finding
 }) {

@@ -9,6 +9,23 @@ import { IS_NOT_VOIDED } from './voids.js';
 // Must equal the expression in the table's indexes.
 const LIST_TIME = 'coalesce(completedAt, startedAt)';
 
+const LIST_COLUMNS = `inspections.id, type, status, templateName, inspectorId, startedAt, completedAt,
+  equipmentId, itemCount, compliantCount, noncompliantCount, contentHash,
+  sites.name AS siteName, zones.name AS zoneName,
+  users.displayName AS inspectorName, users.active AS isInspectorActive,
+  ${INSPECTION_SYNC_STATUS} AS syncStatus, NOT ${IS_NOT_VOIDED} AS isVoided,
+  coalesce(
+    compliantCount + noncompliantCount + notApplicableCount,
+    (SELECT count(*) FROM answers
+     WHERE inspectionId = inspections.id AND value IS NOT NULL)
+  ) AS answeredCount,
+  (SELECT count(*) FROM findings
+   WHERE inspectionId = inspections.id AND deletedAt IS NULL) AS findingCount`;
+
+const LIST_JOINS = `LEFT JOIN sites ON sites.id = inspections.siteId
+  LEFT JOIN zones ON zones.id = zoneId
+  LEFT JOIN users ON users.id = inspectorId`;
+
 function toRow({ items, ...inspection }) {
   const { templateName, equipmentId, signerName, noncompliantItemIds } = inspection;
   const searchableValues = [getReportNumber(inspection), templateName, equipmentId, signerName];
@@ -59,26 +76,21 @@ function buildListConditions({ fromDate, toDate, searchQuery = '', ...filter }) 
 export function listInspections(database, filter, { limit, offset }) {
   const { whereClause, parameters } = buildListConditions(filter);
   return database.queryAll(
-    `SELECT inspections.id, type, status, templateName, inspectorId, startedAt, completedAt,
-            equipmentId, itemCount, compliantCount, noncompliantCount, contentHash,
-            sites.name AS siteName, zones.name AS zoneName,
-            users.displayName AS inspectorName, users.active AS isInspectorActive,
-            ${INSPECTION_SYNC_STATUS} AS syncStatus, NOT ${IS_NOT_VOIDED} AS isVoided,
-            coalesce(
-              compliantCount + noncompliantCount + notApplicableCount,
-              (SELECT count(*) FROM answers
-               WHERE inspectionId = inspections.id AND value IS NOT NULL)
-            ) AS answeredCount,
-            (SELECT count(*) FROM findings
-             WHERE inspectionId = inspections.id AND deletedAt IS NULL) AS findingCount
-     FROM inspections
-     LEFT JOIN sites ON sites.id = inspections.siteId
-     LEFT JOIN zones ON zones.id = zoneId
-     LEFT JOIN users ON users.id = inspectorId
+    `SELECT ${LIST_COLUMNS} FROM inspections ${LIST_JOINS}
      WHERE ${whereClause}
      ORDER BY ${LIST_TIME} DESC, inspections.rowid DESC
      LIMIT ? OFFSET ?`,
     [...parameters, limit, offset],
+  );
+}
+
+/** Returns the list rows of the inspections with `rowIds`, in that order. */
+export function listInspectionsByRowId(database, rowIds) {
+  return database.queryAll(
+    `SELECT ${LIST_COLUMNS} FROM (SELECT key, value FROM json_each(?)) AS page
+     CROSS JOIN inspections ON inspections.rowid = page.value ${LIST_JOINS}
+     ORDER BY page.key`,
+    [JSON.stringify(rowIds)],
   );
 }
 

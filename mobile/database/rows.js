@@ -6,6 +6,15 @@ export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 // Keeps the widest table far below SQLite's limit of 32,766 parameters in one statement.
 const MAX_ROWS_PER_STATEMENT = 500;
 
+/** Returns `{ sql, parameters }` for all of `conditions`, each `[sql, ...parameters]` or falsy. */
+export function joinConditions(conditions) {
+  const presentConditions = conditions.filter(Boolean);
+  return {
+    sql: presentConditions.map(([sql]) => sql).join(' AND '),
+    parameters: presentConditions.flatMap(([, ...parameters]) => parameters),
+  };
+}
+
 /**
  * Inserts `rows` into `tableName`, or updates them if their primary key exists. The first row's
  * keys are the column names; other columns keep their values.

@@ -1,7 +1,15 @@
+import {
+  formatDayNumber,
+  getEarlyDayCount,
+  getMaxWindowDayCount,
+  SCHEDULE_INTERVALS,
+} from '@rondalog/domain/schedules/calendar.js';
 import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
+import { addDays } from '@rondalog/domain/time.js';
 
-import { IN_JSON_ARRAY, upsertRows } from './rows.js';
+import { IN_JSON_ARRAY, joinConditions, upsertRows } from './rows.js';
 import { IS_NOT_VOIDED } from './voids.js';
+import { buildDayNumberSql, listDateConditions } from './zonedDates.js';
 
 // These conditions and COMPLETION_TIME must match the index inspectionsByZone.
 const HAS_SCHEDULE_SUBJECT = `inspections.zoneId = schedules.zoneId
@@ -74,19 +82,61 @@ export async function listSchedules(database, { userId, timestamp, relatedId = n
   return rows.map(toListedSchedule);
 }
 
-/**
- * Returns `{ scheduleId, inspectionId, completedAt }` for each inspection on this phone that counts
- * at `timestamp` for one of `scheduleIds`, from the UTC date `fromDate` on, oldest first.
- */
-export function listScheduleCompletions(database, { scheduleIds, fromDate, timestamp }) {
-  return database.queryAll(
-    `SELECT schedules.id AS scheduleId, inspections.id AS inspectionId, completedAt
-     FROM schedules CROSS JOIN inspections
-     WHERE ${COUNTS_FOR_SCHEDULE} AND ${COMPLETION_TIME} >= unixepoch(?)
-       AND schedules.id ${IN_JSON_ARRAY}
-     ORDER BY ${COMPLETION_TIME}`,
-    [timestamp, fromDate, JSON.stringify(scheduleIds)],
+/** Returns an expression for the epoch seconds of `getUtcDate(interval)` in a row of `schedules`. */
+function buildIntervalTimeSql(getUtcDate) {
+  const branches = SCHEDULE_INTERVALS.map(
+    (interval) => `WHEN '${interval}' THEN ${Date.parse(getUtcDate(interval)) / 1000}`,
   );
+  return `CASE interval ${branches.join(' ')} END`;
+}
+
+/**
+ * Returns a Map from each of `scheduleIds` to the dates, in `timeZone` and in no order, of the
+ * inspections on this phone that count for it at `timestamp`. They cover the windows of the rounds
+ * that are due from `fromDate` to `toDate`.
+ */
+export async function listCompletionDates(database, scheduleIds, scope) {
+  const { fromDate, toDate, timestamp, timeZone } = scope;
+  // These are compared as UTC dates, so each has a day to spare.
+  const getStartDate = (interval) => addDays(fromDate, -getEarlyDayCount(interval) - 1);
+  const getEndDate = (interval) => addDays(toDate, getMaxWindowDayCount(interval) + 1);
+  const dayNumberSql = buildDayNumberSql(COMPLETION_TIME, {
+    fromDate: getStartDate('yearly'),
+    toDate: scope.today,
+    timeZone,
+  });
+  const { json } = await database.queryOne(
+    `SELECT json_group_object(schedules.id, json((
+       SELECT json_group_array(${dayNumberSql}) FROM inspections
+       WHERE ${COMPLETION_TIME} >= ${buildIntervalTimeSql(getStartDate)}
+         AND ${COMPLETION_TIME} < ${buildIntervalTimeSql(getEndDate)}
+         AND ${COUNTS_FOR_SCHEDULE}
+     ))) AS json
+     FROM schedules WHERE schedules.id ${IN_JSON_ARRAY}`,
+    [timestamp, JSON.stringify(scheduleIds)],
+  );
+  return new Map(
+    Object.entries(JSON.parse(json)).map(([id, dayNumbers]) => [
+      id,
+      dayNumbers.map(formatDayNumber),
+    ]),
+  );
+}
+
+/** Returns the id of the first inspection for `schedule` on `completionDate`, or null. */
+export async function findRoundInspectionId(database, round, { timestamp, timeZone }) {
+  const { schedule, completionDate: date } = round;
+  const { sql, parameters } = joinConditions([
+    ['schedules.id = ?', schedule.id],
+    ...listDateConditions(COMPLETION_TIME, { fromDate: date, toDate: date, timeZone }),
+    [COUNTS_FOR_SCHEDULE, timestamp],
+  ]);
+  const row = await database.queryOne(
+    `SELECT inspections.id FROM schedules CROSS JOIN inspections WHERE ${sql}
+     ORDER BY ${COMPLETION_TIME} LIMIT 1`,
+    parameters,
+  );
+  return row && row.id;
 }
 
 export function upsertSchedules(database, schedules) {

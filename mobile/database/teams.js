@@ -5,6 +5,11 @@ export function getTeam(database) {
   return database.queryOne('SELECT * FROM teams');
 }
 
+/** Returns undefined before the first pull. */
+export async function getTeamTimeZone(database) {
+  return (await getTeam(database))?.timeZone;
+}
+
 export function upsertTeams(database, teams) {
   return upsertRows(database, 'teams', teams);
 }

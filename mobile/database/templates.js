@@ -1,6 +1,6 @@
 import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
 
-import { upsertRows } from './rows.js';
+import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 
 export async function getTemplate(database, templateId) {
   const row = await database.queryOne('SELECT * FROM templates WHERE id = ?', [templateId]);
@@ -35,6 +35,22 @@ export async function listTemplates(database, searchQuery, { limit, offset }) {
     [JSON.stringify(splitSearchTerms(searchQuery)), limit, offset],
   );
   return rows.map((row) => ({ ...row, active: row.active === 1, hasDraft: row.hasDraft === 1 }));
+}
+
+/**
+ * Returns a Map from each of `itemIds` to its text in one of `templateIds`, or to its last text if
+ * it was removed. It lacks an item that was removed before this phone received the template.
+ */
+export async function getItemTexts(database, { templateIds, itemIds }) {
+  const rows = await database.queryAll(
+    `SELECT id, text FROM (
+       SELECT templateId, id, text FROM removedItems
+       UNION ALL
+       SELECT templates.id, value ->> 'id', value ->> 'text' FROM templates, json_each(items)
+     ) WHERE templateId ${IN_JSON_ARRAY} AND id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(templateIds), JSON.stringify(itemIds)],
+  );
+  return new Map(rows.map(({ id, text }) => [id, text]));
 }
 
 export function upsertTemplates(database, templates) {

@@ -12,7 +12,7 @@ import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
 
 import { addRepeatOf } from './earlierFindings.js';
-import { IN_JSON_ARRAY } from './rows.js';
+import { IN_JSON_ARRAY, joinConditions } from './rows.js';
 import { listUsers } from './users.js';
 
 // With no more matches than this, looking each one up is faster than scanning again for a page.
@@ -65,7 +65,7 @@ function listScannedConditions({ user, members, filter: { isMine, searchQuery = 
 function buildSource(selection, statuses, { condition, table = 'findings' }) {
   const { today, filter, rowIds } = selection;
   const { severity, siteId, isOverdue } = filter;
-  const conditions = [
+  const { sql, parameters } = joinConditions([
     ['deletedAt IS NULL'],
     // The indexes start with the status, so it is constrained even if every status matches.
     [buildStatusSql(statuses.filter((status) => matchesStatus(filter, status)))],
@@ -74,11 +74,8 @@ function buildSource(selection, statuses, { condition, table = 'findings' }) {
     isOverdue && ['dueDate < ?', today],
     condition,
     ...(rowIds ? [[`rowid ${IN_JSON_ARRAY}`, rowIds]] : listScannedConditions(selection)),
-  ].filter(Boolean);
-  return {
-    sql: `FROM ${rowIds ? UNINDEXED_TABLE : table} WHERE ${conditions.map(([sql]) => sql).join(' AND ')}`,
-    parameters: conditions.flatMap(([, ...parameters]) => parameters),
-  };
+  ]);
+  return { sql: `FROM ${rowIds ? UNINDEXED_TABLE : table} WHERE ${sql}`, parameters };
 }
 
 /**
@@ -133,16 +130,8 @@ async function listLeadingRowIds(database, selection, limit) {
   return [...overdueIds, ...otherIds];
 }
 
-/**
- * Returns one page of `selection`: overdue first, then by severity. Within a severity, the longest
- * overdue or else the newest comes first. Each row has the `summary` of the whole selection.
- */
-export async function listTrackedFindings(database, { user, today, filter }, { limit, offset }) {
-  const members = filter.searchQuery ? await listUsers(database) : [];
-  const selection = { user, today, filter, members };
-  const needsRowIds = listScannedConditions(selection).length > 0;
-  const { summary, rowIds } = await scanSelection(database, selection, { needsRowIds });
-  const leadingIds = await listLeadingRowIds(database, { ...selection, rowIds }, offset + limit);
+/** Returns the list rows of the findings with `rowIds`, in that order. */
+export async function listFindingsByRowId(database, rowIds) {
   const rows = await database.queryAll(
     `SELECT findings.*, plans.closedAt,
             coalesce(assignees.displayName, plans.responsible) AS responsible,
@@ -156,14 +145,27 @@ export async function listTrackedFindings(database, { user, today, filter }, { l
      LEFT JOIN sites ON sites.id = findings.siteId
      LEFT JOIN zones ON zones.id = zoneId
      ORDER BY page.key`,
-    [JSON.stringify(leadingIds.slice(offset))],
+    [JSON.stringify(rowIds)],
   );
   return (await addRepeatOf(database, rows)).map((row) => ({
     ...row,
-    summary,
     needsPlan: row.isPlanComplete === 0 && UNRESOLVED_STATUSES.includes(row.status),
     hasDraft: row.hasDraft === 1,
   }));
+}
+
+/**
+ * Returns one page of `selection`: overdue first, then by severity. Within a severity, the longest
+ * overdue or else the newest comes first. Each row has the `summary` of the whole selection.
+ */
+export async function listTrackedFindings(database, { user, today, filter }, { limit, offset }) {
+  const members = filter.searchQuery ? await listUsers(database) : [];
+  const selection = { user, today, filter, members };
+  const needsRowIds = listScannedConditions(selection).length > 0;
+  const { summary, rowIds } = await scanSelection(database, selection, { needsRowIds });
+  const leadingIds = await listLeadingRowIds(database, { ...selection, rowIds }, offset + limit);
+  const rows = await listFindingsByRowId(database, leadingIds.slice(offset));
+  return rows.map((row) => ({ ...row, summary }));
 }
 
 /** Returns Home's `{ openCount, overdueCount }` for `user` on the date `today`. */

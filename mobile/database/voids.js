@@ -1,7 +1,12 @@
 import { upsertRows } from './rows.js';
 
-/** True for a row of `inspections` that has no void on this phone, sent or unsent. */
-export const IS_NOT_VOIDED = 'inspections.id NOT IN (SELECT id FROM voids)';
+/**
+ * True for a row of `inspections` that has no void on this phone, sent or unsent. It tests the
+ * rowid, which every index has, so that it reads no row.
+ */
+export const IS_NOT_VOIDED = `inspections.rowid NOT IN (
+  SELECT voided.rowid FROM voids CROSS JOIN inspections AS voided USING (id)
+)`;
 
 /** Returns the void of `inspectionId`, or null. `voiderName` is null until that user is pulled. */
 export function getVoid(database, inspectionId) {

@@ -25,6 +25,24 @@ export function formatFullDate(t, date) {
   return formatPattern(t, date, 'd MMM yyyy');
 }
 
+/** Returns "4 Jan" for the `date` 2027-01-04. */
+export function formatDayAndMonth(t, date) {
+  return formatPattern(t, date, 'd MMM');
+}
+
+/** Returns "4 Jan – 10 Jan 2027" for two inclusive YYYY-MM-DD dates, or one date if they are equal. */
+export function formatDateRange(t, { fromDate, toDate }) {
+  if (fromDate === toDate) {
+    return formatFullDate(t, toDate);
+  }
+  return `${formatWithoutSharedYear(t, fromDate, toDate)} – ${formatFullDate(t, toDate)}`;
+}
+
+function formatWithoutSharedYear(t, date, otherDate) {
+  const isSameYear = date.slice(0, 4) === otherDate.slice(0, 4);
+  return isSameYear ? formatDayAndMonth(t, date) : formatFullDate(t, date);
+}
+
 /** Returns "today", "yesterday", "4 Jan" or "4 Jan 2026". `date` and `today` are YYYY-MM-DD. */
 export function formatDate(t, date, today) {
   if (date === today) {
@@ -33,8 +51,7 @@ export function formatDate(t, date, today) {
   if (date === addDays(today, -1)) {
     return t('common.yesterday');
   }
-  const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-  return isThisYear ? formatPattern(t, date, 'd MMM') : formatFullDate(t, date);
+  return formatWithoutSharedYear(t, date, today);
 }
 
 /** Returns the formatDate text of `localTimestamp`, followed by its time. */
@@ -50,6 +67,11 @@ export function formatDayHeading(t, localTimestamp) {
 /** Returns "January 2027" for the `month` 2027-01. */
 export function formatMonth(t, month) {
   return capitalizeLabel(formatPattern(t, month, t('language.monthPattern')));
+}
+
+/** Returns "Jan" for the `date` 2027-01-04. */
+export function formatShortMonth(t, date) {
+  return capitalizeLabel(formatPattern(t, date, 'LLL'));
 }
 
 /** Returns "12 minutes" or "1 year" for `durationMs`, which may be negative. */

@@ -20,6 +20,10 @@ export function useToday(timeZone) {
   }).data;
 }
 
+export function useTeamTimeZone() {
+  return useProfile({ staleTime: Infinity }).data?.team?.timeZone;
+}
+
 export function useTeamToday() {
-  return useToday(useProfile({ staleTime: Infinity }).data?.team?.timeZone);
+  return useToday(useTeamTimeZone());
 }

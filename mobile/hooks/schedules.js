@@ -7,7 +7,8 @@ import { useSession } from '../context/SessionContext.js';
 import { listSitesWithZones } from '../database/locations.js';
 import { listActiveTemplates } from '../database/templates.js';
 import { getUser, listUsers } from '../database/users.js';
-import { loadRounds, loadSchedules } from '../operations/loadSchedules.js';
+import { loadRounds } from '../operations/loadRounds.js';
+import { loadSchedules } from '../operations/loadSchedules.js';
 import { deleteSchedule, saveSchedule, startRound } from '../operations/schedules.js';
 import { useTeamToday } from './clock.js';
 import { useOperation } from './mutations.js';
@@ -33,12 +34,14 @@ export function useSchedules() {
   }));
 }
 
-async function loadRecentRounds(database, selection, { schedule, today }) {
+async function loadRecentRounds(database, { timestamp }, { schedule, today }) {
   const roundIndex = findRoundIndex(schedule, today);
   const getDueDate = (index) => getRoundDates(schedule, Math.max(0, index)).dueDate;
-  const rounds = await loadRounds(database, selection, {
+  const rounds = await loadRounds(database, schedule, {
     fromDate: getDueDate(roundIndex - RECENT_ROUND_COUNT + 1),
     toDate: getDueDate(roundIndex),
+    today,
+    timestamp,
   });
   return rounds.reverse();
 }

@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { useTranslation } from 'react-i18next';
 
 import { AccountScreen } from '../screens/AccountScreen.js';
+import { DashboardScreen } from '../screens/DashboardScreen.js';
 import { FindingsScreen } from '../screens/FindingsScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { InspectionsScreen } from '../screens/InspectionsScreen.js';
@@ -52,6 +53,11 @@ export function MainDrawer() {
         options={{ title: t('locations.title'), icon: 'business' }}
       />
       <Drawer.Group {...SUPERVISOR_GROUP_PROPS}>
+        <Drawer.Screen
+          name="Dashboard"
+          component={DashboardScreen}
+          options={{ title: t('dashboard.title'), icon: 'stats-chart' }}
+        />
         <Drawer.Screen
           name="Templates"
           component={TemplatesScreen}

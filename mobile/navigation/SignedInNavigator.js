@@ -8,6 +8,7 @@ import { BrandingScreen } from '../screens/BrandingScreen.js';
 import { ChecklistRunnerScreen } from '../screens/ChecklistRunnerScreen.js';
 import { ColleagueDraftScreen } from '../screens/ColleagueDraftScreen.js';
 import { CompletedInspectionScreen } from '../screens/CompletedInspectionScreen.js';
+import { DashboardListScreen } from '../screens/DashboardListScreen.js';
 import { DraftDetailsScreen } from '../screens/DraftDetailsScreen.js';
 import { FindingEditorScreen } from '../screens/FindingEditorScreen.js';
 import { FollowUpReportScreen } from '../screens/FollowUpReportScreen.js';
@@ -97,6 +98,7 @@ export function SignedInNavigator() {
           <Stack.Screen name="NewMember" component={NewMemberScreen} />
           <Stack.Screen name="Member" component={MemberScreen} />
           <Stack.Screen name="ScheduleEditor" component={ScheduleEditorScreen} />
+          <Stack.Screen name="DashboardList" component={DashboardListScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -7,7 +7,7 @@ import { createFakeServer } from '../../test/sync/support/fakeServer.js';
 import { listProblems, startTeamDraft, syncPhones } from '../../test/sync/support/phones.js';
 import { createSyncTeam } from '../../test/sync/support/team.js';
 import { deleteDraft } from './deleteDraft.js';
-import { loadRounds } from './loadSchedules.js';
+import { loadRounds } from './loadRounds.js';
 import { createLocation, deleteLocation, setLocationArchived } from './locations.js';
 import { updateMember } from './members.js';
 import { deleteSchedule, startRound } from './schedules.js';
@@ -38,9 +38,13 @@ async function readSchedule(context = phone) {
 }
 
 async function listRoundStates() {
-  const selection = { userId: phone.userId, timestamp: phone.clock.getTimestamp() };
-  const period = { fromDate: '2027-01-01', toDate: '2027-12-31' };
-  const rounds = await loadRounds(phone.database, selection, period);
+  const { today, schedules } = await readSchedules(phone);
+  const rounds = await loadRounds(phone.database, schedules[0], {
+    fromDate: '2027-01-01',
+    toDate: '2027-12-31',
+    today,
+    timestamp: phone.clock.getTimestamp(),
+  });
   return rounds.map(({ dueDate, state }) => `${dueDate} ${state}`);
 }
 

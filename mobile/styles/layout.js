@@ -8,6 +8,7 @@ export const layout = StyleSheet.create({
   fitContent: { flexGrow: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  growInRow: { flexGrow: 1, maxWidth: '100%' },
   spaceBetween: { justifyContent: 'space-between' },
   column: { gap: spacing.md },
   textColumn: { flex: 1, gap: spacing.xs },

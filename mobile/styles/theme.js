@@ -55,6 +55,12 @@ export const uploadStates = {
   failed: syncStatuses.failed,
 };
 
+export const roundStates = {
+  done: { icon: 'checkmark-circle', tone: 'success' },
+  missed: { icon: 'close-circle', tone: 'danger' },
+  due: { icon: 'time-outline', tone: 'primary' },
+};
+
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const radii = { control: 8, card: 12, logo: 20, pill: 999 };
@@ -83,6 +89,19 @@ export const sizes = {
   maxPanelWidth: 440,
   // The height of a footer plus the message line under a field, at normal text size.
   keyboardClearance: 112,
+};
+
+export const charts = {
+  fontSize: 12,
+  // A phone that has no family of this name draws its system font.
+  fontFamily: 'sans-serif',
+  trendHeight: 170,
+  lineWidth: 2,
+  pointRadius: 4,
+  ringSize: 112,
+  ringWidth: 16,
+  ringGap: 3,
+  legendWidth: 180,
 };
 
 export const opacities = { pressed: 0.6, disabled: 0.45 };

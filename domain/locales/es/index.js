@@ -2,6 +2,7 @@ import account from './account.js';
 import branding from './branding.js';
 import checklist from './checklist.js';
 import common from './common.js';
+import dashboard from './dashboard.js';
 import earlier from './earlier.js';
 import errors from './errors.js';
 import exportFiles from './exportFiles.js';
@@ -40,6 +41,7 @@ export default {
   branding,
   checklist,
   common,
+  dashboard,
   earlier,
   errors,
   exportFiles,

@@ -19,8 +19,8 @@ function getTone(finding, today) {
   return finding.status === 'done' ? 'success' : undefined;
 }
 
-/** `finding` is a row of listTrackedFindings. */
-export function FindingCard({ finding, today, onPress }) {
+/** `finding` is a row of listTrackedFindings. `children` are further lines of detail. */
+export function FindingCard({ finding, today, onPress, children }) {
   const { t } = useTranslation();
   const { severity, status, description, zoneName, siteName, responsible } = finding;
 
@@ -39,6 +39,7 @@ export function FindingCard({ finding, today, onPress }) {
       </View>
       <AppText variant="heading">{description}</AppText>
       <AppText variant="secondary">{joinParts(zoneName, siteName, responsible)}</AppText>
+      {children}
       {finding.hasDraft && (
         <IconLabel label={t('findings.unsavedChanges')} icon="create-outline" tone="warning" />
       )}

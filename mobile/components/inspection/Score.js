@@ -2,6 +2,7 @@ import { computeScore } from '@rondalog/domain/answers.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatScore } from '../../format/scores.js';
 import { AppText } from '../ui/AppText.js';
 import { Chip } from '../ui/Chip.js';
 import { VoidChip } from './VoidCard.js';
@@ -9,7 +10,7 @@ import { VoidChip } from './VoidCard.js';
 const MIN_SUCCESS_SCORE = 90;
 const MIN_WARNING_SCORE = 70;
 
-function getScoreTone(score) {
+export function getScoreTone(score) {
   if (score === null) {
     return 'neutral';
   }
@@ -27,7 +28,7 @@ export function Score({ counts, isVoided }) {
   }
   const score = computeScore(counts);
   const { answeredCount, itemCount } = counts;
-  const scoreText = score === null ? t('inspections.noScore') : t('inspections.score', { score });
+  const scoreText = formatScore(t, counts);
 
   return (
     <View

@@ -7,6 +7,7 @@ import { TEAM_LOGO } from './006-teamLogo.js';
 import { MARKED_COPIES } from './007-markedCopies.js';
 import { EARLIER_FINDINGS } from './008-earlierFindings.js';
 import { VOIDS } from './009-voids.js';
+import { DASHBOARD } from './010-dashboard.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
 export const MIGRATIONS = [
@@ -19,4 +20,5 @@ export const MIGRATIONS = [
   MARKED_COPIES,
   EARLIER_FINDINGS,
   VOIDS,
+  DASHBOARD,
 ];
