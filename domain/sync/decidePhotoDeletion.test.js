@@ -10,6 +10,7 @@ import {
   buildPhotoRecord,
   buildTombstone,
 } from '../../test/records.js';
+import { buildSecondCompletionEvent } from './auditEvents.js';
 
 let team;
 let finding;
@@ -122,3 +123,18 @@ test("keeps a marked copy if its absent original's id is deleted under another o
 
   expect(team.store.photos[copy.id].deletedAt).toBeNull();
 });
+
+test.each([
+  ['inspector', 'conflicts photo_protected'],
+  ['supervisor', 'applied'],
+])(
+  "after the %s resends a second completion's event, its photo's deletion is %s",
+  (sender, expectedOutcome) => {
+    const secondCompletion = buildCompletionRecord(team.draft, { photos: [answerPhoto] });
+    team.push(team.inspector, { inspections: [buildCompletionRecord(team.draft)] });
+
+    team.push(team[sender], { auditEvents: [buildSecondCompletionEvent(secondCompletion)] });
+
+    expect(deletePhoto(answerPhoto)).toEqual([expectedOutcome]);
+  },
+);

@@ -50,6 +50,16 @@ function applyStillOpenLinks(inspection, { findings }) {
   }
 }
 
+/** After a restore, a second completion comes back only as its inspector's AuditEvent. */
+function protectSecondCompletions({ user, records, current }) {
+  for (const auditEvent of records.auditEvents.filter(({ signedPhotoIds }) => signedPhotoIds)) {
+    const inspection = current.inspections.get(auditEvent.entityId);
+    if (inspection?.inspectorId === user.id && inspection.status === 'completed') {
+      protectSignedRecords({ ...auditEvent, id: inspection.id }, current);
+    }
+  }
+}
+
 /** Lets the marked copies that the applied `plan` names arrive after the close that it makes. */
 function protectAwaitedCopies(plan, { initial, current }) {
   if (initial.actionPlans.get(plan.id)?.closedBy) {
@@ -174,7 +184,7 @@ function listAuditEvents({ results, refused, state, receivedAt }) {
     ...refused
       .map((refusal) => ({ ...refusal, parentId: getRefusalParentId(refusal, state) }))
       .flatMap((refusal) => buildRefusalEvent(refusal, user, receivedAt) ?? []),
-    ...allowedAuditEvents,
+    ...allowedAuditEvents.map((auditEvent) => toRecord('auditEvents', auditEvent)),
   ];
   return Array.from(groupRecordsBy(auditEvents, 'id').values(), ([auditEvent]) => ({
     ...auditEvent,
@@ -207,6 +217,7 @@ export function decidePush({ user, push, stored, receivedAt }) {
   const { records } = push;
   const state = { user, records, closures: indexClosures(records), initial: stored, current };
   const results = decideRecords(state);
+  protectSecondCompletions(state);
   archiveReferencedLocations(stored, current);
   dropFinishedAnswers(current);
 

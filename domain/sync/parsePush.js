@@ -72,6 +72,14 @@ function parseSignedContent(signedContent) {
   return content;
 }
 
+function getSignedIds(content) {
+  return {
+    signedLogoId: content.team.logo?.id,
+    signedFindingIds: listSignedFindingIds(content),
+    signedPhotoIds: listSignedPhotoIds(content),
+  };
+}
+
 /** A completed inspection's fields come from its signed content, whatever was sent beside it. */
 function parseCompletion(inspection, signedContent) {
   assertValid(typeof signedContent === 'string', 'signedContent: is required once completed');
@@ -92,9 +100,7 @@ function parseCompletion(inspection, signedContent) {
     items: null,
     deletedAt: null,
     signedContent,
-    signedLogoId: content.team.logo?.id,
-    signedFindingIds: listSignedFindingIds(content),
-    signedPhotoIds: listSignedPhotoIds(content),
+    ...getSignedIds(content),
     stillOpenLinks: listStillOpenLinks(content),
   };
 }
@@ -120,6 +126,22 @@ function parseActionPlan(plan, { markedCopyIds }) {
     ...plan,
     markedCopyIds: parseWithSchema(markedCopyIdsField, markedCopyIds, ['markedCopyIds']),
   };
+}
+
+/** A second completion's event also gets the ids that it signs. With invalid content it signs none. */
+function parseAuditEvent(auditEvent) {
+  if (auditEvent.action !== 'second_completion') {
+    return auditEvent;
+  }
+  try {
+    const content = parseSignedContent(auditEvent.fieldChanges.signedContent?.newValue);
+    return { ...auditEvent, ...getSignedIds(content) };
+  } catch (error) {
+    if (!(error instanceof InvalidRecordError)) {
+      throw error;
+    }
+    return auditEvent;
+  }
 }
 
 function parseRecord(entityType, input) {
@@ -152,6 +174,8 @@ function parseRecord(entityType, input) {
     case 'photos':
       assertValid(record.deletedAt !== null, 'deletedAt: is required; only an upload adds a photo');
       return record;
+    case 'auditEvents':
+      return parseAuditEvent(record);
     default:
       return record;
   }

@@ -24,17 +24,16 @@ function listValues(records, fieldName) {
 
 function listReferencedIds(entityType, records, stored) {
   const listKnown = (knownType) => [...records[knownType], ...stored[knownType].values()];
+  const listSigned = (fieldName) =>
+    listValues([...records.inspections, ...records.auditEvents], fieldName);
   switch (entityType) {
     case 'photos':
-      return [
-        ...listValues(records.inspections, 'signedPhotoIds'),
-        ...listValues(records.actionPlans, 'markedCopyIds'),
-      ];
+      return [...listSigned('signedPhotoIds'), ...listValues(records.actionPlans, 'markedCopyIds')];
     case 'answers':
       return records.photos.filter((photo) => !photo.inspectionId).map((photo) => photo.ownerId);
     case 'findings':
       return [
-        ...listValues(records.inspections, 'signedFindingIds'),
+        ...listSigned('signedFindingIds'),
         ...listValues(records.actionPlans, 'findingId'),
         ...listValues(listKnown('photos'), 'ownerId'),
       ];
