@@ -11,19 +11,22 @@ const MESSAGE_TIMEOUT_MS = 20_000;
 const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`, 'm');
 
 async function parseMessage(stream, session) {
-  const { from, subject, text } = await PostalMime.parse(await buffer(stream));
+  const { from, to, subject, text, html } = await PostalMime.parse(await buffer(stream));
   return {
     sender: from.address,
     recipients: session.envelope.rcptTo.map(({ address }) => address),
+    recipientName: to[0].name,
     subject,
     text,
+    html,
     code: text?.match(CODE_PATTERN)?.[0] ?? null,
   };
 }
 
 /**
  * Starts an SMTP server on a free loopback port that accepts all mail and delivers none. A message
- * is `{ sender, recipients, subject, text, code }`; `code` is the sign-in code or null.
+ * is `{ sender, recipients, recipientName, subject, text, html, code }`; `code` is the sign-in code
+ * or null.
  */
 export async function startSmtpSink() {
   const unreadMessages = [];
@@ -51,6 +54,12 @@ export async function startSmtpSink() {
     return index === -1 ? null : unreadMessages.splice(index, 1)[0];
   }
 
+  /** Removes and returns all unread messages to `email`, oldest first. */
+  function takeMessages(email) {
+    const message = takeMessage(email);
+    return message ? [message, ...takeMessages(email)] : [];
+  }
+
   /** As `takeMessage`, but waits until there is one. It may have arrived before the call. */
   async function waitForMessage(email) {
     const signal = AbortSignal.timeout(MESSAGE_TIMEOUT_MS);
@@ -74,6 +83,7 @@ export async function startSmtpSink() {
     url: `smtp://${LOOPBACK_HOST}:${listener.address().port}`,
     subscribe: (listener) => events.on('message', listener),
     takeMessage,
+    takeMessages,
     waitForMessage,
     waitForCode,
     close: () => new Promise((resolve) => server.close(resolve)),

@@ -144,6 +144,11 @@ function parseAuditEvent(auditEvent) {
   }
 }
 
+/** A finding or plan with `isResend` was accepted before a restore, and so causes no mail. */
+function copyResendFlag(record, { isResend }) {
+  return isResend === true ? { ...record, isResend } : record;
+}
+
 function parseRecord(entityType, input) {
   const record = parseWithSchema(RECORD_SCHEMAS[entityType], input);
   switch (entityType) {
@@ -168,9 +173,9 @@ function parseRecord(entityType, input) {
         !isImmediateActionMissing(record),
         `immediateAction: is required for severity ${record.severity}`,
       );
-      return record;
+      return copyResendFlag(record, input);
     case 'actionPlans':
-      return parseActionPlan(record, input);
+      return copyResendFlag(parseActionPlan(record, input), input);
     case 'photos':
       assertValid(record.deletedAt !== null, 'deletedAt: is required; only an upload adds a photo');
       return record;

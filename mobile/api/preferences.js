@@ -1,5 +1,9 @@
 import { preferencesSchema } from '@rondalog/domain/preferences.js';
 
+export function fetchPreferences({ api }) {
+  return api.send({ method: 'GET', url: '/me/preferences', responseSchema: preferencesSchema });
+}
+
 export function patchPreferences({ api }, changes) {
   return api.send({
     method: 'PATCH',

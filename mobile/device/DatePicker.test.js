@@ -44,11 +44,11 @@ const nativePicker = {
 }[Platform.OS];
 
 /** As in Hermes, `timeZone` reaches new formatters only, and never Date. */
-function renderPicker(initialDate = '2027-01-07', timeZone = 'Europe/Madrid') {
+function renderPicker(initialDate = '2027-01-07', timeZone = 'Europe/Madrid', systemLocale) {
   jest
     .spyOn(Intl, 'DateTimeFormat')
     .mockImplementation(
-      (locale, options) => new RealDateTimeFormat(locale, { timeZone, ...options }),
+      (locale, options) => new RealDateTimeFormat(locale ?? systemLocale, { timeZone, ...options }),
     );
   const props = {
     title: 'Date',
@@ -94,6 +94,14 @@ test('reports an unchanged date, and closes', () => {
 
   expect(onSelect).toHaveBeenCalledWith(initialDate);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test.each(['ne-NP', 'ar-EG', 'th-TH'])('reports a Gregorian ASCII date under %s', (locale) => {
+  const { onSelect } = renderPicker('2027-01-07', 'Europe/Madrid', locale);
+
+  nativePicker.confirm(new Date('2027-01-15T11:00:00Z'));
+
+  expect(onSelect).toHaveBeenCalledWith('2027-01-15');
 });
 
 test('closes with no date if it is cancelled', () => {

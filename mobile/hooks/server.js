@@ -11,6 +11,11 @@ import { requestSync } from './sync.js';
 
 const SERVER_KEY = 'server';
 
+/** Returns the full query key of `useServerQuery(key)`. */
+export function getServerQueryKey(key) {
+  return [DOWNLOAD_KEY, SERVER_KEY, ...key];
+}
+
 /** Runs `fetchData(session)` whenever the screen is focused and the phone is on a network. */
 export function useServerQuery(key, fetchData) {
   const session = useSession();

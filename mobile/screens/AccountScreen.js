@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { EmailSection } from '../components/account/EmailSection.js';
 import { LanguageSection } from '../components/account/LanguageSection.js';
 import { PasskeySection } from '../components/account/PasskeySection.js';
 import { ProfileHeader } from '../components/account/ProfileHeader.js';
@@ -25,6 +26,7 @@ function AccountDetails({ user, team }) {
         <LabeledValue label={t('account.email')} value={user.email} />
       </Card>
       <LanguageSection />
+      <EmailSection user={user} />
       <PasskeySection />
       <SectionHeading title={t('account.thisPhone')} />
       <Card>

@@ -74,13 +74,21 @@ function getHalvedLimits(groups) {
  * A plan's unedited fields are sent as null, which replaces nothing, so that their stale values
  * cannot undo a colleague's edit. A close is checked against its own closure notes.
  */
-function toPushedRecord({ record, editedFields }) {
+function clearUneditedFields({ record, editedFields }) {
   if (!editedFields) {
     return record;
   }
   const sentFields = record.closedBy ? [...editedFields, 'closureNotes'] : editedFields;
   const omittedFields = Object.keys(EMPTY_ACTION_PLAN).filter((name) => !sentFields.includes(name));
   return { ...record, ...Object.fromEntries(omittedFields.map((name) => [name, null])) };
+}
+
+/** `isResend` keeps a restored server from mailing about a finding or plan a second time. */
+function toPushedRecord(entry) {
+  const record = clearUneditedFields(entry);
+  const isResend =
+    entry.syncState === 'resend' && ['findings', 'actionPlans'].includes(entry.entityType);
+  return isResend ? { ...record, isResend } : record;
 }
 
 async function sendEntries(context, entries) {

@@ -29,6 +29,21 @@ export function describePreferences(api) {
       expect(await readBody(member.patch(PATH, { language }))).toMatchObject({ language });
     });
 
+    test('has every email switched on at first', async () => {
+      const expected = { criticalFindingEmail: true, assignmentEmail: true, digestEmail: true };
+
+      expect(await readBody(api.inspector.get(PATH))).toMatchObject(expected);
+    });
+
+    test('switches off one email and keeps the others on', async () => {
+      const member = await addMember(api);
+
+      await readBody(member.patch(PATH, { digestEmail: false }));
+
+      const expected = { criticalFindingEmail: true, assignmentEmail: true, digestEmail: false };
+      expect(await readBody(member.get(PATH))).toMatchObject(expected);
+    });
+
     test('keeps a field that the request omits', async () => {
       const member = await addSpanishMember();
 
@@ -43,8 +58,8 @@ export function describePreferences(api) {
       expect(await readBody(api.inspector.get(PATH))).toMatchObject({ language: null });
     });
 
-    test('refuses an unsupported language', async () => {
-      const response = await api.inspector.patch(PATH, { language: 'fr' });
+    test.each([{ language: 'fr' }, { digestEmail: 'false' }])('refuses %j', async (changes) => {
+      const response = await api.inspector.patch(PATH, changes);
 
       expect(response).toMatchObject(buildErrorResponse(400, 'invalid_request'));
     });

@@ -76,6 +76,11 @@ export async function startTestServer(environmentOverrides) {
       return createClient(url, await signIn(email));
     },
     waitForDeliveries: () => waitForJobs(manager),
+    /** Waits for the queued jobs, then removes and returns the messages to `user`. */
+    async takeMessages(user) {
+      await waitForJobs(manager);
+      return resources.smtpSink.takeMessages(user.email);
+    },
     async close() {
       await application.close();
       await resources.close();

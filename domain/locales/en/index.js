@@ -16,6 +16,7 @@ import language from './language.js';
 import locations from './locations.js';
 import mail from './mail.js';
 import markup from './markup.js';
+import notifications from './notifications.js';
 import passkeys from './passkeys.js';
 import pdf from './pdf.js';
 import periods from './periods.js';
@@ -55,6 +56,7 @@ export default {
   locations,
   mail,
   markup,
+  notifications,
   passkeys,
   pdf,
   periods,

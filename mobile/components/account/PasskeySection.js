@@ -3,39 +3,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext.js';
-import { formatError } from '../../format/errors.js';
 import { useIsConnected } from '../../hooks/network.js';
 import { usePasskeys } from '../../hooks/passkeys.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { DisabledReason } from '../ui/DisabledReason.js';
-import { LoadingState } from '../ui/LoadingState.js';
-import { Notice } from '../ui/Notice.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
 import { AddPasskeyModal } from './AddPasskeyModal.js';
 import { PasskeyRow } from './PasskeyRow.js';
-
-/** Says why the list from `query` is missing or cannot be changed. */
-function PasskeyListStatus({ query, isConnected }) {
-  const { t } = useTranslation();
-  if (!isConnected) {
-    return <Notice icon="cloud-offline" message={t('passkeys.offline')} />;
-  }
-  if (query.isError) {
-    return (
-      <Notice message={t('passkeys.loadFailed', { reason: formatError(t, query.error) })}>
-        <Button
-          variant="text"
-          label={t('common.retry')}
-          isBusy={query.isFetching}
-          onPress={() => query.refetch()}
-        />
-      </Notice>
-    );
-  }
-  return query.isPending ? <LoadingState /> : null;
-}
+import { ServerQueryStatus } from './ServerQueryStatus.js';
 
 /** A phone that cannot make passkeys still lists those of the user's other phones, to remove them. */
 export function PasskeySection() {
@@ -60,7 +37,11 @@ export function PasskeySection() {
         {passkeys.map((passkey) => (
           <PasskeyRow key={passkey.id} passkey={passkey} disabled={!isConnected} />
         ))}
-        <PasskeyListStatus query={query} isConnected={isConnected} />
+        <ServerQueryStatus
+          query={query}
+          offlineKey="passkeys.offline"
+          loadFailedKey="passkeys.loadFailed"
+        />
         {isSupported && (
           <>
             <DisabledReason reason={isAtLimit && t('errors.passkey_limit')} />

@@ -8,6 +8,7 @@ import { Answer, Inspection, SignedRecord, Void } from '../inspections/inspectio
 import { Site, Zone } from '../locations/location.entities.js';
 import { getLoggableMessage } from '../logging/logger.js';
 import { InspectionFile, Photo } from '../media/media.entities.js';
+import { Digest, SentAlert } from '../notifications/notification.entities.js';
 import { Passkey, PasskeyChallenge } from '../passkeys/passkey.entities.js';
 import { UserPreferences } from '../preferences/preferences.entities.js';
 import { PurgeCandidate } from '../purge/purge.entities.js';
@@ -27,6 +28,7 @@ import { AddUserPreferences1799381905419 } from './migrations/1799381905419-AddU
 import { AddTeamLogo1799381949716 } from './migrations/1799381949716-AddTeamLogo.js';
 import { AddVoids1799383317548 } from './migrations/1799383317548-AddVoids.js';
 import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddStillOpenLinks.js';
+import { AddNotifications1799383832332 } from './migrations/1799383832332-AddNotifications.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -61,6 +63,8 @@ export function getDataSourceOptions(databaseUrl) {
       PasskeyChallenge,
       LastSync,
       UserPreferences,
+      SentAlert,
+      Digest,
       PurgeCandidate,
     ],
     migrations: [
@@ -74,6 +78,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddTeamLogo1799381949716,
       AddVoids1799383317548,
       AddStillOpenLinks1799383357695,
+      AddNotifications1799383832332,
     ],
   };
 }

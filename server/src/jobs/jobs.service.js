@@ -40,9 +40,18 @@ export class JobsService {
   }
 
   /** Adds a job with the JSON `data` to `queue`. It runs only if `transaction` commits. */
-  async enqueueJob(transaction, { name }, data) {
+  enqueueJob(transaction, queue, data) {
+    return this.enqueueJobs(transaction, queue, [data]);
+  }
+
+  /** As enqueueJob, for each element of `dataList`. It runs one statement, or none if that is empty. */
+  async enqueueJobs(transaction, { name }, dataList) {
+    if (dataList.length === 0) {
+      return;
+    }
     const executeSql = async (sql, values) => ({ rows: await transaction.query(sql, values) });
-    await this.boss.send(name, data, { db: { executeSql } });
+    const jobs = dataList.map((data) => ({ data }));
+    await this.boss.insert(name, jobs, { db: { executeSql } });
   }
 
   /**

@@ -10,6 +10,9 @@ export const UserPreferences = new EntitySchema({
     teamId: { type: 'uuid', primary: true },
     userId: { type: 'uuid', primary: true },
     language: { type: 'text', nullable: true },
+    criticalFindingEmail: { type: 'boolean', default: true },
+    assignmentEmail: { type: 'boolean', default: true },
+    digestEmail: { type: 'boolean', default: true },
   },
   foreignKeys: [createForeignKey('userId', 'User')],
 });

@@ -5,6 +5,7 @@ import { Session } from '../auth/session.entities.js';
 import { SignInCode, SignInFailure } from '../auth/signInCode.entities.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { MediaStorageService } from '../media/mediaStorage.service.js';
+import { Digest, SentAlert } from '../notifications/notification.entities.js';
 import { PasskeyChallenge } from '../passkeys/passkey.entities.js';
 import { Team } from '../team/team.entities.js';
 import { PurgeCandidate } from './purge.entities.js';
@@ -18,7 +19,7 @@ const PURGE_QUEUE = {
 const PURGE_CRON_EXPRESSION = '17 3 * * *';
 
 // A row of these is deleted once its expiresAt has passed. Refresh tokens go with their session.
-const EXPIRING_ENTITIES = [SignInCode, SignInFailure, Session, PasskeyChallenge];
+const EXPIRING_ENTITIES = [SignInCode, SignInFailure, Session, PasskeyChallenge, SentAlert, Digest];
 
 // Keeps the checkpoint that was the latest at the time $2, because phones received it after that.
 const DELETE_OLD_CHECKPOINTS = `

@@ -73,8 +73,11 @@ async function writeDecision(teamWrite, decision, stored) {
   await insertAuditEvents(teamWrite, decision.auditEvents);
 }
 
-/** Applies the push `body` of `user` in one transaction. Returns `{ statusCode, reply }`. */
-export function applyPush(manager, user, body) {
+/**
+ * Applies the push `body` of `user` in one transaction, which ends with the optional
+ * `onWrite(teamWrite, { push, stored, writes })`. Returns `{ statusCode, reply }`.
+ */
+export function applyPush(manager, user, body, onWrite) {
   // Validation is the longest step, so it runs before the team row is locked.
   const push = parsePush(body);
   const { checkpointId } = body;
@@ -83,6 +86,7 @@ export function applyPush(manager, user, body) {
     const receivedAt = new Date().toISOString();
     const decision = decidePush({ user, push, stored, receivedAt });
     await writeDecision(teamWrite, decision, stored);
+    await onWrite?.(teamWrite, { push, stored, writes: decision.writes });
     return {
       statusCode: decision.statusCode,
       reply: { ...decision.reply, checkpointId: teamWrite.newCheckpointId, serverTime: receivedAt },

@@ -4,12 +4,13 @@ import { json } from 'express';
 
 import { AccessTokenMiddleware } from '../auth/accessToken.middleware.js';
 import { AuthModule } from '../auth/auth.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { UsersModule } from '../users/users.module.js';
 import { SyncController } from './sync.controller.js';
 import { SyncService } from './sync.service.js';
 
 @Module({
-  imports: [AuthModule, UsersModule],
+  imports: [AuthModule, UsersModule, NotificationsModule],
   controllers: [SyncController],
   providers: [SyncService],
 })

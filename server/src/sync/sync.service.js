@@ -2,21 +2,25 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { EntityManager } from 'typeorm';
 
+import { AlertsService } from '../notifications/alerts.service.js';
 import { LastSyncService } from '../users/lastSync.service.js';
 import { readPage } from './pull.js';
 import { applyPush } from './push.js';
 
 @Injectable()
-@Dependencies(EntityManager, LastSyncService, ConfigService)
+@Dependencies(EntityManager, LastSyncService, AlertsService, ConfigService)
 export class SyncService {
-  constructor(manager, lastSyncService, configService) {
+  constructor(manager, lastSyncService, alertsService, configService) {
     this.manager = manager;
     this.lastSyncService = lastSyncService;
+    this.alertsService = alertsService;
     this.publicUrl = configService.get('PUBLIC_URL');
   }
 
   pushChanges(user, body) {
-    return applyPush(this.manager, user, body);
+    return applyPush(this.manager, user, body, (teamWrite, changes) =>
+      this.alertsService.enqueueAlerts(teamWrite, user, changes),
+    );
   }
 
   async pullChanges(user, { since, checkpointId }) {

@@ -1,12 +1,24 @@
 import { expect, test } from 'vitest';
 
+import { saveActionPlanFields } from '../../../mobile/operations/actionPlans.js';
 import { discardFindingChanges } from '../../../mobile/operations/findingDrafts.js';
+import { generateFollowUp } from '../../../mobile/operations/generateFollowUp.js';
+import { downloadAndGenerateReport } from '../../../mobile/operations/generateReport.js';
 import { loadDraft } from '../../../mobile/operations/loadDraft.js';
 import { renameLocation } from '../../../mobile/operations/locations.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
 import { loadSignedContent } from '../../../mobile/sync/downloads.js';
-import { addFinding, addPhotos, getTextField, reviseTemplate, signDraft } from '../../scenarios.js';
+import { buildSelection } from '../../report/followUps.js';
+import { getBodyText } from '../../report/html.js';
+import {
+  addFinding,
+  addPhotos,
+  answerItems,
+  getTextField,
+  reviseTemplate,
+  signDraft,
+} from '../../scenarios.js';
 import { listRows } from '../../storedState.js';
 import { completeFullInspection, expectServerToHoldPhoneData } from '../support/evidence.js';
 import { addTeamFinding, restartApp, startTeamDraft, syncPhones } from '../support/phones.js';
@@ -69,6 +81,48 @@ export function describeFieldCases() {
       items: template.items.map(({ id, section, text }) => ({ id, section, text })),
       site: { name: 'Plant North' },
     });
+  });
+
+  test.for([
+    ['America/Los_Angeles', '2027-01-07T23:30:00.000-08:00', '2027-01-07', 'Jan 7, 2027'],
+    ['Pacific/Auckland', '2027-01-07T00:30:00.000+13:00', '2027-01-07', 'Jan 7, 2027'],
+    ['America/Santiago', '2027-09-05T01:00:00.000-03:00', '2027-09-05', 'Sep 5, 2027'],
+  ])(
+    "a date committed in %s is the same on the server, in a second phone's PDF and in email",
+    async ([timeZone, timestamp, dueDate, expectedMailDate], { server, team }) => {
+      const phone = await team.addPhone(team.inspector);
+      phone.clock.setTime(timestamp, timeZone);
+      const { findingId } = await addTeamFinding(phone);
+      const fields = { dueDate, responsible: 'Ana Ruiz', responsibleUserId: team.colleague.id };
+      await saveActionPlanFields(phone, { findingId, fields });
+
+      await syncPhones(phone);
+      const madridPhone = await team.addPhone(team.supervisor);
+      await generateFollowUp(madridPhone, buildSelection([findingId]));
+
+      const [{ html }] = madridPhone.printer.printJobs;
+      const [{ text }] = await server.takeMessages(team.colleague);
+      expect(await server.listRows(team, 'action_plans')).toMatchObject([{ dueDate }]);
+      expect(getBodyText(html)).toContain(`Committed date ${dueDate}`);
+      expect(text).toContain(`Committed date: ${expectedMailDate}`);
+    },
+  );
+
+  test("a report built on a second phone in New York keeps Madrid's time", async ({ team }) => {
+    const phone = await team.addPhone(team.inspector);
+    phone.clock.setTime('2027-01-07T09:20:00.000+01:00', 'Europe/Madrid');
+    const draft = await startTeamDraft(phone);
+    await answerItems(phone, draft);
+    await signDraft(phone, draft);
+    await syncPhones(phone);
+    const supervisorPhone = await team.addPhone(team.supervisor);
+    supervisorPhone.clock.setTime('2027-03-29T10:00:00.000-04:00', 'America/New_York');
+
+    await downloadAndGenerateReport(supervisorPhone, draft);
+
+    const reportText = getBodyText(supervisorPhone.printer.printJobs[0].html);
+    expect(reportText).toContain('Compliant 2027-01-07 09:20');
+    expect(reportText).toContain('Europe/Madrid (UTC+01:00)');
   });
 
   test('text is identical on a second phone', async ({ team }) => {

@@ -14,7 +14,7 @@ const sendOverHttp = getAdapter('http');
 
 /** Starts the real server on PostgreSQL, inside the test's process, as a server for createSyncTeam. */
 export async function startRealServer(environmentOverrides) {
-  const { url, config, manager, smtpSink, createSession, close } =
+  const { url, config, manager, smtpSink, createSession, waitForDeliveries, takeMessages, close } =
     await startTestServer(environmentOverrides);
   const mediaDirectory = config.MEDIA_DIRECTORY;
 
@@ -30,6 +30,8 @@ export async function startRealServer(environmentOverrides) {
     apiUrl: url,
     manager,
     createSession,
+    waitForDeliveries,
+    takeMessages,
     close,
     // The headers are copied because the adapter changes them, and a request can be sent twice.
     httpAdapter: (request) =>
