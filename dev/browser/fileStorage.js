@@ -74,6 +74,17 @@ export async function openFileStorage() {
       return encodeBase64(await readBlob(getUri(path)));
     },
 
+    async readTail(path, maxByteCount) {
+      const blob = await readBlob(getUri(path));
+      const tailBytes = new Uint8Array(await blob.slice(-maxByteCount).arrayBuffer());
+      return { tailBytes, byteCount: blob.size };
+    },
+
+    async getFreeByteCount() {
+      const { quota, usage } = await navigator.storage.estimate();
+      return quota - usage;
+    },
+
     async hashFile(path) {
       return hashBlob(await readBlob(getUri(path)));
     },

@@ -3,6 +3,7 @@ import { captureRef } from 'react-native-view-shot';
 
 import { DatePicker } from './DatePicker.js';
 import { documentPicker } from './documentPicker.js';
+import { createDownloader } from './downloader.js';
 import { openFileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
 import { languageStorage } from './languageStorage.js';
@@ -35,6 +36,7 @@ export async function createBrowserServices() {
     ...createDeviceServices(),
     apiUrl: `${previewServerUrl}/api`,
     uploader,
+    downloader: createDownloader(fileStorage, 'xhr'),
     tokenStorage,
     languageStorage,
     fileStorage,

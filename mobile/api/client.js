@@ -1,9 +1,11 @@
 import { AppError } from '../errors.js';
 import { exchangeRefreshToken, revokeRefreshToken } from './auth.js';
+import { downloadToFile } from './downloadToFile.js';
 import { sendRequest } from './sendRequest.js';
 
 /**
- * Returns the client of one signed-in user. `send(request)` is sendRequest with the bearer token.
+ * Returns the client of one signed-in user. `send(request)` is sendRequest with the bearer token, or
+ * downloadToFile if the request has a `filePath`.
  * A rejected token is refreshed once; if that is rejected too, it throws 'invalid_token' and the
  * user must sign in again. Any other failure leaves the tokens as they are.
  * After an error with `details.retryAtMs`, `send` throws that error and sends nothing until then.
@@ -54,7 +56,8 @@ export function createApiClient(services, initialTokens) {
     assertOpen();
     assertNotPaused();
     const headers = { ...request.headers, Authorization: `Bearer ${tokens.accessToken}` };
-    return sendRequest(services, { ...request, headers });
+    const send = request.filePath ? downloadToFile : sendRequest;
+    return send(services, { ...request, headers });
   }
 
   async function sendWithRefresh(request) {

@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { assertValidPath } from './paths.js';
 
@@ -19,7 +19,7 @@ function deleteIfExists(entry) {
 }
 
 /** Calls `writeContent(file)` for a new file at `path`, and deletes the partial file if it fails. */
-async function createFile(path, writeContent) {
+export async function createFile(path, writeContent) {
   const file = getFile(path);
   if (file.exists) {
     throw new Error(`A file already exists at path "${path}".`);
@@ -60,6 +60,22 @@ export const fileStorage = {
 
   async readBase64(path) {
     return getFile(path).base64();
+  },
+
+  async readTail(path, maxByteCount) {
+    const handle = getFile(path).open(FileMode.ReadOnly);
+    try {
+      const byteCount = handle.size;
+      handle.offset = Math.max(0, byteCount - maxByteCount);
+      return { tailBytes: await handle.readBytes(maxByteCount), byteCount };
+    } finally {
+      handle.close();
+    }
+  },
+
+  async getFreeByteCount() {
+    // Null if iOS cannot tell.
+    return Paths.availableDiskSpace ?? Infinity;
   },
 
   async hashFile(path) {

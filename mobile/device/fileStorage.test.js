@@ -200,3 +200,14 @@ describe('deletion', () => {
     await expect(fileStorage[methodName](target)).resolves.toBeUndefined();
   });
 });
+
+test.each([
+  [2, 'to'],
+  [9, 'photo'],
+])('readTail of up to %i bytes gives "%s" and the size', async (maxByteCount, expected) => {
+  await fileStorage.writeText(PATH, 'photo');
+
+  const { tailBytes, byteCount } = await fileStorage.readTail(PATH, maxByteCount);
+
+  expect([String.fromCharCode(...tailBytes), byteCount]).toEqual([expected, 5]);
+});

@@ -7,6 +7,7 @@ import { clock } from './clock.js';
 import { openDatabase } from './database.js';
 import { DatePicker } from './DatePicker.js';
 import { documentPicker } from './documentPicker.js';
+import { downloader } from './downloader.js';
 import { fileStorage } from './fileStorage.js';
 import { imageResizer } from './imageResizer.js';
 import { languageStorage } from './languageStorage.js';
@@ -30,6 +31,7 @@ export function createDeviceServices() {
     // Expo's fetch rejects the `{ uri, name, type }` parts of a multipart upload.
     httpAdapter: 'xhr',
     uploader,
+    downloader,
     openDatabase,
     tokenStorage,
     languageStorage,

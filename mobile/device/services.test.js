@@ -18,6 +18,7 @@ test('takes the API URL and the version from the build', () => {
 
 test.each([
   'uploader.uploadFile',
+  'downloader.downloadFile',
   'openDatabase',
   'tokenStorage.readTokens',
   'fileStorage.importFile',

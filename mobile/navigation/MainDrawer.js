@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountScreen } from '../screens/AccountScreen.js';
 import { DashboardScreen } from '../screens/DashboardScreen.js';
+import { ExportsScreen } from '../screens/ExportsScreen.js';
 import { FindingsScreen } from '../screens/FindingsScreen.js';
 import { HomeScreen } from '../screens/HomeScreen.js';
 import { InspectionsScreen } from '../screens/InspectionsScreen.js';
@@ -46,6 +47,11 @@ export function MainDrawer() {
         name="Schedules"
         component={SchedulesScreen}
         options={{ title: t('schedules.title'), icon: 'calendar' }}
+      />
+      <Drawer.Screen
+        name="Exports"
+        component={ExportsScreen}
+        options={{ title: t('exports.title'), icon: 'download' }}
       />
       <Drawer.Screen
         name="Sites"

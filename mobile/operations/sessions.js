@@ -4,15 +4,15 @@ import { verifySignInCode } from '../api/auth.js';
 import { createApiClient } from '../api/client.js';
 import { openUserDatabase } from '../database/connection.js';
 import { getUser, upsertUsers } from '../database/users.js';
+import { deleteExports } from './exportFiles.js';
 import { deleteUnusedFiles } from './mediaFiles.js';
 import { authenticateWithPasskey } from './passkeys.js';
-import { deleteTemplateExports } from './templateExport.js';
 
 /** Returns the `database` of `userId`, and a mutex for each kind of work that must not overlap. */
 export async function openUserStorage(services, userId) {
   const database = await openUserDatabase(services, userId);
   await deleteUnusedFiles({ ...services, database });
-  await deleteTemplateExports({ ...services, userId });
+  await deleteExports({ ...services, userId });
   return {
     database,
     pickerMutex: new Mutex(),

@@ -29,6 +29,11 @@ export function createFakeFileStorage(disk) {
     writeBytes: async (relativePath, bytes) =>
       fs.writeFileSync(prepareNewFile(relativePath), bytes),
     readBase64: async (relativePath) => disk.readDocument(relativePath).toString('base64'),
+    async readTail(relativePath, maxByteCount) {
+      const bytes = disk.readDocument(relativePath);
+      return { tailBytes: bytes.subarray(-maxByteCount), byteCount: bytes.length };
+    },
+    getFreeByteCount: async () => Infinity,
     hashFile: async (relativePath) =>
       createHash('sha256').update(disk.readDocument(relativePath)).digest('hex'),
     deleteFile: async (relativePath) => fs.rmSync(resolvePath(relativePath), { force: true }),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createDownloader } from '../../dev/browser/downloader.js';
 import { createPng } from '../images.js';
 import { createFakeClock } from './clock.js';
 import { createFakeDisk } from './disk.js';
@@ -66,23 +67,27 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
   const disk = createFakeDisk();
   const { openDatabase, closeDatabases } = createSqliteOpener(disk);
   const networkStatus = createFakeNetworkStatus();
+  const fileStorage = createFakeFileStorage(disk);
   cleanupCallbacks.push(closeDatabases, disk.delete);
+
+  async function sendIfConnected(config) {
+    if (!httpAdapter || !networkStatus.isConnected) {
+      throw new Error('Network Error');
+    }
+    return httpAdapter(config);
+  }
 
   return {
     disk,
     apiUrl,
     appVersion: '0.0.0',
-    async httpAdapter(config) {
-      if (!httpAdapter || !networkStatus.isConnected) {
-        throw new Error('Network Error');
-      }
-      return httpAdapter(config);
-    },
+    httpAdapter: sendIfConnected,
     uploader: createFakeUploader(),
+    downloader: createDownloader(fileStorage, sendIfConnected),
     openDatabase,
     tokenStorage: createFakeTokenStorage(),
     languageStorage: createFakeLanguageStorage(),
-    fileStorage: createFakeFileStorage(disk),
+    fileStorage,
     photoPicker: createFakePhotoPicker(disk),
     documentPicker: createFakeDocumentPicker(disk),
     imageResizer: createFakeImageResizer(disk),

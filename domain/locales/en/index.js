@@ -6,6 +6,7 @@ import dashboard from './dashboard.js';
 import earlier from './earlier.js';
 import errors from './errors.js';
 import exportFiles from './exportFiles.js';
+import periodExports from './exports.js';
 import findings from './findings.js';
 import followUp from './followUp.js';
 import history from './history.js';
@@ -46,6 +47,7 @@ export default {
   earlier,
   errors,
   exportFiles,
+  exports: periodExports,
   findings,
   followUp,
   history,

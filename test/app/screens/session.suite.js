@@ -99,6 +99,7 @@ describe('the drawer', () => {
       'Inspections',
       'Findings',
       'Schedules',
+      'Exports',
       'Sites',
       'Sync',
       'Account',

@@ -1,0 +1,58 @@
+export default {
+  title: 'Exportar',
+  typeLabel: 'Qué exportar',
+  type: { workbook: 'Hoja de cálculo', auditPack: 'Paquete de auditoría' },
+  description: {
+    workbook:
+      'Un archivo de Excel con los hallazgos y sus planes de acción, las inspecciones y todas las respuestas.',
+    auditPack:
+      'Un archivo ZIP para una auditoría, con los informes, las fotos, las firmas, la hoja de cálculo y el historial de cambios. Puede ser grande; conviene usar Wi-Fi.',
+  },
+  dateRange: 'Del {{fromDate}} al {{toDate}}',
+  ownWorkOnly:
+    'Se exportan sus propias inspecciones y los hallazgos que usted registró o de los que es responsable.',
+  offline: 'No hay conexión. Se necesita una red para exportar.',
+  export: 'Exportar',
+  exportAnyway: 'Exportar así',
+
+  stage: {
+    syncing: 'Sincronizando…',
+    preparing: 'Preparando la exportación…',
+    downloading: 'Descargando…',
+  },
+  fileSize: '{{size, number}}\u00A0{{symbol}}',
+  downloadedSize: '{{size}} de unos {{total}}',
+  keepOpen: 'Mantenga Rondalog abierto hasta que termine.',
+
+  ready: 'Listo para compartir',
+  inspectionCount_one: '{{count}} inspección',
+  inspectionCount_many: '{{count, number}} de inspecciones',
+  inspectionCount_other: '{{count, number}} inspecciones',
+  findingCount_one: '{{count}} hallazgo',
+  findingCount_many: '{{count, number}} de hallazgos',
+  findingCount_other: '{{count, number}} hallazgos',
+  missingFiles_one: '{{count}} archivo aún no se ha subido. El paquete lo indica como faltante.',
+  missingFiles_many:
+    '{{count, number}} de archivos aún no se han subido. El paquete los indica como faltantes.',
+  missingFiles_other:
+    '{{count, number}} archivos aún no se han subido. El paquete los indica como faltantes.',
+  unsentWorkOmitted: 'El trabajo que este teléfono no ha enviado no está en la exportación.',
+
+  empty: 'No se registró nada en este período. Elija otro período u otra sede.',
+  unsentWork: 'Este teléfono aún tiene trabajo sin enviar.',
+  unsentWorkExplanation: 'La exportación no lo incluiría. Abra Sincronización para ver qué falta.',
+  failed: 'No se pudo exportar.',
+  storageLow:
+    'El teléfono necesita {{size}} más de espacio. Libere espacio, o elija una sola sede o un período más corto.',
+  error: {
+    export_too_large:
+      'Es demasiado para una sola exportación. Elija una sola sede o un período más corto.',
+    export_unknown_site:
+      'Esta sede aún no ha llegado al servidor. Abra Sincronización para ver por qué.',
+    too_many_exports: 'Tiene otras exportaciones en curso. Inténtelo de nuevo en unos minutos.',
+    not_found:
+      'Para exportar se necesita el servidor de Rondalog, y esta aplicación no está conectada a uno que lo permita.',
+    download_interrupted:
+      'La descarga se detuvo antes de terminar y no se guardó nada. Revise su conexión e inténtelo de nuevo.',
+  },
+};
