@@ -61,3 +61,10 @@ export function formatFindingAge(t, { createdAt }, today) {
   const count = countDaysBetween(getLocalDate(createdAt), today);
   return count > 0 ? t('earlier.age', { count }) : t('earlier.ageToday');
 }
+
+/** `findingCount` omits the still-open findings that an inspection's noncompliant answers link to. */
+export function formatFindingCount(t, { findingCount, noncompliantCount }) {
+  return findingCount === 0 && noncompliantCount > 0
+    ? t('inspections.noNewFindings')
+    : t('inspections.findingCount', { count: findingCount });
+}

@@ -5,6 +5,7 @@ export default {
   continue: 'Continue',
   startedAt: 'Draft, started {{time}}',
   signedAt: 'Signed {{time}}',
+  noNewFindings: 'no new findings',
   findingCount_zero: 'no findings',
   findingCount_one: '{{count}} finding',
   findingCount_other: '{{count}} findings',

@@ -5,6 +5,7 @@ export default {
   continue: 'Continuar',
   startedAt: 'Borrador iniciado: {{time}}',
   signedAt: 'Firmada: {{time}}',
+  noNewFindings: 'sin hallazgos nuevos',
   findingCount_zero: 'sin hallazgos',
   findingCount_one: '{{count}} hallazgo',
   findingCount_many: '{{count}} de hallazgos',

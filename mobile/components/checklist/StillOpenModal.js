@@ -5,7 +5,6 @@ import { useRecordFinding, useStillOpenLink } from '../../hooks/answers.js';
 import { layout } from '../../styles/layout.js';
 import { ModalCard } from '../modal/ModalCard.js';
 import { Button } from '../ui/Button.js';
-import { ButtonRow } from '../ui/ButtonRow.js';
 import { Card } from '../ui/Card.js';
 import { EarlierFindingSummary } from './EarlierFindingSummary.js';
 import { StillOpenButton } from './StillOpenButton.js';
@@ -39,10 +38,8 @@ export function StillOpenModal({ inspectionId, item, onClose }) {
           </Card>
         ))}
         {/* With large text, fixed buttons would be seen before any Still open button. */}
-        <ButtonRow>
-          <Button variant="outline" label={t('checklist.notNow')} onPress={onClose} />
-          <Button variant="outline" label={t('earlier.newFinding')} onPress={chooseNewFinding} />
-        </ButtonRow>
+        <Button variant="outline" label={t('earlier.newFinding')} onPress={chooseNewFinding} />
+        <Button variant="text" label={t('checklist.notNow')} onPress={onClose} />
       </ScrollView>
     </ModalCard>
   );

@@ -9,6 +9,7 @@ import { TouchableCard } from '../ui/Card.js';
 import { Chip } from '../ui/Chip.js';
 import { IconLabel } from '../ui/IconLabel.js';
 import { DueLabel } from './DueLabel.js';
+import { LastSeenOpenLabel } from './LastSeenOpenLabel.js';
 import { RepeatChip } from './RepeatChip.js';
 import { SeverityChip } from './SeverityChip.js';
 
@@ -40,6 +41,7 @@ export function FindingCard({ finding, today, onPress, children }) {
       <AppText variant="heading">{description}</AppText>
       <AppText variant="secondary">{joinParts(zoneName, siteName, responsible)}</AppText>
       {children}
+      {finding.lastSeenOpenAt && <LastSeenOpenLabel lastSeenOpenAt={finding.lastSeenOpenAt} />}
       {finding.hasDraft && (
         <IconLabel label={t('findings.unsavedChanges')} icon="create-outline" tone="warning" />
       )}

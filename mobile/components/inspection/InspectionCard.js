@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useSession } from '../../context/SessionContext.js';
 import { formatDateAndTime } from '../../format/dates.js';
+import { formatFindingCount } from '../../format/findings.js';
 import { joinParts } from '../../format/text.js';
 import { useCurrentUser } from '../../hooks/account.js';
 import { useDeleteDraft } from '../../hooks/inspections.js';
@@ -87,7 +88,7 @@ function CompletedCard({ inspection, today }) {
   const openInspection = useOpenInspection();
   const statusText = joinParts(
     t('inspections.signedAt', { time: formatDateAndTime(t, inspection.completedAt, today) }),
-    t('inspections.findingCount', { count: inspection.findingCount }),
+    formatFindingCount(t, inspection),
   );
 
   return (

@@ -9,13 +9,14 @@ import { useOpenFindingEditor } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
 import { colors, spacing } from '../../styles/theme.js';
 import { OverdueChip } from '../finding/DueLabel.js';
+import { LastSeenOpenLabel } from '../finding/LastSeenOpenLabel.js';
 import { SeverityChip } from '../finding/SeverityChip.js';
 import { PhotoGrid } from '../photo/PhotoGrid.js';
 import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
 import { LabeledValue } from '../ui/LabeledValue.js';
-import { FindingRecurrence } from './FindingRecurrence.js';
+import { RepeatLink } from './RepeatLink.js';
 import { StatusSteps } from './StatusSteps.js';
 
 export function FindingSummary({ findingWithPlan: { finding, photos, reporter } }) {
@@ -49,7 +50,8 @@ export function FindingSummary({ findingWithPlan: { finding, photos, reporter } 
       </View>
       <AppText variant="heading">{finding.description}</AppText>
       <AppText variant="secondary">{origin}</AppText>
-      <FindingRecurrence finding={finding} />
+      {finding.lastSeenOpenAt && <LastSeenOpenLabel lastSeenOpenAt={finding.lastSeenOpenAt} />}
+      {finding.repeatOf && <RepeatLink repeatOf={finding.repeatOf} />}
       <LabeledValue label={t('terms.immediateAction')} value={finding.immediateAction} />
       <PhotoGrid photos={photos} isCompact />
       <View style={styles.steps}>

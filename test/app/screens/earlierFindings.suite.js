@@ -4,7 +4,7 @@ import { deleteDraft } from '../../../mobile/operations/deleteDraft.js';
 import { deleteFindings } from '../../../mobile/operations/findings.js';
 import { buildItems } from '../../builders.js';
 import { closeFinding, linkFinding, startNextDraft } from '../../earlierFindings.js';
-import { addFinding, startDraft } from '../../scenarios.js';
+import { addFinding, signDraft, startDraft } from '../../scenarios.js';
 import { listRows } from '../../storedState.js';
 import { answerItem, openDrawerScreen, pressButton } from '../support/actions.js';
 import { launchReview, launchRunner } from '../support/launch.js';
@@ -100,6 +100,16 @@ test('Review leads from an outdated link to a new finding', async () => {
 
   expect(getTitle()).toBe('Record finding');
   expect(await listRows(context, 'answers')).toMatchObject([{ stillOpenFindingId: null }]);
+});
+
+test('the tracker shows when a finding was last seen still open', async () => {
+  await linkFinding(context, draft, target);
+  await signDraft(context, draft);
+  await launchApp(phone);
+
+  await openDrawerScreen('Findings');
+
+  expect(screen.getByText('Last seen still open on 7 Jan 2027')).toBeOnTheScreen();
 });
 
 test('the tracker marks a repeat, whose plan leads to the closed finding', async () => {
