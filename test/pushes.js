@@ -1,7 +1,7 @@
 // Runs parsePush and decidePush on the fake API's store, with no HTTP and no sign-in.
 import { pushChanges } from '../dev/fakeApi/sync.js';
 import { createTeamStore, writeRecords } from '../dev/fakeApi/teamStore.js';
-import { buildUser } from './builders.js';
+import { buildTeam, buildUser } from './builders.js';
 import { buildDraftRecord, buildSiteRecord, buildZoneRecord } from './records.js';
 
 const OUTCOMES = ['applied', 'conflicts', 'refused', 'deferred'];
@@ -16,7 +16,13 @@ export function createPushTeam() {
   const zone = buildZoneRecord(site);
   const draft = buildDraftRecord({ zone, inspector });
   const users = [inspector, colleague, supervisor];
-  writeRecords(store, { users, sites: [site], zones: [zone], inspections: [draft] });
+  writeRecords(store, {
+    teams: [buildTeam()],
+    users,
+    sites: [site],
+    zones: [zone],
+    inspections: [draft],
+  });
 
   return {
     store,

@@ -14,7 +14,7 @@ import {
 import { getRestrictingInspectionId } from '@rondalog/domain/sync/visibility.js';
 
 import { assertFound, parseRequest, SWITCH_REFUSAL } from './errors.js';
-import { updateLastCompletions } from './schedules.js';
+import { updateLastCompletions, updatePauses } from './schedules.js';
 import { assertCheckpointKnown, getLatestCheckpointId, writeRecords } from './teamStore.js';
 
 // No browser can reach the fake API, so it has no verification page.
@@ -73,6 +73,7 @@ export function pushChanges({ store, user, body, switches }) {
   const auditEvents = decision.auditEvents.filter(({ id }) => !store.auditEvents[id]);
   writeRecords(store, { ...decision.writes, auditEvents });
   updateLastCompletions(store, decision.scheduleZoneIds);
+  updatePauses(store, decision.pauseRelatedIds);
   store.signedIds = [...new Set([...store.signedIds, ...decision.signedIds])];
   for (const answer of Object.values(store.answers)) {
     if (decision.finishedInspectionIds.includes(answer.inspectionId)) {

@@ -6,6 +6,7 @@ import { recordUserEvent } from './audit.js';
 import { revokeCredentials } from './auth.js';
 import { assertFound, assertSupervisor, HttpError, parseRequest } from './errors.js';
 import { createRandomId } from './random.js';
+import { updatePauses } from './schedules.js';
 import { findUserByEmail, writeRecords } from './teamStore.js';
 
 export function createUser({ database, store, user, body }) {
@@ -32,6 +33,7 @@ export function updateUser({ database, store, user, id, body }) {
   }
   if (!isSameRecord('users', previous, member)) {
     writeRecords(store, { users: [member] });
+    updatePauses(store, [id]);
     recordUserEvent(store, { actor: user, action: 'update', user: member, previous });
   }
   if (member.active !== previous.active) {

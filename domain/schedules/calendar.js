@@ -94,10 +94,15 @@ export function findRoundIndex(schedule, date) {
   return findLastDueIndex(schedule, toDayNumber(date) + INTERVALS[schedule.interval].earlyDays);
 }
 
+/** Returns the index of the first round that is due on or after `date`. */
+export function findFirstDueIndex(schedule, date) {
+  return findLastDueIndex(schedule, toDayNumber(date) - 1) + 1;
+}
+
 /** Returns the inclusive indexes of the rounds that are due from `fromDate` to `toDate`. */
 export function findDueIndexRange(schedule, { fromDate, toDate }) {
   return {
-    firstIndex: findLastDueIndex(schedule, toDayNumber(fromDate) - 1) + 1,
+    firstIndex: findFirstDueIndex(schedule, fromDate),
     lastIndex: findLastDueIndex(schedule, toDayNumber(toDate)),
   };
 }

@@ -1,5 +1,5 @@
-// A schedule is paused while it cannot be carried out. Its `pauses` field lists the pauses that have
-// ended, oldest first, each as `{ fromDate, toDate }` (YYYY-MM-DD).
+// A schedule is paused while it cannot be carried out. Its `pauses` field lists those periods, oldest
+// first, as `{ fromDate, toDate }` (YYYY-MM-DD). `toDate` is null while the pause is open.
 
 export const MAX_PAUSES_PER_SCHEDULE = 50;
 
@@ -20,21 +20,26 @@ export function getPauseReason({ site, zone, template, inspector }) {
   return inspector.active ? null : 'inspectorInactive';
 }
 
-/**
- * Returns the pause of a schedule that is paused until `today`. No record says when a zone was
- * archived or a user deactivated, so it starts at the last inspection.
- */
-export function getCurrentPause({ firstDueDate, lastCompletedDate }, today) {
-  return { fromDate: lastCompletedDate ?? firstDueDate, toDate: today };
-}
-
-/** Returns the latest distinct pauses of both lists, oldest first. */
-export function mergePauses(pauses, otherPauses) {
-  const pausesByKey = new Map(
-    [...pauses, ...otherPauses].map((pause) => [`${pause.toDate}/${pause.fromDate}`, pause]),
+/** Returns the latest pauses of both lists. Of two with one `fromDate`, the preferred one stays. */
+export function mergePauses(preferredPauses, otherPauses) {
+  const pausesByFromDate = new Map(
+    [...otherPauses, ...preferredPauses].map((pause) => [pause.fromDate, pause]),
   );
-  return Array.from(pausesByKey.keys())
+  return Array.from(pausesByFromDate.keys())
     .sort()
     .slice(-MAX_PAUSES_PER_SCHEDULE)
-    .map((key) => pausesByKey.get(key));
+    .map((fromDate) => pausesByFromDate.get(fromDate));
+}
+
+/** Returns `schedule` with a pause that is open `today`, or with none if `pauseReason` is null. */
+export function applyPauseState(schedule, { pauseReason, today }) {
+  const { pauses } = schedule;
+  if (!pauseReason) {
+    const endedPauses = pauses.map((pause) => ({ ...pause, toDate: pause.toDate ?? today }));
+    return { ...schedule, pauses: endedPauses };
+  }
+  if (pauses.some(({ fromDate, toDate }) => fromDate <= today && toDate === null)) {
+    return schedule;
+  }
+  return { ...schedule, pauses: mergePauses([{ fromDate: today, toDate: null }], pauses) };
 }

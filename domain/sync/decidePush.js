@@ -166,6 +166,16 @@ function listScheduleZoneIds({ schedules, inspections, voids }, current) {
   return Array.from(new Set(records.map((record) => record.zoneId)));
 }
 
+/** A location that is new to the server has no schedules besides those in `writes`. */
+function listPauseRelatedIds(writes, stored) {
+  return [
+    ...writes.sites.filter(({ id }) => stored.sites.has(id)),
+    ...writes.zones.filter(({ id }) => stored.zones.has(id)),
+    ...writes.templates,
+    ...writes.schedules,
+  ].map(({ id }) => id);
+}
+
 /** Prefers the stored record to the pushed one. An invalid record that is not stored has no parent. */
 function getRefusalParentId({ entityType, id }, { initial, records }) {
   const record =
@@ -206,7 +216,8 @@ function listAuditEvents({ results, refused, state, receivedAt }) {
  * - `writes`: records to upsert by entity type. A completed inspection has its `signedContent`;
  * - `auditEvents` and `signedIds` to insert unless they exist;
  * - `finishedInspectionIds`, whose answers are to be deleted;
- * - `scheduleZoneIds`: the zones whose schedules then need `lastCompletedAt` recomputed.
+ * - `scheduleZoneIds`: the zones whose schedules then need `lastCompletedAt` recomputed;
+ * - `pauseRelatedIds`: the written records that may have paused or resumed a schedule.
  */
 export function decidePush({ user, push, stored, receivedAt }) {
   const current = {
@@ -241,5 +252,6 @@ export function decidePush({ user, push, stored, receivedAt }) {
     signedIds: Array.from(current.signedIds).filter((id) => !stored.signedIds.has(id)),
     finishedInspectionIds: writes.inspections.filter(isFinished).map(({ id }) => id),
     scheduleZoneIds: listScheduleZoneIds(writes, current),
+    pauseRelatedIds: listPauseRelatedIds(writes, stored),
   };
 }

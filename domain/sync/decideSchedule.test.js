@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeEach, expect, test } from 'vitest';
 
+import { buildTemplate } from '../../test/builders.js';
 import { ARRIVAL_ORDERS, createPushTeam, listOutcomes } from '../../test/pushes.js';
 import { buildScheduleRecord, buildTombstone, editRecord } from '../../test/records.js';
 import { MAX_PAUSES_PER_SCHEDULE } from '../schedules/pauses.js';
@@ -18,6 +19,7 @@ function pushSchedule(record, user = team.supervisor) {
 
 beforeEach(() => {
   team = createPushTeam();
+  team.saveRecords({ templates: [buildTemplate({ id: team.draft.templateId })] });
   schedule = buildScheduleRecord(team.draft);
   pushSchedule(schedule);
 });
@@ -65,9 +67,17 @@ test.each(ARRIVAL_ORDERS)('keeps a pause and a later edit that arrive %s', (_ord
   });
 });
 
+test('a stale copy of an open pause does not reopen it', () => {
+  pushSchedule(editRecord(schedule, { pauses: [PAUSE] }, 1));
+
+  pushSchedule(editRecord(schedule, { pauses: [{ ...PAUSE, toDate: null }] }, 2));
+
+  expect(team.store.schedules[schedule.id].pauses).toEqual([PAUSE]);
+});
+
 test('drops the oldest pause past the limit', () => {
   const pauses = Array.from({ length: MAX_PAUSES_PER_SCHEDULE }, (_, index) => ({
-    ...PAUSE,
+    fromDate: addDays(PAUSE.toDate, index),
     toDate: addDays(PAUSE.toDate, index + 1),
   }));
   pushSchedule(editRecord(schedule, { pauses: [PAUSE] }, 1));

@@ -99,9 +99,12 @@ export const RECORD_SCHEMAS = {
     inspectorId: idField,
     interval: z.enum(SCHEDULE_INTERVALS),
     firstDueDate: dateField,
-    pauses: createBoundedListField(z.object({ fromDate: dateField, toDate: dateField }), {
-      maxLength: MAX_PAUSES_PER_SCHEDULE,
-    }),
+    pauses: createBoundedListField(
+      z.object({ fromDate: dateField, toDate: allowNull(dateField) }),
+      {
+        maxLength: MAX_PAUSES_PER_SCHEDULE,
+      },
+    ),
     // The server computes it, and ignores a pushed value.
     lastCompletedAt: allowNull(localTimestampField),
   }),

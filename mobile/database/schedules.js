@@ -22,11 +22,17 @@ const COUNTS_FOR_SCHEDULE = `${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} <= u
   AND ${IS_NOT_VOIDED}`;
 
 // Until a void has synced, the server's value can be the time of the voided inspection.
-const LAST_COMPLETED_AT = `iif(EXISTS (
-  SELECT 1 FROM inspections
-  WHERE ${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} = unixepoch(lastCompletedAt)
-    AND completedAt = lastCompletedAt AND NOT ${IS_NOT_VOIDED}
+const SERVER_COMPLETED_AT = `iif((zoneId, templateId, lastCompletedAt) IN (
+  SELECT zoneId, templateId, completedAt FROM voids CROSS JOIN inspections USING (id)
 ), NULL, lastCompletedAt)`;
+
+// Colleagues' inspections count through the server's value if there is one, as on an inspector's
+// phone. The parameters are the current timestamp and the user's id.
+const SELECT_LOCAL_COMPLETED_AT = `
+  SELECT completedAt FROM inspections
+  WHERE ${COUNTS_FOR_SCHEDULE} AND ${COMPLETION_TIME} > coalesce(unixepoch(serverCompletedAt), 0)
+    AND (serverCompletedAt IS NULL OR inspections.inspectorId = ?)
+  ORDER BY ${COMPLETION_TIME} DESC LIMIT 1`;
 
 export async function getSchedule(database, scheduleId) {
   const row = await database.queryOne('SELECT * FROM schedules WHERE id = ?', [scheduleId]);
@@ -45,39 +51,43 @@ function toListedSchedule(row) {
 }
 
 /**
- * Returns the schedules that are not deleted, by site and zone. With `relatedId`, it returns only
- * the schedule with that id, or those of that site, zone, template or inspector. Each has its
- * record's fields, the names of what it refers to, and these, which can be null:
+ * Returns the schedules by site and zone, and deleted ones only if `includesDeleted`. With `relatedId`,
+ * it returns only the schedule with that id, or those of that site, zone, template or inspector. Each
+ * has its record's fields, the names of what it refers to, and these, which can be null:
  * - `pauseReason`;
  * - `localCompletedAt`: that of the latest inspection on this phone that counts at `timestamp`;
  * - `draftId`: the latest draft of the user `userId` with its zone and template.
  */
-export async function listSchedules(database, { userId, timestamp, relatedId = null }) {
+export async function listSchedules(database, selection) {
+  const { userId, timestamp, relatedId = null, includesDeleted = false } = selection;
   // One JSON value is read faster than a column for each field.
   const rows = await database.queryAll(
-    `SELECT json_object(
+    `WITH selectedSchedules AS MATERIALIZED (
+       SELECT *, ${SERVER_COMPLETED_AT} AS serverCompletedAt FROM schedules
+       WHERE (deletedAt IS NULL OR ?)
+         AND coalesce(?, id) IN (id, siteId, zoneId, templateId, inspectorId)
+     )
+     SELECT json_object(
        'id', schedules.id, 'siteId', schedules.siteId, 'zoneId', zoneId, 'templateId', templateId,
        'inspectorId', inspectorId, 'interval', interval, 'firstDueDate', firstDueDate,
-       'pauses', json(pauses), 'lastCompletedAt', ${LAST_COMPLETED_AT},
+       'pauses', json(pauses), 'deletedAt', schedules.deletedAt,
+       'lastCompletedAt', serverCompletedAt,
        'siteName', sites.name, 'isSiteArchived', sites.archived, 'siteDeletedAt', sites.deletedAt,
        'zoneName', zones.name, 'isZoneArchived', zones.archived, 'zoneDeletedAt', zones.deletedAt,
        'templateName', templates.name, 'isTemplateActive', templates.active,
        'inspectorName', users.displayName, 'isInspectorActive', users.active,
-       'localCompletedAt', (SELECT completedAt FROM inspections WHERE ${COUNTS_FOR_SCHEDULE}
-                            ORDER BY ${COMPLETION_TIME} DESC LIMIT 1),
+       'localCompletedAt', (${SELECT_LOCAL_COMPLETED_AT}),
        'draftId', (SELECT id FROM inspections
                    WHERE ${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} IS NULL AND inspectorId = ?
                    ORDER BY startedAt DESC LIMIT 1)
      ) AS json
-     FROM schedules
+     FROM selectedSchedules AS schedules
      JOIN sites ON sites.id = schedules.siteId
      JOIN zones ON zones.id = zoneId
      LEFT JOIN templates ON templates.id = templateId
      LEFT JOIN users ON users.id = inspectorId
-     WHERE schedules.deletedAt IS NULL AND coalesce(?, schedules.id)
-       IN (schedules.id, schedules.siteId, zoneId, templateId, inspectorId)
      ORDER BY sites.searchText, zones.searchText, templates.searchText, schedules.id`,
-    [timestamp, userId, relatedId],
+    [Number(includesDeleted), relatedId, timestamp, userId, userId],
   );
   return rows.map(toListedSchedule);
 }

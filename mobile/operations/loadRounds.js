@@ -1,7 +1,13 @@
 // Rounds are computed from the inspections, which only a supervisor's phone has all of. A `scope` is
 // `{ userId, timestamp, siteId, fromDate, toDate, today, timeZone }`.
 import { getRoundDates } from '@rondalog/domain/schedules/calendar.js';
-import { classifyRounds, listRounds, ROUND_STATES } from '@rondalog/domain/schedules/rounds.js';
+import { addDateRanges } from '@rondalog/domain/schedules/history.js';
+import {
+  classifyRounds,
+  countRoundStates,
+  listRounds,
+  ROUND_STATES,
+} from '@rondalog/domain/schedules/rounds.js';
 import { addDays, compareDates } from '@rondalog/domain/time.js';
 
 import { findRoundInspectionId, listCompletionDates } from '../database/schedules.js';
@@ -37,8 +43,9 @@ export async function loadRounds(database, schedule, period) {
   return listRounds(schedule, options);
 }
 
-function listSiteSchedules(database, { userId, timestamp, siteId, timeZone }) {
-  return listDatedSchedules(database, { userId, timestamp, relatedId: siteId }, timeZone);
+async function listSiteSchedules(database, { userId, timestamp, siteId, timeZone }) {
+  const selection = { userId, timestamp, relatedId: siteId, includesDeleted: true };
+  return addDateRanges(await listDatedSchedules(database, selection, timeZone), timeZone);
 }
 
 /** Returns `{ done, missed, due }`: the numbers of the rounds that are due in `scope`. */
@@ -46,9 +53,9 @@ export async function countRounds(database, scope) {
   const schedules = await listSiteSchedules(database, scope);
   const counts = { done: 0, missed: 0, due: 0 };
   for (const { schedule, options } of await loadRoundOptions(database, schedules, scope)) {
-    const { indexesByState } = classifyRounds(schedule, options);
+    const scheduleCounts = countRoundStates(schedule, options);
     for (const state of ROUND_STATES) {
-      counts[state] += indexesByState[state].length;
+      counts[state] += scheduleCounts[state];
     }
   }
   return counts;

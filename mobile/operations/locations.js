@@ -51,10 +51,8 @@ export function renameLocation(context, { entityType, id, name }) {
 export function setLocationArchived(context, { entityType, id, archived }) {
   return runEdit(context, async (edit) => {
     const location = await getLocation(edit, entityType, id);
-    if (!archived) {
-      await recordSchedulePauses(edit, id);
-    }
     await updateRecords(edit, entityType, [location], { archived });
+    await recordSchedulePauses(edit, id);
   });
 }
 
@@ -68,5 +66,6 @@ export function deleteLocation(context, { entityType, id }) {
       await deleteRecords(edit, 'zones', await listSiteZones(edit, id));
     }
     await deleteRecords(edit, entityType, [await getLocation(edit, entityType, id)]);
+    await recordSchedulePauses(edit, id);
   });
 }

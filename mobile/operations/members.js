@@ -4,8 +4,6 @@ import { isSameRecord } from '@rondalog/domain/sync/records.js';
 import { fetchLastSync, patchUser, postUser } from '../api/users.js';
 import { getUser, listUsers, upsertUsers } from '../database/users.js';
 import { AppError } from '../errors.js';
-import { runEdit } from './edits.js';
-import { recordSchedulePauses } from './schedulePauses.js';
 
 /** Throws an error that names the member who has `email`, if the phone knows one. */
 async function assertEmailUnused(database, email) {
@@ -28,9 +26,6 @@ export async function addMember(context, fields) {
 /** `changes` has any of `displayName`, `role` and `active`. */
 export async function updateMember(context, { userId, changes }) {
   const previousUser = await getUser(context.database, userId);
-  if (changes.active) {
-    await runEdit(context, (edit) => recordSchedulePauses(edit, userId));
-  }
   const user = await patchUser(context, userId, changes);
   await context.database.transact(async (transaction) => {
     // A row that was pulled meanwhile may be newer than this reply, and would not be pulled again.

@@ -1,5 +1,5 @@
 import { isSupervisor } from '@rondalog/domain/permissions.js';
-import { getCurrentPause, mergePauses } from '@rondalog/domain/schedules/pauses.js';
+import { applyPauseState } from '@rondalog/domain/schedules/pauses.js';
 
 import { getSchedule } from '../database/schedules.js';
 import { getUser } from '../database/users.js';
@@ -7,8 +7,8 @@ import { saveRecords } from './edits.js';
 import { loadSchedules } from './loadSchedules.js';
 
 /**
- * Precedes a change to the record `relatedId` that may resume its schedules. It stores the pause of
- * each, so that the rounds in it do not become missed. Only a supervisor can excuse rounds.
+ * Follows a change to the record `relatedId` that may pause or resume its schedules. The server dates
+ * a pause by its receipt, so this stores the day of a supervisor's change, which may be made offline.
  */
 export async function recordSchedulePauses(edit, relatedId) {
   const { userId, timestamp } = edit;
@@ -17,10 +17,10 @@ export async function recordSchedulePauses(edit, relatedId) {
   }
   const { today, schedules } = await loadSchedules(edit, { userId, timestamp, relatedId });
   const changes = [];
-  for (const schedule of schedules.filter(({ state }) => state === 'paused')) {
-    const previous = await getSchedule(edit, schedule.id);
-    const pauses = mergePauses(previous.pauses, [getCurrentPause(schedule, today)]);
-    changes.push({ previous, next: { ...previous, pauses }, isBackdated: true });
+  for (const { id, pauseReason } of schedules) {
+    const previous = await getSchedule(edit, id);
+    const next = applyPauseState(previous, { pauseReason, today });
+    changes.push({ previous, next, isBackdated: true });
   }
   await saveRecords(edit, 'schedules', changes);
 }

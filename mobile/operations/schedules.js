@@ -1,4 +1,8 @@
-import { createScheduleFieldsSchema, hasSameSubject } from '@rondalog/domain/schedules/fields.js';
+import {
+  createScheduleFieldsSchema,
+  hasSameSubject,
+  isRestart,
+} from '@rondalog/domain/schedules/fields.js';
 
 import { getSchedule } from '../database/schedules.js';
 import { AppError } from '../errors.js';
@@ -13,11 +17,21 @@ function loadScheduleById(edit, scheduleId) {
   return loadSchedules(edit, { userId, timestamp, relatedId: scheduleId });
 }
 
+/** A deleted copy with the old values keeps the rounds before `today` as they were. */
+async function updateSchedule(edit, schedule, { fields, today }) {
+  const isChanged = isRestart(schedule, fields) || schedule.inspectorId !== fields.inspectorId;
+  if (isChanged && schedule.firstDueDate < today) {
+    const deletedAt = new Date(edit.timestamp).toISOString();
+    await createRecord(edit, 'schedules', { ...schedule, id: edit.createId(), deletedAt });
+  }
+  const lastCompletedAt = hasSameSubject(schedule, fields) ? schedule.lastCompletedAt : null;
+  await updateRecords(edit, 'schedules', [schedule], { ...fields, lastCompletedAt });
+}
+
 /** Creates or changes the schedule `scheduleId`. See createScheduleFieldsSchema for `fields`. */
 export function saveSchedule(context, { scheduleId, fields: inputFields }) {
   return runEdit(context, async (edit) => {
     await assertSupervisor(edit);
-    await recordSchedulePauses(edit, scheduleId);
     const schedule = await getSchedule(edit, scheduleId);
     if (schedule?.deletedAt) {
       throw new AppError('schedule_deleted', `Schedule ${scheduleId} is deleted`);
@@ -25,11 +39,11 @@ export function saveSchedule(context, { scheduleId, fields: inputFields }) {
     const { today } = await loadScheduleById(edit, scheduleId);
     const fields = createScheduleFieldsSchema(schedule, today).parse(inputFields);
     if (schedule) {
-      const lastCompletedAt = hasSameSubject(schedule, fields) ? schedule.lastCompletedAt : null;
-      await updateRecords(edit, 'schedules', [schedule], { ...fields, lastCompletedAt });
+      await updateSchedule(edit, schedule, { fields, today });
     } else {
       await createRecord(edit, 'schedules', { id: scheduleId, ...fields, pauses: [] });
     }
+    await recordSchedulePauses(edit, scheduleId);
   });
 }
 

@@ -1,3 +1,5 @@
+import { ROUND_STATES } from '@rondalog/domain/schedules/rounds.js';
+import { compareDates } from '@rondalog/domain/time.js';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { answerItems, signDraft } from '../../test/scenarios.js';
@@ -6,8 +8,9 @@ import { listRows } from '../../test/storedState.js';
 import { createFakeServer } from '../../test/sync/support/fakeServer.js';
 import { listProblems, startTeamDraft, syncPhones } from '../../test/sync/support/phones.js';
 import { createSyncTeam } from '../../test/sync/support/team.js';
+import { getTeamTimeZone } from '../database/teams.js';
 import { deleteDraft } from './deleteDraft.js';
-import { loadRounds } from './loadRounds.js';
+import { loadRoundPage } from './loadRounds.js';
 import { createLocation, deleteLocation, setLocationArchived } from './locations.js';
 import { updateMember } from './members.js';
 import { deleteSchedule, startRound } from './schedules.js';
@@ -37,15 +40,32 @@ async function readSchedule(context = phone) {
   return (await readSchedules(context)).schedules[0];
 }
 
-async function listRoundStates() {
-  const { today, schedules } = await readSchedules(phone);
-  const rounds = await loadRounds(phone.database, schedules[0], {
+/** Returns the rounds that the dashboard counts, oldest first. */
+async function listCountedRounds() {
+  const scope = {
+    userId: phone.userId,
+    timestamp: phone.clock.getTimestamp(),
     fromDate: '2027-01-01',
     toDate: '2027-12-31',
-    today,
-    timestamp: phone.clock.getTimestamp(),
-  });
-  return rounds.map(({ dueDate, state }) => `${dueDate} ${state}`);
+    today: (await readSchedules(phone)).today,
+    timeZone: await getTeamTimeZone(phone.database),
+  };
+  const pages = await Promise.all(
+    ROUND_STATES.map((state) =>
+      loadRoundPage(phone.database, { ...scope, state }, { limit: 50, offset: 0 }),
+    ),
+  );
+  return pages.flat().sort((first, second) => compareDates(first.dueDate, second.dueDate));
+}
+
+async function listRoundStates() {
+  return (await listCountedRounds()).map(({ dueDate, state }) => `${dueDate} ${state}`);
+}
+
+/** Advances the clocks of the server and of `phones`. */
+function advanceDays(dayCount, phones = [phone]) {
+  vi.setSystemTime(Date.now() + dayCount * DAY_MS);
+  phones.forEach(({ clock }) => clock.advanceTime(dayCount * DAY_MS));
 }
 
 async function signInspection(context = phone) {
@@ -90,18 +110,41 @@ describe('saveSchedule', () => {
     );
   });
 
-  test('a new interval invents no missed round', async () => {
+  test('a new interval neither adds nor removes a missed round', async () => {
     phone.clock.advanceTime(7 * DAY_MS);
 
     await editSchedule(phone, schedule, { interval: 'daily', firstDueDate: '2027-01-14' });
 
-    expect(await listRoundStates()).toEqual(['2027-01-14 due']);
+    expect(await listRoundStates()).toEqual(['2027-01-07 missed', '2027-01-14 due']);
   });
 
   test('a new inspector keeps the earlier rounds', async () => {
     phone.clock.advanceTime(7 * DAY_MS);
 
     await editSchedule(phone, schedule, { inspectorId: team.colleague.id });
+
+    expect(await listRoundStates()).toEqual(['2027-01-07 missed', '2027-01-14 due']);
+  });
+
+  test('a missed round stays with the previous inspector', async () => {
+    phone.clock.advanceTime(7 * DAY_MS);
+
+    await editSchedule(phone, schedule, { inspectorId: team.colleague.id });
+
+    expect((await listCountedRounds()).map((round) => round.schedule.inspectorId)).toEqual([
+      team.inspector.id,
+      team.colleague.id,
+    ]);
+  });
+
+  test('a restart that loses a conflict counts no round twice', async () => {
+    const secondPhone = await team.addPhone(team.secondSupervisor);
+    advanceDays(7, [phone, secondPhone]);
+    await editSchedule(phone, schedule, { interval: 'daily', firstDueDate: '2027-01-14' });
+    secondPhone.clock.advanceTime(60_000);
+    await editSchedule(secondPhone, schedule, { inspectorId: team.colleague.id });
+
+    await syncPhones(secondPhone, phone);
 
     expect(await listRoundStates()).toEqual(['2027-01-07 missed', '2027-01-14 due']);
   });
@@ -119,6 +162,17 @@ describe('saveSchedule', () => {
 
     expect((await readSchedule()).state).toBe('due');
   });
+});
+
+test('a deleted schedule keeps its missed rounds, also on a new phone', async () => {
+  advanceDays(7);
+  await deleteSchedule(phone, schedule);
+  await syncPhones(phone);
+
+  phone = await team.addPhone(team.secondSupervisor);
+  advanceDays(28);
+
+  expect(await listRoundStates()).toEqual(['2027-01-07 missed']);
 });
 
 describe('startRound', () => {
@@ -178,6 +232,32 @@ describe('a round', () => {
     expect(await listRoundStates()).toEqual(['2027-01-07 missed', '2027-01-08 done']);
   });
 
+  test('is done by a draft of the day before on the day that it is signed', async () => {
+    await editSchedule(phone, schedule, { interval: 'daily' });
+    const draft = await startTeamDraft(phone);
+    await answerItems(phone, draft);
+    advanceDays(1);
+
+    await signDraft(phone, draft);
+
+    expect(await listRoundStates()).toEqual(['2027-01-07 missed', '2027-01-08 done']);
+  });
+
+  test("is due on every phone once a colleague's wrong date has come", async () => {
+    const inspectorPhone = await team.addPhone(team.inspector);
+    const colleaguePhone = await team.addPhone(team.colleague);
+    colleaguePhone.clock.advanceTime(6 * DAY_MS);
+    await signInspection(colleaguePhone);
+    await syncPhones(colleaguePhone, phone, inspectorPhone);
+
+    advanceDays(7, [phone, inspectorPhone]);
+
+    expect([await readSchedule(), await readSchedule(inspectorPhone)]).toMatchObject([
+      { state: 'due' },
+      { state: 'due' },
+    ]);
+  });
+
   test('is due again after an inspection from a phone whose clock is a year ahead', async () => {
     const colleaguePhone = await team.addPhone(team.colleague);
     colleaguePhone.clock.advanceTime(365 * DAY_MS);
@@ -225,12 +305,45 @@ describe.each([
   });
 
   test('leaves no missed round when it ends', async () => {
-    phone.clock.advanceTime(21 * DAY_MS);
+    await syncPhones(phone);
+    advanceDays(21);
 
     await setPaused(false);
+    await syncPhones(phone);
 
     expect(await listRoundStates()).toEqual(['2027-01-28 due']);
   });
+
+  test('does not excuse a round that was missed before it', async () => {
+    await setPaused(false);
+    advanceDays(7);
+    await setPaused(true);
+    advanceDays(14);
+
+    await setPaused(false);
+    await syncPhones(phone);
+
+    expect(await listRoundStates()).toEqual(['2027-01-07 missed', '2027-01-28 due']);
+  });
+});
+
+test('a zone that an inspector archives and restores excuses only the rounds in between', async () => {
+  const inspectorPhone = await team.addPhone(team.inspector);
+  const phones = [inspectorPhone, phone];
+  const zone = { entityType: 'zones', id: team.location.zoneId };
+
+  for (const archived of [true, false]) {
+    advanceDays(7, phones);
+    await setLocationArchived(inspectorPhone, { ...zone, archived });
+    await syncPhones(...phones);
+  }
+  advanceDays(7, phones);
+
+  expect(await listRoundStates()).toEqual([
+    '2027-01-07 missed',
+    '2027-01-21 missed',
+    '2027-01-28 due',
+  ]);
 });
 
 test.each([

@@ -15,12 +15,10 @@ export async function assertSupervisor(edit) {
 export function setTemplateActive(context, { templateId, active }) {
   return runEdit(context, async (edit) => {
     await assertSupervisor(edit);
-    if (active) {
-      await recordSchedulePauses(edit, templateId);
-    }
     const previous = await getTemplate(edit, templateId);
     await saveRecords(edit, 'templates', [
       { previous, next: { ...previous, active }, isBackdated: true },
     ]);
+    await recordSchedulePauses(edit, templateId);
   });
 }

@@ -3,19 +3,25 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { readBody } from '../../dev/apiClient.js';
+import { buildTemplate } from '../builders.js';
 import { ARRIVAL_ORDERS, listOutcomes } from '../pushes.js';
 import { buildCompletionRecord, buildScheduleRecord, editRecord } from '../records.js';
-import { pullRecord, pushDraft } from './support.js';
+import { buildNewUser, pullRecord, pushDraft } from './support.js';
 
 const COMPLETED_AT = '2025-01-07T09:41:00.000+01:00';
 
 export function describeSchedules(api) {
   describe('schedules', () => {
     let draft;
+    let site;
+    let zone;
+    let template;
     let schedule;
 
     beforeEach(async () => {
-      ({ draft } = await pushDraft(api.colleague));
+      ({ draft, site, zone } = await pushDraft(api.colleague));
+      template = buildTemplate({ id: draft.templateId });
+      await readBody(api.supervisor.push({ templates: [template] }));
       schedule = buildScheduleRecord(draft, { inspectorId: api.inspector.user.id });
     });
 
@@ -50,6 +56,53 @@ export function describeSchedules(api) {
       const outcomes = await pushSchedule({ ...schedule, inspectorId: api.outsider.user.id });
 
       expect(outcomes).toEqual(['refused 400 invalid_record']);
+    });
+
+    describe('pauses', () => {
+      const OPEN_PAUSE = { fromDate: expect.any(String), toDate: null };
+
+      async function pullPauses() {
+        return (await pullRecord(api.inspector, 'schedules', schedule.id)).pauses;
+      }
+
+      test.each([
+        ['site is archived', () => ({ sites: [editRecord(site, { archived: true })] })],
+        ['zone is archived', () => ({ zones: [editRecord(zone, { archived: true })] })],
+        [
+          'template is deactivated',
+          () => ({ templates: [editRecord(template, { active: false })] }),
+        ],
+      ])('one opens when its %s', async (_cause, buildRecords) => {
+        await pushSchedule();
+
+        await api.supervisor.push(buildRecords());
+
+        expect(await pullPauses()).toEqual([OPEN_PAUSE]);
+      });
+
+      test.each(ARRIVAL_ORDERS)(
+        'one opens for a deactivated inspector, %s',
+        async (_order, arrange) => {
+          const { id } = await readBody(api.supervisor.post('/users', buildNewUser()));
+          schedule.inspectorId = id;
+          const deactivateUser = () => api.supervisor.patch(`/users/${id}`, { active: false });
+
+          for (const sendRequest of arrange([pushSchedule, deactivateUser])) {
+            await sendRequest();
+          }
+
+          expect(await pullPauses()).toEqual([OPEN_PAUSE]);
+        },
+      );
+
+      test('one ends when an inspector restores the zone', async () => {
+        await pushSchedule();
+        await api.inspector.push({ zones: [editRecord(zone, { archived: true }, 1)] });
+
+        await api.inspector.push({ zones: [editRecord(zone, { archived: false }, 2)] });
+
+        expect(await pullPauses()).toEqual([{ ...OPEN_PAUSE, toDate: expect.any(String) }]);
+      });
     });
 
     describe('lastCompletedAt', () => {
@@ -88,6 +141,14 @@ export function describeSchedules(api) {
 
       test('cannot be set by a push', async () => {
         await pushSchedule({ ...schedule, lastCompletedAt: COMPLETED_AT });
+
+        expect(await pullLastCompletedAt()).toBeNull();
+      });
+
+      test('cannot be changed by a later edit', async () => {
+        await pushSchedule();
+
+        await pushSchedule(editRecord(schedule, { lastCompletedAt: COMPLETED_AT }));
 
         expect(await pullLastCompletedAt()).toBeNull();
       });

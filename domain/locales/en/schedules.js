@@ -53,7 +53,7 @@ export default {
   firstDueDatePast: 'Choose today or a later date to start from.',
   checkFields: 'Check the marked fields.',
   restartWarning:
-    'This change restarts the schedule. Its earlier rounds will no longer count as done or missed. The inspections are kept.',
+    'This change restarts the schedule. Rounds that were due before today still count as done or missed.',
 
   recentRounds: 'Recent rounds',
   roundState: { done: 'Done', late: 'Done late', missed: 'Missed', due: 'Not done yet' },
@@ -61,5 +61,5 @@ export default {
   delete: 'Delete schedule',
   deleteTitle: 'Delete this schedule?',
   deleteMessage:
-    'Its rounds in {{zoneName}} will no longer be due, or count as done or missed. The inspections are kept.',
+    'No more of its rounds will be due in {{zoneName}}. Those due before today still count as done or missed.',
 };

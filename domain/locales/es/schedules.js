@@ -55,7 +55,7 @@ export default {
   firstDueDatePast: 'Elija hoy o una fecha posterior para empezar.',
   checkFields: 'Revise los campos marcados.',
   restartWarning:
-    'Este cambio reinicia el programa. Sus rondas anteriores dejarán de contar como realizadas o no realizadas. Las inspecciones se conservan.',
+    'Este cambio reinicia el programa. Las rondas anteriores a hoy siguen contando como realizadas o no realizadas.',
 
   recentRounds: 'Rondas recientes',
   roundState: {
@@ -68,5 +68,5 @@ export default {
   delete: 'Eliminar programa',
   deleteTitle: '¿Eliminar este programa?',
   deleteMessage:
-    'Sus rondas en {{zoneName}} dejarán de estar pendientes y de contar como realizadas o no realizadas. Las inspecciones se conservan.',
+    'El programa no tendrá más rondas pendientes en {{zoneName}}. Las anteriores a hoy siguen contando como realizadas o no realizadas.',
 };

@@ -1,5 +1,6 @@
 import { buildRoundRow } from '@rondalog/domain/exports/rows.js';
 import { getEarlyDayCount } from '@rondalog/domain/schedules/calendar.js';
+import { addDateRanges } from '@rondalog/domain/schedules/history.js';
 import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
 import { listRounds } from '@rondalog/domain/schedules/rounds.js';
 import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
@@ -12,7 +13,7 @@ import { Schedule } from '../schedules/schedule.entities.js';
 
 const SELECT_SCHEDULES = `
   SELECT ${buildSelectList(Schedule, FIELD_NAMES.schedules)} FROM schedules
-  WHERE "teamId" = $1 AND "siteId" = coalesce($2, "siteId") AND "deletedAt" IS NULL
+  WHERE "teamId" = $1 AND "siteId" = coalesce($2, "siteId")
   ORDER BY "siteId", "zoneId", id`;
 
 const SELECT_COMPLETIONS = `
@@ -40,7 +41,8 @@ async function listCompletionDates({ manager, teamId, team, fromDate, exportedAt
 /** Yields an array of rows for each schedule: its rounds that are due in the export's period. */
 export async function* readRoundRows(context) {
   const { manager, teamId, siteId = null, fromDate, toDate, today } = context;
-  for (const schedule of await manager.query(SELECT_SCHEDULES, [teamId, siteId])) {
+  const schedules = await manager.query(SELECT_SCHEDULES, [teamId, siteId]);
+  for (const schedule of addDateRanges(schedules, context.team.timeZone)) {
     const completionDates = await listCompletionDates(context, schedule);
     const pauseReason = getPauseReason({
       site: context.sites.get(schedule.siteId),
@@ -49,7 +51,7 @@ export async function* readRoundRows(context) {
       inspector: context.users.get(schedule.inspectorId),
     });
     const rounds = listRounds(
-      { ...schedule, pauseReason, lastCompletedDate: completionDates.at(-1) ?? null },
+      { ...schedule, pauseReason },
       { completionDates, fromDate, toDate, today },
     );
     yield rounds.map((round) => buildRoundRow(context, schedule, round));

@@ -220,6 +220,17 @@ test('a round is done only by an inspection that is not voided', async () => {
   ]);
 });
 
+test('a deleted schedule keeps the rounds that were due before its deletion', async () => {
+  const schedule = buildScheduleRecord(workplace.buildDraft(), {
+    deletedAt: '2027-01-14T12:00:00.000Z',
+  });
+  await pushRecords(client, { schedules: [schedule] });
+
+  expect((await fetchExportSheets(client)).Rounds).toMatchObject([
+    { Due: '2027-01-07', State: 'Missed' },
+  ]);
+});
+
 test('sheets, headings and terms are in the requested language', async () => {
   await pushFinding({ severity: 'low' });
 

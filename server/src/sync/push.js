@@ -8,6 +8,7 @@ import { TEAM_FILTER } from '../database/sql.js';
 import { findSignedIds, insertSignedIds } from '../inspections/signedRecords.js';
 import { findMarkedCopies } from '../media/markedCopies.js';
 import { updateLastCompletions } from '../schedules/lastCompletions.js';
+import { updatePauses } from '../schedules/pauses.js';
 import { findRecords, saveRecords } from './syncedTables.js';
 import { runTeamWrite } from './teamWrite.js';
 
@@ -69,6 +70,7 @@ async function writeDecision(teamWrite, decision, stored) {
     decision.finishedInspectionIds.filter((id) => stored.inspections.has(id)),
   );
   await updateLastCompletions(teamWrite, decision.scheduleZoneIds);
+  await updatePauses(teamWrite, decision.pauseRelatedIds);
   await insertSignedIds(teamWrite, decision.signedIds);
   await insertAuditEvents(teamWrite, decision.auditEvents);
 }

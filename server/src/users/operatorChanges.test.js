@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { buildTemplate } from '../../../test/builders.js';
+import { buildScheduleRecord, buildSiteRecord, buildZoneRecord } from '../../../test/records.js';
 import { buildEmail, buildUser } from '../../../test/server/builders.js';
 import { runNodeCommand } from '../../../test/server/commands.js';
 import { captureJsonLogs } from '../../../test/server/logs.js';
@@ -83,6 +85,30 @@ describe('user:update', () => {
       action: 'operator_update',
       fieldChanges: { active: { oldValue: true, newValue: false } },
     });
+  });
+
+  test("a reactivation ends the pause of the user's schedule", async () => {
+    const site = buildSiteRecord();
+    const zone = buildZoneRecord(site);
+    const template = buildTemplate();
+    const schedule = buildScheduleRecord({
+      siteId: site.id,
+      zoneId: zone.id,
+      templateId: template.id,
+      inspectorId: inspector.user.id,
+    });
+    await supervisor.push({
+      sites: [site],
+      zones: [zone],
+      templates: [template],
+      schedules: [schedule],
+    });
+    await updateUser(inspector.user, '--active', 'false');
+
+    await updateUser(inspector.user, '--active', 'true');
+
+    const [{ pauses }] = (await supervisor.pull()).body.serverChanges.schedules;
+    expect(pauses).toEqual([{ fromDate: expect.any(String), toDate: expect.any(String) }]);
   });
 
   test('refuses an unknown address', async () => {

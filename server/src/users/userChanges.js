@@ -3,6 +3,7 @@ import { isSameRecord } from '@rondalog/domain/sync/records.js';
 
 import { recordUserEvent } from '../audit/auditEvents.js';
 import { revokeCredentials } from '../auth/revocation.js';
+import { updatePauses } from '../schedules/pauses.js';
 import { User } from '../team/team.entities.js';
 import { saveUser } from '../team/teams.js';
 
@@ -19,6 +20,7 @@ export async function saveUserChange(teamWrite, { actor, action, previous, user 
     return;
   }
   await saveUser(teamWrite, user);
+  await updatePauses(teamWrite, [user.id]);
   await recordUserEvent(teamWrite.manager, { actor, action, user, previous });
   // On reactivation too: a sign-in that overlapped the deactivation can have left a session.
   if (previous && (previous.active !== user.active || previous.email !== user.email)) {

@@ -236,6 +236,18 @@ function expectLastCompletionsPublished({ schedules, inspections, voids }) {
   }
 }
 
+/** Every user is active after the quiet period. */
+function expectPausesMatchCauses({ schedules, sites, zones, templates }) {
+  const liveSchedules = [...schedules.values()].filter((schedule) => !schedule.deletedAt);
+  for (const { siteId, zoneId, templateId, pauses } of liveSchedules) {
+    const hasCause =
+      [sites.get(siteId), zones.get(zoneId)].some((row) => row.archived || row.deletedAt) ||
+      !templates.get(templateId)?.active;
+    const hasOpenPause = pauses.some(({ toDate }) => toDate === null);
+    expect(hasOpenPause, 'open pause').toBe(hasCause);
+  }
+}
+
 function expectOnlyJustifiedRefusals({ refusals }, history) {
   const canBeRefused = history.some(({ type }) => STEPS_THAT_CAUSE_REFUSALS.includes(type));
   for (const { errorCode, serverMessage } of refusals) {
@@ -259,4 +271,5 @@ export async function expectInvariants(simulation, history) {
   expectLatestEditsStored(simulation, serverRows);
   expectVoidsStored(simulation, serverRows);
   expectLastCompletionsPublished(serverRows);
+  expectPausesMatchCauses(serverRows);
 }
