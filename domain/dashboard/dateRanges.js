@@ -41,14 +41,13 @@ export function getPreviousRange(range) {
   };
 }
 
-/** Counts back from the end, so that only the oldest part can be shorter than `dayCount`. */
+/** Counts back from the end. The oldest part takes the remainder, and has at least half of `dayCount`. */
 function splitByDays(range, dayCount) {
-  const ranges = [];
-  for (let { toDate } = range; toDate >= range.fromDate; toDate = addDays(toDate, -dayCount)) {
-    const fromDate = addDays(toDate, 1 - dayCount);
-    ranges.unshift({ fromDate: fromDate > range.fromDate ? fromDate : range.fromDate, toDate });
-  }
-  return ranges;
+  const partCount = Math.round(countRangeDays(range) / dayCount);
+  return Array.from({ length: partCount }, (_, index) => {
+    const toDate = addDays(range.toDate, (index + 1 - partCount) * dayCount);
+    return { fromDate: index === 0 ? range.fromDate : addDays(toDate, 1 - dayCount), toDate };
+  });
 }
 
 function splitByMonths({ fromDate, toDate }) {

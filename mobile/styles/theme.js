@@ -95,8 +95,9 @@ export const charts = {
   fontSize: 12,
   // A phone that has no family of this name draws its system font.
   fontFamily: 'sans-serif',
-  trendHeight: 170,
+  trendHeight: 180,
   lineWidth: 2,
+  referenceLineWidth: 1,
   pointRadius: 4,
   ringSize: 112,
   ringWidth: 16,

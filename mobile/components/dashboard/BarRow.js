@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { layout } from '../../styles/layout.js';
-import { sizes, spacing, tones } from '../../styles/theme.js';
+import { colors, sizes, spacing, tones } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Icon } from '../ui/Icon.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -36,6 +36,11 @@ export function BarRow({ label, detail, value, fraction, tone, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  row: {
+    minHeight: sizes.touchTarget,
+    paddingTop: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   values: { rowGap: 0 },
 });

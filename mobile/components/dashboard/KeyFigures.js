@@ -1,6 +1,5 @@
 import { computeScore } from '@rondalog/domain/answers.js';
 import { sumField } from '@rondalog/domain/collections.js';
-import { countRangeDays } from '@rondalog/domain/dashboard/dateRanges.js';
 import { countDaysBetween } from '@rondalog/domain/time.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -78,13 +77,13 @@ function describeScoreChange(t, { current, previous }) {
     return null;
   }
   const change = computeScore(current) - computeScore(previous);
-  const values = { score: formatScore(t, previous), count: countRangeDays(previous.range) };
+  const values = { score: formatScore(t, previous) };
   if (change === 0) {
-    return { icon: 'remove', label: t('dashboard.score.same', values) };
+    return { icon: 'remove', label: t('dashboard.score.same') };
   }
   return change > 0
     ? { icon: 'arrow-up', tone: 'success', label: t('dashboard.score.up', values) }
-    : { icon: 'arrow-down', tone: 'danger', label: t('dashboard.score.down', values) };
+    : { icon: 'arrow-down', tone: 'warning', label: t('dashboard.score.down', values) };
 }
 
 function ScoreFigure({ scores, onPress }) {
@@ -100,9 +99,9 @@ function ScoreFigure({ scores, onPress }) {
   return (
     <FigureCard
       value={formatScore(t, current)}
-      suffix={t('common.fraction', { part: current.answeredCount, total: current.itemCount })}
       label={label}
-      tone={detail?.tone === 'danger' ? 'danger' : undefined}
+      note={t('checklist.answeredCount', current)}
+      tone={detail?.tone === 'warning' ? 'warning' : undefined}
       detail={detail}
       onPress={onPress}
     />

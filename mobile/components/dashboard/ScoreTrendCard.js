@@ -1,4 +1,5 @@
 import { computeScore } from '@rondalog/domain/answers.js';
+import { countRangeDays } from '@rondalog/domain/dashboard/dateRanges.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,15 +10,15 @@ import { getScoreTone } from '../inspection/Score.js';
 import { Button } from '../ui/Button.js';
 import { BarRow } from './BarRow.js';
 import { ChartCard } from './ChartCard.js';
-import { TrendChart } from './TrendChart.js';
+import { ReferenceLegend, TrendChart } from './TrendChart.js';
 
-function PointRow({ point, unit, onOpen }) {
+function PointRow({ label, point, onOpen }) {
   const { t } = useTranslation();
   const { range, inspectionCount, answeredCount, itemCount } = point;
   const score = computeScore(point);
   return (
     <BarRow
-      label={formatTrendRange(t, unit, range)}
+      label={label}
       value={formatScore(t, point)}
       detail={joinParts(
         t('dashboard.inspectionCount', { count: inspectionCount }),
@@ -33,9 +34,10 @@ function PointRow({ point, unit, onOpen }) {
 export function ScoreTrendCard({ dashboard: { scope, scores }, onOpen }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { unit, points } = scores;
+  const { unit, points, previous } = scores;
+  const previousScore = computeScore(previous);
+  const previousLabel = t('dashboard.score.previous', { count: countRangeDays(previous.range) });
   const inspectedPoints = points.filter((point) => point.inspectionCount > 0);
-  const description = t(`dashboard.score.description.${unit}`);
   const pointTexts = inspectedPoints.map((point) =>
     t('common.labeledValue', {
       label: formatTrendRange(t, unit, point.range),
@@ -47,8 +49,8 @@ export function ScoreTrendCard({ dashboard: { scope, scores }, onOpen }) {
     <ChartCard
       title={t('dashboard.score.title')}
       description={joinParts(
-        description,
         t('dashboard.inspectionCount', { count: scores.current.inspectionCount }),
+        t(`dashboard.score.unit.${unit}`),
       )}
       period={scope.period}
       isEmpty={points.every((point) => computeScore(point) === null)}
@@ -60,17 +62,34 @@ export function ScoreTrendCard({ dashboard: { scope, scores }, onOpen }) {
         label={[t('dashboard.score.title'), ...pointTexts].join('. ')}
         scores={points.map(computeScore)}
         tickLabels={points.map((point) => formatTrendTick(t, unit, point.range))}
+        previousScore={previousScore}
+        onPressPoint={(index) => onOpen({ listType: 'inspections', range: points[index].range })}
       />
+      {previousScore !== null && (
+        <ReferenceLegend
+          label={t('common.labeledValue', {
+            label: previousLabel,
+            value: formatScore(t, previous),
+          })}
+        />
+      )}
       <Button
         variant="text"
-        icon={isExpanded ? 'chevron-up' : 'chevron-down'}
         label={isExpanded ? t('dashboard.score.hideDetails') : t('dashboard.score.showDetails')}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       />
+      {isExpanded && previousScore !== null && (
+        <PointRow label={previousLabel} point={previous} onOpen={onOpen} />
+      )}
       {isExpanded &&
         inspectedPoints.map((point) => (
-          <PointRow key={point.range.toDate} point={point} unit={unit} onOpen={onOpen} />
+          <PointRow
+            key={point.range.toDate}
+            label={formatTrendRange(t, unit, point.range)}
+            point={point}
+            onOpen={onOpen}
+          />
         ))}
     </ChartCard>
   );

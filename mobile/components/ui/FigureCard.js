@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { layout } from '../../styles/layout.js';
 import { sizes, spacing } from '../../styles/theme.js';
 import { AppText } from './AppText.js';
 import { TouchableCard } from './Card.js';
 import { IconLabel } from './IconLabel.js';
 
-/** A large `value`, with an optional `suffix`, above its `label`. `detail` has IconLabel's props. */
-export function FigureCard({ value, suffix, label, detail, tone, onPress }) {
+/** A large `value` above its `label` and an optional `note`. `detail` has IconLabel's props. */
+export function FigureCard({ value, label, note, detail, tone, onPress }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const spokenParts = [t('common.labeledValue', { label, value }), suffix, detail?.label];
+  const spokenParts = [t('common.labeledValue', { label, value }), note, detail?.label];
   return (
     <TouchableCard
       aria-label={spokenParts.filter(Boolean).join(', ')}
@@ -19,13 +18,11 @@ export function FigureCard({ value, suffix, label, detail, tone, onPress }) {
       onPress={onPress}
       style={[styles.card, { flexBasis: sizes.countCardWidth * fontScale }]}
     >
-      <View style={[layout.wrappingRow, styles.valueRow]}>
-        <AppText variant="figure" tone={tone}>
-          {value}
-        </AppText>
-        {suffix && <AppText variant="secondary">{suffix}</AppText>}
-      </View>
+      <AppText variant="figure" tone={tone}>
+        {value}
+      </AppText>
       <AppText variant="label">{label}</AppText>
+      {note && <AppText variant="secondary">{note}</AppText>}
       {detail && <IconLabel {...detail} />}
     </TouchableCard>
   );
@@ -39,5 +36,4 @@ export function FigureRow({ children }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   card: { flexGrow: 1, maxWidth: '100%', gap: spacing.xs },
-  valueRow: { alignItems: 'baseline', rowGap: 0 },
 });

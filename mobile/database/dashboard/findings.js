@@ -19,9 +19,11 @@ function buildSeverityCondition(severity) {
   return [`severityRank IN (${ranks.join(', ')})`];
 }
 
+/** A close can precede its report if a phone's clock was wrong. That counts as 0 days. */
 function buildDaysToCloseSql(scope) {
   const reportScope = { ...scope, fromDate: addDays(scope.fromDate, -OFFSET_LOOKBACK_DAYS) };
-  return `${buildDayNumberSql(CLOSE_TIME, scope)} - ${buildDayNumberSql(REPORT_TIME, reportScope)}`;
+  const reportDay = buildDayNumberSql(REPORT_TIME, reportScope);
+  return `max(0, ${buildDayNumberSql(CLOSE_TIME, scope)} - ${reportDay})`;
 }
 
 /** Findings that are not closed today, optionally of one `severity` and one of AGE_BANDS. */

@@ -12,6 +12,16 @@ import { createBackup, restoreBackup } from './backups.js';
 
 const sendOverHttp = getAdapter('http');
 
+/** The headers are copied because axios's adapter changes them, and a request can be sent twice. */
+export function sendRequestOverHttp(request) {
+  return sendOverHttp({
+    ...request,
+    headers: request.headers.concat(),
+    proxy: false,
+    maxRedirects: 0,
+  });
+}
+
 /** Starts the real server on PostgreSQL, inside the test's process, as a server for createSyncTeam. */
 export async function startRealServer(environmentOverrides) {
   const { url, config, manager, smtpSink, createSession, waitForDeliveries, takeMessages, close } =
@@ -33,14 +43,7 @@ export async function startRealServer(environmentOverrides) {
     waitForDeliveries,
     takeMessages,
     close,
-    // The headers are copied because the adapter changes them, and a request can be sent twice.
-    httpAdapter: (request) =>
-      sendOverHttp({
-        ...request,
-        headers: request.headers.concat(),
-        proxy: false,
-        maxRedirects: 0,
-      }),
+    httpAdapter: sendRequestOverHttp,
     waitForCode: smtpSink.waitForCode,
     async addTeam(team, recordsByType) {
       const now = new Date();
