@@ -38,6 +38,6 @@ export function SwitchRow({ label, hint, value, disabled, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  row: { minHeight: sizes.touchTarget, gap: spacing.xs, paddingVertical: spacing.xs },
   indicator: { pointerEvents: 'none' },
 });
