@@ -2,6 +2,7 @@
 import { createI18n, DEFAULT_LANGUAGE, LANGUAGES } from '../i18n.js';
 import { formatTimestamp, getUtcOffset, toLocalTimestamp } from '../time.js';
 import { getTimestampInZone } from '../timeZones.js';
+import { renderNote } from './blocks.js';
 import { renderDocument } from './document.js';
 import { createFormatter } from './formatter.js';
 import { renderReportSections } from './layout.js';
@@ -22,10 +23,17 @@ function renderReceipt({ t }, receivedAt, isVoided) {
     time: formatTimestamp(receivedAt),
     utcOffset: getUtcOffset(receivedAt),
   });
-  return html`<div class="notice ${isVoided ? '' : 'compliant'}">
-    ${isVoided ? '' : html`<h2>${t('verification.found')}</h2>`}
+  const timeNote = renderNote(t('verification.receivedAt'), time);
+  if (isVoided) {
+    return html`<div class="notice">
+      <p>${t('verification.voidedContent')}</p>
+      ${timeNote}
+    </div>`;
+  }
+  return html`<div class="notice compliant">
+    <h2>${t('verification.found')}</h2>
     <p>${t('verification.compare')}</p>
-    <p class="secondary">${t('verification.receivedAt', { time })}</p>
+    ${timeNote}
   </div>`;
 }
 

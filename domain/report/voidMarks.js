@@ -5,14 +5,15 @@ import { html } from './markup.js';
 export function renderVoidNotice({ t, formatTime }, { voidedAt, voiderName, reason }) {
   return html`<div class="notice critical unbreakable">
     <h2>${t('voids.reportHeading')}</h2>
-    <p>${t('voids.reportExplanation', { time: formatTime(voidedAt) })}</p>
+    <p>${t('voids.reportExplanation')}</p>
+    ${renderNote(t('voids.voidedAt'), formatTime(voidedAt))}
     ${renderNote(t('voids.voidedBy'), voiderName)} ${renderNote(t('terms.reason'), reason)}
   </div>`;
 }
 
 /**
- * Returns the CSS that tiles `text` over the whole document. A fixed element would not do: WebKit
- * prints it only on the first page. A tile is lower than the signature section, so the last page
+ * Returns the CSS that tiles `text` over all but the QR code. It uses no fixed element, which WebKit
+ * may print only on the first page. A tile is shorter than the signature section, so the last page
  * has one too.
  */
 export function buildWatermarkStyles(text) {
@@ -29,6 +30,7 @@ export function buildWatermarkStyles(text) {
   </svg>`;
   return `
 body { position: relative; }
+.qr-code { position: relative; z-index: 1; }
 body::after {
   content: ""; position: absolute; top: 0; left: 0; width: 100%; height: 100%; pointer-events: none;
   background: url("data:image/svg+xml,${encodeURIComponent(tile.source)}");

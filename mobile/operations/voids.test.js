@@ -228,8 +228,8 @@ describe('the report', () => {
 
     test('starts with the time, the supervisor and the reason', () => {
       expect(text).toContain(
-        ' This report is void A supervisor voided this inspection on 2027-01-07 09:00. Do not rely ' +
-          `on this report. Voided by ${team.supervisor.displayName} Reason Wrong zone `,
+        ' This report is void A supervisor voided this inspection. Do not rely on this report. ' +
+          `Voided on 2027-01-07 09:00 Voided by ${team.supervisor.displayName} Reason Wrong zone `,
       );
     });
 

@@ -7,7 +7,8 @@ export default {
   found: 'This report is on record',
   compare:
     'Below is what was signed, without the photos. Compare it with your copy: if anything differs, your copy has been changed.',
-  receivedAt: 'Received by this server on {{time}}.',
+  voidedContent: 'Below is what was signed, without the photos and scores.',
+  receivedAt: 'Received by this server',
   notFound: 'Report not found',
   notSynced:
     'The report may not have synced yet: it can be signed and shared while the phone is offline. Check that the link is complete, and try again later.',

@@ -7,7 +7,8 @@ export default {
   found: 'Este informe está registrado',
   compare:
     'A continuación aparece lo que se firmó, sin las fotos. Compárelo con su copia: si algo difiere, su copia fue modificada.',
-  receivedAt: 'Recibido por este servidor el {{time}}.',
+  voidedContent: 'A continuación aparece lo que se firmó, sin las fotos ni los puntajes.',
+  receivedAt: 'Recibido por este servidor',
   notFound: 'No se encontró el informe',
   notSynced:
     'Es posible que el informe aún no se haya sincronizado: se puede firmar y compartir con el teléfono sin conexión. Compruebe que el enlace esté completo e inténtelo de nuevo más tarde.',

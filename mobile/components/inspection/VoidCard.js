@@ -1,7 +1,6 @@
 import { formatTimestamp } from '@rondalog/domain/time.js';
 import { useTranslation } from 'react-i18next';
 
-import { joinParts } from '../../format/text.js';
 import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { Chip } from '../ui/Chip.js';
@@ -18,10 +17,8 @@ export function VoidCard({ voidRecord: { reason, voiderName, voidedAt } }) {
   return (
     <Card tone="danger">
       <LabeledValue label={t('terms.reason')} value={reason} />
-      <LabeledValue
-        label={t('voids.voidedBy')}
-        value={joinParts(voiderName ?? t('history.unknownUser'), formatTimestamp(voidedAt))}
-      />
+      <LabeledValue label={t('voids.voidedBy')} value={voiderName} />
+      <LabeledValue label={t('voids.voidedAt')} value={formatTimestamp(voidedAt)} />
       <AppText variant="secondary">{t('voids.explanation')}</AppText>
     </Card>
   );

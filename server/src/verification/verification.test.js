@@ -59,7 +59,7 @@ describe('the page of a completion', () => {
     const receivedMs = Date.parse((await client.pull()).body.nextCursor);
 
     expect(await readPageText(completion)).toContain(
-      `Received by this server on ${formatTimestamp(toLocalTimestamp(receivedMs, 330))} (UTC+05:30)`,
+      `Received by this server ${formatTimestamp(toLocalTimestamp(receivedMs, 330))} (UTC+05:30)`,
     );
   });
 
@@ -113,7 +113,7 @@ describe('the page of a voided completion', () => {
   });
 
   test('starts with the void and its time', () => {
-    expect(text).toMatch(/^ This report is void A supervisor .* on 2027-01-07 15:30\./);
+    expect(text).toMatch(/^ This report is void .* Voided on 2027-01-07 15:30 /);
   });
 
   test('has no score', () => {
