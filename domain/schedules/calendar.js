@@ -82,7 +82,7 @@ function findLastDueIndex({ interval, firstDueDate }, latestDueDay) {
   const { meanDays, advance } = INTERVALS[interval];
   const firstDueDay = toDayNumber(firstDueDate);
   // The estimate is never too high, and saves stepping through every earlier round.
-  let roundIndex = Math.max(-1, Math.floor((latestDueDay - firstDueDay) / meanDays) - 2);
+  let roundIndex = Math.max(-1, Math.floor((latestDueDay - firstDueDay) / meanDays) - 1);
   while (advance(firstDueDay, roundIndex + 1) <= latestDueDay) {
     roundIndex += 1;
   }

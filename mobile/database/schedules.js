@@ -62,7 +62,7 @@ export async function listSchedules(database, selection) {
   const { userId, timestamp, relatedId = null, includesDeleted = false } = selection;
   // One JSON value is read faster than a column for each field.
   const rows = await database.queryAll(
-    `WITH selectedSchedules AS MATERIALIZED (
+    `WITH selectedSchedules AS (
        SELECT *, ${SERVER_COMPLETED_AT} AS serverCompletedAt FROM schedules
        WHERE (deletedAt IS NULL OR ?)
          AND coalesce(?, id) IN (id, siteId, zoneId, templateId, inspectorId)

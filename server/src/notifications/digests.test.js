@@ -221,8 +221,20 @@ describe('rounds', () => {
   });
 
   test('a paused schedule misses no round', async () => {
-    await addSchedule();
     await team.push(team.supervisor, { zones: [editRecord(team.zone, { archived: true })] });
+    await addSchedule({ pauses: [{ fromDate: '2027-03-09', toDate: null }] });
+
+    expect(await fetchSubjects(MORNING)).toEqual([]);
+  });
+
+  test("deleting a schedule does not hide yesterday's missed round", async () => {
+    await addSchedule({ deletedAt: '2027-03-10T05:00:00.000Z' });
+
+    expect(await fetchSubjects(MORNING)).toEqual(['1 missed round (Mar 10, 2027)']);
+  });
+
+  test('a round that was overdue at a deletion is listed only after its window ends', async () => {
+    await addSchedule({ interval: 'weekly', deletedAt: '2027-03-10T05:00:00.000Z' });
 
     expect(await fetchSubjects(MORNING)).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import { findRoundIndex, getRoundDates } from '@rondalog/domain/schedules/calendar.js';
+import { addDateRanges } from '@rondalog/domain/schedules/history.js';
 import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
 import { listRounds } from '@rondalog/domain/schedules/rounds.js';
 import { addDays } from '@rondalog/domain/time.js';
@@ -7,7 +8,8 @@ import { getDateInZone } from '@rondalog/domain/timeZones.js';
 import { SELECT_COUNTED_COMPLETIONS } from '../schedules/lastCompletions.js';
 
 const SELECT_SCHEDULES = `
-  SELECT schedules.id, "interval", pauses, "lastCompletedAt",
+  SELECT schedules.id, "zoneId", "templateId", "interval", pauses,
+    to_json(schedules."deletedAt") AS "deletedAt",
     to_char("firstDueDate"::timestamp, 'YYYY-MM-DD') AS "firstDueDate",
     to_json(sites) AS site, to_json(zones) AS zone, to_json(users) AS inspector, (
       SELECT json_build_object('name', name, 'active', active) FROM templates
@@ -17,8 +19,7 @@ const SELECT_SCHEDULES = `
   JOIN sites ON sites."teamId" = $1 AND sites.id = schedules."siteId"
   JOIN zones ON zones."teamId" = $1 AND zones.id = "zoneId"
   JOIN users ON users."teamId" = $1 AND users.id = "inspectorId"
-  WHERE schedules."teamId" = $1 AND schedules."deletedAt" IS NULL
-    AND ($2::uuid IS NULL OR "inspectorId" = $2)
+  WHERE schedules."teamId" = $1
   ORDER BY sites.name, zones.name, schedules.id`;
 
 const SELECT_RECENT_COMPLETIONS = `
@@ -54,15 +55,17 @@ async function findRecentCompletions({ manager, teamId }, schedules, sinceDate) 
  * Unless `userId` is null, keeps those of this inspector.
  */
 export async function listMissedRounds(scope, { sinceDate, today, timeZone, userId }) {
-  const schedules = await scope.manager.query(SELECT_SCHEDULES, [scope.teamId, userId]);
+  const teamSchedules = await scope.manager.query(SELECT_SCHEDULES, [scope.teamId]);
+  const schedules = addDateRanges(teamSchedules, timeZone).filter(
+    ({ inspector }) => userId === null || inspector.id === userId,
+  );
   const completions = await findRecentCompletions(scope, schedules, sinceDate);
-  const toDate = (timestamp) => timestamp && getDateInZone(timestamp, timeZone);
+  const toDate = (timestamp) => getDateInZone(timestamp, timeZone);
 
   return schedules.flatMap((schedule) => {
     const pauseReason = getPauseReason(schedule);
-    const lastCompletedDate = toDate(schedule.lastCompletedAt);
     const rounds = listRounds(
-      { ...schedule, pauseReason, lastCompletedDate },
+      { ...schedule, pauseReason },
       {
         completionDates: completions.get(schedule.id).map(toDate),
         fromDate: getFirstRoundSince(schedule, sinceDate).dueDate,
@@ -70,8 +73,9 @@ export async function listMissedRounds(scope, { sinceDate, today, timeZone, user
         today,
       },
     );
+    // A deleted schedule's overdue round is missed at once, but only one digest is to list it.
     return rounds
-      .filter(({ state }) => state === 'missed')
+      .filter(({ state, lastDate }) => state === 'missed' && lastDate < today)
       .map(({ dueDate }) => ({ schedule, dueDate }));
   });
 }

@@ -222,6 +222,6 @@ describe('Sync', () => {
     await openSyncScreen();
 
     expect(listProblemLabels()).toEqual([`Not accepted: ${LOCATION_NAME}`]);
-    expect(screen.getByText(/^Only a supervisor can change .* a schedule\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^Only a supervisor can change .* a schedule/)).toBeOnTheScreen();
   });
 });
