@@ -11,6 +11,9 @@ const FORBIDDEN_CHARACTER_PATTERN =
 const INVISIBLE_CHARACTER_PATTERN = /[\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 // Joiners and soft hyphens belong inside words and emoji, but show nothing on their own.
 const BLANK_TEXT_PATTERN = /^[\s\u00AD\u200C\u200D]*$/;
+// NFC takes quadratic time in the length of a run of combining marks. No language has one this long.
+const LONG_MARK_RUN_LENGTH = 100;
+const MARK_RUN_PATTERN = /\p{M}{2,}/gu;
 
 /** Converts line breaks to `\n` and removes lone surrogates and control characters except tab. */
 export function sanitizeText(text) {
@@ -26,9 +29,18 @@ function isBlank(text) {
   return BLANK_TEXT_PATTERN.test(text.replace(INVISIBLE_CHARACTER_PATTERN, ''));
 }
 
+function hasLongMarkRun(text) {
+  const runs = text.length < LONG_MARK_RUN_LENGTH ? [] : (text.match(MARK_RUN_PATTERN) ?? []);
+  return runs.some((run) => run.length >= LONG_MARK_RUN_LENGTH);
+}
+
+function toNfc(text) {
+  return hasLongMarkRun(text) ? text : text.normalize('NFC');
+}
+
 /** Returns the stored form of multi-line `text`: sanitized, NFC, trimmed, and empty if blank. */
 export function normalizeText(text) {
-  const normalizedText = sanitizeText(text).normalize('NFC').trim();
+  const normalizedText = toNfc(sanitizeText(text)).trim();
   return isBlank(normalizedText) ? '' : normalizedText;
 }
 

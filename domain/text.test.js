@@ -45,6 +45,15 @@ describe('normalizeText', () => {
     expect(normalizeText('Almace\u0301n')).toBe('Almac\u00E9n');
   });
 
+  test.each(['', '\u0001'])(
+    'does not sort a long run of combining marks joined by %j',
+    (joiner) => {
+      const marks = Array(50).fill('\u0301\u0316');
+
+      expect(normalizeText(`a${marks.join(joiner)}`)).toBe(`a${marks.join('')}`);
+    },
+  );
+
   test.each([
     ['an emoji sequence', '👩\u200D🔧'],
     ['a Persian word', 'می\u200Cشود'],

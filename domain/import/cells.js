@@ -12,21 +12,33 @@ const CODE_PATTERN = /^([A-Za-z]{1,6}[-_.]|ID ){0,3}[A-Za-z]{0,3}\d[\d._-]*[a-z]
 // List markers by style. Each is a whole cell, or the start of one.
 const MARKER_PATTERNS = {
   heading: /^#{1,6} /,
-  bullet: /^(([-*+–—] |[•·●○◦▪■□☐☑☒✓✔➢➤►\uE000-\uF8FF] ?|\[[ xX]?\] ?)+|[-*+–—]$)/,
+  bullet: /^(([-*+–—] |[•·●○◦▪■□☐☑☒✓✔✅⬜🔹🔸➢➤►\uE000-\uF8FF]\uFE0F? ?|\[[ xX]?\] ?)+|[-*+–—]$)/u,
+  // Word's second level of bullets is the letter o and a tab.
+  innerBullet: /^o$/,
   level3: /^\d{1,2}(\.\d{1,2}){2,}[.)-]*( |$)/,
   level1: /^\(?\d{1,4}(\.0$|\.0 |$|[.)]-? ?(?!\d)| ?[-–] (?!\d))/,
-  // "1.5 m clearance" and "2.5 kg" start with a measure, not a marker.
-  level2: /^\d{1,2}[.,]\d{1,2}([.)]-? ?|$| (?=[¿¡]|\p{Lu}\p{L}))/u,
+  level2: /^\d{1,2}[.,]\d{1,2}([.)]-? ?(?!\d)|$)/,
   upperCase: /^([IVX]{1,5}|[A-Z])([.)]-?( |$)|$)/,
   lowerCase: /^\(?([ivx]{1,5}|[a-z])([.)]-?( |$)|$)/,
 };
 
-function splitMarker(line) {
+// A marker only in a column that is numbered so. Elsewhere it is a measure, as in "4.5 Kg".
+const DECIMAL_PREFIX_PATTERN = /^\d{1,2}[.,]\d{1,2}[.)]? ([-–] )?/;
+// The first two numbers of a section, unless a unit such as "m" follows.
+const DECIMAL_NUMBERING_PATTERNS = [
+  /^\d{1,2}[.,]0?1\.?\s(?![a-z]{1,2} )/,
+  /^\d{1,2}[.,]0?2\.?\s(?![a-z]{1,2} )/,
+];
+
+function splitMarker(line, hasDecimalNumbering) {
   for (const [markerStyle, pattern] of Object.entries(MARKER_PATTERNS)) {
     const marker = pattern.exec(line)?.[0];
     if (marker) {
       return { markerStyle, text: line.slice(marker.length).trim() };
     }
+  }
+  if (hasDecimalNumbering && DECIMAL_PREFIX_PATTERN.test(line)) {
+    return { markerStyle: 'level2', text: line.replace(DECIMAL_PREFIX_PATTERN, '') };
   }
   return CODE_PATTERN.test(line)
     ? { markerStyle: 'code', text: '' }
@@ -43,9 +55,11 @@ function isFormField(text) {
   return isFormLabel(toShortPhrase(label), rest.length > 0) || BLANK_OR_KEY_PATTERN.test(text);
 }
 
-function describeCell(value, index, { rowNumber, boldColumns = [] }) {
+function describeCell(sourceRow, index, hasDecimalNumbering) {
+  const { rowNumber, cells, boldColumns = [], columnSpans = {} } = sourceRow;
+  const value = cells[index];
   const line = normalizeLine(value);
-  const { markerStyle, text } = splitMarker(line);
+  const { markerStyle, text } = splitMarker(line, hasDecimalNumbering);
   const phrase = toShortPhrase(line);
   return {
     rowNumber,
@@ -59,6 +73,7 @@ function describeCell(value, index, { rowNumber, boldColumns = [] }) {
     hasWords: WORD_PATTERN.test(text),
     isFormField: isFormField(text),
     isBold: boldColumns.includes(index),
+    columnSpan: columnSpans[index] ?? 1,
   };
 }
 
@@ -67,10 +82,31 @@ function describeCell(value, index, { rowNumber, boldColumns = [] }) {
  * value as one `line`, the line's `text` after any list marker, the `markerStyle`, the `phrase` and
  * `headingRole` from the vocabulary, and `hasWords`, which is false for numbers, codes and ticks.
  */
-export function describeCells(sourceRow) {
+export function describeCells(sourceRow, numberedIndexes = new Set()) {
   return sourceRow.cells
-    .flatMap((value, index) => (value === '' ? [] : describeCell(value, index, sourceRow)))
+    .flatMap((value, index) =>
+      value === '' ? [] : describeCell(sourceRow, index, numberedIndexes.has(index)),
+    )
     .filter((cell) => cell.line !== '');
+}
+
+/** Returns the set of indexes of the columns whose texts are numbered 1.1, 1.2 and so on. */
+function findNumberedIndexes(sourceRows) {
+  const [firstIndexes, secondIndexes] = DECIMAL_NUMBERING_PATTERNS.map(
+    (pattern) =>
+      new Set(sourceRows.map(({ cells }) => cells.findIndex((value) => pattern.test(value)))),
+  );
+  return new Set([...firstIndexes].filter((index) => secondIndexes.has(index)));
+}
+
+/** Returns `{ rowNumber, rowKey, cells }` for each of `sourceRows`, with the cells of describeCells. */
+export function describeRows(sourceRows) {
+  const numberedIndexes = findNumberedIndexes(sourceRows);
+  return sourceRows.map((sourceRow) => ({
+    rowNumber: sourceRow.rowNumber,
+    rowKey: String(sourceRow.rowNumber),
+    cells: describeCells(sourceRow, numberedIndexes),
+  }));
 }
 
 export function getCell(row, columnIndex) {
@@ -80,6 +116,10 @@ export function getCell(row, columnIndex) {
 /** Returns true if `cell` has words other than an answer such as "Yes" or "N/A". */
 export function isProse(cell) {
   return cell.hasWords && cell.headingRole !== 'answer';
+}
+
+export function isShortLabel({ markerStyle, line }) {
+  return markerStyle === null && line.split(' ').length <= 4 && !line.endsWith(':');
 }
 
 /** Returns the yes or no in a cell of `row` as a boolean, or null if it has neither. */

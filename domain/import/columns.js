@@ -1,7 +1,7 @@
 import { groupRecordsBy } from '../collections.js';
 import { getCell, isProse } from './cells.js';
 import { TEXT_ROLES } from './header.js';
-import { parseYesNo } from './vocabulary.js';
+import { ITEM_TITLE_HEADINGS, parseYesNo } from './vocabulary.js';
 
 // A few long notes must not outweigh many short items.
 const MAX_WEIGHED_LENGTH = 40;
@@ -26,11 +26,12 @@ function describeColumn(index, cells, headings) {
   return {
     index,
     heading: heading?.line ?? '',
-    role: heading?.headingRole ?? null,
+    role: ITEM_TITLE_HEADINGS.has(heading?.phrase) ? 'item' : (heading?.headingRole ?? null),
     sample: (proseCells[0] ?? cells[0])?.line ?? '',
     rowNumbers: new Set(proseCells.map((cell) => cell.rowNumber)),
     distinctCount: texts.length,
     weight: texts.reduce((sum, text) => sum + Math.min(text.length, MAX_WEIGHED_LENGTH), 0),
+    isMostlyProse: proseCells.length > cells.length / 2,
     hasYesNo: cells.some((cell) => parseYesNo(cell.phrase) !== null),
   };
 }
@@ -82,7 +83,7 @@ function findGroupingColumn(columns, textColumn, bodyRows) {
   const firstRow = bodyRows.find((row) => getCell(row, textColumn.index));
   const candidates = columns.filter((column) => {
     const firstCell = firstRow && getCell(firstRow, column.index);
-    return firstCell && isProse(firstCell) && !firstCell.isFormField;
+    return column.isMostlyProse && firstCell && isProse(firstCell) && !firstCell.isFormField;
   });
   const repeatsTexts = (column) =>
     column.distinctCount <= textColumn.distinctCount * MAX_GROUP_SHARE;

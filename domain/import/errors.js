@@ -1,5 +1,5 @@
 import { MAX_ITEMS_PER_TEMPLATE } from '../limits.js';
-import { MAX_IMPORT_CELLS, MAX_IMPORT_TEXT_LENGTH } from './limits.js';
+import { MAX_IMPORT_CELL_LENGTH, MAX_IMPORT_CELLS, MAX_IMPORT_TEXT_LENGTH } from './limits.js';
 
 const SAVE_AS_XLSX = 'Open it in a spreadsheet program and save it as .xlsx or CSV UTF-8.';
 
@@ -35,6 +35,10 @@ export function assertWithinLimit(count, limit, unit) {
 /** Throws an ImportError if the `values` of a file's non-empty cells are too many or too long. */
 export function assertValuesWithinLimits(values) {
   assertWithinLimit(values.length, MAX_IMPORT_CELLS, 'cells');
-  const textLength = values.reduce((sum, value) => sum + String(value).length, 0);
+  const lengths = values.map((value) => String(value).length);
+  lengths.forEach((length) =>
+    assertWithinLimit(length, MAX_IMPORT_CELL_LENGTH, 'characters in one cell'),
+  );
+  const textLength = lengths.reduce((sum, length) => sum + length, 0);
   assertWithinLimit(textLength, MAX_IMPORT_TEXT_LENGTH, 'characters');
 }

@@ -38,9 +38,14 @@ export function assertSupportedFormat(bytes) {
 }
 
 export function decodeUtf8(bytes) {
+  const error = new ImportError('import_not_utf8', 'file: is not UTF-8 text');
+  // UTF-16 without a byte order mark can be valid UTF-8, but it has zero bytes.
+  if (bytes.includes(0)) {
+    throw error;
+  }
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new ImportError('import_not_utf8', 'file: is not UTF-8 text');
+    throw error;
   }
 }

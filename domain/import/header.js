@@ -1,4 +1,5 @@
-import { getCell, hasItemFlags, isProse } from './cells.js';
+import { getCell, hasItemFlags, isProse, isShortLabel } from './cells.js';
+import { findHeaderByLayout } from './headerLayout.js';
 import { KEY_LABELS } from './vocabulary.js';
 
 export const TEXT_ROLES = ['text', 'item', 'description'];
@@ -15,10 +16,6 @@ function listHeadings(row) {
 
 export function hasTextHeading(row) {
   return row.cells.some((cell) => TEXT_ROLES.includes(cell.headingRole));
-}
-
-function isShortLabel({ markerStyle, line }) {
-  return markerStyle === null && line.split(' ').length <= 4 && !line.endsWith(':');
 }
 
 function isAnswerKey(row) {
@@ -39,11 +36,20 @@ function findPrintedAnswerKeys(rows) {
   return new Set([...counts.keys()].filter((key) => counts.get(key) >= minCount));
 }
 
+/** Returns true if `row` heads columns with the days of a month or the steps of a scale. */
+function hasNumberedColumns(row) {
+  return (
+    hasTextHeading(row) &&
+    ['1', '2', '3'].every((number) => row.cells.some((cell) => cell.line === number))
+  );
+}
+
 function scoreHeader(row, printedAnswerKeys) {
   const headings = listHeadings(row).filter(
     (cell) => hasTextHeading(row) || !printedAnswerKeys.has(toCellKey(cell)),
   );
-  const headingCount = new Set(headings.map((cell) => cell.phrase)).size;
+  const headingCount =
+    new Set(headings.map((cell) => cell.phrase)).size + (hasNumberedColumns(row) ? 1 : 0);
   const namesTable = headings.some((cell) => !['other', 'area'].includes(cell.headingRole));
   if (headingCount < 2 || !namesTable || isAnswerKey(row)) {
     return 0;
@@ -78,9 +84,10 @@ function findBestHeaderRow(rows, printedAnswerKeys) {
     return rows[scores.indexOf(bestScore)];
   }
   // One known heading is enough for a header at the top.
-  return rows
+  const topRow = rows
     .slice(0, MAX_WEAK_HEADER_INDEX + 1)
     .find((row) => hasTextHeading(row) && row.cells.every(isShortLabel));
+  return topRow ?? findHeaderByLayout(rows);
 }
 
 /** Returns true if `row`, which is next to `headerRow`, is another line of the same header. */

@@ -8,11 +8,14 @@ const MARKER_LEVELS = [
   'code',
   'lowerCase',
   'bullet',
+  'innerBullet',
   null,
 ];
 
 // A table that shows its sections this often in one way is not searched for a weaker way.
 const MIN_PATTERN_COUNT = 2;
+const MIN_BLOCK_COUNT = 3;
+const MAX_NAME_WORD_COUNT = 3;
 
 function hasEmphasis({ line, itemStyle }, ...emphases) {
   return emphases.some((emphasis) => line[emphasis] && itemStyle.rareEmphases.includes(emphasis));
@@ -63,18 +66,36 @@ function hasStrongSign(context) {
     context.line.markerStyle === 'heading' ||
     hasOuterMarker(context) ||
     (context.itemStyle.startsTwice && context.nextLine?.startsNumbering) ||
-    hasEmphasis(context, 'isBold') ||
-    (lacksMarker(context) &&
-      (context.nextLine.startsNumbering || hasEmphasis(context, 'isUpperCase', 'endsWithColon')))
+    hasEmphasis(context, 'isBold', 'spansOtherColumn') ||
+    (lacksMarker(context) && context.nextLine.startsNumbering)
   );
 }
 
 // From the most reliable to the least.
 const WEAK_SIGNS = [
+  (context) => lacksMarker(context) && hasEmphasis(context, 'isUpperCase', 'endsWithColon'),
   (context) => lacksMarker(context) || hasEmphasis(context, 'endsWithColon'),
   (context) => hasEmphasis(context, 'isUpperCase'),
   (context) => hasEmphasis(context, 'lacksAnswerCells') && !context.nextLine.lacksAnswerCells,
 ];
+
+function isShortName({ markerStyle, isQuestion, lead }) {
+  return markerStyle === null && !isQuestion && lead.text.split(' ').length <= MAX_NAME_WORD_COUNT;
+}
+
+function isAdjacent(line, nextLine) {
+  return nextLine?.row.rowNumber === line?.row.rowNumber + 1;
+}
+
+/** Returns the first line of each block between empty rows, if all of those are short names. */
+function listBlockHeadings(lines) {
+  const startLines = lines.filter(
+    (line, index) => !isAdjacent(lines[index - 1], line) && isAdjacent(line, lines[index + 1]),
+  );
+  const areNames =
+    startLines.every(isShortName) && lines.filter(isShortName).length < lines.length / 2;
+  return areNames && startLines.length >= MIN_BLOCK_COUNT ? startLines : [];
+}
 
 /**
  * Returns the set of `lines` that head the lines below them. `knownSectionCount` is the number of
@@ -98,19 +119,23 @@ export function findHeadingLines(lines, itemStyle, { knownSectionCount, hasHeade
       ({ line, nextLine }) => headingLines.has(line) && !headingLines.has(nextLine),
     ).length;
 
-  for (const hasSign of WEAK_SIGNS) {
-    if (countSections() >= MIN_PATTERN_COUNT) {
-      break;
-    }
-    const matchingLines = innerContexts.filter(hasSign).map(({ line }) => line);
-    // Sections start at the top of a table. A lone "PPE" further down is an item.
+  // Sections start at the top of a table. A lone "PPE" or "The kit has:" further down is an item.
+  function canBeSections([firstLine, secondLine]) {
+    const followsTitle = !hasHeader && (secondLine !== undefined || firstLine?.endsWithColon);
     const startsAtTop =
-      matchingLines[0] === lines[0] ||
-      (!hasHeader && matchingLines.length >= MIN_PATTERN_COUNT && matchingLines[0] === lines[1]) ||
-      (headingLines.has(lines[0]) && matchingLines[0] === lines[1]);
-    matchingLines
-      .filter((line) => startsAtTop || line.endsWithColon)
-      .forEach((line) => headingLines.add(line));
+      firstLine === lines[0] ||
+      (firstLine === lines[1] && (headingLines.has(lines[0]) || followsTitle));
+    return startsAtTop || (firstLine?.endsWithColon && secondLine?.endsWithColon);
+  }
+
+  const candidateLists = [
+    ...WEAK_SIGNS.map((hasSign) => innerContexts.filter(hasSign).map(({ line }) => line)),
+    listBlockHeadings(lines),
+  ];
+  for (const candidates of candidateLists.filter(canBeSections)) {
+    if (countSections() < MIN_PATTERN_COUNT) {
+      candidates.forEach((line) => headingLines.add(line));
+    }
   }
   return headingLines;
 }

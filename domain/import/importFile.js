@@ -7,18 +7,12 @@ import { readCsvRows } from './textRows.js';
 
 // Instructions and lookup lists rarely have a header.
 const HEADERLESS_SHEET_WEIGHT = 0.2;
-// Unicode normalization takes quadratic time in the length of such a run.
-const COMBINING_MARK_RUN_PATTERN = /(^|\P{M})\p{M}{100}/u;
 
 function assertContentWithinLimits(sheets) {
   const rows = sheets.flatMap((sheet) => sheet.rows);
   assertWithinLimit(rows.length, MAX_IMPORT_ROWS, 'rows');
   rows.forEach((row) => assertWithinLimit(row.cells.length, MAX_IMPORT_COLUMNS, 'columns'));
-  const cells = rows.flatMap((row) => row.cells.filter((cell) => cell !== ''));
-  assertValuesWithinLimits(cells);
-  if (cells.some((cell) => COMBINING_MARK_RUN_PATTERN.test(cell))) {
-    throw new ImportError('import_damaged', 'file: has a letter with 100 or more accents');
-  }
+  assertValuesWithinLimits(rows.flatMap((row) => row.cells.filter((cell) => cell !== '')));
 }
 
 function selectSheets(sheets, sheetName) {
@@ -33,7 +27,8 @@ function selectSheets(sheets, sheetName) {
   if (nonEmptySheets.length === 0) {
     throw new ImportError('import_empty', 'file: is empty');
   }
-  return nonEmptySheets;
+  const visibleSheets = nonEmptySheets.filter((sheet) => !sheet.isHidden);
+  return visibleSheets.length > 0 ? visibleSheets : nonEmptySheets;
 }
 
 function scoreChecklist({ items, availableColumns }) {
@@ -60,7 +55,8 @@ function addLengthMessage(skippedRow) {
 
 /**
  * Resolves to the reply of POST /templates/import for a file's `bytes` and the request's parsed
- * `fields`, or rejects with an ImportError. `readWorkbook(bytes)` resolves to `[{ name, rows }]`.
+ * `fields`, or rejects with an ImportError. `readWorkbook(bytes)` resolves to
+ * `[{ name, rows, isHidden? }]`.
  */
 export async function importFile(bytes, fields, readWorkbook) {
   assertSupportedFormat(bytes);

@@ -9,3 +9,6 @@ export const MAX_IMPORT_TEXT_LENGTH = 5_000_000;
 
 // Of one sheet.
 export const MAX_IMPORT_COLUMNS = 200;
+
+// Excel's own limit. It bounds the reply, which repeats a section's name for each item.
+export const MAX_IMPORT_CELL_LENGTH = 32_767;

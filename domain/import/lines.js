@@ -3,7 +3,7 @@ import { groupRecordsBy } from '../collections.js';
 import { getCell, isProse } from './cells.js';
 
 // How a row can stand out as a heading, provided that most rows do not.
-const EMPHASES = ['isBold', 'isUpperCase', 'endsWithColon', 'lacksAnswerCells'];
+const EMPHASES = ['isBold', 'spansOtherColumn', 'isUpperCase', 'endsWithColon', 'lacksAnswerCells'];
 const MAX_EMPHASIZED_SHARE = 0.5;
 
 function findLead(row, textColumn, headings) {
@@ -37,6 +37,9 @@ export function describeLine(row, columns, headings) {
     isQuestion: /^¿|\?$/.test(lead.text),
     isSentence: /(\S+ ){4}\S+\.$/.test(lead.text.slice(-80)),
     isBold: lead.isBold,
+    spansOtherColumn: headings.some(
+      ({ index }) => index > lead.index && index < lead.index + lead.columnSpan,
+    ),
     isUpperCase: lead.text === lead.text.toUpperCase() && lead.text !== lead.text.toLowerCase(),
     endsWithColon: lead.text.endsWith(':'),
     lacksAnswerCells: row.cells.every(

@@ -29,6 +29,7 @@ export const importResponseSchema = z.looseObject({
       rowNumber: z.int(),
       cells: z.array(z.string()),
       boldColumns: z.array(z.int()).optional(),
+      columnSpans: z.record(z.string(), z.int()).optional(),
     }),
   ),
 });

@@ -1,7 +1,7 @@
 import { MAX_ITEM_TEXT_LENGTH } from '../limits.js';
 import { groupItemsBySection } from '../templates.js';
 import { isLongerThan, normalizeText } from '../text.js';
-import { describeCells, getCell, getYesNo, isProse } from './cells.js';
+import { describeRows, getCell, getYesNo, isProse } from './cells.js';
 import { assignSections, skipEmptySections } from './sections.js';
 import { parseTables } from './tables.js';
 import { findInspectionType, findTitle } from './titleBlock.js';
@@ -22,16 +22,11 @@ export const SKIP_REASONS = [
 // The preview parses the same rows again after each correction, and this step takes the longest.
 const describedRows = new WeakMap();
 
-function describeRow(sourceRow) {
-  if (!describedRows.has(sourceRow)) {
-    const { rowNumber } = sourceRow;
-    describedRows.set(sourceRow, {
-      rowNumber,
-      rowKey: String(rowNumber),
-      cells: describeCells(sourceRow),
-    });
+function getDescribedRows(sourceRows) {
+  if (!describedRows.has(sourceRows)) {
+    describedRows.set(sourceRows, describeRows(sourceRows));
   }
-  return describedRows.get(sourceRow);
+  return describedRows.get(sourceRows);
 }
 
 function joinCells(row) {
@@ -43,7 +38,8 @@ function applyRowType(entry, rowType) {
   if (rowType) {
     return { ...entry, text, type: rowType, reason: entry.reason ?? 'userChoice' };
   }
-  if (entry.type === 'item' && isLongerThan(text, MAX_ITEM_TEXT_LENGTH)) {
+  const canBeItem = entry.type === 'item' || (entry.reason === 'note' && entry.line.isInTextColumn);
+  if (canBeItem && isLongerThan(text, MAX_ITEM_TEXT_LENGTH)) {
     return { ...entry, text, type: 'skipped', reason: 'textTooLong' };
   }
   return { ...entry, text };
@@ -83,9 +79,9 @@ function toSkippedRow({ row, text, reason }, titleRow) {
 }
 
 /**
- * Turns a sheet's non-empty `sourceRows` (`[{ rowNumber, cells, boldColumns? }]`) into a checklist, by the rules in
- * docs/import.md. Each row is in one of `items`, `sectionRows` and `skippedRows`. The options are the
- * user's corrections:
+ * Turns a sheet's non-empty `sourceRows` (`[{ rowNumber, cells, boldColumns?, columnSpans? }]`) into a
+ * checklist, by the rules in docs/import.md. Each row is in one of `items`, `sectionRows` and
+ * `skippedRows`. The options are the user's corrections:
  * - `columns`: the index, or null, of `section`, `text`, `guidance`, `required` or `photoRequired`;
  * - `rowTypes`: 'item', 'section' or 'skipped' by `rowKey`.
  */
@@ -93,7 +89,7 @@ export function parseChecklist(
   sourceRows,
   { columns: columnChoices = {}, rowTypes = {}, defaultSectionName = 'General' } = {},
 ) {
-  const table = parseTables(sourceRows.map(describeRow), columnChoices);
+  const table = parseTables(getDescribedRows(sourceRows), columnChoices);
   const typedEntries = table.entries.map((entry) =>
     applyRowType(entry, rowTypes[entry.row.rowKey]),
   );

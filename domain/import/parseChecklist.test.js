@@ -82,6 +82,39 @@ describe('sections', () => {
     expect(getOutline(lines)).toEqual({ ROOF: OUTLINE.Roof, CELLAR: OUTLINE.Cellar });
   });
 
+  test('recognizes every unnumbered section when one of them is in capitals', () => {
+    const lines = [
+      '|Roof',
+      '1|Rail is firm',
+      '2|Hatch is locked',
+      '|PPE',
+      '3|Gloves fit',
+      '|Yard',
+      '4|Gate shuts',
+    ];
+
+    expect(Object.keys(getOutline(lines))).toEqual(['Roof', 'PPE', 'Yard']);
+  });
+
+  test('recognizes sections that start blocks between empty rows', () => {
+    const names = ['Roof', 'Cellar', 'Yard'];
+    const lines = names.flatMap((name) => [name, 'The door is locked', 'The floor is dry', '']);
+
+    expect(Object.keys(getOutline(lines))).toEqual(names);
+  });
+
+  test('keeps short items that start blocks between empty rows', () => {
+    const lines = ['Horn', 'Brakes', '', 'Tyres', 'Forks', '', 'Mast', 'Seat'];
+
+    expect(getOutline(lines)).toEqual({ General: lines.filter(Boolean) });
+  });
+
+  test('does not take the numbers below a title block for a section column', () => {
+    const lines = ['Logo|Acme Ltd', ...ITEMS.map((text, index) => `${index + 1}|${text}`)];
+
+    expect(parseLines(lines).columns.section).toBeNull();
+  });
+
   test('recognizes a section above each repeated header', () => {
     const lines = layOut(
       (name) => [name, '#|Check|Yes|No'],
@@ -141,6 +174,12 @@ describe('sections', () => {
     });
   });
 
+  test('keeps the sections of an export apart if they differ in accents', () => {
+    const lines = ['Section|Item|Required|Photo', 'Caña|Piso seco|Yes|No', 'Cana|Sin polvo|Yes|No'];
+
+    expect(Object.keys(getOutline(lines))).toEqual(['Caña', 'Cana']);
+  });
+
   test('numbers a repeated section with a name that is not taken', () => {
     const lines = ['Dock:', 'Ramp is level', 'Dock 2:', 'Door shuts', 'Dock:', 'Light works'];
 
@@ -174,10 +213,41 @@ describe('items', () => {
     '3 extinguishers are present',
     'E. coli test is current',
     '-18 °C in the freezer',
+    'The spill kit holds:',
+    'Firma del jefe en el permiso',
+    'Observaciones de la ronda anterior cerradas',
+    'Nombre y lote visibles',
   ])('keeps "%s" as an item, whole', (text) => {
     const texts = ['Hatch is locked', text, 'Pump runs', 'Floor is dry'];
 
     expect(getOutline(['Check|Yes|No', ...texts])).toEqual({ General: texts });
+  });
+
+  test.each([
+    ['a plain list', (text) => text],
+    ['a table with a number column', (text, index) => `1.${index + 1}|${text}`],
+  ])('keeps the measures that start several items of %s', (description, formatItem) => {
+    const texts = [
+      'Pump runs',
+      '4.5 Kg extinguisher',
+      ...OUTLINE.Roof,
+      '2.5 Litre can',
+      'Gate shuts',
+    ];
+
+    expect(getOutline(texts.map(formatItem))).toEqual({ General: texts });
+  });
+
+  test('removes a decimal number before any text, in a column that is numbered so', () => {
+    expect(getOutline(['1.1 pump runs', '1.2 110 V tools only', '1.3 A key is kept'])).toEqual({
+      General: ['pump runs', '110 V tools only', 'A key is kept'],
+    });
+  });
+
+  test('takes items from "Title" beside "Description"', () => {
+    const { items } = parseLines(['id|title|description', '1|Tyres|Look for cuts']);
+
+    expect(items).toMatchObject([{ text: 'Tyres', guidance: 'Look for cuts' }]);
   });
 
   test('keeps a row that was added without a number', () => {
@@ -245,6 +315,12 @@ describe('items', () => {
     ]);
   });
 
+  test('reports a long row without a number as too long, not as a note', () => {
+    const lines = ['|Roof', '1|Pump runs', '2|Gate shuts', `|${'a'.repeat(301)}`, '3|Lamp is lit'];
+
+    expect(parseLines(lines).skippedRows).toMatchObject([{ reason: 'textTooLong' }]);
+  });
+
   test('accepts 300 characters', () => {
     expect(parseLines(['Question', `Ok${'😀'.repeat(298)}`]).items).toHaveLength(1);
   });
@@ -278,6 +354,37 @@ describe('the rest of a form', () => {
     );
 
     expect(getOutline(['#|Check|OK', ...lines])).toEqual(OUTLINE);
+  });
+
+  test('continues after comment fields when a header follows each section', () => {
+    const names = ['Roof', 'Cellar', 'Yard', 'Dock', 'Office'];
+    const lines = names.flatMap((name) => [name, '#|Check|OK', '1|Floor is dry', 'Comments:']);
+
+    expect(Object.keys(getOutline(lines))).toEqual(names);
+  });
+
+  test.each(['Firma del jefe de área', 'Nombre y firma', 'Driver initials', 'Section score'])(
+    'skips the field "%s"',
+    (label) => {
+      expect(getOutline(['Check|Yes|No', ...ITEMS, label])).toEqual({ General: ITEMS });
+    },
+  );
+
+  test.each([
+    ['unknown words', '||Adequate|Stop work'],
+    ['the days of a month', '|Item|1|2|3'],
+  ])('skips the title block above a header of %s', (description, header) => {
+    const titleLines = [
+      'Acme Ltd',
+      'Round',
+      'Plant 2',
+      'North side',
+      'Night shift',
+      'Lead|J. Ortega',
+    ];
+    const itemLines = [...ITEMS, 'Gate shuts', 'Lamp is lit'].map((text) => `|${text}`);
+
+    expect(parseLines([...titleLines, header, ...itemLines]).items).toHaveLength(itemLines.length);
   });
 
   test('skips a table of corrective actions below the items', () => {

@@ -1,5 +1,5 @@
 import { toSearchText } from '../text.js';
-import { getCell } from './cells.js';
+import { getCell, hasItemFlags } from './cells.js';
 
 /** Returns `entries` with each section that has no item of its own skipped. */
 export function skipEmptySections(entries) {
@@ -24,9 +24,8 @@ export function assignSections(entries, defaultSectionName) {
   let section = null;
   let lastColumnValue = null;
 
-  /** Returns the first spelling of `name`. */
-  function registerName(name) {
-    const searchText = toSearchText(name);
+  /** Returns the first name that was registered with the same `searchText`. */
+  function registerName(name, searchText = toSearchText(name)) {
     if (!namesBySearchText.has(searchText)) {
       namesBySearchText.set(searchText, name);
     }
@@ -34,10 +33,11 @@ export function assignSections(entries, defaultSectionName) {
   }
 
   function createUniqueName(name) {
+    const searchText = toSearchText(name);
     let uniqueName = name;
     while (namesBySearchText.has(toSearchText(uniqueName))) {
-      repeatCounts.set(name, (repeatCounts.get(name) ?? 1) + 1);
-      uniqueName = `${name} ${repeatCounts.get(name)}`;
+      repeatCounts.set(searchText, (repeatCounts.get(searchText) ?? 1) + 1);
+      uniqueName = `${name} ${repeatCounts.get(searchText)}`;
     }
     return registerName(uniqueName);
   }
@@ -49,7 +49,10 @@ export function assignSections(entries, defaultSectionName) {
       const name = entry.text.replace(/ ?:$/, '');
       section = name === columnValue ? registerName(name) : createUniqueName(name);
     } else if (isItemRow && columnValue && columnValue !== lastColumnValue) {
-      section = registerName(columnValue);
+      // In an export, names that differ only in accents are two sections.
+      section = hasItemFlags(entry.row, entry.columns)
+        ? registerName(columnValue, columnValue.toLowerCase())
+        : registerName(columnValue);
     } else if (entry.type === 'item') {
       section ??= registerName(defaultSectionName);
     }

@@ -24,17 +24,26 @@ function continuesTable(entry, previousEntry) {
   return !entry.line.isOutdented && (isAdjacent || previousEntry.type !== 'item');
 }
 
+/** Returns true if the first entry after `index` that is not a header is an item. */
+function isFollowedByItem(entries, index) {
+  let nextIndex = index + 1;
+  while (entries[nextIndex]?.reason === 'header') {
+    nextIndex += 1;
+  }
+  return entries[nextIndex]?.type === 'item';
+}
+
 /** Returns the index of the first empty signature or comment field after the last section. */
 function findClosingFieldIndex(entries) {
   const itemIndexes = entries.flatMap((entry, index) => (entry.type === 'item' ? index : []));
+  const lastSectionIndex = entries.findLastIndex(
+    (entry, index) => entry.type === 'section' && isFollowedByItem(entries, index),
+  );
   const minIndex = Math.max(
     itemIndexes[Math.floor(itemIndexes.length * (1 - MAX_CLOSING_SHARE)) - 1] ?? 0,
-    itemIndexes.findLast(
-      (index) =>
-        entries[index].isCertain ||
-        entries[index].line.isQuestion ||
-        entries[index - 1]?.type === 'section',
-    ) ?? itemIndexes[0],
+    itemIndexes.findLast((index) => entries[index].isCertain || entries[index].line.isQuestion) ??
+      itemIndexes[0],
+    lastSectionIndex,
   );
   const fieldIndex = entries.findIndex(
     ({ reason, text }, index) =>

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { describeCells } from './cells.js';
+import { describeCells, isProse } from './cells.js';
 import { assertWithinLimit, ImportError } from './errors.js';
 import { MAX_IMPORT_ROWS } from './limits.js';
 import { toRow, toRows } from './rows.js';
@@ -11,7 +11,8 @@ const SAMPLE_LENGTH = 10_000;
 const MIN_SPLIT_SHARE = 0.5;
 
 function unifyLineBreaks(text) {
-  return text.replace(/\r\n?/g, '\n');
+  // On a million lines, replace() takes several times as long.
+  return text.split('\r\n').join('\n').replaceAll('\r', '\n');
 }
 
 /** Returns true if a row that was split into `values` reads as one text: "firm, and high", "1,5 m". */
@@ -19,7 +20,7 @@ function isSplitSentence(values) {
   return values
     .slice(1)
     .every(
-      (value, index) => /^ [^"]/.test(value) || (/^\d/.test(value) && /\d$/.test(values[index])),
+      (value, index) => /^ [^" ]/.test(value) || (/^\d/.test(value) && /\d$/.test(values[index])),
     );
 }
 
@@ -32,9 +33,20 @@ function countHeadings(values) {
     : headingCount;
 }
 
+/** Returns the length of the row of `table` that has the most headings, or null if none has any. */
+function countHeaderColumns(table) {
+  const headingCounts = table.map(countHeadings);
+  const maxCount = Math.max(...headingCounts);
+  return maxCount > 0 ? table[headingCounts.indexOf(maxCount)].length : null;
+}
+
+function parseSample(sample, delimiter) {
+  return Papa.parse(sample, { delimiter, skipEmptyLines: true }).data;
+}
+
 /** Returns 2 or more if `delimiter` separates headings, else the share of rows that it splits. */
 function scoreDelimiter(sample, delimiter) {
-  const table = Papa.parse(sample, { delimiter, skipEmptyLines: true }).data;
+  const table = parseSample(sample, delimiter);
   const splitRowCount = table.filter((values) => !isSplitSentence(values)).length;
   return Math.max(splitRowCount / table.length, ...table.map(countHeadings));
 }
@@ -46,43 +58,83 @@ function removeSpacesBeforeQuotes(text, delimiter) {
 }
 
 // Papa's own guess reads ten rows, which in a printed form are the title block.
-function findDelimiter(text) {
-  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
+function findDelimiter(sample) {
   const scores = DELIMITERS.map((delimiter) => scoreDelimiter(sample, delimiter));
   const bestScore = Math.max(...scores);
   return bestScore > MIN_SPLIT_SHARE ? DELIMITERS[scores.indexOf(bestScore)] : '\t';
 }
 
-/** Returns the non-empty rows of the CSV `content`. Throws an ImportError for a stray quotation mark. */
-export function readCsvRows(content) {
-  const text = unifyLineBreaks(content);
-  const delimiter = findDelimiter(text);
-  const rows = [];
+/** Returns `{ rowNumber, values }` for each row of `text` that is not blank. */
+function parseCsvRecords(text, delimiter) {
+  const records = [];
   let rowNumber = 0;
   // Row by row, so that millions of empty or short lines are never held in memory.
-  Papa.parse(removeSpacesBeforeQuotes(text, delimiter), {
+  Papa.parse(text, {
     delimiter,
+    newline: '\n',
     fastMode: false,
-    step({ data, errors }) {
+    step({ data: values, errors }) {
       rowNumber += 1;
       if (errors.length > 0) {
         const reason = `file: row ${rowNumber} has a quotation mark that does not enclose its cell`;
         throw new ImportError('import_unclosed_quote', reason);
       }
-      const row = toRow(data, rowNumber);
-      if (row) {
-        rows.push(row);
-        assertWithinLimit(rows.length, MAX_IMPORT_ROWS, 'rows');
+      if (values.some((value) => value.trim() !== '')) {
+        records.push({ rowNumber, values });
+        assertWithinLimit(records.length, MAX_IMPORT_ROWS, 'rows');
       }
     },
   });
-  return rows;
+  return records;
+}
+
+/** Rejoins a text that was typed without quotation marks, if that gives `values` their `columnCount`. */
+function joinSplitSentences(values, delimiter, columnCount) {
+  const joinedValues = [];
+  for (const value of values) {
+    const continuesText = joinedValues.length > 0 && value.startsWith(' ');
+    joinedValues.push(continuesText ? joinedValues.pop() + delimiter + value : value);
+  }
+  return joinedValues.length === columnCount ? joinedValues : values;
+}
+
+/** Returns the non-empty rows of the CSV `content`. Throws an ImportError for a stray quotation mark. */
+export function readCsvRows(content) {
+  const text = unifyLineBreaks(content);
+  const sample = text.trimStart().slice(0, SAMPLE_LENGTH);
+  const delimiter = findDelimiter(sample);
+  const columnCount = countHeaderColumns(parseSample(sample, delimiter));
+  return parseCsvRecords(removeSpacesBeforeQuotes(text, delimiter), delimiter).map(
+    ({ rowNumber, values }) => toRow(joinSplitSentences(values, delimiter, columnCount), rowNumber),
+  );
+}
+
+/** Removes the ">" that a reply puts before every line of a mail. */
+function removeMailQuoting(text) {
+  const isQuoted = text.split('\n').every((line) => line.startsWith('>') || line.trim() === '');
+  return isQuoted ? text.replace(/^[> ]+/gm, '') : text;
+}
+
+/** Moves the tick boxes that end a typed line, as in "Gate shuts ☐ Yes ☐ No", to a cell of their own. */
+function splitTickBoxes(line) {
+  const boxIndex = line.search(/ [☐□]/);
+  const cells = [line.slice(0, boxIndex).trim(), line.slice(boxIndex).trim()];
+  return boxIndex === -1 || isProse(describeCells({ cells }).at(-1)) ? [line] : cells;
+}
+
+/** Reads a row of one cell as a typed line, which mail and chat make bold with asterisks. */
+function parseTypedLine({ rowNumber, cells: [line] }) {
+  const boldText = /^\*{1,2}([^* ][^*]*)\*{1,2}$/.exec(line)?.[1];
+  return boldText
+    ? { rowNumber, cells: [boldText], boldColumns: [0] }
+    : { rowNumber, cells: splitTickBoxes(line) };
 }
 
 /** Returns the non-empty rows of pasted `content`: lines, or cells separated by tabs. */
 export function readPastedRows(content) {
-  const text = unifyLineBreaks(content);
+  const text = removeMailQuoting(unifyLineBreaks(content));
   // A spreadsheet quotes a cell that has a line break. In typed lines, quotation marks are text.
   const { data, errors } = Papa.parse(text, { delimiter: '\t' });
-  return toRows(errors.length === 0 ? data : text.split('\n').map((line) => line.split('\t')));
+  const table = errors.length === 0 ? data : text.split('\n').map((line) => line.split('\t'));
+  return toRows(table).map((row) => (row.cells.length === 1 ? parseTypedLine(row) : row));
 }

@@ -33,6 +33,21 @@ describe('readCsvRows', () => {
     expect(listCells(readCsvRows(lines.join('\n')))).toEqual(lines.map((line) => [line]));
   });
 
+  test('keeps an unquoted comma in a row that has more cells than the header', () => {
+    expect(readCsvRows('Section,Item,Required\nRoof,Rail is firm, and high,no')[1].cells).toEqual([
+      'Roof',
+      'Rail is firm, and high',
+      'no',
+    ]);
+  });
+
+  test('finds the separator of a form whose cells are padded with spaces', () => {
+    expect(readCsvRows(' Roof ;  ; OK ; Bad \n 1 ; Rail is firm ;  ;  ')[1].cells).toEqual([
+      '1',
+      'Rail is firm',
+    ]);
+  });
+
   test('reads mixed line ends', () => {
     expect(listCells(readCsvRows('Rail\r\nGate\rPump\nDoor'))).toEqual([
       ['Rail'],
@@ -77,6 +92,17 @@ describe('readPastedRows', () => {
       '# Night round\n## Roof\n- [ ] Hatch is locked\n- [x] Rail is firm\n## Yard\n- [ ] Gate shuts',
     ],
     ['a title', 'Night round\nRoof:\nHatch is locked\nRail is firm\nYard:\nGate shuts'],
+    ['a quoted mail', '> Roof:\n> Hatch is locked\n> Rail is firm\n>\n> Yard:\n> Gate shuts'],
+    ['bold headings from a chat', '*Roof*\nHatch is locked\nRail is firm\n**Yard**\nGate shuts'],
+    ['emoji bullets', 'Roof\n✅ Hatch is locked\n✔\uFE0F Rail is firm\nYard\n🔹Gate shuts'],
+    [
+      'two levels of bullets',
+      '•\tRoof\no\tHatch is locked\no\tRail is firm\n•\tYard\no\tGate shuts',
+    ],
+    [
+      'tick boxes after the items',
+      'Roof\nHatch is locked ☐ Yes ☐ No\nRail is firm ☐ Yes ☐ No\nYard\nGate shuts ☐',
+    ],
     ['indented items', 'Roof\n\tHatch is locked\n\tRail is firm\nYard\n\tGate shuts'],
     ['cells', 'Roof\t"Hatch is\nlocked"\nRoof\tRail is firm\nYard\tGate shuts\n'],
   ])('reads %s', (description, text) => {

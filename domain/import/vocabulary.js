@@ -59,15 +59,18 @@ const NUMBER_HEADING_PATTERN = /^((s|item|question) no?|no? (de )?(item|pregunta
 
 const HEADING_WORD_SETS = Object.entries(HEADING_WORDS_BY_ROLE);
 
+// "Firma del jefe de área" is a label, but "Firma del jefe en el permiso" is an item.
+const SPANISH_COMPLEMENTS = '( (y|y o|del|de|de la|de los) \\w+( \\w+)?){0,3}( (de quien|que) .*)?';
+
 // Labels that are never an item.
 const FORM_LABEL_PATTERN = toPhrasePattern([
-  '(\\w+ ){0,2}(signatures?|comments|remarks|observations)',
+  '(\\w+ ){0,2}(signatures?|initials|comments|remarks|observations)',
   '(inspected|checked|audited|approved|reviewed|completed|prepared|verified|signed) by',
   '(inspeccionado|revisado|auditado|aprobado|elaborado|realizado|verificado) por',
-  '(firmas?|observaciones|comentarios)( (y|de|del) .*| \\w+)?',
-  'name|nombre( y .*)?|date|fecha|notes|notas|signed|sign off',
+  `(firmas?|observaciones|comentarios|nombres? y (firma|apellidos?|cargo))( \\w+)?${SPANISH_COMPLEMENTS}`,
+  'name|nombre|date|fecha|notes|notas|signed|sign off',
   'inspector|auditor|supervisor|responsable|elaboro|reviso|aprobo|vo bo',
-  '(sub ?)?total( score| points)?|score|puntaje( \\w+)?',
+  '((section|overall|final) )?((sub ?)?total( score| points)?|score)|puntaje( \\w+)?',
   '(form|formato|formulario) .*(rev|revision|version) \\d+|(page|pagina) \\d+ (of|de) \\d+',
 ]);
 
@@ -87,6 +90,8 @@ const YES_WORDS = toWordSet(`
 const NO_WORDS = toWordSet(`no n false falso 0 optional opcional`);
 
 export const KEY_LABELS = toWordSet('key legend leyenda convenciones simbologia nomenclatura');
+// These head a column of items, but do not make their row a header: a signature block has a "Title".
+export const ITEM_TITLE_HEADINGS = toWordSet('title titulo label');
 export const NAME_LABELS = toWordSet('template plantilla');
 export const TYPE_LABELS = toWordSet('type tipo');
 export const TITLE_PATTERN = /check|inspec|audit|chequeo|verificaci/i;

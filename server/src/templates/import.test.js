@@ -128,9 +128,25 @@ describe('layouts', () => {
 
     expect(toOutline(await importSheets({ Truck: rows }))).toEqual({ Cab: ['Horn', 'Mirrors'] });
   });
+
+  test('recognizes a section that is only merged across the answer columns', async () => {
+    const rows = [['Item', 'OK'], [{ value: 'Cab', columnSpan: 2 }, null], ['Horn'], ['Mirrors']];
+
+    expect(toOutline(await importSheets({ Truck: rows }))).toEqual({ Cab: ['Horn', 'Mirrors'] });
+  });
 });
 
 describe('sheets', () => {
+  test('prefers a visible sheet to a longer hidden one', async () => {
+    const workbook = editWorkbookPart(
+      await createWorkbook({ 'Old & new': [...SHORT_TABLE, ['Pump runs']], Round: SHORT_TABLE }),
+      'xl/workbook.xml',
+      (xml) => xml.replace('<sheet ', '<sheet state="hidden" '),
+    );
+
+    expect((await importBytes(workbook)).sheetName).toBe('Round');
+  });
+
   test('prefers a sheet with a header to a longer one without', async () => {
     expect((await importSheets({ Lists: listItemRows(3), Round: SHORT_TABLE })).sheetName).toBe(
       'Round',
@@ -216,6 +232,12 @@ describe('bad input', () => {
       /CSV UTF-8/,
     ],
     [
+      'a UTF-16 CSV without a byte order mark',
+      () => Buffer.from('Właz', 'utf16le'),
+      'import_not_utf8',
+      /CSV UTF-8/,
+    ],
+    [
       '1,001 items',
       () => listItemRows(1001).join('\n'),
       'import_too_many_items',
@@ -229,7 +251,12 @@ describe('bad input', () => {
     ],
     ['10,001 rows', () => '1\n'.repeat(10_001), 'import_content_too_large', /10000 rows/],
     ['201 columns', () => 'a;'.repeat(201), 'import_content_too_large', /200 columns/],
-    ['a letter with 100 accents', () => `a${'\u0301'.repeat(100)}`, 'import_damaged', /accents/],
+    [
+      'a cell of 32,768 characters',
+      () => 'a'.repeat(32_768),
+      'import_content_too_large',
+      /32767 characters in one cell/,
+    ],
     [
       'a workbook that declares a huge size',
       async () => declareSheetSize(await createWorkbookWithXml(''), MAX_UNPACKED_BYTES + 1),

@@ -18,6 +18,7 @@ import { fromBufferPromise } from 'yauzl';
 
 import { findBoldStyleIndexes } from './boldStyles.js';
 import { toCellListXml } from './cellList.js';
+import { findHiddenSheetNames } from './hiddenSheets.js';
 
 // Bounds the time: a million empty rows with a height of their own unpack to about 130 MB.
 export const MAX_UNPACKED_BYTES = 150_000_000;
@@ -71,17 +72,19 @@ async function unpackParts(bytes) {
       assertCapacity(entry.uncompressedSize);
       parts[entry.fileName] = await buffer(stream);
     }
+    assertCapacity(parts[entry.fileName].length);
     retainedByteCount += parts[entry.fileName].length;
   }
   return parts;
 }
 
-/** Returns the non-empty rows of `cellList`, whose elements are `[rowNumber, columnIndex, styleIndex, value]`. */
+/** Returns the non-empty rows of `cellList`, which cellList.js describes. */
 function groupCellsByRow(cellList, boldStyleIndexes) {
   const cells = cellList
-    .map(([rowNumber, columnIndex, styleIndex, value]) => ({
+    .map(([rowNumber, columnIndex, columnSpan, styleIndex, value]) => ({
       rowNumber,
       columnIndex,
+      columnSpan,
       isBold: boldStyleIndexes.has(styleIndex),
       text: formatCellValue(value),
     }))
@@ -101,8 +104,13 @@ function groupCellsByRow(cellList, boldStyleIndexes) {
     for (const cell of rowCells) {
       texts[getIndex(cell)] = cell.text;
     }
-    const boldColumns = rowCells.filter((cell) => cell.isBold).map(getIndex);
-    return { rowNumber, cells: Array.from(texts, (text) => text ?? ''), boldColumns };
+    const mergedCells = rowCells.filter((cell) => cell.columnSpan > 1);
+    return {
+      rowNumber,
+      cells: Array.from(texts, (text) => text ?? ''),
+      boldColumns: rowCells.filter((cell) => cell.isBold).map(getIndex),
+      columnSpans: Object.fromEntries(mergedCells.map((cell) => [getIndex(cell), cell.columnSpan])),
+    };
   });
 }
 
@@ -113,6 +121,7 @@ async function readCellLists(bytes) {
       // Trimming waits for the limits: thousands of cells can share one huge string.
       sheets: await readExcelFile(zipSync(parts, { level: 0 }).buffer, { trim: false }),
       boldStyleIndexes: findBoldStyleIndexes(String(parts[STYLES_PATH] ?? '')),
+      hiddenSheetNames: findHiddenSheetNames(String(parts[WORKBOOK_PATH])),
     };
   } catch (error) {
     if (error instanceof ImportError) {
@@ -122,14 +131,15 @@ async function readCellLists(bytes) {
   }
 }
 
-/** Resolves to `[{ name, rows }]` for the sheets of the XLSX `bytes`, or rejects with an ImportError. */
+/** Resolves to `[{ name, isHidden, rows }]` for the XLSX `bytes`, or rejects with an ImportError. */
 export async function readWorkbook(bytes) {
-  const { sheets, boldStyleIndexes } = await readCellLists(bytes);
+  const { sheets, boldStyleIndexes, hiddenSheetNames } = await readCellLists(bytes);
   assertWithinLimit(sheets.length, MAX_IMPORT_SHEETS, 'sheets');
   assertValuesWithinLimits(sheets.flatMap(({ data = [] }) => data.map((cell) => cell.at(-1))));
   // A chart sheet has no `data`.
   return sheets.map(({ sheet, data = [] }) => ({
     name: sheet,
+    isHidden: hiddenSheetNames.has(sheet),
     rows: groupCellsByRow(data, boldStyleIndexes),
   }));
 }

@@ -14,6 +14,7 @@ import {
 } from '../../records.js';
 import { buildEmail, buildUser, buildWrongCode } from '../../server/builders.js';
 import { buildPdf } from '../../server/uploads.js';
+import { createWorkbook } from '../../workbooks.js';
 import { addPasskey, buildJsonRequest, buildUploadRequest } from './requests.js';
 
 const IMAGE_WIDTH = 4096;
@@ -66,6 +67,11 @@ async function buildUploadWithFields(finding, fieldCount) {
   return buildUploadRequest('/photos', { ...fields, ...extraFields }, await createJpeg());
 }
 
+async function buildImportOfSheets(sheetCount) {
+  const workbook = await createWorkbook(buildFields(sheetCount, [['Gate shuts']]));
+  return buildUploadRequest('/templates/import', {}, Buffer.from(workbook));
+}
+
 /** Returns `[name, limit, buildRequest(size)]` for each limit that one request can reach. */
 export function listSizeLimits(client) {
   const { draft, finding } = client;
@@ -108,6 +114,12 @@ export function listSizeLimits(client) {
     ],
     ['Bytes of an export', 5_000_000, (size) => padBody(buildExport(), size)],
     ['Bytes of an import', 5_000_000, (size) => importText(''.padEnd(size, `${buildText(999)}\n`))],
+    ['Items of an import', 1000, (size) => importText('Gate shuts\n'.repeat(size))],
+    ['Rows of an import', 10_000, (size) => importText('1\n'.repeat(size))],
+    ['Columns of an import', 200, (size) => importText('a;'.repeat(size))],
+    ['Cells of an import', 50_000, (size) => importText(''.padEnd(size * 2, 'q;q;q;q;q;q;q;q\n'))],
+    ['Length of an imported cell', 32_767, (size) => importText(buildText(size))],
+    ['Sheets of an import', 100, buildImportOfSheets],
     [
       'Bytes of a logo',
       3_000_000,
