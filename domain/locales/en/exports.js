@@ -25,10 +25,10 @@ export default {
   keepOpen: 'Keep Rondalog open until it finishes.',
 
   ready: 'Ready to share',
-  inspectionCount_one: '{{count}} inspection',
-  inspectionCount_other: '{{count, number}} inspections',
-  findingCount_one: '{{count}} finding',
-  findingCount_other: '{{count, number}} findings',
+  inspectionCount_one: '{{count}}\u00A0inspection',
+  inspectionCount_other: '{{count, number}}\u00A0inspections',
+  findingCount_one: '{{count}}\u00A0finding',
+  findingCount_other: '{{count, number}}\u00A0findings',
   missingFiles_one: '{{count}} file has not been uploaded yet. The pack lists it as missing.',
   missingFiles_other:
     '{{count, number}} files have not been uploaded yet. The pack lists them as missing.',

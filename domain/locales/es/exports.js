@@ -25,12 +25,12 @@ export default {
   keepOpen: 'Mantenga Rondalog abierto hasta que termine.',
 
   ready: 'Listo para compartir',
-  inspectionCount_one: '{{count}} inspección',
-  inspectionCount_many: '{{count, number}} de inspecciones',
-  inspectionCount_other: '{{count, number}} inspecciones',
-  findingCount_one: '{{count}} hallazgo',
-  findingCount_many: '{{count, number}} de hallazgos',
-  findingCount_other: '{{count, number}} hallazgos',
+  inspectionCount_one: '{{count}}\u00A0inspección',
+  inspectionCount_many: '{{count, number}}\u00A0de inspecciones',
+  inspectionCount_other: '{{count, number}}\u00A0inspecciones',
+  findingCount_one: '{{count}}\u00A0hallazgo',
+  findingCount_many: '{{count, number}}\u00A0de hallazgos',
+  findingCount_other: '{{count, number}}\u00A0hallazgos',
   missingFiles_one: '{{count}} archivo aún no se ha subido. El paquete lo indica como faltante.',
   missingFiles_many:
     '{{count, number}} de archivos aún no se han subido. El paquete los indica como faltantes.',

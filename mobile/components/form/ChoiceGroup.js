@@ -25,7 +25,7 @@ function Choice({ option, isSelected, onPress }) {
       ]}
     >
       {icon && <Icon name={icon} size={sizes.smallIcon} isInverse={isSelected} />}
-      <AppText variant="label" isInverse={isSelected}>
+      <AppText variant="label" isInverse={isSelected} style={layout.centeredText}>
         {option.label}
       </AppText>
     </Touchable>

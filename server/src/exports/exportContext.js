@@ -6,6 +6,7 @@ import { createI18n } from '@rondalog/domain/i18n.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { addDays } from '@rondalog/domain/time.js';
 import { getDateInZone } from '@rondalog/domain/timeZones.js';
+import { getDayStartMs } from '@rondalog/domain/utcOffsets.js';
 
 import { buildInstantSql } from '../database/sql.js';
 
@@ -51,14 +52,6 @@ export function assertWithinLimits(exportType, counts) {
       );
     }
   }
-}
-
-function getDayStartMs(date, timeZone) {
-  let epochMs = Date.parse(addDays(date, -1));
-  while (getDateInZone(new Date(epochMs).toISOString(), timeZone) < date) {
-    epochMs += 900_000;
-  }
-  return epochMs;
 }
 
 async function selectRecords({ manager, teamId }, { exportType, user, query, timeZone }) {

@@ -2,6 +2,8 @@ import { finished, Readable } from 'node:stream';
 
 import ZipStream from 'zip-stream';
 
+const COMPRESSION_LEVEL = 5;
+
 function writeEntry(archive, { path, chunks, isCompressed = true }) {
   return new Promise((resolve, reject) => {
     const source = Readable.from(chunks, { objectMode: false });
@@ -31,7 +33,7 @@ async function writeArchive(archive, entries, getComment) {
  * bytes are read. If one of them throws, so does it, without ending the archive.
  */
 export async function* generateZip(entries, getComment = () => '') {
-  const archive = new ZipStream();
+  const archive = new ZipStream({ level: COMPRESSION_LEVEL });
   writeArchive(archive, entries, getComment).catch((error) => archive.destroy(error));
   yield* archive;
 }
