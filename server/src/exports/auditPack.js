@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, hash } from 'node:crypto';
 
 import { buildPackComment } from '@rondalog/domain/exports/archiveEnd.js';
 import { buildAboutRow } from '@rondalog/domain/exports/rows.js';
@@ -32,57 +32,67 @@ function buildReadme(context, missingFileCount) {
   ]);
 }
 
+function createTextEntry(path, text) {
+  return { path, bytes: Buffer.from(text) };
+}
+
+/** An image is read whole, which is faster than a stream and leaves less garbage. A PDF can have 100 MB. */
+async function createFileEntry(storage, path, fileKey) {
+  return fileKey.fileType === 'report'
+    ? { path, fileKey, chunks: storage.readChunks(fileKey) }
+    : { path, fileKey, bytes: await storage.readFile(fileKey) };
+}
+
 /** Yields entries for generateZip, and adds the path of each file that the server lacks to `missingPaths`. */
 async function* listEntries(context, storage, missingPaths) {
   const { t, teamId } = context;
-  yield {
-    path: t('exportFiles.path.workbook'),
-    chunks: generateWorkbook(context),
-    isCompressed: false,
-  };
-  yield {
-    path: t('exportFiles.path.auditTrail'),
-    chunks: generateAuditTrail(context),
-    isCompressed: false,
-  };
+  yield { path: t('exportFiles.path.workbook'), chunks: generateWorkbook(context) };
+  yield { path: t('exportFiles.path.auditTrail'), chunks: generateAuditTrail(context) };
   for await (const { path, text, fileKey } of readEvidenceFiles(context, storage)) {
     if (text) {
-      yield { path, chunks: [text] };
+      yield createTextEntry(path, text);
     } else if (fileKey) {
-      const chunks = storage.readChunks({ teamId, ...fileKey });
-      yield { path, chunks, isCompressed: false, fileKey };
+      yield createFileEntry(storage, path, { teamId, ...fileKey });
     } else {
       missingPaths.push(path);
     }
   }
   if (missingPaths.length > 0) {
     const text = toWindowsText([t('exportFiles.missingFiles'), '', ...missingPaths]);
-    yield { path: t('exportFiles.path.missingFiles'), chunks: [text] };
+    yield createTextEntry(t('exportFiles.path.missingFiles'), text);
   }
-  yield { path: t('exportFiles.path.readme'), chunks: [buildReadme(context, missingPaths.length)] };
+  yield createTextEntry(t('exportFiles.path.readme'), buildReadme(context, missingPaths.length));
 }
 
-/** Yields `entries`, then their SHA256SUMS. An entry throws if it differs from its `fileKey`'s hash. */
+/** Yields `entries`, then their SHA256SUMS. Throws if an entry differs from its `fileKey`'s hash. */
 async function* addChecksums(entries) {
   const lines = [];
 
-  async function* hashChunks({ path, chunks, fileKey }) {
-    const hash = createHash('sha256');
-    for await (const chunk of chunks) {
-      hash.update(chunk);
-      yield chunk;
-    }
-    const sha256 = hash.digest('hex');
+  function addLine({ path, fileKey }, sha256) {
     if (fileKey && fileKey.sha256 !== sha256) {
       throw new Error(`The stored ${fileKey.fileType} ${fileKey.id} has changed since its upload`);
     }
-    lines.push(`${sha256}  ${path}\n`);
+    lines.push([sha256, path].join('  '));
+  }
+
+  async function* hashChunks(entry) {
+    const runningHash = createHash('sha256');
+    for await (const chunk of entry.chunks) {
+      runningHash.update(chunk);
+      yield chunk;
+    }
+    addLine(entry, runningHash.digest('hex'));
   }
 
   for await (const entry of entries) {
-    yield { ...entry, chunks: hashChunks(entry) };
+    if (entry.bytes) {
+      addLine(entry, hash('sha256', entry.bytes));
+      yield entry;
+    } else {
+      yield { ...entry, chunks: hashChunks(entry) };
+    }
   }
-  yield { path: 'SHA256SUMS', chunks: [lines.join('')] };
+  yield createTextEntry('SHA256SUMS', `${lines.join('\n')}\n`);
 }
 
 /** Yields the bytes of the audit pack. `storage` is the MediaStorageService. */

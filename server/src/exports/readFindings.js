@@ -5,7 +5,7 @@ import { REPEAT_PERIOD_DAYS } from '@rondalog/domain/findings.js';
 import { TEAM_FILTER } from '../database/sql.js';
 import { findVisibleKeys, readContentBatches } from './readInspections.js';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 const SELECT_FINDINGS = `
   SELECT found.* FROM unnest($2::uuid[]) WITH ORDINALITY AS requested (id, position), LATERAL (

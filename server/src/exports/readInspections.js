@@ -2,7 +2,7 @@ import { splitIntoChunks } from '@rondalog/domain/collections.js';
 import { canSeeInspection } from '@rondalog/domain/permissions.js';
 
 const SUMMARY_BATCH_SIZE = 500;
-const MAX_BATCH_BYTES = 1_000_000;
+const MAX_BATCH_BYTES = 200_000;
 
 /** As buildSelectByIds, with the void's fields and `extraColumns`. */
 function buildSelectInspections(extraColumns) {

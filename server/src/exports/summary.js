@@ -1,13 +1,16 @@
+import { splitIntoChunks } from '@rondalog/domain/collections.js';
+
 import { assertWithinLimits } from './exportContext.js';
 import { readEvidenceFiles } from './readEvidence.js';
 import { readRoundRows } from './readRounds.js';
 
-// Compressed sizes in the demo team's exports. An audit pack adds a history and a signed content.
+// Approximate sizes in the demo team's exports. An audit pack adds a history and a signed content.
 const BYTES_PER_RECORD = {
-  workbook: { inspections: 220, answers: 110, findings: 400, rounds: 50 },
-  auditPack: { inspections: 2500, answers: 300, findings: 2000, rounds: 50 },
+  workbook: { inspections: 220, answers: 100, findings: 400, rounds: 50 },
+  auditPack: { inspections: 2500, answers: 500, findings: 2000, rounds: 50 },
 };
 const EMPTY_WORKBOOK_BYTES = 6000;
+const STAT_BATCH_SIZE = 64;
 
 async function countRounds(context) {
   let roundCount = 0;
@@ -18,14 +21,19 @@ async function countRounds(context) {
 }
 
 async function countUploadedBytes(context, storage) {
-  let byteCount = 0;
-  let fileCount = 0;
+  const fileKeys = [];
   for await (const { fileKey } of readEvidenceFiles(context, storage)) {
-    fileCount += 1;
-    assertWithinLimits('auditPack', { files: fileCount });
-    byteCount += fileKey ? await storage.getByteCount({ teamId: context.teamId, ...fileKey }) : 0;
+    fileKeys.push(fileKey);
+    assertWithinLimits('auditPack', { files: fileKeys.length });
   }
-  return byteCount;
+  let totalByteCount = 0;
+  for (const batch of splitIntoChunks(fileKeys.filter(Boolean), STAT_BATCH_SIZE)) {
+    const byteCounts = await Promise.all(
+      batch.map((fileKey) => storage.getByteCount({ teamId: context.teamId, ...fileKey })),
+    );
+    totalByteCount += byteCounts.reduce((sum, byteCount) => sum + byteCount);
+  }
+  return totalByteCount;
 }
 
 /** Returns the fields of exportSummarySchema. */

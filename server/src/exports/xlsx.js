@@ -107,5 +107,6 @@ export function generateXlsx(sheets, timeZone) {
     path: getSheetPath(index),
     chunks: generateSheetXml(sheet, timeZone),
   }));
-  return generateZip([...listPackageParts(sheets.map(({ name }) => name)), ...sheetParts]);
+  const parts = [...listPackageParts(sheets.map(({ name }) => name)), ...sheetParts];
+  return generateZip(parts.map((part) => ({ ...part, isCompressed: true })));
 }

@@ -4,19 +4,25 @@ import ZipStream from 'zip-stream';
 
 const COMPRESSION_LEVEL = 5;
 
-function writeEntry(archive, { path, chunks, isCompressed = true }) {
+function writeEntry(archive, { path, bytes, chunks, isCompressed = false }) {
+  const source = bytes ?? Readable.from(chunks, { objectMode: false });
+  let stopWatching;
   return new Promise((resolve, reject) => {
-    const source = Readable.from(chunks, { objectMode: false });
     // A destroyed archive neither calls back nor releases its source.
-    const stopWatching = finished(archive, (error) => {
-      source.destroy();
+    stopWatching = finished(archive, (error) => {
+      source.destroy?.();
       reject(error);
     });
     archive.entry(source, { name: path, store: !isCompressed, mode: 0o644 }, (error) => {
-      stopWatching();
-      return error ? reject(error) : resolve();
+      if (error) {
+        reject(error);
+      } else if (archive.writableNeedDrain) {
+        archive.once('drain', resolve);
+      } else {
+        resolve();
+      }
     });
-  });
+  }).finally(() => stopWatching());
 }
 
 async function writeArchive(archive, entries, getComment) {
@@ -28,9 +34,9 @@ async function writeArchive(archive, entries, getComment) {
 }
 
 /**
- * Yields the bytes of a ZIP archive, with ZIP64 records where sizes need them. It reads the iterable
- * `entries` (`{ path, chunks, isCompressed? }`) and their iterable `chunks` only as fast as its own
- * bytes are read. If one of them throws, so does it, without ending the archive.
+ * Yields the bytes of a ZIP archive, with ZIP64 records where sizes need them. An entry has a `path`,
+ * an optional `isCompressed`, and either the Buffer `bytes` or iterable `chunks`. `entries` and chunks
+ * are read only as fast as the archive is. If they throw, so does it, without its end record.
  */
 export async function* generateZip(entries, getComment = () => '') {
   const archive = new ZipStream({ level: COMPRESSION_LEVEL });

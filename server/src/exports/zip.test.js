@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { expect, test, vi } from 'vitest';
 
 import { generateZip } from './zip.js';
@@ -15,9 +17,7 @@ test('a reader that stops also ends the source of the current entry', async () =
       onEnd();
     }
   }
-  const archive = generateZip([
-    { path: 'a', chunks: generateEndlessChunks(), isCompressed: false },
-  ]);
+  const archive = generateZip([{ path: 'a', chunks: generateEndlessChunks() }]);
   await archive.next();
   await archive.next();
 
@@ -41,4 +41,18 @@ test('an entry that fails leaves the archive without an end record', async () =>
   await expect(readArchive()).rejects.toThrow('EIO');
 
   expect(Buffer.concat(chunks).includes('PK\x05\x06')).toBe(false);
+});
+
+test('entries are not read ahead of a reader that waits', async () => {
+  let entryCount = 0;
+  function* generateEntries() {
+    for (; entryCount < 100; entryCount += 1) {
+      yield { path: String(entryCount), bytes: CHUNK };
+    }
+  }
+
+  await generateZip(generateEntries()).next();
+  await setImmediate();
+
+  expect(entryCount).toBeLessThan(4);
 });

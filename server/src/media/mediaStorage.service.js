@@ -91,6 +91,10 @@ export class MediaStorageService {
     return (await fs.stat(this.#getPath(fileKey))).size;
   }
 
+  readFile(fileKey) {
+    return fs.readFile(this.#getPath(fileKey));
+  }
+
   /** Opens the file only when the first chunk is requested. */
   async *readChunks(fileKey) {
     yield* createReadStream(this.#getPath(fileKey));
