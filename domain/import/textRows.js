@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { describeCells, isProse } from './cells.js';
 import { assertWithinLimit, ImportError } from './errors.js';
-import { MAX_IMPORT_ROWS } from './limits.js';
+import { MAX_IMPORT_CELL_LENGTH, MAX_IMPORT_ROWS } from './limits.js';
 import { toRow, toRows } from './rows.js';
 
 // In order of precedence: a comma is the most likely to be part of the text.
@@ -64,27 +64,42 @@ function findDelimiter(sample) {
   return bestScore > MIN_SPLIT_SHARE ? DELIMITERS[scores.indexOf(bestScore)] : '\t';
 }
 
+/** Returns a pattern that captures a run of empty rows which is too long to be inside a cell. */
+function createEmptyRowsPattern(delimiter) {
+  const blank = `[ \\n${delimiter}]`;
+  return new RegExp(`(?<!${blank})(${blank}{${MAX_IMPORT_CELL_LENGTH}}${blank}*\\n)`);
+}
+
 /** Returns `{ rowNumber, values }` for each row of `text` that is not blank. */
 function parseCsvRecords(text, delimiter) {
   const records = [];
   let rowNumber = 0;
-  // Row by row, so that millions of empty or short lines are never held in memory.
-  Papa.parse(text, {
-    delimiter,
-    newline: '\n',
-    fastMode: false,
-    step({ data: values, errors }) {
-      rowNumber += 1;
-      if (errors.length > 0) {
-        const reason = `file: row ${rowNumber} has a quotation mark that does not enclose its cell`;
-        throw new ImportError('import_unclosed_quote', reason);
-      }
-      if (values.some((value) => value.trim() !== '')) {
-        records.push({ rowNumber, values });
-        assertWithinLimit(records.length, MAX_IMPORT_ROWS, 'rows');
-      }
-    },
-  });
+
+  function addRecord({ data: values, errors }) {
+    rowNumber += 1;
+    if (errors.length > 0) {
+      const reason = `file: row ${rowNumber} has a quotation mark that does not enclose its cell`;
+      throw new ImportError('import_unclosed_quote', reason);
+    }
+    if (values.some((value) => value.trim() !== '')) {
+      records.push({ rowNumber, values });
+      assertWithinLimit(records.length, MAX_IMPORT_ROWS, 'rows');
+    }
+  }
+
+  const parts = text.split(createEmptyRowsPattern(delimiter));
+  for (let index = 0; index < parts.length; index += 2) {
+    // The run's first line completes the row before it, and its last line starts the row after it.
+    const emptyLines = (parts[index + 1] ?? '').split('\n');
+    // Row by row, so that millions of short lines are never held in memory. Papa skips an empty text.
+    Papa.parse(parts[index] + emptyLines[0] || ' ', {
+      delimiter,
+      newline: '\n',
+      fastMode: false,
+      step: addRecord,
+    });
+    rowNumber += emptyLines.length - 2;
+  }
   return records;
 }
 

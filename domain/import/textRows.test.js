@@ -48,6 +48,15 @@ describe('readCsvRows', () => {
     ]);
   });
 
+  test.each(['\n', ';\r\n'])('counts long runs of the empty row %j', (emptyRow) => {
+    const emptyRows = emptyRow.repeat(40_000);
+
+    expect(readCsvRows(`${emptyRows}Gate shuts\n${emptyRows}Pump runs`)).toEqual([
+      { rowNumber: 40_001, cells: ['Gate shuts'] },
+      { rowNumber: 80_002, cells: ['Pump runs'] },
+    ]);
+  });
+
   test('reads mixed line ends', () => {
     expect(listCells(readCsvRows('Rail\r\nGate\rPump\nDoor'))).toEqual([
       ['Rail'],
