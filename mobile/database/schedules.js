@@ -7,9 +7,9 @@ import {
 import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
 import { addDays } from '@rondalog/domain/time.js';
 
-import { IN_JSON_ARRAY, joinConditions, upsertRows } from './rows.js';
+import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 import { IS_NOT_VOIDED } from './voids.js';
-import { buildDayNumberSql, listDateConditions } from './zonedDates.js';
+import { buildDayNumberSql, getDayBounds } from './zonedDates.js';
 
 // These conditions and COMPLETION_TIME must match the index inspectionsByZone.
 const HAS_SCHEDULE_SUBJECT = `inspections.zoneId = schedules.zoneId
@@ -133,20 +133,24 @@ export async function listCompletionDates(database, scheduleIds, scope) {
   );
 }
 
-/** Returns the id of the first inspection for `schedule` on `completionDate`, or null. */
-export async function findRoundInspectionId(database, round, { timestamp, timeZone }) {
-  const { schedule, completionDate: date } = round;
-  const { sql, parameters } = joinConditions([
-    ['schedules.id = ?', schedule.id],
-    ...listDateConditions(COMPLETION_TIME, { fromDate: date, toDate: date, timeZone }),
-    [COUNTS_FOR_SCHEDULE, timestamp],
-  ]);
-  const row = await database.queryOne(
-    `SELECT inspections.id FROM schedules CROSS JOIN inspections WHERE ${sql}
-     ORDER BY ${COMPLETION_TIME} LIMIT 1`,
-    parameters,
+/**
+ * Returns, for each of `rounds`, the id of the first inspection that counts for its `schedule` on its
+ * `completionDate`, or null.
+ */
+export async function listRoundInspectionIds(database, rounds, { timestamp, timeZone }) {
+  const days = rounds.map(({ schedule, completionDate }) => ({
+    scheduleId: schedule.id,
+    ...(completionDate && getDayBounds(completionDate, timeZone)),
+  }));
+  const rows = await database.queryAll(
+    `SELECT (SELECT inspections.id FROM inspections
+             WHERE ${COMPLETION_TIME} >= value ->> 'start' AND ${COMPLETION_TIME} < value ->> 'end'
+               AND ${COUNTS_FOR_SCHEDULE}
+             ORDER BY ${COMPLETION_TIME} LIMIT 1) AS inspectionId
+     FROM json_each(?) CROSS JOIN schedules ON schedules.id = value ->> 'scheduleId' ORDER BY key`,
+    [timestamp, JSON.stringify(days)],
   );
-  return row && row.id;
+  return rows.map((row) => row.inspectionId);
 }
 
 export function upsertSchedules(database, schedules) {

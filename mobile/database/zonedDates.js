@@ -4,14 +4,22 @@ import { getDayStartMs, listUtcOffsets } from '@rondalog/domain/utcOffsets.js';
 
 const SECONDS_PER_DAY = 86_400;
 
+/** Returns the epoch seconds at which `date` starts and the next date starts, in `timeZone`. */
+export function getDayBounds(date, timeZone) {
+  return {
+    start: getDayStartMs(date, timeZone) / 1000,
+    end: getDayStartMs(addDays(date, 1), timeZone) / 1000,
+  };
+}
+
 /**
  * Returns the conditions (see joinConditions) that put `secondsSql` from `fromDate` to `toDate`
  * inclusive, in `timeZone`. A null date is an open end.
  */
 export function listDateConditions(secondsSql, { fromDate, toDate, timeZone }) {
   return [
-    fromDate && [`${secondsSql} >= ?`, getDayStartMs(fromDate, timeZone) / 1000],
-    toDate && [`${secondsSql} < ?`, getDayStartMs(addDays(toDate, 1), timeZone) / 1000],
+    fromDate && [`${secondsSql} >= ?`, getDayBounds(fromDate, timeZone).start],
+    toDate && [`${secondsSql} < ?`, getDayBounds(toDate, timeZone).end],
   ];
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@rondalog/domain/schedules/rounds.js';
 import { addDays, compareDates } from '@rondalog/domain/time.js';
 
-import { findRoundInspectionId, listCompletionDates } from '../database/schedules.js';
+import { listCompletionDates, listRoundInspectionIds } from '../database/schedules.js';
 import { getTeamTimeZone } from '../database/teams.js';
 import { listDatedSchedules } from './loadSchedules.js';
 
@@ -93,10 +93,7 @@ export async function loadRoundPage(database, scope, { limit, offset }) {
     }
   }
   rounds.sort((first, second) => compareDates(second.dueDate, first.dueDate));
-  return Promise.all(
-    rounds.slice(offset, endIndex).map(async (round) => ({
-      ...round,
-      inspectionId: round.completionDate && (await findRoundInspectionId(database, round, scope)),
-    })),
-  );
+  const pageRounds = rounds.slice(offset, endIndex);
+  const inspectionIds = await listRoundInspectionIds(database, pageRounds, scope);
+  return pageRounds.map((round, index) => ({ ...round, inspectionId: inspectionIds[index] }));
 }
