@@ -16,7 +16,7 @@ import { listDatedSchedules } from './loadSchedules.js';
 
 // A page usually ends within a few days, so older rounds are classified only if it does not. The last
 // value covers the longest period.
-const PAGE_LOOKBACK_DAYS = [2, 30, 366];
+const PAGE_LOOKBACK_DAYS = [7, 366];
 
 /** Returns `{ schedule, options }` for each of `schedules`, with the `options` of classifyRounds. */
 async function loadRoundOptions(database, schedules, scope) {
