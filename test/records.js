@@ -191,7 +191,12 @@ export function buildPhotoUpload(owner, overrides) {
 export function buildPhotoRecord(owner, overrides) {
   const upload = buildPhotoUpload(owner, overrides);
   const file = { sha256: '0'.repeat(64), width: 1600, height: 1200 };
-  return buildRecord('photos', { ...file, remotePath: `/photos/${upload.id}`, ...upload });
+  return buildRecord('photos', {
+    ...file,
+    remotePath: `/photos/${upload.id}`,
+    isSigned: false,
+    ...upload,
+  });
 }
 
 export function buildAuditEventRecord(entityType, record, overrides) {

@@ -29,7 +29,7 @@ export function decidePhotoDeletion(tombstone, state) {
   }
   if (!stored) {
     const inspectionId = isAnswerPhoto ? owner.id : null;
-    return applyRecord({ ...tombstone, inspectionId, remotePath: null });
+    return applyRecord({ ...tombstone, inspectionId, remotePath: null, isSigned: false });
   }
   if (!stored.deletedAt && isPhotoProtected(stored, state)) {
     return reportConflict('photo_protected');

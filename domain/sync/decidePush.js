@@ -35,8 +35,9 @@ function protectSignedRecords(inspection, current) {
     }
     current.signedIds.add(id);
     // A tombstone without a file is restored by the file's upload.
-    if (photo?.deletedAt && photo.remotePath) {
-      current.photos.set(id, { ...photo, deletedAt: null });
+    if (photo?.remotePath) {
+      const isSigned = photo.ownerType === 'finding';
+      current.photos.set(id, { ...photo, deletedAt: null, isSigned });
     }
   }
 }

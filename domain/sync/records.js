@@ -195,6 +195,8 @@ export const RECORD_SCHEMAS = {
     width: allowNull(countField),
     height: allowNull(countField),
     remotePath: allowNull(z.string().regex(/^\/\w[\w/.-]*$/, 'must be a path on the server')),
+    // The server sets it in a finding's photo, because colleagues cannot read the signed content.
+    isSigned: z.boolean().default(false),
   }),
   auditEvents: z.object({
     id: idField,

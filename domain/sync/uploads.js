@@ -117,6 +117,7 @@ export function buildUploadedPhoto({
     width,
     height,
     remotePath,
+    isSigned: ownerType === 'finding' && signedIds.has(id),
   };
 }
 

@@ -59,6 +59,15 @@ describe('buildUploadedPhoto', () => {
     expect(buildUploadedPhoto({ ...options, tombstone })).toEqual(buildTombstone(photo));
   });
 
+  test("sets isSigned in a finding's photo that a completion names", () => {
+    const upload = buildPhotoRecord(finding);
+    const signedIds = new Set([upload.id]);
+
+    expect(buildUploadedPhoto({ ...options, upload, owner: finding, signedIds }).isSigned).toBe(
+      true,
+    );
+  });
+
   test('restores a tombstone that a completion names', () => {
     expect(
       buildUploadedPhoto({ ...options, tombstone, signedIds: new Set([photo.id]) }).deletedAt,

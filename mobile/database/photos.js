@@ -50,6 +50,15 @@ export async function listMarkedCopyIds(database, findingId) {
   return rows.map((row) => row.id);
 }
 
+/** Returns the ids of the finding's photos that the server has reported as signed. */
+export async function listSignedFindingPhotoIds(database, findingId) {
+  const rows = await database.queryAll(
+    'SELECT id FROM photos WHERE ownerId = ? AND deletedAt IS NULL AND isSigned',
+    [findingId],
+  );
+  return rows.map((row) => row.id);
+}
+
 export function upsertPhotos(database, photos) {
   return upsertRows(database, 'photos', photos);
 }

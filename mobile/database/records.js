@@ -27,7 +27,7 @@ const UPSERT_FUNCTIONS = {
   photos: upsertPhotos,
 };
 
-const BOOLEAN_COLUMNS = ['archived', 'active'];
+const BOOLEAN_COLUMNS = ['archived', 'active', 'isSigned'];
 const JSON_COLUMNS = ['items', 'noncompliantItemIds', 'fieldChanges', 'pauses'];
 
 export function upsertRecords(database, entityType, records) {

@@ -10,7 +10,7 @@ import {
 } from '../database/findingDrafts.js';
 import { getFinding } from '../database/findings.js';
 import { getInspectionItem } from '../database/inspectionItems.js';
-import { listOwnerPhotoRecords } from '../database/photos.js';
+import { listOwnerPhotoRecords, listSignedFindingPhotoIds } from '../database/photos.js';
 import { getSignedContent, listSignedIds } from '../database/signedContents.js';
 import { getUser } from '../database/users.js';
 import { getOwnInspection } from './drafts.js';
@@ -53,12 +53,22 @@ export async function listDraftPhotoRecords(database, draft) {
     .concat(draft.addedPhotos);
 }
 
+/**
+ * As listSignedIds, for the inspection of `target`. The phone may lack its signed content, so this
+ * adds the finding's photos that have `isSigned`, and then the finding itself.
+ */
+export async function listKnownSignedIds(database, { inspectionId, findingId }) {
+  const signedIds = await listSignedIds(database, inspectionId);
+  const photoIds = await listSignedFindingPhotoIds(database, findingId);
+  return photoIds.length > 0 ? [...signedIds, findingId, ...photoIds] : signedIds;
+}
+
 /** Returns what the Finding Editor shows. A photo with `isSigned` cannot be marked or removed. */
 export async function loadFindingForm(database, userId, target) {
   const { finding, draft } = await loadFindingWithDraft(database, target);
   const user = await getUser(database, userId);
   const content = await getSignedContent(database, target.inspectionId);
-  const signedIds = await listSignedIds(database, target.inspectionId);
+  const signedIds = await listKnownSignedIds(database, target);
   const isSigned = signedIds.includes(target.findingId) || Boolean(finding?.lastSeenOpenAt);
   const photos = listShownPhotos(await listDraftPhotoRecords(database, draft));
   return {

@@ -15,7 +15,6 @@ import { countFreePhotoSlots } from '@rondalog/domain/photos.js';
 import { listFindingDrafts } from '../database/findingDrafts.js';
 import { getFinding } from '../database/findings.js';
 import { listInspectionPhotoRecords, listOwnerPhotoRecords } from '../database/photos.js';
-import { listSignedIds } from '../database/signedContents.js';
 import { AppError } from '../errors.js';
 import { getEditableFinding } from './actionPlans.js';
 import { updateAnswer } from './answers.js';
@@ -24,6 +23,7 @@ import { createPhoto, deletePhotos, runEdit } from './edits.js';
 import {
   assertFindingDraftAllowed,
   listDraftPhotoRecords,
+  listKnownSignedIds,
   loadFindingWithDraft,
   updateFindingDraft,
 } from './findingDrafts.js';
@@ -175,8 +175,7 @@ export function attachPhoto(context, { owner, image: { uri, takenAt, captureSour
 export async function listEditableVersions(edit, { owner, photoId }) {
   await assertOwnerEditable(edit, owner);
   const versions = listPhotoVersions(await listCurrentRecords(edit, owner), photoId);
-  const signedIds =
-    owner.ownerType === 'finding' ? await listSignedIds(edit, owner.inspectionId) : [];
+  const signedIds = owner.ownerType === 'finding' ? await listKnownSignedIds(edit, owner) : [];
   if (versions.some(({ id }) => signedIds.includes(id))) {
     throw new AppError('photo_signed', `Photo ${photoId} is named by a signed inspection`);
   }

@@ -44,6 +44,7 @@ export function describePhotos(api) {
           ...fields,
           remotePath,
           originalPhotoId: null,
+          isSigned: false,
           sha256: createHash('sha256').update(bytes).digest('hex'),
           width: 64,
           height: 48,

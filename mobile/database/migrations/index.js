@@ -8,6 +8,7 @@ import { MARKED_COPIES } from './007-markedCopies.js';
 import { EARLIER_FINDINGS } from './008-earlierFindings.js';
 import { VOIDS } from './009-voids.js';
 import { DASHBOARD } from './010-dashboard.js';
+import { SIGNED_PHOTOS } from './011-signedPhotos.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
 export const MIGRATIONS = [
@@ -21,4 +22,5 @@ export const MIGRATIONS = [
   EARLIER_FINDINGS,
   VOIDS,
   DASHBOARD,
+  SIGNED_PHOTOS,
 ];

@@ -29,6 +29,7 @@ import { AddTeamLogo1799381949716 } from './migrations/1799381949716-AddTeamLogo
 import { AddVoids1799383317548 } from './migrations/1799383317548-AddVoids.js';
 import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddStillOpenLinks.js';
 import { AddNotifications1799383832332 } from './migrations/1799383832332-AddNotifications.js';
+import { AddSignedPhotos1799384704089 } from './migrations/1799384704089-AddSignedPhotos.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -79,6 +80,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddVoids1799383317548,
       AddStillOpenLinks1799383357695,
       AddNotifications1799383832332,
+      AddSignedPhotos1799384704089,
     ],
   };
 }

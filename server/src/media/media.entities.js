@@ -34,6 +34,7 @@ export const Photo = new EntitySchema({
     height: { type: 'integer', nullable: true },
     // Null in the tombstone of a photo whose file has not been uploaded.
     remotePath: { type: 'text', nullable: true },
+    isSigned: { type: 'boolean', default: false },
   },
   indices: [CURSOR_INDEX, { columns: ['originalPhotoId'], where: '"originalPhotoId" IS NOT NULL' }],
   foreignKeys: [TEAM_FOREIGN_KEY, createForeignKey('inspectionId', 'Inspection')],

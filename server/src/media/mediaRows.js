@@ -41,15 +41,13 @@ export async function savePhotoRow(teamWrite, { user, upload, file }) {
   }
   const { id, originalPhotoId } = upload;
   const original = originalPhotoId && (await findRecord(teamWrite, 'photos', originalPhotoId));
-  // A signature matters only to a tombstone or a marked copy, so other uploads skip the query.
-  const candidateIds = stored || originalPhotoId ? [id, originalPhotoId].filter(Boolean) : [];
   const photo = buildUploadedPhoto({
     upload,
     file: { ...file, remotePath: getPhotoRemotePath(upload.id) },
     owner,
     tombstone: stored,
     original,
-    signedIds: await findSignedIds(teamWrite, candidateIds),
+    signedIds: await findSignedIds(teamWrite, [id, originalPhotoId].filter(Boolean)),
     receivedAt: new Date().toISOString(),
   });
   assertNoRefusal(checkMarkedCopy(photo, original));

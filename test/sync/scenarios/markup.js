@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { deleteUploads, queuePhotoUploads } from '../../../mobile/database/uploads.js';
+import { loadFindingForm } from '../../../mobile/operations/findingDrafts.js';
 import { saveFinding } from '../../../mobile/operations/findings.js';
 import { removeMarkup } from '../../../mobile/operations/photoMarkup.js';
 import { listCurrentPhotos, removePhoto } from '../../../mobile/operations/photos.js';
@@ -114,6 +115,42 @@ export function describeMarkup() {
 
     await expectBothPhonesToShow([original]);
     expect(await listProblems(supervisor)).toMatchObject([DISCARDED_MARKUP]);
+  });
+
+  describe('on a phone without the signed content', () => {
+    async function signInspection() {
+      await signDraft(inspector, target);
+      await syncPhones(inspector, supervisor);
+    }
+
+    test('refuses marks on a photo that was uploaded before its signature', async () => {
+      await signInspection();
+
+      await expect(markPhoto(supervisor, target)).rejects.toMatchObject({ code: 'photo_signed' });
+    });
+
+    test('refuses to remove a photo that was uploaded after its signature', async () => {
+      await addPhotos(inspector, target);
+      await saveChanges(inspector);
+      const [, laterPhoto] = await listPhotos(inspector);
+      await signInspection();
+
+      const removal = removePhoto(supervisor, { owner: target, photoId: laterPhoto.id });
+
+      await expect(removal).rejects.toMatchObject({ code: 'photo_signed' });
+    });
+
+    test('offers to change only the photo that was added after the signature', async ({ team }) => {
+      await signInspection();
+      await addPhotos(inspector, target);
+      await saveChanges(inspector);
+      await syncPhones(inspector);
+
+      const colleague = await team.addPhone(team.colleague);
+
+      const { photos } = await loadFindingForm(colleague.database, colleague.userId, target);
+      expect(photos).toMatchObject([{ id: original.id, isSigned: true }, { isSigned: false }]);
+    });
   });
 
   test('discards marks that arrive after the close, and tells their author', async () => {

@@ -1,0 +1,1 @@
+export const SIGNED_PHOTOS = 'ALTER TABLE photos ADD COLUMN isSigned INTEGER NOT NULL DEFAULT 0;';
