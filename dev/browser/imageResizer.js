@@ -8,6 +8,10 @@ async function resizeImage(uri, { maxEdge, quality, type = 'image/jpeg' }) {
 
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
+  if (type === 'image/jpeg') {
+    context.fillStyle = 'white';
+    context.fillRect(0, 0, width, height);
+  }
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();

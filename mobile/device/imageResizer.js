@@ -2,7 +2,9 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
+import { AppError } from '../errors.js';
 import { fileStorage } from './fileStorage.js';
+import { hasTransparentBackground } from './transparency.js';
 
 async function saveResizedImage(uri, maxEdge, saveOptions) {
   // These bounds apply during decoding and only shrink; resize() would also enlarge.
@@ -25,6 +27,11 @@ async function hasJpegEndMarker(uri) {
 
 export const imageResizer = {
   async resizeToFile(uri, { maxEdge, quality }) {
+    // Android encodes transparent pixels as black, which hides dark lines and text, and the library
+    // can add a background only on the web.
+    if (Platform.OS === 'android' && (await hasTransparentBackground(uri))) {
+      throw new AppError('image_transparent', `The image at uri "${uri}" is partly transparent.`);
+    }
     const jpeg = await saveResizedImage(uri, maxEdge, {
       format: SaveFormat.JPEG,
       compress: quality,

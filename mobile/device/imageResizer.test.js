@@ -1,9 +1,13 @@
 import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 
 import { imageResizer } from './imageResizer.js';
 
+jest.mock('expo-image', () => ({
+  Image: { loadAsync: async () => ({ release() {} }), generateThumbhashAsync: jest.fn() },
+}));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
@@ -51,6 +55,31 @@ describe('resizeToFile', () => {
     await expect(imageResizer.resizeToFile(SOURCE_URI, OPTIONS)).rejects.toThrow('no space left');
 
     expect(outputFile.exists).toBe(false);
+  });
+});
+
+describe('resizeToFile for a PNG on Android', () => {
+  /** `meanAlpha` is 0 to 15. Without `hasAlpha`, its byte of the ThumbHash has another meaning. */
+  function resizePng({ hasAlpha, meanAlpha }) {
+    const hashBytes = [0, 0, hasAlpha ? 0x87 : 0x07, 0, 0, 0xf0 | meanAlpha];
+    Image.generateThumbhashAsync.mockResolvedValue(Buffer.from(hashBytes).toString('base64'));
+    jest.replaceProperty(Platform, 'OS', 'android');
+    mockManipulator();
+    return imageResizer.resizeToFile('file:///cache/ImagePicker/drawing.png', OPTIONS);
+  }
+
+  test('rejects a transparent background, which would turn black', async () => {
+    await expect(resizePng({ hasAlpha: true, meanAlpha: 14 })).rejects.toMatchObject({
+      code: 'image_transparent',
+    });
+  });
+
+  test('accepts an opaque screenshot', async () => {
+    expect((await resizePng({ hasAlpha: false, meanAlpha: 0 })).uri).toBe(outputFile.uri);
+  });
+
+  test('accepts transparent corners', async () => {
+    expect((await resizePng({ hasAlpha: true, meanAlpha: 15 })).uri).toBe(outputFile.uri);
   });
 });
 

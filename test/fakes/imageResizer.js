@@ -10,6 +10,7 @@ function createPipeline(uri, maxEdge) {
 
 async function resizeImage(uri, { maxEdge, quality }) {
   const { data, info } = await createPipeline(uri, maxEdge)
+    .flatten({ background: 'white' })
     .jpeg({ quality: Math.round(quality * 100) })
     .toBuffer({ resolveWithObject: true });
   return { jpeg: data, width: info.width, height: info.height };

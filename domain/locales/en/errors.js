@@ -74,6 +74,8 @@ export default {
   finding_not_deletable: 'Only an open finding that is not in a signed report can be deleted.',
   owner_photo_limit: '{{limit}} photos is the limit. Remove one to add another.',
   inspection_photo_limit: 'An inspection can have {{limit}} photos. Remove one to add another.',
+  image_transparent:
+    'A transparent background would turn black. Take a screenshot of the picture and add that.',
   photo_signed: 'This photo is in a signed report, so it cannot be changed or removed.',
   original_missing:
     'The marks cannot be changed, because the original photo was removed or has not arrived yet.',

@@ -88,6 +88,8 @@ export default {
   owner_photo_limit: 'El límite es de {{limit}} fotos. Quite una para agregar otra.',
   inspection_photo_limit:
     'Una inspección admite hasta {{limit}} fotos. Quite una para agregar otra.',
+  image_transparent:
+    'El fondo transparente se vería negro. Haga una captura de pantalla de la imagen y agréguela.',
   photo_signed: 'Esta foto no se puede cambiar ni quitar porque consta en un informe firmado.',
   original_missing:
     'No se pueden cambiar las marcas porque la foto original se quitó o aún no ha llegado.',
