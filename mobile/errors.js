@@ -1,4 +1,6 @@
-const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|enough space/i;
+// On Android, react-native-view-shot reports a failed write only as a failure to encode.
+const STORAGE_FULL_PATTERN =
+  /disk is full|ENOSPC|no space left|out of space|enough space|failed to encode snapshot/i;
 
 /** An error whose `code` selects the user's message in the `errors` translations. */
 export class AppError extends Error {

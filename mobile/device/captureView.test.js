@@ -1,6 +1,7 @@
 import { PixelRatio, Platform } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { isStorageFullError } from '../errors.js';
 import { captureView } from './captureView.js';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
@@ -39,6 +40,16 @@ test('converts the path that iOS returns to a URI', async () => {
   captureRef.mockResolvedValue('/private/App Data/tmp/ReactNative/1.png');
 
   expect(await captureView(viewRef)).toBe('file:///private/App%20Data/tmp/ReactNative/1.png');
+});
+
+test('rejects with a full-disk error if Android cannot write the file', async () => {
+  captureRef.mockRejectedValue(
+    new Error('Failed to capture view snapshot: Failed to encode snapshot bitmap'),
+  );
+
+  const error = await captureView(viewRef).catch((rejection) => rejection);
+
+  expect(isStorageFullError(error)).toBe(true);
 });
 
 test('rejects if the library throws synchronously', async () => {
