@@ -16,9 +16,10 @@ import { getSyncPosition } from '../database/syncPosition.js';
 import { getTeam } from '../database/teams.js';
 import { getUser } from '../database/users.js';
 import { AppError } from '../errors.js';
+import { tryDownloadLogo } from '../sync/downloads.js';
 import { buildMutex, getPageSetup, writeBuild } from './printReport.js';
 import { buildReportHtml } from './reportHtml.js';
-import { downloadReportLogo, readReportLogo } from './reportLogo.js';
+import { readReportLogo } from './reportLogo.js';
 import { downloadReportPhotos } from './reportPhotos.js';
 
 function assertFindingLimit(findingCount) {
@@ -105,6 +106,6 @@ export async function generateFollowUp(context, { onProgress, signal, ...selecti
   const photoReferences = listPhotoReferences(content);
   assertPhotoLimit(photoReferences.length);
   await downloadReportPhotos(context, photoReferences, handleProgress);
-  await downloadReportLogo(context, content.teamLogo);
+  await tryDownloadLogo(context, content.teamLogo);
   return buildMutex.runExclusive(() => replaceFollowUp(context, content, handleProgress));
 }

@@ -12,11 +12,11 @@ import { getSyncPosition } from '../database/syncPosition.js';
 import { queueFileUpload } from '../database/uploads.js';
 import { getVoid } from '../database/voids.js';
 import { AppError } from '../errors.js';
-import { loadSignedContent } from '../sync/downloads.js';
+import { loadSignedContent, tryDownloadLogo } from '../sync/downloads.js';
 import { getPreviewPath, getReportDirectory } from './mediaFiles.js';
 import { buildMutex, deleteBuild, getPageSetup, writeBuild } from './printReport.js';
 import { buildReportHtml } from './reportHtml.js';
-import { downloadReportLogo, readReportLogo } from './reportLogo.js';
+import { hasLogoFile, readReportLogo } from './reportLogo.js';
 import { assertPhotosStored, downloadReportPhotos } from './reportPhotos.js';
 
 /** Only the inspector's first build is uploaded: later ones show the same signed content. */
@@ -90,7 +90,7 @@ export function generateReport(context, { inspectionId, onProgress }) {
 export async function downloadAndGenerateReport(context, { inspectionId, onProgress }) {
   const content = await loadSignedContent(context, inspectionId);
   await downloadReportPhotos(context, listPhotoReferences(content), onProgress);
-  await downloadReportLogo(context, content.team.logo);
+  await tryDownloadLogo(context, content.team.logo);
   return generateReport(context, { inspectionId, onProgress });
 }
 
@@ -111,8 +111,17 @@ export async function assertReportCurrent({ database }, { inspectionId }) {
   }
 }
 
-/** Returns the result of the latest generateReport, or null if it is outdated or lacks a file. */
-export async function findStoredReport({ database, fileStorage }, { inspectionId }) {
+async function hasSignedLogoFile(context, inspectionId) {
+  const { team } = await getSignedContent(context.database, inspectionId);
+  return hasLogoFile(context, team.logo);
+}
+
+/**
+ * Returns the result of the latest generateReport, or null if it is outdated, lacks a file, or lacks
+ * a logo that has since been downloaded.
+ */
+export async function findStoredReport(context, { inspectionId }) {
+  const { database, fileStorage } = context;
   const inspection = await getInspection(database, inspectionId);
   if (!(await hasCurrentReport(database, inspection))) {
     return null;
@@ -122,5 +131,8 @@ export async function findStoredReport({ database, fileStorage }, { inspectionId
   const hasBothFiles =
     (await fileStorage.hasFile(reportPath)) && (await fileStorage.hasFile(previewPath));
   const isLogoMissing = inspection.isReportLogoMissing === 1;
+  if (isLogoMissing && (await hasSignedLogoFile(context, inspectionId))) {
+    return null;
+  }
   return hasBothFiles ? { reportPath, previewPath, isLogoMissing } : null;
 }

@@ -8,7 +8,7 @@ import { createFakeServer } from '../../test/sync/support/fakeServer.js';
 import { addTeamFinding, startTeamDraft, syncPhones } from '../../test/sync/support/phones.js';
 import { createSyncTeam } from '../../test/sync/support/team.js';
 import { getTeam } from '../database/teams.js';
-import { prefetchFiles } from '../sync/downloads.js';
+import { runSync } from '../sync/runSync.js';
 import { generateFollowUp } from './generateFollowUp.js';
 import { downloadAndGenerateReport, findStoredReport } from './generateReport.js';
 import { pickTeamLogo, updateTeam } from './team.js';
@@ -31,11 +31,10 @@ async function pickLogo(content) {
   await pickTeamLogo(supervisorPhone);
 }
 
-/** Sets a logo, and lets the inspector's phone pull and prefetch it. */
+/** Sets a logo, and syncs the inspector's phone. */
 async function distributeLogo(content) {
   await pickLogo(content);
   await syncPhones(inspectorPhone);
-  await prefetchFiles(inspectorPhone);
 }
 
 async function signInspection() {
@@ -95,7 +94,7 @@ describe('a picked image', () => {
   });
 });
 
-describe('a prefetched logo is printed offline', () => {
+describe('after one sync, a new logo is printed offline', () => {
   beforeEach(async () => {
     await distributeLogo();
     server.switches.offline = true;
@@ -119,7 +118,9 @@ describe('a report that is signed before the phone has the logo’s file', () =>
 
   beforeEach(async () => {
     await pickLogo();
-    await syncPhones(inspectorPhone);
+    const { logoId } = await getTeam(supervisorPhone.database);
+    inspectorPhone.network.interceptNext(`GET /logos/${logoId}`, failWithNetworkError);
+    await runSync(inspectorPhone);
     inspection = await signInspection();
   });
 
@@ -138,6 +139,16 @@ describe('a report that is signed before the phone has the logo’s file', () =>
 
     expect(await printLogo(inspectorPhone, inspection)).not.toBeNull();
     expect((await findStoredReport(inspectorPhone, inspection)).isLogoMissing).toBe(false);
+  });
+
+  test('is no longer reused once a sync has brought the logo', async () => {
+    server.switches.offline = true;
+    await downloadAndGenerateReport(inspectorPhone, inspection);
+    server.switches.offline = false;
+
+    await syncPhones(inspectorPhone);
+
+    expect(await findStoredReport(inspectorPhone, inspection)).toBeNull();
   });
 
   test('does not print a download whose hash differs', async () => {

@@ -136,6 +136,20 @@ export function loadLogoFile(context, { id, sha256 }) {
   );
 }
 
+/** Downloads `logo`, which may be null, if the phone lacks it. A failure is logged. */
+export async function tryDownloadLogo(context, logo) {
+  if (logo) {
+    await loadLogoFile(context, logo).catch((error) =>
+      context.logger.warn(`Failed to download logo ${logo.id}`, error),
+    );
+  }
+}
+
+export async function prefetchTeamLogo(context) {
+  const team = await getTeam(context.database);
+  await tryDownloadLogo(context, team && getTeamLogo(team));
+}
+
 /** One missing or damaged file must not stop the others; a failing network stops them all. */
 function skipUnavailableFile({ logger }, error) {
   // The server answers 500 for a file that is missing on its disk.
@@ -152,10 +166,7 @@ function skipUnavailableFile({ logger }, error) {
 export async function prefetchFiles(context) {
   const { database, userId } = context;
   const handleError = (error) => skipUnavailableFile(context, error);
-  const team = await getTeam(database);
-  if (team?.logoId) {
-    await loadLogoFile(context, getTeamLogo(team)).catch(handleError);
-  }
+  await prefetchTeamLogo(context);
   for (const id of await listLatestIdsWithoutContent(database, PREFETCHED_CONTENT_COUNT)) {
     await downloadSignedContent(context, id).catch(handleError);
   }

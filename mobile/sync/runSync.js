@@ -2,6 +2,7 @@ import { listQueuedConflictEventIds } from '../database/auditEvents.js';
 import { getSyncPosition, updateSyncPosition } from '../database/syncPosition.js';
 import { countRefusals } from '../database/syncProblems.js';
 import { runEdit } from '../operations/edits.js';
+import { prefetchTeamLogo } from './downloads.js';
 import { resendQueuedLogos } from './logoResends.js';
 import { pullChanges } from './pull.js';
 import { isRequestRejected, pushChanges } from './push.js';
@@ -92,6 +93,10 @@ async function recoverFromError(context, error) {
   throw error;
 }
 
+function runRoundWithRecovery(context, options) {
+  return runRound(context, options).catch((error) => recoverFromError(context, error));
+}
+
 /**
  * Pushes, uploads and pulls until no upload is due. Concurrent calls run one after another.
  * The optional `options.onProgress` receives `{ stage, hasChangedData? }`, where `stage` is 'push',
@@ -99,11 +104,11 @@ async function recoverFromError(context, error) {
  */
 export function runSync(context, options) {
   return context.syncMutex.runExclusive(async () => {
-    let isRoundNeeded = true;
+    let isRoundNeeded = await runRoundWithRecovery(context, options);
+    // Reports name a logo as soon as it is pulled, and the uploads can outlast the connection.
+    await prefetchTeamLogo(context);
     while (isRoundNeeded) {
-      isRoundNeeded = await runRound(context, options).catch((error) =>
-        recoverFromError(context, error),
-      );
+      isRoundNeeded = await runRoundWithRecovery(context, options);
     }
     await resendQueuedLogos(context);
   });
