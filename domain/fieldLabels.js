@@ -12,6 +12,7 @@ export const FIELD_LABEL_KEYS = {
   equipmentId: 'terms.equipmentId',
   remarks: 'terms.remarks',
   signerName: 'review.signerName',
+  representativeName: 'sync.field.representativeSignature',
   reason: 'terms.reason',
   value: 'checklist.answer',
   comment: 'checklist.comment',

@@ -3,8 +3,17 @@ import { NO_REPRESENTATIVE } from '@rondalog/domain/representative.js';
 
 import { deleteSetting, getSetting, setSetting } from './settings.js';
 
+const KEY_PREFIX = 'representative/';
+
 function getSettingKey(inspectionId) {
-  return `representative/${inspectionId}`;
+  return KEY_PREFIX + inspectionId;
+}
+
+export async function listInspectionIdsWithRepresentative(database) {
+  const rows = await database.queryAll('SELECT id FROM settings WHERE id GLOB ?', [
+    `${KEY_PREFIX}*`,
+  ]);
+  return rows.map((row) => row.id.slice(KEY_PREFIX.length));
 }
 
 export async function getRepresentative(database, inspectionId) {

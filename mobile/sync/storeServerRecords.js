@@ -13,6 +13,11 @@ import {
 import { listPhotosByColumn, setPhotoLocalUri } from '../database/photos.js';
 import { insertPrefetchCandidates } from '../database/prefetchCandidates.js';
 import { upsertRecords } from '../database/records.js';
+import {
+  deleteRepresentative,
+  getRepresentative,
+  listInspectionIdsWithRepresentative,
+} from '../database/representatives.js';
 import { deleteRows } from '../database/rows.js';
 import { getSignedContentText, listSignedIds } from '../database/signedContents.js';
 import { getSyncProblem } from '../database/syncProblems.js';
@@ -77,6 +82,23 @@ async function preserveTextDrafts(edit, finishedInspectionsById) {
   }
 }
 
+/** Deletes the representatives of drafts that another phone finished; a signature becomes a conflict. */
+async function discardRepresentatives(edit, finishedInspectionsById) {
+  const ids = await listInspectionIdsWithRepresentative(edit);
+  for (const inspection of ids.flatMap((id) => finishedInspectionsById.get(id) ?? [])) {
+    const { signature } = await getRepresentative(edit, inspection.id);
+    if (signature) {
+      const textDraft = {
+        itemId: null,
+        fieldName: 'representativeName',
+        text: signature.signerName,
+      };
+      await recordLateText(edit, textDraft, inspection);
+    }
+    await deleteRepresentative(edit, inspection.id);
+  }
+}
+
 async function storeInspections(edit, inspections) {
   const drafts = inspections.filter((inspection) => inspection.items !== null);
   const finishedInspectionsById = new Map(
@@ -87,6 +109,7 @@ async function storeInspections(edit, inspections) {
   const finishedIds = [...finishedInspectionsById.keys()];
   await preserveSecondCompletions(edit, inspections);
   await preserveTextDrafts(edit, finishedInspectionsById);
+  await discardRepresentatives(edit, finishedInspectionsById);
   await upsertRecords(edit, 'inspections', inspections);
   for (const draft of drafts) {
     await upsertInspectionItems(edit, draft.id, draft.items);

@@ -138,6 +138,7 @@ export default {
     active: 'In use',
     deleted: 'Deleted',
     photoRemoved: 'Photo removed',
+    representativeSignature: 'Representative’s signature',
   },
   itemComment: 'Comment on “{{title}}”',
   localValue: 'Yours',

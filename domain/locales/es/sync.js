@@ -162,6 +162,7 @@ export default {
     active: 'En uso',
     deleted: 'Se eliminó',
     photoRemoved: 'Foto quitada',
+    representativeSignature: 'Firma del representante',
   },
   itemComment: 'Comentario de «{{title}}»',
   localValue: 'Su versión',
