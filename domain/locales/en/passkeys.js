@@ -10,8 +10,8 @@ export default {
   sharedPhoneWarning:
     'Anyone who can unlock this phone will be able to sign in as you. Do not add a passkey on a shared phone.',
   added: 'Added {{date}}',
-  used: 'last used {{date}}',
-  unused: 'not used yet',
+  used: 'Last used {{date}}',
+  unused: 'Not used yet',
   remove: 'Remove',
   removeNamed: 'Remove passkey {{name}}',
   removeTitle: 'Remove passkey?',

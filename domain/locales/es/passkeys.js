@@ -12,8 +12,8 @@ export default {
   sharedPhoneWarning:
     'Cualquiera que pueda desbloquear este teléfono podrá entrar a su cuenta. No agregue una llave de acceso en un teléfono compartido.',
   added: 'Agregada: {{date}}',
-  used: 'último uso: {{date}}',
-  unused: 'aún sin usar',
+  used: 'Último uso: {{date}}',
+  unused: 'Aún sin usar',
   remove: 'Quitar',
   removeNamed: 'Quitar la llave de acceso {{name}}',
   removeTitle: '¿Quitar la llave de acceso?',

@@ -5,7 +5,7 @@ export default {
   explanation:
     'La persona a cargo de esta área también puede firmar el informe. Escriba quién es y luego entréguele el teléfono.',
   name: 'Nombre del representante',
-  role: 'Cargo o función',
+  role: 'Cargo',
   next: 'Siguiente',
 
   signTitle: 'Lea y firme',

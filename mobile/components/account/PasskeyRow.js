@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../context/ServicesContext.js';
 import { formatDate } from '../../format/dates.js';
-import { joinParts } from '../../format/text.js';
 import { useToday } from '../../hooks/clock.js';
 import { useRemovePasskey } from '../../hooks/passkeys.js';
 import { layout } from '../../styles/layout.js';
@@ -29,11 +28,9 @@ export function PasskeyRow({ passkey, disabled }) {
       <Icon name="key" tone="primary" />
       <View accessible style={layout.textColumn}>
         <AppText variant="heading">{name}</AppText>
+        <AppText variant="secondary">{t('passkeys.added', { date: formatDay(createdAt) })}</AppText>
         <AppText variant="secondary">
-          {joinParts(
-            t('passkeys.added', { date: formatDay(createdAt) }),
-            lastUsedAt ? t('passkeys.used', { date: formatDay(lastUsedAt) }) : t('passkeys.unused'),
-          )}
+          {lastUsedAt ? t('passkeys.used', { date: formatDay(lastUsedAt) }) : t('passkeys.unused')}
         </AppText>
       </View>
       <IconButton

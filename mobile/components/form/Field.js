@@ -1,12 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { layout } from '../../styles/layout.js';
-import { sizes, spacing } from '../../styles/theme.js';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { LiveMessage } from '../ui/LiveMessage.js';
 
 /** Puts a `label` above a control, and its `errorMessage` and `counterText` below it. */
 export function Field({ label, errorMessage, counterText, children }) {
+  // Beside the counter, large text would leave the error one word a line.
+  const isStacked = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
   return (
     <View style={styles.field}>
       <AppText variant="label" aria-hidden>
@@ -14,17 +16,21 @@ export function Field({ label, errorMessage, counterText, children }) {
       </AppText>
       {children}
       {(errorMessage || counterText) && (
-        <View style={styles.messages}>
+        <View style={!isStacked && styles.messageRow}>
           {errorMessage && (
             <LiveMessage
               message={errorMessage}
               icon="alert-circle"
               iconSize={sizes.smallIcon}
               tone="danger"
-              style={layout.fill}
+              style={!isStacked && layout.fill}
             />
           )}
-          {counterText && <AppText variant="secondary">{counterText}</AppText>}
+          {counterText && (
+            <AppText variant="secondary" style={styles.counter}>
+              {counterText}
+            </AppText>
+          )}
         </View>
       )}
     </View>
@@ -33,5 +39,6 @@ export function Field({ label, errorMessage, counterText, children }) {
 
 const styles = StyleSheet.create({
   field: { gap: spacing.xs },
-  messages: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
+  counter: { textAlign: 'right' },
+  messageRow: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.sm },
 });

@@ -54,7 +54,8 @@ describe('on Account', () => {
     await pressButton('Add');
 
     expect(screen.getByText('Pixel 8')).toBeOnTheScreen();
-    expect(screen.getByText('Added today · not used yet')).toBeOnTheScreen();
+    expect(screen.getByText('Added today')).toBeOnTheScreen();
+    expect(screen.getByText('Not used yet')).toBeOnTheScreen();
   });
 
   test('a cancelled prompt is explained, and keeps the typed name', async () => {
