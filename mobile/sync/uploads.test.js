@@ -90,7 +90,8 @@ test('a purged photo is uploaded again if a completion on this phone names it', 
   const { team } = phone;
   await syncPhones(phone);
   await signDraft(phone, draft);
-  server.saveRecords(team.id, { photos: [buildTombstone(toRecord('photos', photo))] });
+  const tombstone = buildTombstone(toRecord('photos', { ...photo, isSigned: false }));
+  server.saveRecords(team.id, { photos: [tombstone] });
 
   await syncPhones(phone, phone);
 
