@@ -6,6 +6,7 @@ import { prefetchFiles } from '../../../mobile/sync/downloads.js';
 import { runSync } from '../../../mobile/sync/runSync.js';
 import { retryUploads } from '../../../mobile/sync/uploads.js';
 import { createTestServices } from '../../fakes/services.js';
+import { advanceClockRandomly } from './clock.js';
 
 const UTC_OFFSET_MINUTES = 60;
 
@@ -14,18 +15,23 @@ export class SimulatedPhone {
   skewMs = 0;
   /** Each takes `deliverRequest` and returns the response to the next request. */
   interceptors = [];
+  /** If set, each request waits for the promise that it returns. */
+  onBeforeRequest = null;
   #remainingCallCount = Infinity;
 
-  constructor(server, user) {
+  constructor({ server, random }, user) {
     this.server = server;
     this.user = user;
     this.services = createTestServices({
       apiUrl: server.apiUrl,
-      httpAdapter: (request) => {
+      httpAdapter: async (request) => {
+        await this.onBeforeRequest?.();
+        advanceClockRandomly(random);
         const deliverRequest = () => server.httpAdapter(request);
         return this.interceptors.shift()?.(deliverRequest) ?? deliverRequest();
       },
     });
+    this.services.createId = random.createId;
     this.services.clock.getTimestamp = () =>
       toLocalTimestamp(Date.now() + this.skewMs, UTC_OFFSET_MINUTES);
   }

@@ -1,9 +1,11 @@
 import { discardRefusedRecord } from '../../../mobile/sync/refusals.js';
 import { retryUploads } from '../../../mobile/sync/uploads.js';
 import { buildItems, buildTeam, buildTemplate, buildUser } from '../../builders.js';
+import { resetClock } from './clock.js';
 import { INITIAL_ROLES, PHONE_USER_INDEXES } from './history.js';
 import { createLedger, recordCompletions } from './ledger.js';
 import { SimulatedPhone } from './phone.js';
+import { createSeededRandom } from './random.js';
 import { STEPS } from './steps.js';
 
 const MAX_QUIET_ROUND_COUNT = 6;
@@ -13,13 +15,19 @@ const INITIAL_EDITS = ['addSite', 'startInspection', 'addAnswerPhoto', 'addFindi
   (name) => ({ name, choice: 100 }),
 );
 
-async function createSimulation(server) {
-  const team = buildTeam();
-  const users = INITIAL_ROLES.map((role) => buildUser({ teamId: team.id, role }));
-  const templates = [buildTemplate({ items: buildItems([2], { required: false }) })];
-  await server.addTeam(team, { users, templates });
-  const phones = PHONE_USER_INDEXES.map((index) => new SimulatedPhone(server, users[index]));
-  const simulation = { server, team, users, phones, ledger: createLedger(), delayedRequests: [] };
+async function createSimulation(server, random) {
+  const { createId } = random;
+  const team = buildTeam({ id: createId() });
+  const users = INITIAL_ROLES.map((role, index) =>
+    buildUser({ id: createId(), teamId: team.id, email: `user-${index}@example.com`, role }),
+  );
+  const items = buildItems([2], { required: false }).map((item) => ({ ...item, id: createId() }));
+  await server.addTeam(team, { users, templates: [buildTemplate({ id: createId(), items })] });
+  const phones = PHONE_USER_INDEXES.map(
+    (index) => new SimulatedPhone({ server, random }, users[index]),
+  );
+  const ledger = createLedger();
+  const simulation = { server, random, team, users, phones, ledger, delayedRequests: [] };
   for (const phone of phones) {
     await phone.signIn();
     await phone.runSync();
@@ -65,9 +73,13 @@ async function discardRefusals({ phones }) {
   return refusals;
 }
 
-/** Runs `history` with a new team, then a quiet period. Returns the simulation with its `refusals`. */
-export async function runHistory(server, history) {
-  const simulation = await createSimulation(server);
+/**
+ * Runs `history` with a new team, then a quiet period. `seed` fixes the ids, the clock and the order
+ * of requests. Returns the simulation with its `refusals`.
+ */
+export async function runHistory(server, history, seed) {
+  resetClock();
+  const simulation = await createSimulation(server, createSeededRandom(seed));
   for (const step of history) {
     await STEPS[step.type](simulation, { ...step, phone: simulation.phones[step.phoneIndex] });
     await recordCompletions(simulation);

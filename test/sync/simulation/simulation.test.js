@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { afterAll, afterEach, beforeAll, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, test, vi } from 'vitest';
 
 import { disposeTestServices } from '../../fakes/services.js';
 import { startRealServer } from '../support/realServer.js';
@@ -20,6 +20,7 @@ beforeAll(async () => {
 });
 
 afterEach(async () => {
+  vi.useRealTimers();
   disposeTestServices();
   await server.restoreBackup(emptyBackup);
 });
@@ -29,7 +30,7 @@ afterAll(() => server?.close());
 test.each(seeds)('history %i converges and loses nothing', async (seed) => {
   const [history] = fc.sample(historyArbitrary, { seed, numRuns: 1 });
 
-  const simulation = await runHistory(server, history);
+  const simulation = await runHistory(server, history, seed);
 
   await expectInvariants(simulation, history);
 });

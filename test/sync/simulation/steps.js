@@ -1,12 +1,15 @@
 // Each step takes the `simulation` of runHistory and its own fields from history.js.
 import { AppError } from '../../../mobile/errors.js';
+import { advanceClockRandomly } from './clock.js';
 import { EDITS } from './edits.js';
+import { interleaveSyncs } from './interleaving.js';
 import { recordEdits } from './ledger.js';
 
 // Divisible by every row count up to 10, so the choice selects the same row with another value.
 const SAME_ROW_CHOICE_OFFSET = 2520;
 
-async function applyEdit({ ledger }, phone, { name, choice }) {
+async function applyEdit({ ledger, random }, phone, { name, choice }) {
+  advanceClockRandomly(random);
   try {
     await EDITS[name](phone.session, choice);
   } catch (error) {
@@ -26,14 +29,17 @@ function createInterceptor(simulation, phone, { name, edit }) {
     if (name === 'loseRequest' || name === 'delay') {
       throw new Error('Network Error');
     }
-    const [response] = await Promise.all([deliverRequest(), name === 'repeat' && deliverRequest()]);
+    const responses = [await deliverRequest()];
+    if (name === 'repeat') {
+      responses.push(await deliverRequest());
+    }
     if (name === 'loseReply') {
       throw new Error('Network Error');
     }
     if (name === 'edit') {
       await applyEdit(simulation, phone, edit);
     }
-    return response;
+    return simulation.random.pickValue(responses);
   };
 }
 
@@ -64,7 +70,7 @@ export const STEPS = {
     for (const [index, phone] of simulation.phones.entries()) {
       await applyEdit(simulation, phone, edits[index]);
     }
-    await Promise.all(simulation.phones.map((phone) => phone.runSync()));
+    await interleaveSyncs(simulation);
   },
 
   async killDuringEdit(simulation, { phone, edit, callCount }) {
