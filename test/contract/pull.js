@@ -40,7 +40,7 @@ export function describePull(api) {
     test('returns each record after the cursor as it was pushed', async () => {
       const { site, zone, draft, answer, finding } = await pushDraft(api.supervisor);
       const body = {
-        templates: [buildTemplate()],
+        templates: [buildTemplate({ id: draft.templateId })],
         schedules: [buildScheduleRecord(draft)],
         actionPlans: [buildPlanRecord(finding, { rootCause: 'Łódź 🧯', dueDate: '2027-02-01' })],
       };

@@ -53,7 +53,7 @@ describe('GET /sync', () => {
 
     expect(response.body.serverChanges).toEqual({
       ...NO_CHANGES,
-      teams: [{ ...team, createdAt: team.createdAt.toISOString() }],
+      teams: [{ ...team, createdAt: team.createdAt.toISOString(), logoId: null, logoSha256: null }],
       users: [supervisor],
       templates,
     });
