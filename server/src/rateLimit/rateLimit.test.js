@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { buildUser } from '../../../test/server/builders.js';
@@ -53,6 +55,13 @@ describe('with a limit of 3, behind a trusted proxy', () => {
     await sendConcurrently(3, () => getHealthFrom('192.0.2.5'));
 
     expect((await getHealthFrom('192.0.2.6, 192.0.2.5')).status).toBe(429);
+  });
+
+  test('the verification page has its own limit of 120, for all links together', async () => {
+    const getPage = () => server.api.get(`/verify/${randomUUID()}/${'0'.repeat(64)}`);
+    await sendConcurrently(120, () => getPage().expect(404));
+
+    expect((await getPage()).status).toBe(429);
   });
 
   test('counts each signed-in user at one address separately', async () => {
