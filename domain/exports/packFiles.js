@@ -74,12 +74,14 @@ function findInspectionFileKey(inspection, fileType, inspectionFiles) {
 }
 
 /**
- * Returns the report, signature and photos of the signed `inspection.content`, in `directory`.
- * `photosById` and `inspectionFiles` hold the server's rows.
+ * Returns the report, signature and photos of `inspection`, in `directory`. `photosById` (its signed
+ * photos), `unsignedPhotos` (its answers' other photos) and `inspectionFiles` hold the server's rows.
  */
 export function listInspectionFiles({ t, getTerm }, inspection, stored) {
-  const { directory, photosById, inspectionFiles } = stored;
+  const { directory, photosById, unsignedPhotos, inspectionFiles } = stored;
   const { content } = inspection;
+  // The uploaded PDF normally predates the void, so it would pass for a valid report.
+  const fileTypes = inspection.voidedAt ? ['signature'] : ['report', 'signature'];
 
   function findPhotoKey({ id, sha256 }) {
     const record = photosById.get(id);
@@ -97,7 +99,7 @@ export function listInspectionFiles({ t, getTerm }, inspection, stored) {
       findPhotoKey,
     );
   return [
-    ...['report', 'signature'].map((fileType) => ({
+    ...fileTypes.map((fileType) => ({
       path: `${directory}/${getTerm(`exportFiles.path.${fileType}`)}`,
       fileKey: findInspectionFileKey(inspection, fileType, inspectionFiles),
     })),
@@ -105,6 +107,11 @@ export function listInspectionFiles({ t, getTerm }, inspection, stored) {
       listOwnerFiles(t('pdf.findingNumber', { findingNumber }), photos),
     ),
     ...content.items.flatMap((item) => listOwnerFiles(`Item-${getItemNumber(item)}`, item.photos)),
+    ...listPhotoFiles(
+      `${directory}/${getTerm('exportFiles.path.unsignedPhoto')}`,
+      unsignedPhotos.filter(({ inspectionId }) => inspectionId === inspection.id),
+      toPhotoKey,
+    ),
   ];
 }
 

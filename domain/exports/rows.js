@@ -1,6 +1,6 @@
 // Builds the rows of the sheets in sheets.js. A `context` has the export's query, and:
 // - `t`, and `getTerm(key)`, which caches it;
-// - `user`, `team`, `exportedAt` and the team's `today`;
+// - `user`, `team`, `exportedAt`, the team's `today` and the server's `publicUrl`;
 // - `sites`, `zones`, `templates` and `users`: Maps by id of the current records.
 import { computeScore } from '../answers.js';
 import { groupRecordsBy } from '../collections.js';
@@ -39,7 +39,7 @@ export function buildInspectionRow(context, inspection) {
     ...inspection,
     ...getInspectionCells(context, inspection),
     inspector: getUserName(context, inspection.inspectorId),
-    score: computeScore(inspection),
+    score: inspection.voidedAt ? null : computeScore(inspection),
     type: context.getTerm(`terms.inspectionType.${inspection.type}`),
     voidedBy: getUserName(context, inspection.voidedBy),
   };

@@ -74,7 +74,7 @@ export default {
     exportedAt: 'Exported',
     exportedBy: 'Exported by',
     contents: 'Contents',
-    missingFileCount: 'Files not uploaded yet',
+    missingFileCount: 'Missing files',
     at: 'Time',
     user: 'Member',
     recordType: 'Record',
@@ -142,6 +142,7 @@ export default {
     photo: 'Photo',
     closurePhoto: 'Closure-photo',
     awaitedPhoto: 'Pending-photo',
+    unsignedPhoto: 'Unsigned-photo',
     workbook: 'Findings-and-answers.xlsx',
     auditTrail: 'Audit-trail.xlsx',
     missingFiles: 'MISSING-FILES.txt',
@@ -151,8 +152,14 @@ export default {
     workbook: 'Findings',
     auditPack: 'Audit pack',
   },
-  missingFiles:
-    'These files had not been uploaded when this pack was made. A new pack will have them once the phones that hold them have synced. A report is uploaded after its inspector first opens it.',
+  missingFiles: {
+    damaged:
+      'These files were uploaded, but the server has lost them or its copies are damaged. Ask whoever runs the server to restore them from a backup, and then make a new pack.',
+    notUploaded:
+      'These files had not been uploaded when this pack was made. A new pack will have them once the phones that hold them have synced. A report is uploaded after its inspector first opens it.',
+  },
+  voidedReport:
+    'The pack has no PDF of a voided inspection, so that none is mistaken for a valid report. This folder has what was signed, which you can also read here:',
   readme: {
     title: 'Rondalog audit pack',
     guide: `Findings-and-answers.xlsx
@@ -161,13 +168,14 @@ Audit-trail.xlsx
   Who changed what and when, for each inspection and finding.
 Inspections
   A folder for each inspection, with its report, signature, photos and exactly what was signed. The folder's name has the last 6 characters of the report number. A marked photo has its original beside it.
-  VOIDED means that a supervisor voided the inspection, even if its report does not say so. The Inspections sheet has the reason.
+  An Unsigned-photo was added on another phone, and is not part of the signed report.
+  VOIDED means that a supervisor voided the inspection. VOIDED.txt replaces its report, and has the reason.
 Findings
   Closure photos, and other photos that are in none of those inspections. A folder's name ends with the start of the Finding ID.
 Logos
   The logos that the reports show.
 MISSING-FILES.txt
-  The files that had not been uploaded yet, if there are any.
+  The files that had not been uploaded yet or are damaged, if there are any.
 SHA256SUMS
   The SHA-256 of every other file. That of Signed-content.json is also printed on its report.
   Check them all on Linux with: sha256sum -c SHA256SUMS

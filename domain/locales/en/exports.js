@@ -29,9 +29,10 @@ export default {
   inspectionCount_other: '{{count, number}}\u00A0inspections',
   findingCount_one: '{{count}}\u00A0finding',
   findingCount_other: '{{count, number}}\u00A0findings',
-  missingFiles_one: '{{count}} file has not been uploaded yet. The pack lists it as missing.',
+  missingFiles_one:
+    '{{count}} file is missing, probably because it has not been uploaded yet. The pack lists it.',
   missingFiles_other:
-    '{{count, number}} files have not been uploaded yet. The pack lists them as missing.',
+    '{{count, number}} files are missing, probably because they have not been uploaded yet. The pack lists them.',
   unsentWorkOmitted: 'Work that this phone has not sent is not in the export.',
 
   empty: 'Nothing was recorded in this period. Choose another period or site.',

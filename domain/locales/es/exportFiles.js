@@ -74,7 +74,7 @@ export default {
     exportedAt: 'Exportado',
     exportedBy: 'Exportado por',
     contents: 'Contenido',
-    missingFileCount: 'Archivos aún sin subir',
+    missingFileCount: 'Archivos faltantes',
     at: 'Fecha y hora',
     user: 'Integrante',
     recordType: 'Registro',
@@ -142,6 +142,7 @@ export default {
     photo: 'Foto',
     closurePhoto: 'Foto-de-cierre',
     awaitedPhoto: 'Foto-pendiente',
+    unsignedPhoto: 'Foto-sin-firmar',
     workbook: 'Hallazgos-y-respuestas.xlsx',
     auditTrail: 'Historial-de-cambios.xlsx',
     missingFiles: 'ARCHIVOS-FALTANTES.txt',
@@ -151,8 +152,14 @@ export default {
     workbook: 'Hallazgos',
     auditPack: 'Auditoría',
   },
-  missingFiles:
-    'Estos archivos aún no se habían subido cuando se creó este paquete. Un paquete nuevo los incluirá cuando los teléfonos que los tienen se sincronicen. Un informe se sube después de que su inspector lo abre por primera vez.',
+  missingFiles: {
+    damaged:
+      'Estos archivos se subieron, pero el servidor los perdió o sus copias están dañadas. Pida a quien administra el servidor que los restaure desde una copia de seguridad y luego cree un paquete nuevo.',
+    notUploaded:
+      'Estos archivos aún no se habían subido cuando se creó este paquete. Un paquete nuevo los incluirá cuando los teléfonos que los tienen se sincronicen. Un informe se sube después de que su inspector lo abre por primera vez.',
+  },
+  voidedReport:
+    'El paquete no incluye el PDF de una inspección anulada, para que no se confunda con un informe válido. Esta carpeta contiene lo que se firmó, que también puede leer aquí:',
   readme: {
     title: 'Paquete de auditoría de Rondalog',
     guide: `Hallazgos-y-respuestas.xlsx
@@ -161,13 +168,14 @@ Historial-de-cambios.xlsx
   Quién cambió qué y cuándo, en cada inspección y hallazgo.
 Inspecciones
   Una carpeta por inspección, con su informe, la firma, las fotos y exactamente lo que se firmó. El nombre de la carpeta lleva los últimos 6 caracteres del número de informe. Cada foto con marcas tiene su original al lado.
-  ANULADA indica que un supervisor anuló la inspección, aunque su informe no lo diga. El motivo está en la hoja Inspecciones.
+  Una Foto-sin-firmar se agregó en otro teléfono y no forma parte del informe firmado.
+  ANULADA indica que un supervisor anuló la inspección. ANULADA.txt reemplaza su informe e indica el motivo.
 Hallazgos
   Fotos de cierre y otras fotos que no están en ninguna de esas inspecciones. El nombre de cada carpeta termina con el inicio del ID del hallazgo.
 Logos
   Los logos que aparecen en los informes.
 ARCHIVOS-FALTANTES.txt
-  Los archivos que aún no se habían subido, si los hay.
+  Los archivos que aún no se habían subido o están dañados, si los hay.
 SHA256SUMS
   El SHA-256 de todos los demás archivos. El de Contenido-firmado.json también figura en su informe.
   Compruébelos todos en Linux con: sha256sum -c SHA256SUMS

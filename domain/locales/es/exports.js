@@ -31,11 +31,12 @@ export default {
   findingCount_one: '{{count}}\u00A0hallazgo',
   findingCount_many: '{{count, number}}\u00A0de hallazgos',
   findingCount_other: '{{count, number}}\u00A0hallazgos',
-  missingFiles_one: '{{count}} archivo aún no se ha subido. El paquete lo indica como faltante.',
+  missingFiles_one:
+    'Falta {{count}} archivo, probablemente porque aún no se ha subido. El paquete indica cuál.',
   missingFiles_many:
-    '{{count, number}} de archivos aún no se han subido. El paquete los indica como faltantes.',
+    'Faltan {{count, number}} de archivos, probablemente porque aún no se han subido. El paquete indica cuáles.',
   missingFiles_other:
-    '{{count, number}} archivos aún no se han subido. El paquete los indica como faltantes.',
+    'Faltan {{count, number}} archivos, probablemente porque aún no se han subido. El paquete indica cuáles.',
   unsentWorkOmitted: 'El trabajo que este teléfono no ha enviado no está en la exportación.',
 
   empty: 'No se registró nada en este período. Elija otro período u otra sede.',

@@ -30,6 +30,7 @@ import { AddVoids1799383317548 } from './migrations/1799383317548-AddVoids.js';
 import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddStillOpenLinks.js';
 import { AddNotifications1799383832332 } from './migrations/1799383832332-AddNotifications.js';
 import { AddSignedPhotos1799384704089 } from './migrations/1799384704089-AddSignedPhotos.js';
+import { AddEvidenceIndexes1799385778411 } from './migrations/1799385778411-AddEvidenceIndexes.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -81,6 +82,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddStillOpenLinks1799383357695,
       AddNotifications1799383832332,
       AddSignedPhotos1799384704089,
+      AddEvidenceIndexes1799385778411,
     ],
   };
 }

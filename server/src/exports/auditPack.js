@@ -1,92 +1,96 @@
 import { createHash, hash } from 'node:crypto';
 
+import { Logger } from '@nestjs/common';
 import { buildPackComment } from '@rondalog/domain/exports/archiveEnd.js';
-import { buildAboutRow } from '@rondalog/domain/exports/rows.js';
-import { formatTimestamp } from '@rondalog/domain/time.js';
-import { getTimestampInZone } from '@rondalog/domain/timeZones.js';
+import { buildMissingFileList, buildReadme } from '@rondalog/domain/exports/packTexts.js';
 
 import { generateAuditTrail } from './auditTrail.js';
 import { readEvidenceFiles } from './readEvidence.js';
 import { generateWorkbook } from './workbook.js';
 import { generateZip } from './zip.js';
 
-/** Older versions of Notepad need the byte order mark and CRLF. */
-function toWindowsText(lines) {
-  return `\uFEFF${lines.join('\n')}\n`.replaceAll('\n', '\r\n');
-}
+const logger = new Logger('Exports');
 
-function buildReadme(context, missingFileCount) {
-  const { t, team } = context;
-  const { contents, ...facts } = buildAboutRow(context);
-  facts.exportedAt = formatTimestamp(getTimestampInZone(facts.exportedAt, team.timeZone));
-  return toWindowsText([
-    t('exportFiles.readme.title'),
-    '',
-    ...Object.entries({ ...facts, missingFileCount }).map(
-      ([key, value]) => `${t(`exportFiles.column.${key}`)}: ${value}`,
-    ),
-    '',
-    contents,
-    '',
-    t('exportFiles.readme.guide'),
-  ]);
+function createBytesEntry(path, bytes) {
+  return { path, bytes, sha256: hash('sha256', bytes) };
 }
 
 function createTextEntry(path, text) {
-  return { path, bytes: Buffer.from(text) };
+  return createBytesEntry(path, Buffer.from(text));
 }
 
 /** An image is read whole, which is faster than a stream and leaves less garbage. A PDF can have 100 MB. */
 async function createFileEntry(storage, path, fileKey) {
-  return fileKey.fileType === 'report'
-    ? { path, fileKey, chunks: storage.readChunks(fileKey) }
-    : { path, fileKey, bytes: await storage.readFile(fileKey) };
+  if (fileKey.fileType === 'report') {
+    return { path, sha256: await storage.hashFile(fileKey), chunks: storage.readChunks(fileKey) };
+  }
+  return createBytesEntry(path, await storage.readFile(fileKey));
 }
 
-/** Yields entries for generateZip, and adds the path of each file that the server lacks to `missingPaths`. */
-async function* listEntries(context, storage, missingPaths) {
-  const { t, teamId } = context;
-  yield { path: t('exportFiles.path.workbook'), chunks: generateWorkbook(context) };
-  yield { path: t('exportFiles.path.auditTrail'), chunks: generateAuditTrail(context) };
+/** Returns null, and logs an error, if the stored file is lost or no longer has its upload's hash. */
+async function createVerifiedEntry(storage, path, fileKey) {
+  const isLost = await storage.isFileLost(fileKey);
+  const entry = isLost ? null : await createFileEntry(storage, path, fileKey);
+  if (entry?.sha256 === fileKey.sha256) {
+    return entry;
+  }
+  const { fileType, id, teamId } = fileKey;
+  logger.error(`The stored ${fileType} ${id} of team ${teamId} is ${isLost ? 'lost' : 'corrupt'}`);
+  return null;
+}
+
+function countPaths(pathsByCause) {
+  return Object.values(pathsByCause).flat().length;
+}
+
+/** Adds the path of each file that it cannot yield to one of the arrays in `missingPaths`. */
+async function* generateEvidenceEntries(context, storage, missingPaths) {
+  const { teamId } = context;
   for await (const { path, text, fileKey } of readEvidenceFiles(context, storage)) {
     if (text) {
       yield createTextEntry(path, text);
-    } else if (fileKey) {
-      yield createFileEntry(storage, path, { teamId, ...fileKey });
+      continue;
+    }
+    const entry = fileKey && (await createVerifiedEntry(storage, path, { teamId, ...fileKey }));
+    if (entry) {
+      yield entry;
     } else {
-      missingPaths.push(path);
+      missingPaths[fileKey ? 'damaged' : 'notUploaded'].push(path);
     }
   }
-  if (missingPaths.length > 0) {
-    const text = toWindowsText([t('exportFiles.missingFiles'), '', ...missingPaths]);
-    yield createTextEntry(t('exportFiles.path.missingFiles'), text);
-  }
-  yield createTextEntry(t('exportFiles.path.readme'), buildReadme(context, missingPaths.length));
 }
 
-/** Yields `entries`, then their SHA256SUMS. Throws if an entry differs from its `fileKey`'s hash. */
+/** Yields entries for generateZip. Only those of the workbooks lack a `sha256`. */
+async function* generateEntries(context, storage, missingPaths) {
+  const { t } = context;
+  yield { path: t('exportFiles.path.workbook'), chunks: generateWorkbook(context) };
+  yield { path: t('exportFiles.path.auditTrail'), chunks: generateAuditTrail(context) };
+  yield* generateEvidenceEntries(context, storage, missingPaths);
+  const missingFileCount = countPaths(missingPaths);
+  if (missingFileCount > 0) {
+    const text = buildMissingFileList(context, missingPaths);
+    yield createTextEntry(t('exportFiles.path.missingFiles'), text);
+  }
+  yield createTextEntry(t('exportFiles.path.readme'), buildReadme(context, missingFileCount));
+}
+
+/** Yields `entries`, then their SHA256SUMS. */
 async function* addChecksums(entries) {
   const lines = [];
+  const addLine = (path, sha256) => lines.push([sha256, path].join('  '));
 
-  function addLine({ path, fileKey }, sha256) {
-    if (fileKey && fileKey.sha256 !== sha256) {
-      throw new Error(`The stored ${fileKey.fileType} ${fileKey.id} has changed since its upload`);
-    }
-    lines.push([sha256, path].join('  '));
-  }
-
-  async function* hashChunks(entry) {
+  async function* hashChunks({ path, chunks }) {
     const runningHash = createHash('sha256');
-    for await (const chunk of entry.chunks) {
+    for await (const chunk of chunks) {
       runningHash.update(chunk);
       yield chunk;
     }
-    addLine(entry, runningHash.digest('hex'));
+    addLine(path, runningHash.digest('hex'));
   }
 
   for await (const entry of entries) {
-    if (entry.bytes) {
-      addLine(entry, hash('sha256', entry.bytes));
+    if (entry.sha256) {
+      addLine(entry.path, entry.sha256);
       yield entry;
     } else {
       yield { ...entry, chunks: hashChunks(entry) };
@@ -97,7 +101,10 @@ async function* addChecksums(entries) {
 
 /** Yields the bytes of the audit pack. `storage` is the MediaStorageService. */
 export function generateAuditPack(context, storage) {
-  const missingPaths = [];
-  const entries = addChecksums(listEntries(context, storage, missingPaths));
-  return generateZip(entries, () => buildPackComment(missingPaths.length));
+  const missingPaths = { damaged: [], notUploaded: [] };
+  return generateZip(addChecksums(generateEntries(context, storage, missingPaths)), {
+    // The workbooks and PDFs are already compressed.
+    compressionLevel: 0,
+    getComment: () => buildPackComment(countPaths(missingPaths)),
+  });
 }

@@ -15,12 +15,16 @@ import { generateXlsx } from './xlsx.js';
 const INSPECTION_ENTITY_TYPES = ['inspections', 'answers', 'photos', 'voids'];
 const FINDING_ENTITY_TYPES = ['findings', 'actionPlans', 'photos'];
 
+// A phone chooses its ids, so a finding can have that of a colleague's inspection. As in
+// canSeeAuditEvent, the photo events under such an id belong to the inspection.
 const SELECT_EVENTS = `
   SELECT ${buildSelectList(AuditEvent, [...FIELD_NAMES.auditEvents, 'userId', 'receivedAt'])},
     CASE WHEN "entityType" IN ('inspections', 'findings') THEN "entityId"
          ELSE coalesce("parentId", "entityId") END AS "ownerId"
   FROM audit_events
   WHERE ("entityId" = ANY ($2) OR "parentId" = ANY ($2)) AND "entityType" = ANY ($3) AND ${TEAM_FILTER}
+    AND ("entityType" <> 'photos' OR 'inspections' = ANY ($3)
+      OR (SELECT id FROM inspections WHERE "teamId" = $1 AND id = "parentId") IS NULL)
   ORDER BY ${buildInstantSql('at')}, "receivedAt", id`;
 
 /** Returns a Map from the id of each of `owners` to its events of `entityTypes`, oldest first. */

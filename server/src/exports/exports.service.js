@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 
 import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
 import { MAX_CONCURRENT_EXPORTS } from '@rondalog/domain/exports/limits.js';
 import { EXPORT_TYPES } from '@rondalog/domain/exports/messages.js';
 import { getExportFileName } from '@rondalog/domain/report/fileName.js';
@@ -30,17 +31,18 @@ function setFileHeaders(response, context) {
 
 /** An `exportRequest` is `{ exportType, user, query }`. */
 @Injectable()
-@Dependencies(EntityManager, MediaStorageService)
+@Dependencies(EntityManager, MediaStorageService, ConfigService)
 export class ExportsService {
   #runningRequests = new Set();
 
-  constructor(manager, storage) {
+  constructor(manager, storage, configService) {
     const semaphore = new Semaphore(MAX_CONNECTIONS);
     this.manager = {
       query: (statement, parameters) =>
         semaphore.runExclusive(() => manager.query(statement, parameters)),
     };
     this.storage = storage;
+    this.publicUrl = configService.get('PUBLIC_URL');
   }
 
   getSummary(exportRequest) {
@@ -74,9 +76,8 @@ export class ExportsService {
     }
     this.#runningRequests.add(exportRequest);
     try {
-      return await callback(
-        await loadExportContext({ manager: this.manager, teamId }, exportRequest),
-      );
+      const scope = { manager: this.manager, teamId, publicUrl: this.publicUrl };
+      return await callback(await loadExportContext(scope, exportRequest));
     } finally {
       this.#runningRequests.delete(exportRequest);
     }

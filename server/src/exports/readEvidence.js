@@ -6,10 +6,11 @@ import {
   listFindingFiles,
   listInspectionFiles,
 } from '@rondalog/domain/exports/packFiles.js';
+import { buildVoidNotice } from '@rondalog/domain/exports/packTexts.js';
 import { listSignedPhotoIds } from '@rondalog/domain/signedContent.js';
 import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 
-import { buildSelectByIds, buildSelectList } from '../database/sql.js';
+import { buildSelectByIds, buildSelectList, TEAM_FILTER } from '../database/sql.js';
 import { Photo } from '../media/media.entities.js';
 import { readEventsByOwnerId } from './auditTrail.js';
 import { readFindingBatches } from './readFindings.js';
@@ -28,16 +29,32 @@ const SELECT_INSPECTION_FILES = `
 
 const SELECT_FINDING_PHOTOS = `
   SELECT ${buildSelectList(Photo, FIELD_NAMES.photos)} FROM photos
-  WHERE "teamId" = $1 AND "ownerType" != 'answer' AND "ownerId" = ANY ($2) ORDER BY "updatedAt", id`;
+  WHERE "inspectionId" IS NULL AND "ownerId" = ANY ($2) AND ${TEAM_FILTER} ORDER BY "updatedAt", id`;
+
+// $3 has the ids of the signed photos.
+const SELECT_UNSIGNED_ANSWER_PHOTOS = `
+  SELECT id, "inspectionId", sha256, "remotePath" FROM photos
+  WHERE "inspectionId" = ANY ($2) AND id <> ALL ($3) AND "deletedAt" IS NULL AND ${TEAM_FILTER}
+  ORDER BY "updatedAt", id`;
+
+/** Returns the server's rows for the files of `inspections`, as listInspectionFiles takes them. */
+async function readFileRows({ manager, teamId }, inspections, signedPhotoIds) {
+  const parameters = [teamId, inspections.map(({ id }) => id)];
+  const photos = await manager.query(SELECT_SIGNED_PHOTOS, [teamId, signedPhotoIds]);
+  return {
+    photosById: new Map(photos.map((photo) => [photo.id, photo])),
+    unsignedPhotos: await manager.query(SELECT_UNSIGNED_ANSWER_PHOTOS, [
+      ...parameters,
+      signedPhotoIds,
+    ]),
+    inspectionFiles: await manager.query(SELECT_INSPECTION_FILES, parameters),
+  };
+}
 
 async function* readSignedFiles(context, { deduplicatePath, signedPhotoIds, logosById }) {
-  const { manager, teamId } = context;
   for await (const inspections of readContentBatches(context, context.inspectionKeys)) {
     const photoIds = inspections.flatMap(({ content }) => listSignedPhotoIds(content));
-    const photos = await manager.query(SELECT_SIGNED_PHOTOS, [teamId, photoIds]);
-    const photosById = new Map(photos.map((photo) => [photo.id, photo]));
-    const inspectionIds = inspections.map(({ id }) => id);
-    const inspectionFiles = await manager.query(SELECT_INSPECTION_FILES, [teamId, inspectionIds]);
+    const fileRows = await readFileRows(context, inspections, photoIds);
     photoIds.forEach((id) => signedPhotoIds.add(id));
     for (const inspection of inspections) {
       const directory = deduplicatePath(getInspectionDirectory(context, inspection));
@@ -47,7 +64,11 @@ async function* readSignedFiles(context, { deduplicatePath, signedPhotoIds, logo
       }
       const contentPath = `${directory}/${context.getTerm('exportFiles.path.signedContent')}`;
       yield { path: contentPath, text: inspection.signedContent };
-      yield* listInspectionFiles(context, inspection, { directory, photosById, inspectionFiles });
+      if (inspection.voidedAt) {
+        const noticePath = `${directory}/${context.getTerm('exportFiles.path.voided')}.txt`;
+        yield { path: noticePath, text: buildVoidNotice(context, inspection) };
+      }
+      yield* listInspectionFiles(context, inspection, { directory, ...fileRows });
     }
   }
 }
@@ -70,8 +91,8 @@ async function* readFindingFiles(context, { deduplicatePath, signedPhotoIds }) {
 }
 
 /**
- * Yields each signed content of an audit pack as `{ path, text }`, and each uploaded file as
- * `{ path, fileKey }`, whose `fileKey` is null if the server has not received it.
+ * Yields each signed content and void notice of an audit pack as `{ path, text }`, and each uploaded
+ * file as `{ path, fileKey }`, whose `fileKey` is null if the server has not received it.
  */
 export async function* readEvidenceFiles(context, storage) {
   const state = {

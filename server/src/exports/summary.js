@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '@rondalog/domain/collections.js';
+import { isSupervisor } from '@rondalog/domain/permissions.js';
 
 import { assertWithinLimits } from './exportContext.js';
 import { readEvidenceFiles } from './readEvidence.js';
@@ -20,6 +21,10 @@ async function countRounds(context) {
   return roundCount;
 }
 
+async function getStoredByteCount(storage, fileKey) {
+  return (await storage.isFileLost(fileKey)) ? 0 : storage.getByteCount(fileKey);
+}
+
 async function countUploadedBytes(context, storage) {
   const fileKeys = [];
   for await (const { fileKey } of readEvidenceFiles(context, storage)) {
@@ -29,7 +34,7 @@ async function countUploadedBytes(context, storage) {
   let totalByteCount = 0;
   for (const batch of splitIntoChunks(fileKeys.filter(Boolean), STAT_BATCH_SIZE)) {
     const byteCounts = await Promise.all(
-      batch.map((fileKey) => storage.getByteCount({ teamId: context.teamId, ...fileKey })),
+      batch.map((fileKey) => getStoredByteCount(storage, { teamId: context.teamId, ...fileKey })),
     );
     totalByteCount += byteCounts.reduce((sum, byteCount) => sum + byteCount);
   }
@@ -39,7 +44,8 @@ async function countUploadedBytes(context, storage) {
 /** Returns the fields of exportSummarySchema. */
 export async function summarizeExport(context, storage) {
   const { exportType } = context;
-  const counts = { ...context.counts, rounds: await countRounds(context) };
+  const roundCount = isSupervisor(context.user) ? await countRounds(context) : 0;
+  const counts = { ...context.counts, rounds: roundCount };
   assertWithinLimits(exportType, counts);
   const recordByteCount = Object.entries(BYTES_PER_RECORD[exportType]).reduce(
     (sum, [name, byteCount]) => sum + counts[name] * byteCount,

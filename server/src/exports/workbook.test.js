@@ -188,6 +188,23 @@ test('a voided inspection is marked in every sheet', async () => {
   });
 });
 
+test('a voided inspection has no score', async () => {
+  const inspection = await pushCompletion(workplace);
+  await pushRecords(client, { voids: [buildVoidRecord(inspection, client.user)] });
+
+  expect((await fetchExportSheets(client)).Inspections).toMatchObject([{ Score: null }]);
+});
+
+test('a period with only rounds is empty for an inspector, whose export has none', async () => {
+  const template = buildTemplate();
+  const schedule = buildScheduleRecord(workplace.buildDraft({ templateId: template.id }));
+  await pushRecords(client, { templates: [template], schedules: [schedule] });
+  const inspector = await createInspectorWorkplace(server, workplace);
+
+  expect((await requestExportSummary(client, 'workbook')).body.isEmpty).toBe(false);
+  expect((await requestExportSummary(inspector.client, 'workbook')).body.isEmpty).toBe(true);
+});
+
 test('a draft is omitted', async () => {
   await pushRecords(client, { inspections: [workplace.buildDraft()] });
 

@@ -107,6 +107,5 @@ export function generateXlsx(sheets, timeZone) {
     path: getSheetPath(index),
     chunks: generateSheetXml(sheet, timeZone),
   }));
-  const parts = [...listPackageParts(sheets.map(({ name }) => name)), ...sheetParts];
-  return generateZip(parts.map((part) => ({ ...part, isCompressed: true })));
+  return generateZip([...listPackageParts(sheets.map(({ name }) => name)), ...sheetParts]);
 }

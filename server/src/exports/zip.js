@@ -2,9 +2,11 @@ import { finished, Readable } from 'node:stream';
 
 import ZipStream from 'zip-stream';
 
-const COMPRESSION_LEVEL = 5;
+const DEFAULT_COMPRESSION_LEVEL = 5;
 
-function writeEntry(archive, { path, bytes, chunks, isCompressed = false }) {
+function writeEntry(archive, { path, bytes, chunks }) {
+  // A stream's size follows its data, so a sequential reader needs DEFLATE to find the data's end.
+  const header = { name: path, store: bytes !== undefined, mode: 0o644 };
   const source = bytes ?? Readable.from(chunks, { objectMode: false });
   let stopWatching;
   return new Promise((resolve, reject) => {
@@ -13,7 +15,7 @@ function writeEntry(archive, { path, bytes, chunks, isCompressed = false }) {
       source.destroy?.();
       reject(error);
     });
-    archive.entry(source, { name: path, store: !isCompressed, mode: 0o644 }, (error) => {
+    archive.entry(source, header, (error) => {
       if (error) {
         reject(error);
       } else if (archive.writableNeedDrain) {
@@ -35,11 +37,13 @@ async function writeArchive(archive, entries, getComment) {
 
 /**
  * Yields the bytes of a ZIP archive, with ZIP64 records where sizes need them. An entry has a `path`,
- * an optional `isCompressed`, and either the Buffer `bytes` or iterable `chunks`. `entries` and chunks
- * are read only as fast as the archive is. If they throw, so does it, without its end record.
+ * and either the Buffer `bytes` or iterable `chunks`; only chunks are deflated, at `compressionLevel`.
+ * `entries` and chunks are read only as fast as the archive is. If they throw, so does it, without
+ * its end record.
  */
-export async function* generateZip(entries, getComment = () => '') {
-  const archive = new ZipStream({ level: COMPRESSION_LEVEL });
+export async function* generateZip(entries, options = {}) {
+  const { compressionLevel = DEFAULT_COMPRESSION_LEVEL, getComment = () => '' } = options;
+  const archive = new ZipStream({ level: compressionLevel });
   writeArchive(archive, entries, getComment).catch((error) => archive.destroy(error));
   yield* archive;
 }

@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 
 import { expect, test, vi } from 'vitest';
@@ -5,6 +6,14 @@ import { expect, test, vi } from 'vitest';
 import { generateZip } from './zip.js';
 
 const CHUNK = Buffer.alloc(65_536);
+const LOCAL_HEADER_METHOD_OFFSET = 8;
+const DEFLATE_METHOD = 8;
+
+test('a streamed entry uses DEFLATE even at level 0, as sequential readers require', async () => {
+  const archive = generateZip([{ path: 'a', chunks: [CHUNK] }], { compressionLevel: 0 });
+
+  expect((await buffer(archive)).readUInt16LE(LOCAL_HEADER_METHOD_OFFSET)).toBe(DEFLATE_METHOD);
+});
 
 test('a reader that stops also ends the source of the current entry', async () => {
   const onEnd = vi.fn();

@@ -36,7 +36,13 @@ export const Photo = new EntitySchema({
     remotePath: { type: 'text', nullable: true },
     isSigned: { type: 'boolean', default: false },
   },
-  indices: [CURSOR_INDEX, { columns: ['originalPhotoId'], where: '"originalPhotoId" IS NOT NULL' }],
+  indices: [
+    CURSOR_INDEX,
+    { columns: ['originalPhotoId'], where: '"originalPhotoId" IS NOT NULL' },
+    // For the audit pack: an inspection's answer photos, and a finding's photos.
+    { columns: ['inspectionId'], where: '"inspectionId" IS NOT NULL' },
+    { columns: ['ownerId'], where: '"inspectionId" IS NULL' },
+  ],
   foreignKeys: [TEAM_FOREIGN_KEY, createForeignKey('inspectionId', 'Inspection')],
   checks: [
     {
@@ -61,5 +67,6 @@ export const InspectionFile = new EntitySchema({
     sha256: { type: 'text' },
     receivedAt: TIMESTAMP_COLUMN,
   },
+  indices: [{ columns: ['inspectionId'] }],
   foreignKeys: [createForeignKey('inspectionId', 'Inspection')],
 });

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
@@ -77,6 +77,15 @@ export class MediaStorageService {
     return statSync(this.#getPath(fileKey), { throwIfNoEntry: false }) !== undefined;
   }
 
+  /** For a file that was published. Throws if its whole directory is missing, as without the volume. */
+  async isFileLost(fileKey) {
+    if (this.hasFile(fileKey)) {
+      return false;
+    }
+    await fs.access(path.dirname(this.#getPath(fileKey)));
+    return true;
+  }
+
   async openFile(fileKey) {
     const filePath = this.#getPath(fileKey);
     const { size } = await fs.stat(filePath);
@@ -98,6 +107,15 @@ export class MediaStorageService {
   /** Opens the file only when the first chunk is requested. */
   async *readChunks(fileKey) {
     yield* createReadStream(this.#getPath(fileKey));
+  }
+
+  /** Returns the SHA-256 of the file's current content, in hexadecimal. */
+  async hashFile(fileKey) {
+    const runningHash = createHash('sha256');
+    for await (const chunk of this.readChunks(fileKey)) {
+      runningHash.update(chunk);
+    }
+    return runningHash.digest('hex');
   }
 
   /** Yields the team's published files, as arrays of `{ fileName, id, sha256 }`. */

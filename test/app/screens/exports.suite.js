@@ -41,7 +41,7 @@ test('shares the audit pack of a site and period, after saying how many files it
   await pickOption('Period', 'January 2027');
 
   await pressButton('Export');
-  expect(screen.getByText(/^3 files have not been uploaded yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/^3 files are missing/)).toBeOnTheScreen();
   await pressButton('Share');
 
   expect(requests[1].url).toBe(
