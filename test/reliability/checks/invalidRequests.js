@@ -57,11 +57,12 @@ async function generateRequests(client, routes, count) {
     .slice(0, count);
 }
 
-function isCleanRefusal({ status, json, bytes }) {
+function isCleanRefusal({ path }, { status, json, bytes }) {
   // A 429 would show only that the request was never examined.
   const isRequestRefused = status >= 400 && status < 429 && Boolean(json?.errorCode);
   const isRecordRefused = status === 200 && json?.refused?.length === 1;
-  return (isRequestRefused || isRecordRefused) && !STACK_TRACE_PATTERN.test(bytes);
+  const isLinkRefused = status === 404 && path.startsWith('/verify/');
+  return (isRequestRefused || isRecordRefused || isLinkRefused) && !STACK_TRACE_PATTERN.test(bytes);
 }
 
 function formatExchange({ method, path, headers, body = '' }, { status, bytes }) {
@@ -80,7 +81,7 @@ export async function checkInvalidRequests(context, { invalidRequestCount }) {
   for (const request of await generateRequests(client, routes, invalidRequestCount)) {
     const reply = await client.send(request);
     replies.push(reply);
-    if (!isCleanRefusal(reply)) {
+    if (!isCleanRefusal(request, reply)) {
       failures.push(formatExchange(request, reply));
     }
   }

@@ -99,6 +99,10 @@ function describeInput(path, { json, query, entityType, record, fields, fileByte
   return { request: { path }, defects: [] };
 }
 
+function fillPath(pathPattern, id) {
+  return pathPattern.replace('{id}', id).replace('{contentHash}', '0'.repeat(64));
+}
+
 function listProtocolDefects({ pathPattern, isPublic }, request) {
   const defects = [fc.constantFrom('PUT', 'PROPFIND').map((method) => ({ invalidMethod: method }))];
   if (!isPublic) {
@@ -111,7 +115,7 @@ function listProtocolDefects({ pathPattern, isPublic }, request) {
     );
   }
   if (pathPattern.includes('{id}')) {
-    defects.push(invalidUrlText.map((text) => ({ path: pathPattern.replace('{id}', text) })));
+    defects.push(invalidUrlText.map((text) => ({ path: fillPath(pathPattern, text) })));
   }
   if (request.body) {
     const contentType = fc.constantFrom(
@@ -137,10 +141,10 @@ function listProtocolDefects({ pathPattern, isPublic }, request) {
 
 /**
  * Returns an arbitrary of invalid requests to `route` (`{ method, pathPattern, isPublic }`), made from
- * an `input` of buildValidInputs. `id` fills the path's parameter.
+ * an `input` of buildValidInputs. `id` fills the path's `{id}`.
  */
 export function createRequestArbitrary(route, input, id) {
-  const { request, defects } = describeInput(route.pathPattern.replace('{id}', id), input);
+  const { request, defects } = describeInput(fillPath(route.pathPattern, id), input);
   return fc
     .oneof(...defects, fc.oneof(...listProtocolDefects(route, request)))
     .map(({ invalidMethod, ...defect }) => ({

@@ -1,16 +1,21 @@
 // The limits are written as numbers, so that the check compares the server with docs/api.md.
+import { addDays } from '@rondalog/domain/time.js';
 import sharp from 'sharp';
 
 import { buildItem, buildItems, buildTemplate } from '../../builders.js';
+import { EXPORT_QUERY } from '../../exports.js';
 import { createJpeg, createPng } from '../../images.js';
 import {
   buildAnswerRecord,
   buildAuditEventRecord,
+  buildCompletionRecord,
+  buildDraftRecord,
   buildFindingRecord,
   buildPhotoUpload,
   buildPlanRecord,
   buildScheduleRecord,
   buildSiteRecord,
+  buildVoidRecord,
 } from '../../records.js';
 import { buildEmail, buildUser, buildWrongCode } from '../../server/builders.js';
 import { buildPdf } from '../../server/uploads.js';
@@ -72,6 +77,17 @@ async function buildImportOfSheets(sheetCount) {
   return buildUploadRequest('/templates/import', {}, Buffer.from(workbook));
 }
 
+function buildVoidPush({ zone, user }, reason) {
+  const inspection = buildCompletionRecord(buildDraftRecord({ zone, inspector: user }));
+  const voids = [buildVoidRecord(inspection, user, { reason })];
+  return buildJsonRequest('/sync', { inspections: [inspection], voids });
+}
+
+function buildPeriodExport(route, dayCount) {
+  const query = { ...EXPORT_QUERY, toDate: addDays(EXPORT_QUERY.fromDate, dayCount - 1) };
+  return { path: `${route}?${new URLSearchParams(query)}` };
+}
+
 /** Returns `[name, limit, buildRequest(size)]` for each limit that one request can reach. */
 export function listSizeLimits(client) {
   const { draft, finding } = client;
@@ -127,6 +143,8 @@ export function listSizeLimits(client) {
     ],
     ['Width of a logo', 600, async (width) => uploadLogo(await createPng({ width }))],
     ['Pauses of a schedule', 50, pushPauses],
+    ['Days of a workbook', 366, (size) => buildPeriodExport('/exports/workbook', size)],
+    ['Days of an audit pack', 366, (size) => buildPeriodExport('/exports/audit-pack', size)],
     ['Bytes of a push', 5_000_000, (size) => padBody(pushSites(1), size)],
     ['Records of a push', 500, (size) => pushSites(size)],
     [
@@ -152,6 +170,7 @@ export function listSizeLimits(client) {
     ['Length of a comment', 500, (size) => pushAnswer({ comment: buildText(size) })],
     ['Length of a description', 500, (size) => pushFinding({ description: buildText(size) })],
     ['Length of an action', 500, (size) => pushFinding({ immediateAction: buildText(size) })],
+    ["Length of a void's reason", 500, (size) => buildVoidPush(client, buildText(size))],
     ['Length of other text', 2000, (size) => pushPlan({ rootCause: buildText(size) })],
     ['Length of a display name', 80, (size) => addUser({ displayName: buildText(size) })],
     ['Length of an address', 254, (size) => requestCode(buildEmail().padStart(size, 'a'))],
@@ -215,6 +234,12 @@ export function listCountLimits(client, rateLimit) {
       sendNext: () => client.send(verifyRequest),
     },
     { name: 'Passkeys', limit: 10, expectedStatus: 201, sendNext: () => addPasskey(client) },
+    {
+      name: 'Verification pages in a minute',
+      limit: 120,
+      expectedStatus: 404,
+      sendNext: () => client.send({ path: `/verify/${client.draft.id}/${'0'.repeat(64)}` }),
+    },
     {
       name: 'Requests in a minute',
       limit: rateLimit,

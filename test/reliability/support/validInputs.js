@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildTemplate } from '../../builders.js';
+import { EXPORT_QUERY } from '../../exports.js';
 import { createJpeg, createPng } from '../../images.js';
 import {
   buildAnswerRecord,
@@ -13,6 +14,7 @@ import {
   buildScheduleRecord,
   buildSiteRecord,
   buildTombstone,
+  buildVoidRecord,
   buildZoneRecord,
   editRecord,
 } from '../../records.js';
@@ -32,7 +34,7 @@ function buildCredentialBody(responseFieldNames) {
  * Returns well-formed inputs by route, for the team of a client from createSupervisorClient. An input
  * has `json`, `query`, an `entityType` with its `record`, or `fields` with their `fileBytes`.
  */
-export async function buildValidInputs({ site, draft, finding }) {
+export async function buildValidInputs({ user, site, draft, finding }) {
   const records = [
     ['sites', buildSiteRecord()],
     ['zones', buildZoneRecord(site)],
@@ -44,9 +46,11 @@ export async function buildValidInputs({ site, draft, finding }) {
     ['actionPlans', buildPlanRecord(finding)],
     ['photos', buildTombstone(buildPhotoRecord(finding))],
     ['schedules', buildScheduleRecord(draft)],
+    ['voids', buildVoidRecord(draft, user)],
     ['auditEvents', buildAuditEventRecord('findings', finding)],
   ];
   const signatureFields = { id: randomUUID(), inspectionId: draft.id, fileType: 'signature' };
+  const exportInputs = [{ query: { ...EXPORT_QUERY, siteId: site.id } }];
   return {
     'POST /auth/code': [{ json: { email: buildEmail() } }],
     'POST /auth/verify': [{ json: { email: buildEmail(), code: '123456' } }],
@@ -61,10 +65,23 @@ export async function buildValidInputs({ site, draft, finding }) {
     'POST /users': [{ json: { email: buildEmail(), displayName: 'Luis Vega', role: 'inspector' } }],
     'PATCH /users/{id}': [{ json: { displayName: 'Luis Vega', role: 'supervisor', active: true } }],
     'PATCH /team': [{ json: { name: 'Aceros del Sur', logoSha256: null } }],
-    'PATCH /me/preferences': [{ json: { language: 'es' } }],
+    'PATCH /me/preferences': [
+      {
+        json: {
+          language: 'es',
+          criticalFindingEmail: false,
+          assignmentEmail: false,
+          digestEmail: false,
+        },
+      },
+    ],
     'POST /sync': records.map(([entityType, record]) => ({ entityType, record })),
     'GET /sync': [{ query: { since: draft.updatedAt, checkpointId: randomUUID() } }],
     'GET /audit-events': [{ query: { entityId: finding.id } }],
+    'GET /exports/workbook': exportInputs,
+    'GET /exports/workbook/summary': exportInputs,
+    'GET /exports/audit-pack': exportInputs,
+    'GET /exports/audit-pack/summary': exportInputs,
     'POST /photos': [{ fields: buildPhotoUpload(finding), fileBytes: await createJpeg() }],
     'POST /files': [{ fields: signatureFields, fileBytes: await createPng() }],
   };
