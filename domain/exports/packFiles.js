@@ -92,9 +92,11 @@ export function listInspectionFiles({ t, getTerm }, inspection, stored) {
       : null;
   }
 
+  // The server does not require the items' numbers to be distinct.
+  const deduplicateName = createPathDeduplicator();
   const listOwnerFiles = (ownerName, photos) =>
     listPhotoFiles(
-      `${directory}/${ownerName}_${getTerm('exportFiles.path.photo')}`,
+      `${directory}/${deduplicateName(ownerName)}_${getTerm('exportFiles.path.photo')}`,
       photos,
       findPhotoKey,
     );

@@ -19,7 +19,7 @@ import {
   vi,
 } from 'vitest';
 
-import { buildItems } from '../../../test/builders.js';
+import { buildAnsweredItem, buildItems, buildPhoto } from '../../../test/builders.js';
 import {
   createEvidencePhoto,
   EXPORT_QUERY,
@@ -172,6 +172,18 @@ describe('contents', () => {
     await pushCompletion(workplace, { draft: { ...draft, id: `4f9a2c${randomUUID().slice(6)}` } });
 
     expect(Object.keys((await fetchPack()).files)).toContain(`${directory}_2/Signed-content.json`);
+  });
+
+  test('two items with one number get separate photo names', async () => {
+    const items = draft.items.map(({ id }) =>
+      buildAnsweredItem({ id, order: 0, guidance: undefined, photos: [buildPhoto()] }),
+    );
+    await pushCompletion(workplace, { draft, items });
+
+    expect((await fetchPack()).missingPaths.slice(-2)).toEqual([
+      `${directory}/Item-1_Photo-1.jpg`,
+      `${directory}/Item-1_2_Photo-1.jpg`,
+    ]);
   });
 
   test('the longest names give paths that Windows accepts', async () => {

@@ -63,6 +63,12 @@ describe('the page of a completion', () => {
     );
   });
 
+  test("has the time of receipt in UTC if the server does not know the phone's zone", async () => {
+    const completion = await pushCompletion({ timeZone: 'Etc/Unknown' });
+
+    expect(await readPageText(completion)).toMatch(/Received by this server [^(]+\(UTC\+00:00\)/);
+  });
+
   test("is in the report's language", async () => {
     const completion = await pushCompletion({ language: 'es' });
 
