@@ -1,4 +1,4 @@
-const AUDITED_FIELDS = {
+export const AUDITED_FIELDS = {
   teams: ['name', 'logoId', 'logoSha256'],
   sites: ['name', 'archived', 'deletedAt'],
   zones: ['name', 'archived', 'deletedAt'],

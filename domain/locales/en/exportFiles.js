@@ -106,6 +106,7 @@ export default {
     delete: 'Deleted',
     complete: 'Signed',
     second_completion: 'Signed a second time',
+    still_open: 'Seen still open',
     conflict: 'Change not kept',
     refuse: 'Change not accepted',
   },
@@ -119,6 +120,7 @@ export default {
     closedBy: 'Closed by',
     reason: 'Reason',
     errorCode: 'Reason code',
+    inspectionId: 'Inspection ID',
   },
   contents: {
     workbook:

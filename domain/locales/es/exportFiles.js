@@ -106,6 +106,7 @@ export default {
     delete: 'Eliminación',
     complete: 'Firma',
     second_completion: 'Segunda firma',
+    still_open: 'Sigue abierto',
     conflict: 'Cambio no conservado',
     refuse: 'Cambio no aceptado',
   },
@@ -119,6 +120,7 @@ export default {
     closedBy: 'Cerrado por',
     reason: 'Motivo',
     errorCode: 'Código del motivo',
+    inspectionId: 'ID de la inspección',
   },
   contents: {
     workbook:

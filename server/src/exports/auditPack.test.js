@@ -4,6 +4,7 @@ import fs from 'node:fs/promises';
 import http from 'node:http';
 import { dirname } from 'node:path';
 
+import { AUDITED_FIELDS, buildStillOpenEvent } from '@rondalog/domain/audit.js';
 import { ARCHIVE_TAIL_BYTES, parseArchiveEnd } from '@rondalog/domain/exports/archiveEnd.js';
 import { MAX_CONCURRENT_EXPORTS } from '@rondalog/domain/exports/limits.js';
 import { getFileId } from '@rondalog/domain/inspections.js';
@@ -320,6 +321,30 @@ describe('the audit trail', () => {
         After: 'Compliant',
       },
     ]);
+  });
+
+  test('describes a still-open confirmation in words', async () => {
+    const { finding } = await pushFinding();
+    const link = { findingId: finding.id, seenOpenAt: finding.createdAt };
+    const event = buildAuditEventRecord('findings', finding, buildStillOpenEvent(draft.id, link));
+    await pushRecords(client, { auditEvents: [event] });
+
+    expect(await fetchAuditRows()).toMatchObject([
+      { Action: 'Seen still open', Field: 'Inspection ID', After: draft.id },
+    ]);
+  });
+
+  test('has a label for every audited field of its record types', async () => {
+    const entityTypes = ['inspections', 'answers', 'voids', 'findings', 'actionPlans', 'photos'];
+    const fieldNames = entityTypes.flatMap((entityType) => AUDITED_FIELDS[entityType]);
+    await pushAnswerChange(
+      Object.fromEntries(fieldNames.map((name) => [name, { oldValue: null, newValue: 'a' }])),
+    );
+
+    const labels = (await fetchAuditRows()).map((row) => row.Field);
+
+    expect(labels).toHaveLength(new Set(fieldNames).size);
+    expect(labels.filter((label) => fieldNames.includes(label))).toEqual([]);
   });
 
   test('shows an unknown field as it was sent', async () => {
