@@ -49,6 +49,6 @@ export default {
     not_found:
       'Exports need the Rondalog server, and this app is not connected to one that makes them.',
     download_interrupted:
-      'The download stopped before the end, so nothing was kept. Check your connection and try again.',
+      'The download stopped before the end, so nothing was kept. Check your connection and try again. If it keeps happening, tell whoever runs your server.',
   },
 };

@@ -54,6 +54,6 @@ export default {
     not_found:
       'Para exportar se necesita el servidor de Rondalog, y esta aplicación no está conectada a uno que lo permita.',
     download_interrupted:
-      'La descarga se detuvo antes de terminar y no se guardó nada. Revise su conexión e inténtelo de nuevo.',
+      'La descarga se detuvo antes de terminar y no se guardó nada. Revise su conexión e inténtelo de nuevo. Si se repite, avise a quien administra el servidor.',
   },
 };

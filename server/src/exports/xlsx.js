@@ -7,6 +7,9 @@ import { generateZip } from './zip.js';
 const MAX_SHEET_ROWS = 1_048_576;
 const CHUNK_CHARACTERS = 65_536;
 const HEADER_HEIGHT_POINTS = 32;
+const LINE_HEIGHT_POINTS = 16;
+// Excel's tallest row has 409 points.
+const MAX_ROW_LINES = 25;
 const DAY_MS = 86_400_000;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
@@ -47,15 +50,27 @@ function buildCell(reference, type, value, timeZone) {
   return `<c ${attributes}><v>${toCellNumber(type, value, timeZone)}</v></c>`;
 }
 
+function estimateLineCount(text, columnWidth) {
+  return text
+    .split('\n')
+    .reduce((count, line) => count + 1 + Math.floor(line.length / columnWidth), 0);
+}
+
+/** Sets the row's height, which LibreOffice would otherwise leave at one line. */
 function buildRow(columns, row, rowNumber, timeZone) {
-  let xml = `<row r="${rowNumber}">`;
-  for (const { key, letters, type } of columns) {
+  let xml = '';
+  let lineCount = 1;
+  for (const { key, letters, type, width } of columns) {
     const value = row[key] ?? '';
     if (value !== '') {
       xml += buildCell(letters + rowNumber, type, value, timeZone);
     }
+    if (type === 'text') {
+      lineCount = Math.max(lineCount, estimateLineCount(value, width));
+    }
   }
-  return `${xml}</row>`;
+  const height = Math.min(lineCount, MAX_ROW_LINES) * LINE_HEIGHT_POINTS;
+  return `<row r="${rowNumber}" ht="${height}">${xml}</row>`;
 }
 
 function buildSheetStart(columns) {

@@ -44,6 +44,10 @@ test.each([
   expect(await getSheetXml('text', value)).toContain(`>${expected}</t>`);
 });
 
+test('a row is as tall as its wrapped text', async () => {
+  expect(await getSheetXml('text', 'Guard is loose\nTagged')).toContain('<row r="2" ht="48">');
+});
+
 test('the header row is frozen', async () => {
   expect(await getSheetXml('text', 'A')).toMatch(/<pane ySplit="1"[^>]* state="frozen"/);
 });
