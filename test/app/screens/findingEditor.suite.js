@@ -1,5 +1,6 @@
 import { MAX_FINDINGS_PER_INSPECTION } from '@rondalog/domain/limits.js';
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { buildItems } from '../../builders.js';
 import { suspendNextCall } from '../../fakes/suspension.js';
@@ -243,5 +244,21 @@ describe('a signed finding', () => {
     await openDrawerScreen('Home');
     await pressButton(/^Signed /);
     expect(screen.getByText('Guard missing')).toBeOnTheScreen();
+  });
+});
+
+describe('with large text', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test("a field's error does not share a row with its counter", async () => {
+    await launchFindingEditor(phone);
+    await chooseOption('Low');
+
+    await pressButton('Save finding');
+
+    expect(screen.getByRole('alert')).not.toHaveStyle({ flex: 1 });
   });
 });
