@@ -25,8 +25,20 @@ const PERMISSION_ERROR_CODES = [
   'reopen_forbidden',
   'not_reporter',
   'not_inspector',
-  'not_voider',
 ];
+// Only a resend carries a colleague's void.
+const RESTORE_ERROR_CODES = ['not_voider'];
+
+function hasRestore(history) {
+  return history.some(({ type }) => type === 'restoreBackup');
+}
+
+/** Returns the refusals that the author of the ledger's `version` received for its record. */
+function listEditorRefusals(refusals, version) {
+  return refusals.filter(
+    ({ entityId, userId }) => entityId === version.id && userId === version.editorId,
+  );
+}
 
 async function readServerRows({ server, team }) {
   const tableNames = { ...SERVER_TABLE_NAMES, auditEvents: 'audit_events' };
@@ -161,7 +173,7 @@ function expectCopiesDeletedWithOriginals({ ledger }, { photos, findings }) {
   }
 }
 
-function expectPhotosStored({ server, team, ledger }, { photos, findings }) {
+function expectPhotosStored({ server, team, ledger }, { photos, findings }, history) {
   for (const [id, sha256] of new Map(ledger.photos.map((photo) => [photo.id, photo.sha256]))) {
     // A signature undoes a removal, unless the user removed the only copy of the file.
     if (isPhotoRemoved(ledger, id) && !(isSigned(ledger, id) && photos.get(id)?.remotePath)) {
@@ -173,7 +185,7 @@ function expectPhotosStored({ server, team, ledger }, { photos, findings }) {
     expect(photos.has(id), 'a photo is stored').toBe(true);
     if (!isDiscardableCopy(ledger, photos.get(id), findings)) {
       expect(photos.get(id), 'a photo').toMatchObject({ deletedAt: null });
-    } else if (photos.get(id).deletedAt && !photos.get(id).remotePath) {
+    } else if (hasRestore(history) && photos.get(id).deletedAt && !photos.get(id).remotePath) {
       // Phones delete a discarded copy's file, so after a restore only its tombstone comes back.
       continue;
     }
@@ -196,13 +208,14 @@ function expectLatestEditsStored({ ledger, refusals }, serverRows) {
   ]) {
     // A role change or a restore drops a supervisor's unsent deletion of a colleague's draft.
     const versions = ledger[entityType].filter(
-      ({ inspectorId, editorId }) => !inspectorId || inspectorId === editorId,
+      ({ inspectorId, editorId }) => entityType !== 'inspections' || inspectorId === editorId,
     );
-    for (const { id, inspectionId, updatedAt } of versions) {
+    for (const version of versions) {
+      const { id, inspectionId, updatedAt } = version;
       const serverRow = serverRows[entityType].get(id);
       const decidingRow =
         entityType === 'answers' ? serverRows.inspections.get(inspectionId) : serverRow;
-      if (!refusals.some(({ entityId }) => entityId === id) && !isFinal(decidingRow)) {
+      if (listEditorRefusals(refusals, version).length === 0 && !isFinal(decidingRow)) {
         expect(serverRow?.updatedAt >= updatedAt, `the latest edit of ${entityType}`).toBe(true);
       }
     }
@@ -216,11 +229,11 @@ function expectLatestEditsStored({ ledger, refusals }, serverRows) {
 
 /** A void can be lost only by a refusal that its own author received. */
 function expectVoidsStored({ ledger, refusals }, { voids }) {
-  for (const { id } of ledger.voids) {
-    const isRefused = refusals.some(
-      ({ entityId, errorCode }) => entityId === id && errorCode === 'supervisor_required',
+  for (const version of ledger.voids) {
+    const isRefused = listEditorRefusals(refusals, version).some(
+      ({ errorCode }) => errorCode === 'supervisor_required',
     );
-    expect(voids.has(id) || isRefused, 'a void is stored').toBe(true);
+    expect(voids.has(version.id) || isRefused, 'a void is stored').toBe(true);
   }
 }
 
@@ -250,8 +263,12 @@ function expectPausesMatchCauses({ schedules, sites, zones, templates }) {
 
 function expectOnlyJustifiedRefusals({ refusals }, history) {
   const canBeRefused = history.some(({ type }) => STEPS_THAT_CAUSE_REFUSALS.includes(type));
+  const expectedCodes = [
+    ...(canBeRefused ? PERMISSION_ERROR_CODES : []),
+    ...(hasRestore(history) ? RESTORE_ERROR_CODES : []),
+  ];
   for (const { errorCode, serverMessage } of refusals) {
-    expect(canBeRefused ? PERMISSION_ERROR_CODES : [], serverMessage).toContain(errorCode);
+    expect(expectedCodes, serverMessage).toContain(errorCode);
   }
 }
 
@@ -266,7 +283,7 @@ export async function expectInvariants(simulation, history) {
   expectSignedContentsStored(simulation, serverRows);
   expectFindingsStored(simulation, serverRows);
   expectStillOpenLinksStored(simulation, serverRows);
-  expectPhotosStored(simulation, serverRows);
+  expectPhotosStored(simulation, serverRows, history);
   expectCopiesDeletedWithOriginals(simulation, serverRows);
   expectLatestEditsStored(simulation, serverRows);
   expectVoidsStored(simulation, serverRows);

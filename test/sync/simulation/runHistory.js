@@ -67,7 +67,7 @@ async function discardRefusals({ phones }) {
   for (const phone of phones) {
     for (const refusal of await phone.listRows("syncProblems WHERE problemType = 'refusal'")) {
       await discardRefusedRecord(phone.session, refusal);
-      refusals.push(refusal);
+      refusals.push({ ...refusal, userId: phone.user.id });
     }
   }
   return refusals;
