@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { getAdapter } from 'axios';
 
+import { updatePauses } from '../../../server/src/schedules/pauses.js';
 import { saveRecords } from '../../../server/src/sync/syncedTables.js';
 import { runTeamWrite } from '../../../server/src/sync/teamWrite.js';
 import { Team } from '../../../server/src/team/team.entities.js';
@@ -55,7 +56,11 @@ export async function startRealServer(environmentOverrides) {
       });
       await writeRecords(team.id, recordsByType);
     },
-    saveUser: (user) => writeRecords(user.teamId, { users: [user] }),
+    saveUser: (user) =>
+      runTeamWrite(manager, { teamId: user.teamId }, async (teamWrite) => {
+        await saveRecords(teamWrite, 'users', [user]);
+        await updatePauses(teamWrite, [user.id]);
+      }),
     createBackup: () => createBackup({ manager, mediaDirectory }),
     restoreBackup: (backup) => restoreBackup({ manager, mediaDirectory }, backup),
 
