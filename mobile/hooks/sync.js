@@ -147,6 +147,7 @@ function selectStatusFlags({ hasProblems, hasQueuedWork }) {
 /** Returns a key of the theme's `syncStatuses` for the whole phone, or null while it is unknown. */
 export function useSyncStatus() {
   const flags = useSyncOverview(selectStatusFlags);
+  const isFirstSyncPending = useIsFirstSyncPending();
   const { isConnected, isSyncing, error } = useSyncActivity();
   if (!flags) {
     return null;
@@ -163,7 +164,10 @@ export function useSyncStatus() {
   if (!isConnected) {
     return 'offline';
   }
-  return error ? 'unreachable' : 'synced';
+  if (error) {
+    return 'unreachable';
+  }
+  return isFirstSyncPending ? 'syncing' : 'synced';
 }
 
 /** Returns the props that make a list sync when it is pulled down. */

@@ -15,7 +15,7 @@ import {
   launchApp,
 } from '../support/phone.js';
 import { getAlert, getTitle, listTexts } from '../support/queries.js';
-import { openSyncScreen } from '../support/sync.js';
+import { getSyncStatus, openSyncScreen } from '../support/sync.js';
 
 describe('the Sync screen', () => {
   let phone;
@@ -75,7 +75,30 @@ describe('the Sync screen', () => {
   });
 });
 
+/** The app resets the upload backoff before it starts its first sync. */
+function stallBackoffReset({ services }) {
+  const { openDatabase } = services;
+  services.openDatabase = async (fileName) => {
+    const connection = await openDatabase(fileName);
+    const queryAll = (sql, parameters) =>
+      sql.startsWith('SELECT id FROM uploads WHERE errorCode')
+        ? new Promise(() => {})
+        : connection.queryAll(sql, parameters);
+    return { ...connection, queryAll };
+  };
+}
+
 describe('a new phone', () => {
+  test('does not say Synced before its first sync has started', async () => {
+    const phone = createPhone();
+    stallBackoffReset(phone);
+    await launchApp(phone);
+
+    await signIn(phone);
+
+    expect(getSyncStatus()).toBe('Syncing');
+  });
+
   test('counts what has arrived, in place of zero counts and the empty message', async () => {
     const phone = createPhone({ templates: Array.from({ length: 500 }, () => buildTemplate()) });
     const { httpAdapter } = phone.server;
