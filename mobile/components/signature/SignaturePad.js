@@ -9,7 +9,8 @@ import { SignatureDrawing } from './SignatureDrawing.js';
 
 /**
  * `signature` comes from useSignatureStrokes; the optional `padRef` receives the view to capture.
- * Pads that are mounted at the same time need distinct values of `gestureId`.
+ * Pads that are mounted at the same time need distinct values of `gestureId`. A pad is busy, and
+ * ignores touches, until its first layout.
  */
 export function SignaturePad({ signature, padRef, disabled, gestureId = 'signaturePad' }) {
   const { t } = useTranslation();
@@ -36,6 +37,7 @@ export function SignaturePad({ signature, padRef, disabled, gestureId = 'signatu
             ref={padRef}
             strokes={signature.strokes}
             aria-label={t('review.signaturePad')}
+            aria-busy={padWidth === 0}
             onLayout={(event) => setPadWidth(event.nativeEvent.layout.width)}
           />
         </View>

@@ -1,20 +1,28 @@
 // What a user does in the browser preview. `scope` is a Playwright page or locator.
+import { setTimeout as delay } from 'node:timers/promises';
 
-// Held for long enough that the app never takes two clicks for a double tap.
-const DELIBERATE_TAP = { delay: 400 };
-
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const API_URL_PATTERN = '**/api/**';
 
 export function getControl(scope, role, name) {
   return scope.getByRole(role, { name, exact: true });
 }
 
+/**
+ * Waits first, so that the app does not ignore the click as half of a double tap. The click is
+ * instant, because a control that moves between press and release receives none.
+ */
+async function tapControl(control) {
+  await delay(DOUBLE_TAP_INTERVAL_MS);
+  await control.click();
+}
+
 export function pressButton(scope, name) {
-  return getControl(scope, 'button', name).click(DELIBERATE_TAP);
+  return tapControl(getControl(scope, 'button', name));
 }
 
 export function chooseOption(scope, name) {
-  return getControl(scope, 'radio', name).click(DELIBERATE_TAP);
+  return tapControl(getControl(scope, 'radio', name));
 }
 
 export function enterText(scope, label, text) {
@@ -60,8 +68,11 @@ export async function attachPhotos(page, scope, buttonName, files) {
   await scope.getByText('Adding photos…').waitFor({ state: 'hidden' });
 }
 
-async function drawStroke(page) {
-  const { x, y, width, height } = await getControl(page, 'img', 'Signature pad').boundingBox();
+export async function drawSignature(page) {
+  const pad = getControl(page, 'img', 'Signature pad').and(page.locator('[aria-busy="false"]'));
+  // Scrolls the pad into view, and waits until it has stopped moving.
+  await pad.hover();
+  const { x, y, width, height } = await pad.boundingBox();
   const pointCount = 60;
   for (let index = 0; index <= pointCount; index += 1) {
     const progress = index / pointCount;
@@ -74,14 +85,6 @@ async function drawStroke(page) {
     }
   }
   await page.mouse.up();
-}
-
-/** A browser reports the pad's size after showing it, and the pad ignores touches until then. */
-export async function drawSignature(page) {
-  const path = getControl(page, 'img', 'Signature pad').locator('path');
-  for (let attemptIndex = 0; attemptIndex < 3 && (await path.count()) === 0; attemptIndex += 1) {
-    await drawStroke(page);
-  }
 }
 
 /** Presses Share and returns Playwright's download. */

@@ -40,6 +40,8 @@ export async function startWebApp(apiUrl) {
   return {
     async openPhone(options) {
       const page = await browser.newPage({ ...PHONE_PROFILE, ...options });
+      // The first listener turns interception on asynchronously, which a click could overtake.
+      page.on('filechooser', () => {});
       await page.goto(previewServer.url);
       return page;
     },
