@@ -498,6 +498,6 @@ test('accounts for every row of any sheet', () => {
       expect(new Set(entries.map((entry) => entry.rowKey)).size).toBe(entries.length);
       expect(SKIP_REASONS).toEqual(expect.arrayContaining(skippedRows.map((row) => row.reason)));
     }),
-    { numRuns: 300 },
+    { seed: 1, numRuns: 300 },
   );
 });

@@ -1,4 +1,4 @@
-import { systemClock } from 'pg-boss';
+import { PgBoss, systemClock } from 'pg-boss';
 import supertest from 'supertest';
 import { EntityManager } from 'typeorm';
 import { vi } from 'vitest';
@@ -14,6 +14,13 @@ import { createClient } from './client.js';
 import { waitForJobs } from './jobs.js';
 import { createServerResources } from './serverResources.js';
 
+/** Removes and returns the cron schedules, which would add a job to any test that spans their time. */
+async function removeCronSchedules(boss) {
+  const schedules = await boss.getSchedules();
+  await Promise.all(schedules.map(({ name }) => boss.unschedule(name)));
+  return schedules;
+}
+
 /**
  * Starts the application inside the test's process, where it follows Vitest's clock, on a scratch
  * database and an SMTP sink. `environmentOverrides` replace its environment variables.
@@ -25,6 +32,7 @@ export async function startTestServer(environmentOverrides) {
   const config = parseServerConfig({ ...resources.environment, ...environmentOverrides });
   const application = await createApplication(config);
   await application.listen(environmentOverrides?.PORT ?? 0, config.HOST);
+  const cronSchedules = await removeCronSchedules(application.get(PgBoss));
   const url = await application.getUrl();
   const api = supertest(url);
   const manager = application.get(EntityManager);
@@ -53,6 +61,7 @@ export async function startTestServer(environmentOverrides) {
     manager,
     database: resources.database,
     smtpSink: resources.smtpSink,
+    getCronExpression: (queueName) => cronSchedules.find(({ name }) => name === queueName).cron,
     postCode,
     postVerify,
     postRefresh: (refreshToken) => api.post('/auth/refresh').send({ refreshToken }),

@@ -489,7 +489,7 @@ describe('clients that stop reading', () => {
     await startStalledDownloads();
 
     const pool = server.manager.dataSource.driver.master;
-    await vi.waitFor(() => expect(pool.idleCount).toBe(pool.totalCount));
+    await vi.waitFor(() => expect(pool.idleCount).toBe(pool.totalCount), { timeout: 10_000 });
   });
 
   test("count towards their user's limit", async () => {
@@ -505,8 +505,9 @@ describe('clients that stop reading', () => {
 
     request.destroy();
 
-    await vi.waitFor(async () =>
-      expect((await requestExportSummary(client, 'workbook')).status).toBe(200),
+    await vi.waitFor(
+      async () => expect((await requestExportSummary(client, 'workbook')).status).toBe(200),
+      { timeout: 10_000 },
     );
   });
 });

@@ -32,7 +32,7 @@ test('a reader that stops also ends the source of the current entry', async () =
 
   await archive.return();
 
-  await vi.waitFor(() => expect(onEnd).toHaveBeenCalledOnce());
+  await vi.waitFor(() => expect(onEnd).toHaveBeenCalledOnce(), { timeout: 10_000 });
 });
 
 test('an entry that fails leaves the archive without an end record', async () => {

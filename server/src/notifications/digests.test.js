@@ -1,4 +1,3 @@
-import { PgBoss } from 'pg-boss';
 import { afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import {
@@ -23,15 +22,10 @@ const MORNING = '2027-03-10T07:00+01:00';
 const NEXT_MORNING = '2027-03-11T07:00+01:00';
 
 let server;
-let cronSchedules;
 let team;
 
 beforeAll(async () => {
   server = await startTestServer();
-  const boss = server.application.get(PgBoss);
-  cronSchedules = await boss.getSchedules(DISPATCH_QUEUE.name);
-  // A scheduled run could process a digest before its test has pushed the content.
-  await boss.unschedule(DISPATCH_QUEUE.name);
   return async () => {
     await server.close();
     vi.useRealTimers();
@@ -263,7 +257,7 @@ describe('timing', () => {
   });
 
   test('the dispatch runs every 15 minutes', () => {
-    expect(cronSchedules).toMatchObject([{ cron: '*/15 * * * *' }]);
+    expect(server.getCronExpression(DISPATCH_QUEUE.name)).toBe('*/15 * * * *');
   });
 
   test.each([

@@ -21,13 +21,12 @@ test('the daily job removes an expired code', async () => {
   const email = buildEmail();
   await server.postCode(email).expect(204);
   const boss = server.application.get(PgBoss);
-  const [{ name, cron }] = await boss.getSchedules('purge');
   advanceClock({ minutes: 10 });
 
-  await boss.send(name);
+  await boss.send('purge');
 
   await waitForJobs(server.manager);
-  expect(cron).toBe('17 3 * * *');
+  expect(server.getCronExpression('purge')).toBe('17 3 * * *');
   expect(await server.manager.countBy(SignInCode, { email })).toBe(0);
 });
 

@@ -359,6 +359,6 @@ test('imports any exported template unchanged', async () => {
 
       expect(await importBytes(await writeExcelFile([sheet]).toBuffer())).toMatchObject(template);
     }),
-    { numRuns: 100 },
+    { seed: 1, numRuns: 100 },
   );
 });

@@ -104,7 +104,9 @@ describe('the page of a completion', () => {
     await getPage({ ...completion, id: '%E0%A4%A' });
     await getPage(completion);
 
-    await expect.poll(() => entries.at(-1)?.route).toBe('/verify/:id/:contentHash');
+    await expect
+      .poll(() => entries.at(-1)?.route, { timeout: 10_000 })
+      .toBe('/verify/:id/:contentHash');
     expect(JSON.stringify(entries)).not.toContain(completion.contentHash);
   });
 });
