@@ -11,6 +11,7 @@ function formatEntry(overrides) {
     at: '2027-01-07T09:20:00.000+01:00',
     userName: 'Ana Ruiz',
     changes: [],
+    lostFieldNames: [],
     ...overrides,
   };
   return formatHistoryEntry(t, entry, '+01:00');
