@@ -14,7 +14,7 @@ export const REPEATED_FINDING_ID = `(
     -- Ends the index range at a date that no UTC offset can exceed.
     AND earlier.planClosedAt < date(findings.createdAt, '+2 days')
     AND julianday(earlier.planClosedAt) <= julianday(findings.createdAt)
-  ORDER BY earlier.planClosedAt DESC LIMIT 1
+  ORDER BY julianday(earlier.planClosedAt) DESC, earlier.id LIMIT 1
 )`;
 
 /** Returns `findings`, each with `repeatOf`: `{ id, closedAt }` of the one it repeats, or null. */

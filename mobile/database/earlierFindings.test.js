@@ -88,6 +88,24 @@ test('a finding repeats the one that was closed last', async () => {
   });
 });
 
+test('the last close is the latest instant, whatever its local time', async () => {
+  context.clock.setTime('2027-01-07T18:00:00.000-05:00');
+  const secondTarget = await addFinding(context, draft);
+  await closeFinding(context, secondTarget);
+
+  expect(await getRepeatOf(await addFinding(context, draft))).toMatchObject({
+    id: secondTarget.findingId,
+  });
+});
+
+test('of two simultaneous closes, a finding repeats the one with the lower id', async () => {
+  const secondTarget = await addFinding(context, draft);
+  await closeFinding(context, secondTarget);
+
+  const [expectedId] = [closedTarget.findingId, secondTarget.findingId].sort();
+  expect(await getRepeatOf(await addFinding(context, draft))).toMatchObject({ id: expectedId });
+});
+
 test('the signed content marks a repeat', async () => {
   await addFinding(context, draft);
 
