@@ -26,16 +26,23 @@ function selectLabelledPoints(points, labelWidth) {
   return lastPoint.x - lowestPoint.x >= labelWidth ? [lowestPoint, lastPoint] : [lastPoint];
 }
 
-/** A label goes under a point that is lower than its neighbours, where the line does not cross it. */
-function layOutScoreLabels(points, { fontSize, bottom }) {
+/**
+ * A label goes under a point that is lower than its neighbours, where the line does not cross it. It
+ * changes sides if the reference line at `previousY` would cross it.
+ */
+function layOutScoreLabels(points, { fontSize, bottom, previousY }) {
   return selectLabelledPoints(points, SCORE_LABEL_WIDTH * fontSize).map((point) => {
     const index = points.indexOf(point);
     const neighbourY = ((points[index - 1] ?? point).y + (points[index + 1] ?? point).y) / 2;
-    const isBelow = point.y > neighbourY && point.y + fontSize <= bottom;
-    return {
-      ...point,
-      y: point.y + (isBelow ? BASELINE_BELOW_POINT : BASELINE_ABOVE_POINT) * fontSize,
-    };
+    const aboveY = point.y + BASELINE_ABOVE_POINT * fontSize;
+    const belowY = point.y + BASELINE_BELOW_POINT * fontSize;
+    if (point.y + fontSize > bottom) {
+      return { ...point, y: aboveY };
+    }
+    const [preferredY, otherY] = point.y > neighbourY ? [belowY, aboveY] : [aboveY, belowY];
+    const isCrossed =
+      previousY !== null && previousY > preferredY - fontSize && previousY <= preferredY;
+    return { ...point, y: isCrossed ? otherY : preferredY };
   });
 }
 
@@ -59,6 +66,7 @@ export function layOutTrend({ scores, previousScore }, { width, height, fontSize
   const points = columns
     .filter(({ score }) => score !== null)
     .map((column) => ({ ...column, y: getY(column.score) }));
+  const previousY = previousScore === null ? null : getY(previousScore);
   const tickInterval = Math.ceil(tickWidth / step);
 
   return {
@@ -69,9 +77,9 @@ export function layOutTrend({ scores, previousScore }, { width, height, fontSize
       score,
       y: getY(score),
     })),
-    previousY: previousScore === null ? null : getY(previousScore),
+    previousY,
     points,
-    scoreLabels: layOutScoreLabels(points, { fontSize, bottom }),
+    scoreLabels: layOutScoreLabels(points, { fontSize, bottom, previousY }),
     ticks: columns.filter(({ index }) => (scores.length - 1 - index) % tickInterval === 0),
   };
 }

@@ -44,3 +44,9 @@ test('puts the label of a local minimum under its point', () => {
 
   expect(scoreLabels.map(({ y }, index) => y > points[index].y)).toEqual([false, true, false]);
 });
+
+test('moves a label that the reference line would cross to the other side of its point', () => {
+  const { points, scoreLabels } = layOutScores([93], 95);
+
+  expect(scoreLabels[0].y).toBeGreaterThan(points[0].y);
+});

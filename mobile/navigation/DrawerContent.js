@@ -1,5 +1,6 @@
 import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -33,7 +34,7 @@ function DrawerEntry({ label, icon, isSelected = false, onPress }) {
   );
 }
 
-/** Lists the drawer's screens by their `title`, `icon` and `isSupervisorOnly` options. */
+/** Lists the drawer's screens by their `title`, `icon`, `startsSection` and `isSupervisorOnly` options. */
 export function DrawerContent({ state, descriptors, navigation }) {
   const { t } = useTranslation();
   const profile = useProfile().data;
@@ -55,13 +56,15 @@ export function DrawerContent({ state, descriptors, navigation }) {
       <View style={styles.profile}>{profile && <ProfileHeader {...profile} />}</View>
       <View role="menu" style={styles.entries}>
         {visibleRoutes.map((route) => (
-          <DrawerEntry
-            key={route.key}
-            label={descriptors[route.key].options.title}
-            icon={descriptors[route.key].options.icon}
-            isSelected={route === state.routes[state.index]}
-            onPress={() => openScreen(route.name)}
-          />
+          <Fragment key={route.key}>
+            {descriptors[route.key].options.startsSection && <View style={styles.divider} />}
+            <DrawerEntry
+              label={descriptors[route.key].options.title}
+              icon={descriptors[route.key].options.icon}
+              isSelected={route === state.routes[state.index]}
+              onPress={() => openScreen(route.name)}
+            />
+          </Fragment>
         ))}
       </View>
       <DrawerEntry
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.sm },
   profile: { paddingVertical: spacing.lg, borderBottomWidth: 1, borderColor: colors.border },
   entries: { flexGrow: 1, gap: spacing.xs },
+  divider: { borderTopWidth: 1, borderColor: colors.border },
   entry: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,

@@ -9,9 +9,9 @@ import { HomeScreen } from '../screens/HomeScreen.js';
 import { InspectionsScreen } from '../screens/InspectionsScreen.js';
 import { SchedulesScreen } from '../screens/SchedulesScreen.js';
 import { SitesScreen } from '../screens/SitesScreen.js';
+import { SyncScreen } from '../screens/SyncScreen.js';
 import { TeamScreen } from '../screens/TeamScreen.js';
 import { TemplatesScreen } from '../screens/TemplatesScreen.js';
-import { SyncScreen } from '../screens/SyncScreen.js';
 import { DrawerContent } from './DrawerContent.js';
 import { SUPERVISOR_GROUP_PROPS } from './supervisorGroup.js';
 
@@ -33,6 +33,13 @@ export function MainDrawer() {
         component={HomeScreen}
         options={{ title: t('home.title'), icon: 'home' }}
       />
+      <Drawer.Group {...SUPERVISOR_GROUP_PROPS}>
+        <Drawer.Screen
+          name="Dashboard"
+          component={DashboardScreen}
+          options={{ title: t('dashboard.title'), icon: 'stats-chart' }}
+        />
+      </Drawer.Group>
       <Drawer.Screen
         name="Inspections"
         component={InspectionsScreen}
@@ -56,14 +63,9 @@ export function MainDrawer() {
       <Drawer.Screen
         name="Sites"
         component={SitesScreen}
-        options={{ title: t('locations.title'), icon: 'business' }}
+        options={{ title: t('locations.title'), icon: 'business', startsSection: true }}
       />
       <Drawer.Group {...SUPERVISOR_GROUP_PROPS}>
-        <Drawer.Screen
-          name="Dashboard"
-          component={DashboardScreen}
-          options={{ title: t('dashboard.title'), icon: 'stats-chart' }}
-        />
         <Drawer.Screen
           name="Templates"
           component={TemplatesScreen}
@@ -78,7 +80,7 @@ export function MainDrawer() {
       <Drawer.Screen
         name="Sync"
         component={SyncScreen}
-        options={{ title: t('sync.title'), icon: 'sync' }}
+        options={{ title: t('sync.title'), icon: 'sync', startsSection: true }}
       />
       <Drawer.Screen
         name="Account"

@@ -9,7 +9,7 @@ import { Chip } from '../ui/Chip.js';
 export function OverdueChip({ dueDate, today }) {
   const { t } = useTranslation();
   const label = t('findings.daysOverdue', { count: countDaysBetween(dueDate, today) });
-  return <Chip label={label} icon="alarm" tone="danger" />;
+  return <Chip label={label} icon="alarm" tone="danger" isSolid />;
 }
 
 function formatProgress(t, { status, dueDate, closedAt }, today) {

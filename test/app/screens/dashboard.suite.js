@@ -30,6 +30,14 @@ test("is not in an inspector's drawer", async () => {
   expect(listLabels('menuitem')).not.toContain('Dashboard');
 });
 
+test("is next to Home in a supervisor's menu", async () => {
+  await launchApp(await createSignedInPhone({ role: 'supervisor' }));
+
+  await pressButton('Menu');
+
+  expect(listLabels('menuitem').slice(0, 2)).toEqual(['Home', 'Dashboard']);
+});
+
 describe('after an inspection with one failed item of two', () => {
   let phone;
   let draft;
