@@ -6,7 +6,7 @@ import { getFinding } from '../database/findings.js';
 import { listInspectionIdsWithOrphanedFindingDrafts } from '../database/finishedDrafts.js';
 import { getInspection } from '../database/inspections.js';
 import { loadFindingForm } from '../operations/findingDrafts.js';
-import { deleteFindings } from '../operations/findings.js';
+import { deleteFindings, saveFindingAsNew } from '../operations/findings.js';
 import { useOperation } from './mutations.js';
 import { useDatabaseQuery } from './queries.js';
 
@@ -47,4 +47,8 @@ export function useOrphanedFindingDrafts() {
 
 export function useDeleteFindings() {
   return useOperation(deleteFindings);
+}
+
+export function useSaveFindingAsNew() {
+  return useOperation(saveFindingAsNew);
 }

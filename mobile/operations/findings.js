@@ -80,7 +80,10 @@ export function saveFinding(context, { target, fields }) {
   });
 }
 
-/** Saves the draft of a closed or deleted finding, with the photos that it added, as a new finding. */
+/**
+ * Saves the draft of a closed or deleted finding, with the photos that it added, as a new finding.
+ * Returns the new finding's id.
+ */
 export function saveFindingAsNew(context, { target, fields }) {
   return runEdit(context, async (edit) => {
     const { finding, draft } = await loadFindingWithDraft(edit, target);
@@ -96,6 +99,7 @@ export function saveFindingAsNew(context, { target, fields }) {
       }
     }
     await deleteFindingDraft(edit, target.findingId);
+    return findingId;
   });
 }
 

@@ -9,6 +9,7 @@ import { getInspection } from '../database/inspections.js';
 import { getLocation } from '../database/locations.js';
 import { listOwnerPhotos } from '../database/photos.js';
 import { getPlanDraftTexts } from '../database/planTextDrafts.js';
+import { hasUntrackedHazard } from '../database/untrackedHazards.js';
 import { getUser } from '../database/users.js';
 
 async function getVisibleInspection(database, user, inspectionId) {
@@ -47,6 +48,7 @@ export async function loadActionPlan(database, userId, findingId) {
     photos: await listOwnerPhotos(database, 'finding', findingId),
     closurePhotos: await listOwnerPhotos(database, 'closure', findingId),
     hasFindingDraft: (await getFindingDraft(database, findingId)) !== null,
+    isHazardUntracked: await hasUntrackedHazard(database, findingId),
     problemTypes: await listFindingProblemTypes(database, findingId),
   };
 }

@@ -4,14 +4,16 @@ import { getLocalDate } from '@rondalog/domain/time.js';
 import { getOldestInspectionTime, listInspections } from '../database/inspections.js';
 import { hasActiveSites } from '../database/locations.js';
 import { countTrackedFindings } from '../database/trackedFindings.js';
+import { listUntrackedHazards } from '../database/untrackedHazards.js';
 import { getUser } from '../database/users.js';
 import { loadSchedules } from './loadSchedules.js';
 
 const RECENT_INSPECTIONS_PAGE = { limit: 5, offset: 0 };
 
 /**
- * Returns `{ openCount, overdueCount, hasSites, hasInspections, recentInspections, scheduleList }`.
- * `scheduleList` is the result of loadSchedules: the team's for a supervisor, or else the user's.
+ * Returns `{ openCount, overdueCount, hasSites, hasInspections, recentInspections, scheduleList,
+ * untrackedHazards }`. `scheduleList` is the result of loadSchedules: the team's for a supervisor, or
+ * else the user's. `untrackedHazards` is empty for an inspector.
  */
 export async function loadHomeSummary(database, { userId, timestamp }) {
   const user = await getUser(database, userId);
@@ -26,5 +28,6 @@ export async function loadHomeSummary(database, { userId, timestamp }) {
       RECENT_INSPECTIONS_PAGE,
     ),
     scheduleList: await loadSchedules(database, { userId, timestamp, relatedId }),
+    untrackedHazards: isSupervisor(user) ? await listUntrackedHazards(database) : [],
   };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FindingCounts } from '../components/finding/FindingCounts.js';
 import { UnsavedFindings } from '../components/finding/UnsavedFindings.js';
+import { UntrackedHazards } from '../components/finding/UntrackedHazards.js';
 import { InspectionCard } from '../components/inspection/InspectionCard.js';
 import { NewInspectionButton } from '../components/inspection/NewInspectionButton.js';
 import { DueRounds } from '../components/schedule/DueRounds.js';
@@ -25,7 +26,7 @@ import { useOpenFilteredFindings } from '../hooks/navigation.js';
 import { useIsFirstSyncPending } from '../hooks/sync.js';
 import { layout } from '../styles/layout.js';
 
-function Overview({ summary, hasDrafts }) {
+function Overview({ summary, today, hasDrafts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openFilteredFindings = useOpenFilteredFindings();
@@ -53,6 +54,7 @@ function Overview({ summary, hasDrafts }) {
             onPress={() => navigation.navigate('Sites')}
           />
         </ButtonRow>
+        <UntrackedHazards findings={summary.untrackedHazards} today={today} />
         <DueRounds {...summary.scheduleList} />
       </FirstSyncGate>
       <UnsavedFindings />
@@ -95,7 +97,9 @@ function HomeContent({ summary, today }) {
   return (
     <PagedList
       query={drafts}
-      ListHeaderComponent={<Overview summary={summary} hasDrafts={drafts.data?.length > 0} />}
+      ListHeaderComponent={
+        <Overview summary={summary} today={today} hasDrafts={drafts.data?.length > 0} />
+      }
       ListHeaderComponentStyle={isFirstSyncPending && styles.centeredHeader}
       renderItem={({ item }) => <InspectionCard inspection={item} today={today} />}
       emptyState={!hasRecent && !isFirstSyncPending && <NoInspections summary={summary} />}

@@ -12,6 +12,10 @@ export default {
   undoLabel: 'Undo “Still open”',
   outdatedLink: 'The finding that you marked as still open has been closed, deleted or moved.',
   lastSeenOpen: 'Last seen still open on {{date}}',
+  untrackedHeading: 'Seen open after closing ({{findingCount}})',
+  untrackedMessage:
+    'An inspection found this problem still open after it was closed. No open finding tracks it.',
+  recordAgain: 'Record again',
   markedDone: 'It had been marked done.',
   stillOpen: 'Still open',
   stillOpenSince: 'Still open since {{date}}',

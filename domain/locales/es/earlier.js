@@ -15,6 +15,10 @@ export default {
   undoLabel: 'Deshacer «Sigue abierto»',
   outdatedLink: 'El hallazgo que marcó como «Sigue abierto» se cerró, se eliminó o cambió de zona.',
   lastSeenOpen: 'Seguía abierto el {{date}}',
+  untrackedHeading: 'Persisten tras el cierre ({{findingCount}})',
+  untrackedMessage:
+    'Una inspección encontró este problema después del cierre. Ningún hallazgo abierto le da seguimiento.',
+  recordAgain: 'Registrar de nuevo',
   markedDone: 'Se había marcado como resuelto.',
   stillOpen: 'Sigue abierto',
   stillOpenSince: 'Sigue abierto desde el {{date}}',

@@ -20,6 +20,13 @@ function getTone(finding, today) {
   return finding.status === 'done' ? 'success' : undefined;
 }
 
+/** A close supersedes every earlier "Still open" answer. */
+function isLastSeenOpen({ lastSeenOpenAt, closedAt }) {
+  return (
+    Boolean(lastSeenOpenAt) && (!closedAt || Date.parse(lastSeenOpenAt) > Date.parse(closedAt))
+  );
+}
+
 /** `finding` is a row of listTrackedFindings. `children` are further lines of detail. */
 export function FindingCard({ finding, today, onPress, children }) {
   const { t } = useTranslation();
@@ -41,7 +48,7 @@ export function FindingCard({ finding, today, onPress, children }) {
       <AppText variant="heading">{description}</AppText>
       <AppText variant="secondary">{joinParts(zoneName, siteName, responsible)}</AppText>
       {children}
-      {finding.lastSeenOpenAt && <LastSeenOpenLabel lastSeenOpenAt={finding.lastSeenOpenAt} />}
+      {isLastSeenOpen(finding) && <LastSeenOpenLabel lastSeenOpenAt={finding.lastSeenOpenAt} />}
       {finding.hasDraft && (
         <IconLabel label={t('findings.unsavedChanges')} icon="create-outline" tone="warning" />
       )}

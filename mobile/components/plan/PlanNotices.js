@@ -6,6 +6,7 @@ import { useToday } from '../../hooks/clock.js';
 import { useOpenFindingEditor } from '../../hooks/navigation.js';
 import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
+import { UntrackedHazardNotice } from './UntrackedHazardNotice.js';
 
 function ClosedNotice({ plan, closer }) {
   const { t } = useTranslation();
@@ -22,7 +23,7 @@ function ClosedNotice({ plan, closer }) {
 
 /** Says why the plan is read-only, and leads to what the user entered that it does not hold. */
 export function PlanNotices({
-  findingWithPlan: { finding, plan, closer, hasFindingDraft, problemTypes },
+  findingWithPlan: { finding, plan, closer, hasFindingDraft, isHazardUntracked, problemTypes },
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -31,6 +32,7 @@ export function PlanNotices({
   return (
     <>
       {hasClosedNotice && <ClosedNotice plan={plan} closer={closer} />}
+      {isHazardUntracked && <UntrackedHazardNotice finding={finding} />}
       {finding.deletedAt && <Notice icon="trash" message={t('plans.deleted')} />}
       {problemTypes.map((problemType) => (
         <Notice key={problemType} message={t(`plans.problem.${problemType}`)}>

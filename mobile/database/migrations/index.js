@@ -9,6 +9,7 @@ import { EARLIER_FINDINGS } from './008-earlierFindings.js';
 import { VOIDS } from './009-voids.js';
 import { DASHBOARD } from './010-dashboard.js';
 import { SIGNED_PHOTOS } from './011-signedPhotos.js';
+import { UNTRACKED_HAZARDS } from './012-untrackedHazards.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
 export const MIGRATIONS = [
@@ -23,4 +24,5 @@ export const MIGRATIONS = [
   VOIDS,
   DASHBOARD,
   SIGNED_PHOTOS,
+  UNTRACKED_HAZARDS,
 ];

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { setLastSeenOpenAt } from '../../../mobile/database/earlierFindings.js';
 import { deleteDraft } from '../../../mobile/operations/deleteDraft.js';
 import { deleteFindings } from '../../../mobile/operations/findings.js';
 import { buildItems } from '../../builders.js';
 import { closeFinding, linkFinding, startNextDraft } from '../../earlierFindings.js';
 import { addFinding, signDraft, startDraft } from '../../scenarios.js';
 import { listRows } from '../../storedState.js';
-import { answerItem, openDrawerScreen, pressButton } from '../support/actions.js';
+import { answerItem, openDrawerScreen, pickOption, pressButton } from '../support/actions.js';
 import { launchReview, launchRunner } from '../support/launch.js';
 import { createSignedInPhone, launchApp } from '../support/phone.js';
 import { getButton, getItemCard, getTitle, listTexts } from '../support/queries.js';
@@ -112,6 +113,18 @@ test('the tracker shows when a finding was last seen still open', async () => {
   expect(screen.getByText('Last seen still open on 7 Jan 2027')).toBeOnTheScreen();
 });
 
+test('the tracker omits that date once the finding is closed', async () => {
+  await linkFinding(context, draft, target);
+  await signDraft(context, draft);
+  await closeFinding(context, target);
+  await launchApp(phone);
+  await openDrawerScreen('Findings');
+
+  await pickOption('Status', 'Closed');
+
+  expect(listTexts(/Oil leak|Last seen/)).toEqual(['Oil leak']);
+});
+
 test('the tracker marks a repeat, whose plan leads to the closed finding', async () => {
   await closeFinding(context, target);
   await addFinding(context, draft, { description: 'Oil on the floor' });
@@ -122,4 +135,19 @@ test('the tracker marks a repeat, whose plan leads to the closed finding', async
   await pressButton('Repeat of a finding closed on 7 Jan 2027');
 
   expect(screen.getByText('Oil leak')).toBeOnTheScreen();
+});
+
+test('a finding that was seen open after its close is recorded again from Home, as a repeat', async () => {
+  await closeFinding(context, target);
+  context.clock.advanceTime(60_000);
+  const lastSeenOpenAt = context.clock.getTimestamp();
+  await context.database.transact((transaction) =>
+    setLastSeenOpenAt(transaction, { id: target.findingId, lastSeenOpenAt }),
+  );
+  await launchApp(phone);
+
+  await pressButton(/Oil leak/);
+  await pressButton('Record again');
+
+  expect(getButton('Repeat of a finding closed on 7 Jan 2027')).toBeOnTheScreen();
 });

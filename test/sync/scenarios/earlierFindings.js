@@ -1,9 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { getSignedContent } from '../../../mobile/database/signedContents.js';
-import { deleteFindings, saveFinding } from '../../../mobile/operations/findings.js';
+import {
+  deleteFindings,
+  saveFinding,
+  saveFindingAsNew,
+} from '../../../mobile/operations/findings.js';
 import { downloadHistory, loadHistory } from '../../../mobile/operations/history.js';
 import { loadActionPlan } from '../../../mobile/operations/loadActionPlan.js';
+import { loadHomeSummary } from '../../../mobile/operations/loadHomeSummary.js';
 import { closeFinding, linkFinding } from '../../earlierFindings.js';
 import { addFinding, advanceFinding, signDraft } from '../../scenarios.js';
 import { listRows } from '../../storedState.js';
@@ -33,6 +38,10 @@ async function downloadLatestEntry(phone, { findingId }) {
   const subject = { entityType: 'findings', entityId: findingId };
   await downloadHistory(phone, subject);
   return (await loadHistory(phone.database, subject)).entries[0];
+}
+
+async function listHomeHazards({ database, userId }) {
+  return (await loadHomeSummary(database, { userId, timestamp: LINK_TIME })).untrackedHazards;
 }
 
 export function describeEarlierFindings() {
@@ -95,6 +104,30 @@ export function describeEarlierFindings() {
       expect(await listProblems(phone)).toEqual([]);
     },
   );
+
+  test("a finding that was closed before it was linked offline is on the supervisor's Home", async ({
+    team,
+  }) => {
+    const { phone, reporterPhone, target } = await signLink(team);
+    await closeFinding(reporterPhone, target);
+
+    await syncPhones(reporterPhone, phone, reporterPhone);
+
+    expect(await listHomeHazards(reporterPhone)).toMatchObject([{ id: target.findingId }]);
+  });
+
+  test("an inspector's copy of that finding removes it from the supervisor's Home", async ({
+    team,
+  }) => {
+    const { phone, reporterPhone, target } = await signLink(team);
+    await closeFinding(reporterPhone, target);
+    await syncPhones(reporterPhone, phone);
+
+    await saveFindingAsNew(phone, { target });
+    await syncPhones(phone, reporterPhone);
+
+    expect(await listHomeHazards(reporterPhone)).toEqual([]);
+  });
 
   test('an edit that was made without the signed link keeps lastSeenOpenAt', async ({
     server,
