@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { formatByteCount, formatExportError } from '../../format/exports.js';
 import { joinParts } from '../../format/text.js';
+import { useAnnouncement } from '../../hooks/announcements.js';
 import { layout } from '../../styles/layout.js';
 import { tones } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
@@ -48,22 +49,37 @@ function ExportProgress({ stage, byteCount, estimatedByteCount }) {
   );
 }
 
+function FailureMessage({ icon, tone, message, explanation }) {
+  useAnnouncement(explanation ? `${message} ${explanation}` : message);
+  return (
+    <EmptyState icon={icon} tone={tone} message={message}>
+      {explanation && <Explanation text={explanation} />}
+    </EmptyState>
+  );
+}
+
 function ExportFailure({ error }) {
   const { t } = useTranslation();
   switch (error.code) {
     case 'export_empty':
-      return <EmptyState icon="calendar-outline" message={t('exports.empty')} />;
+      return <FailureMessage icon="calendar-outline" message={t('exports.empty')} />;
     case 'export_unsent_work':
       return (
-        <EmptyState icon="cloud-upload-outline" tone="warning" message={t('exports.unsentWork')}>
-          <Explanation text={t('exports.unsentWorkExplanation')} />
-        </EmptyState>
+        <FailureMessage
+          icon="cloud-upload-outline"
+          tone="warning"
+          message={t('exports.unsentWork')}
+          explanation={t('exports.unsentWorkExplanation')}
+        />
       );
     default:
       return (
-        <EmptyState icon="alert-circle-outline" tone="danger" message={t('exports.failed')}>
-          <Explanation text={formatExportError(t, error)} />
-        </EmptyState>
+        <FailureMessage
+          icon="alert-circle-outline"
+          tone="danger"
+          message={t('exports.failed')}
+          explanation={formatExportError(t, error)}
+        />
       );
   }
 }

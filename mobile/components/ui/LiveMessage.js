@@ -1,16 +1,13 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/announcements.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
 /** An icon and a `message` that screen readers speak when it appears or changes. */
 export function LiveMessage({ message, icon, iconSize, tone, style }) {
-  useEffect(() => {
-    // Not aria-live, which iOS ignores.
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View accessible role="alert" style={[layout.row, style]}>

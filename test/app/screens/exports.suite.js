@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildPackBytes, replyWithSummary } from '../../fakes/exportReplies.js';
 import {
@@ -81,6 +82,17 @@ test('an interrupted download offers Retry in place of Share', async () => {
   await pressButton('Retry');
 
   expect(getButton('Share')).toBeEnabled();
+});
+
+test('a failure is announced to screen readers, with its cause', async () => {
+  scriptExports(replyWithSummary(), failWithNetworkError);
+  await launchExports();
+
+  await pressButton('Export');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^The export was not made\. The download stopped/),
+  );
 });
 
 test('unsent work needs a confirmation, and is named beside the result', async () => {
