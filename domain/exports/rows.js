@@ -79,7 +79,11 @@ export function findRepeatedId(finding, closedFindings) {
     countDaysBetween(getLocalDate(closedAt), getLocalDate(finding.createdAt)) <= REPEAT_PERIOD_DAYS;
   return closedFindings
     .filter(isRepeated)
-    .sort((first, second) => Date.parse(second.closedAt) - Date.parse(first.closedAt))[0]?.id;
+    .sort(
+      (first, second) =>
+        Date.parse(second.closedAt) - Date.parse(first.closedAt) ||
+        first.id.localeCompare(second.id),
+    )[0]?.id;
 }
 
 /**
