@@ -32,7 +32,7 @@ beforeAll(async () => {
 beforeAll(async () => {
   const port = await findFreePort();
   // Phones reach the same server at 127.0.0.1.
-  server = await startRealServer({ PORT: String(port), PUBLIC_URL: `http://localhost:${port}` });
+  server = await startRealServer({ PUBLIC_URL: `http://localhost:${port}` }, { port });
   return server.close;
 });
 

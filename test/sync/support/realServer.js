@@ -24,9 +24,9 @@ export function sendRequestOverHttp(request) {
 }
 
 /** Starts the real server on PostgreSQL, inside the test's process, as a server for createSyncTeam. */
-export async function startRealServer(environmentOverrides) {
+export async function startRealServer(environmentOverrides, options) {
   const { url, config, manager, smtpSink, createSession, waitForDeliveries, takeMessages, close } =
-    await startTestServer(environmentOverrides);
+    await startTestServer(environmentOverrides, options);
   const mediaDirectory = config.MEDIA_DIRECTORY;
 
   function writeRecords(teamId, recordsByType) {
