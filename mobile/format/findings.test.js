@@ -1,5 +1,4 @@
 import { createI18n } from '@rondalog/domain/i18n.js';
-import { expect, test } from 'vitest';
 
 import { formatFindingAge, formatFindingCount } from './findings.js';
 
