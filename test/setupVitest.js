@@ -1,5 +1,5 @@
 import { afterAll } from 'vitest';
 
-import { disposeTestServices } from './fakes/services.js';
+import { disposeTestServices } from './fakes/cleanup.js';
 
 afterAll(disposeTestServices);

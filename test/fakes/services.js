@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createDownloader } from '../../dev/browser/downloader.js';
 import { createPng } from '../images.js';
+import { addCleanupCallbacks } from './cleanup.js';
 import { createFakeClock } from './clock.js';
 import { createFakeDisk } from './disk.js';
 import { createFakeDocumentPicker } from './documentPicker.js';
@@ -13,8 +14,6 @@ import { createFakePhotoPicker } from './photoPicker.js';
 import { createFakePrinter } from './printer.js';
 import { createSqliteOpener } from './sqlite.js';
 import { createFakeUploader } from './uploader.js';
-
-const cleanupCallbacks = [];
 
 function createFakeTokenStorage() {
   let storedTokens = null;
@@ -68,7 +67,7 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
   const { openDatabase, closeDatabases } = createSqliteOpener(disk);
   const networkStatus = createFakeNetworkStatus();
   const fileStorage = createFakeFileStorage(disk);
-  cleanupCallbacks.push(closeDatabases, disk.delete);
+  addCleanupCallbacks(closeDatabases, disk.delete);
 
   async function sendIfConnected(config) {
     if (!httpAdapter || !networkStatus.isConnected) {
@@ -106,9 +105,4 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
     ReportPreview: 'ReportPreview',
     DatePicker: 'DatePicker',
   };
-}
-
-/** Deletes the databases and files of every phone created so far. */
-export function disposeTestServices() {
-  cleanupCallbacks.splice(0).forEach((cleanUp) => cleanUp());
 }

@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import { disposeTestServices } from '../fakes/services.js';
+import { disposeTestServices } from '../fakes/cleanup.js';
 import { checkInvalidRequests } from './checks/invalidRequests.js';
 import { checkKills } from './checks/kills.js';
 import { checkLimits } from './checks/limits.js';

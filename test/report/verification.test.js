@@ -6,7 +6,7 @@ import { launchChromium, printHtmlToPdf } from '../../dev/browser/chromium.js';
 import { findFreePort } from '../../dev/stack/ports.js';
 import { generateReport } from '../../mobile/operations/generateReport.js';
 import { voidInspection } from '../../mobile/operations/voids.js';
-import { disposeTestServices } from '../fakes/services.js';
+import { disposeTestServices } from '../fakes/cleanup.js';
 import { addFinding, addPhotos, answerItems, getAnswerOwner, signDraft } from '../scenarios.js';
 import { startTeamDraft, syncPhones } from '../sync/support/phones.js';
 import { startRealServer } from '../sync/support/realServer.js';

@@ -2,7 +2,7 @@
 // server starts once. Each test receives the `server` and a new `team` in its context.
 import { beforeAll, beforeEach, describe } from 'vitest';
 
-import { disposeTestServices } from '../fakes/services.js';
+import { disposeTestServices } from '../fakes/cleanup.js';
 import { describeEarlierFindings } from './scenarios/earlierFindings.js';
 import { describeFieldCases } from './scenarios/fieldCases.js';
 import { describeFindings } from './scenarios/findings.js';

@@ -10,7 +10,8 @@ import { createSessionManager } from '../../../mobile/operations/sessions.js';
 import { pullChanges } from '../../../mobile/sync/pull.js';
 import { buildTeam, buildTemplate, buildUser } from '../../builders.js';
 import { createFakeClock } from '../../fakes/clock.js';
-import { createTestServices, disposeTestServices } from '../../fakes/services.js';
+import { disposeTestServices } from '../../fakes/cleanup.js';
+import { createTestServices } from '../../fakes/services.js';
 import { answerItems, signDraft, startDraft } from '../../scenarios.js';
 import { advanceTimers, monitorCalls, RenderMonitor, runUntilIdle, waitUntilIdle } from './idle.js';
 

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { afterAll, afterEach, beforeAll, test, vi } from 'vitest';
 
-import { disposeTestServices } from '../../fakes/services.js';
+import { disposeTestServices } from '../../fakes/cleanup.js';
 import { startRealServer } from '../support/realServer.js';
 import { historyArbitrary } from './history.js';
 import { expectInvariants } from './invariants.js';
