@@ -49,8 +49,9 @@ export function addTeam(server, options = {}) {
 export function createPhoneServices(server) {
   const services = createTestServices({ httpAdapter: (config) => server.httpAdapter(config) });
   monitorCalls(services, 'captureView');
-  monitorCalls(services.imageResizer, 'resizeToFile');
-  monitorCalls(services.imageResizer, 'resizeToBase64');
+  for (const methodName of Object.keys(services.imageResizer)) {
+    monitorCalls(services.imageResizer, methodName);
+  }
   return services;
 }
 
