@@ -1,15 +1,29 @@
+import path from 'node:path';
+
 import sqlite from 'node-sqlite3-wasm';
 
+function openFile(filePath) {
+  const database = new sqlite.Database(filePath);
+  // This build has no shared memory, which WAL needs in the normal locking mode.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return database;
+}
+
 /**
- * Returns the `openDatabase` service on real in-memory SQLite. Opening a name again gives the same
- * data, as after an app restart.
+ * Returns the `openDatabase` service on real SQLite: in memory, or on files in the optional
+ * `databaseDirectory`. Opening a name again gives the same data, as after an app restart.
  */
-export function createSqliteOpener(disk) {
+export function createSqliteOpener(disk, databaseDirectory) {
   const databasesByFileName = new Map();
 
   async function openDatabase(fileName) {
     if (!databasesByFileName.has(fileName)) {
-      databasesByFileName.set(fileName, new sqlite.Database());
+      databasesByFileName.set(
+        fileName,
+        databaseDirectory
+          ? openFile(path.join(databaseDirectory, fileName))
+          : new sqlite.Database(),
+      );
     }
     const database = databasesByFileName.get(fileName);
     // A killed process leaves no open transaction, and expo-sqlite starts without foreign keys.
