@@ -12,10 +12,15 @@ export function readCodeBlock(heading) {
   return sectionText.match(/^```\w+\n(.*?)^```/ms)[1];
 }
 
-/** Returns a shell command that runs the service unit's ExecStart with its Environment. */
+/** Returns a shell command that runs the service unit's ExecStart with its environment. */
 export function buildUnitCommand(port) {
   const unitText = readCodeBlock('Service').replaceAll('%i', port);
   const readValues = (key) =>
     Array.from(unitText.matchAll(new RegExp(`^${key}=(.*)$`, 'gm')), (match) => match[1]);
-  return ['exec env', ...readValues('Environment'), ...readValues('ExecStart')].join(' ');
+  const environmentPath = path.relative(
+    readValues('WorkingDirectory')[0],
+    readValues('EnvironmentFile')[0],
+  );
+  const command = [...readValues('Environment'), ...readValues('ExecStart')].join(' ');
+  return `set -a && . ./${environmentPath} && exec env ${command}`;
 }

@@ -6,7 +6,12 @@ import { promisify } from 'node:util';
 import { ROOT_DIRECTORY, SERVER_DIRECTORY } from '../../../dev/stack/directories.js';
 
 const COMMAND_TIMEOUT_MS = 300_000;
-const LINKED_PATHS = ['node_modules', 'server/node_modules', 'server/package.json'];
+const LINKED_PATHS = [
+  'node_modules',
+  'server/node_modules',
+  'server/package.json',
+  'server/memory.env',
+];
 
 export function runCommand(file, args, cwd) {
   return promisify(execFile)(file, args, { cwd, timeout: COMMAND_TIMEOUT_MS });
