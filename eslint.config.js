@@ -60,7 +60,7 @@ export default defineConfig([
   },
   {
     // Vitest files import their test functions; Jest files use its globals.
-    files: ['mobile/**/*.test.js', 'test/app/**', 'bench/screens/**'],
+    files: ['mobile/**/*.test.js', 'test/app/**', 'bench/phone/screens/**'],
     languageOptions: { globals: globals.jest },
   },
   restrictImports(

@@ -7,7 +7,7 @@ const ENTRY_SOURCE = '/mobile/index.js';
 test.each([
   'dev/browser/services.js',
   'test/fakes/clock.js',
-  'bench/report.js',
+  'bench/phone/report.js',
   'server/src/main.js',
   'mobile/device/clock.test.js',
 ])('lists %s', (sourcePath) => {

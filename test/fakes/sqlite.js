@@ -1,9 +1,9 @@
 import path from 'node:path';
 
-import sqlite from 'node-sqlite3-wasm';
+import { createWasmDatabase } from './wasmDatabase.cjs';
 
 function openFile(filePath) {
-  const database = new sqlite.Database(filePath);
+  const database = createWasmDatabase(filePath);
   // This build has no shared memory, which WAL needs in the normal locking mode.
   database.exec('PRAGMA locking_mode = EXCLUSIVE');
   return database;
@@ -22,7 +22,7 @@ export function createSqliteOpener(disk, databaseDirectory) {
         fileName,
         databaseDirectory
           ? openFile(path.join(databaseDirectory, fileName))
-          : new sqlite.Database(),
+          : createWasmDatabase(),
       );
     }
     const database = databasesByFileName.get(fileName);
