@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { MAX_EMAIL_LENGTH, SIGN_IN_CODE_LENGTH } from './limits.js';
 import { userSchema } from './team.js';
-import { normalizeLine } from './text.js';
+import { normalizeLine, straightenQuotes } from './text.js';
 
 // The digit zero on number pads that do not type ASCII: Arabic, Persian, Devanagari, Bengali, Thai
 // and full-width.
@@ -20,7 +20,7 @@ function normalizeSignInCode(code) {
 
 export const emailSchema = z
   .string()
-  .overwrite((email) => normalizeLine(email).toLowerCase())
+  .overwrite((email) => straightenQuotes(normalizeLine(email)).toLowerCase())
   .max(MAX_EMAIL_LENGTH, { error: 'validation.emailInvalid', abort: true })
   .regex(z.regexes.html5Email, 'validation.emailInvalid');
 

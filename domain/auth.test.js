@@ -17,6 +17,10 @@ describe('emailSchema', () => {
     expect(emailSchema.parse('\u202Aname@example.com\u202C')).toBe('name@example.com');
   });
 
+  test('reads a curly apostrophe as a straight one', () => {
+    expect(emailSchema.parse('o’neil@example.com')).toBe("o'neil@example.com");
+  });
+
   test('accepts an apostrophe, a plus sign and a subdomain', () => {
     expect(emailSchema.parse("o'neil+hse@plant.example.com")).toBe("o'neil+hse@plant.example.com");
   });

@@ -14,6 +14,8 @@ const BLANK_TEXT_PATTERN = /^[\s\u00AD\u200C\u200D]*$/;
 // NFC takes quadratic time in the length of a run of combining marks. No language has one this long.
 const LONG_MARK_RUN_LENGTH = 100;
 const MARK_RUN_PATTERN = /\p{M}{2,}/gu;
+const CURLY_APOSTROPHE_PATTERN = /[‘’]/g;
+const CURLY_QUOTE_PATTERN = /[“”]/g;
 
 /** Converts line breaks to `\n` and removes lone surrogates and control characters except tab. */
 export function sanitizeText(text) {
@@ -59,9 +61,14 @@ export function isLongerThan(text, length) {
   return text.length > length && (text.length > length * 2 || countCharacters(text) > length);
 }
 
-/** Returns `text` in lower case and without accents, for searching and sorting. */
+/** For the same keys, iOS types curly quotation marks and Android types straight ones. */
+export function straightenQuotes(text) {
+  return text.replace(CURLY_APOSTROPHE_PATTERN, "'").replace(CURLY_QUOTE_PATTERN, '"');
+}
+
+/** Returns `text` in lower case, without accents or curly quotes, for searching and sorting. */
 export function toSearchText(text) {
-  return removeAccents(normalizeLine(text)).toLowerCase();
+  return removeAccents(straightenQuotes(normalizeLine(text))).toLowerCase();
 }
 
 /** Returns the search-text words of `query`; a match must contain all of them. */
@@ -82,10 +89,10 @@ export function createTextSchema({ minLength = 0, maxLength, isMultiline = false
     .string()
     .overwrite(isMultiline ? normalizeText : normalizeLine)
     .refine(
-      (text) => countCharacters(text) >= minLength,
+      (text) => isLongerThan(text, minLength - 1),
       minLength > 1 ? 'validation.tooShort' : 'validation.required',
     )
-    .refine((text) => countCharacters(text) <= maxLength, {
+    .refine((text) => !isLongerThan(text, maxLength), {
       error: 'validation.tooLong',
       params: { maxLength },
     });
@@ -93,7 +100,8 @@ export function createTextSchema({ minLength = 0, maxLength, isMultiline = false
 
 export const nameSchema = createTextSchema({ minLength: 1, maxLength: MAX_NAME_LENGTH });
 
-/** Returns true if the two names differ at most in letter case and whitespace. */
+/** Returns true if the two names differ at most in letter case, whitespace and quote style. */
 export function isSameName(firstName, secondName) {
-  return normalizeLine(firstName).toLowerCase() === normalizeLine(secondName).toLowerCase();
+  const toComparableName = (name) => straightenQuotes(normalizeLine(name)).toLowerCase();
+  return toComparableName(firstName) === toComparableName(secondName);
 }

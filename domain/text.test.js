@@ -110,6 +110,10 @@ describe('isSameName', () => {
     expect(isSameName(' plant NORTH ', 'Plant North')).toBe(true);
   });
 
+  test('ignores the style of an apostrophe', () => {
+    expect(isSameName('Operator’s cab', "Operator's cab")).toBe(true);
+  });
+
   test('distinguishes accents', () => {
     expect(isSameName('Peña', 'Pena')).toBe(false);
   });
@@ -126,6 +130,14 @@ describe('matchesSearchQuery', () => {
       expect(matchesSearchQuery('Ana Núñez Agüero', query)).toBe(true);
     },
   );
+
+  test.each([
+    ['Operator’s cab', "operator's"],
+    ["Operator's cab", 'operator’s'],
+    ['2" pipe', '2” pipe'],
+  ])('matches %s with the quote style of %s', (text, query) => {
+    expect(matchesSearchQuery(text, query)).toBe(true);
+  });
 
   test('needs every word of the query', () => {
     expect(matchesSearchQuery('Plant North', 'plant south')).toBe(false);
