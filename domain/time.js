@@ -1,13 +1,11 @@
 // A local timestamp is ISO 8601 with milliseconds and the UTC offset that the phone had at that
 // instant: 2027-01-07T09:20:00.000+01:00. Formatting slices the string, so the result depends on
 // neither the current time zone nor the locale.
-
-const MILLISECONDS_PER_MINUTE = 60_000;
-const MILLISECONDS_PER_DAY = 86_400_000;
+import { DAY_MS, MINUTE_MS } from './units.js';
 
 /** Returns the local timestamp of `epochMs` at `utcOffsetMinutes` (positive east of UTC). */
 export function toLocalTimestamp(epochMs, utcOffsetMinutes) {
-  const wallClockTime = new Date(epochMs + utcOffsetMinutes * MILLISECONDS_PER_MINUTE);
+  const wallClockTime = new Date(epochMs + utcOffsetMinutes * MINUTE_MS);
   const sign = utcOffsetMinutes < 0 ? '-' : '+';
   const hours = String(Math.floor(Math.abs(utcOffsetMinutes) / 60)).padStart(2, '0');
   const minutes = String(Math.abs(utcOffsetMinutes) % 60).padStart(2, '0');
@@ -36,12 +34,12 @@ export function formatTimestamp(localTimestamp) {
 
 /** Returns the date `dayCount` days after `date`; both dates are YYYY-MM-DD. */
 export function addDays(date, dayCount) {
-  return getLocalDate(new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString());
+  return getLocalDate(new Date(Date.parse(date) + dayCount * DAY_MS).toISOString());
 }
 
 /** Returns the number of days from `startDate` to `endDate`; both are YYYY-MM-DD. */
 export function countDaysBetween(startDate, endDate) {
-  return (Date.parse(endDate) - Date.parse(startDate)) / MILLISECONDS_PER_DAY;
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** A comparator that sorts YYYY-MM-DD dates in ascending order. */

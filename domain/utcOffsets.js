@@ -1,22 +1,61 @@
-// A time zone as plain numbers, for SQLite, which knows no zones.
-import {
-  CLOCK_CHANGE_RESOLUTION_MS,
-  createOffsetReader,
-  isKnownTimeZone,
-  MIN_CLOCK_CHANGE_GAP_MS,
-} from './timeZones.js';
+// A time zone's UTC offsets as plain numbers. They are cached, because each call to Intl is slow.
+import { DAY_MS, MINUTE_MS } from './units.js';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
+// Clocks change on a quarter hour, and never twice in 14 days.
+const CLOCK_CHANGE_RESOLUTION_MS = 15 * MINUTE_MS;
+const MIN_CLOCK_CHANGE_GAP_MS = 14 * DAY_MS;
 
 const cachesByTimeZone = new Map();
 
-function getOffsetMs(timeZone, epochMs) {
-  if (!cachesByTimeZone.has(timeZone)) {
-    const readOffsetMinutes = createOffsetReader(isKnownTimeZone(timeZone) ? timeZone : undefined);
-    cachesByTimeZone.set(timeZone, { readOffsetMinutes, offsetsByEpochMs: new Map() });
+/**
+ * Returns a function from `epochMs` to the UTC offset in minutes, positive east of UTC, of the IANA
+ * `timeZone` or, if it is undefined, of the system's. Each call of that function uses Intl.
+ */
+export function createOffsetReader(timeZone) {
+  // The fixed locale selects the Gregorian calendar and ASCII digits.
+  const formatter = new Intl.DateTimeFormat('en-US', {
+    ...(timeZone && { timeZone }),
+    year: 'numeric',
+    month: 'numeric',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: 'numeric',
+    hourCycle: 'h23',
+  });
+  return function readOffsetMinutes(epochMs) {
+    const text = formatter.format(epochMs);
+    const [month, day, year, hour, minute] = text.match(/\d+/g).map(Number);
+    // Hermes delegates to the system's formatter, which can impose the phone's own hour cycle.
+    const hourOfDay = /[AP]M/.test(text) ? (hour % 12) + (text.includes('PM') ? 12 : 0) : hour % 24;
+    const wallClockMs = Date.UTC(year, month - 1, day, hourOfDay, minute);
+    return wallClockMs / MINUTE_MS - Math.floor(epochMs / MINUTE_MS);
+  };
+}
+
+function createCache(timeZone) {
+  const offsetsByEpochMs = new Map();
+  try {
+    return { isKnown: true, readOffsetMinutes: createOffsetReader(timeZone), offsetsByEpochMs };
+  } catch {
+    // Intl reports an unknown `timeZone` only by throwing.
+    return { isKnown: false, readOffsetMinutes: createOffsetReader(), offsetsByEpochMs };
   }
-  const { readOffsetMinutes, offsetsByEpochMs } = cachesByTimeZone.get(timeZone);
+}
+
+function getCache(timeZone) {
+  if (!cachesByTimeZone.has(timeZone)) {
+    cachesByTimeZone.set(timeZone, createCache(timeZone));
+  }
+  return cachesByTimeZone.get(timeZone);
+}
+
+/** Hermes accepts only the names that the system lists, and some phones list an older spelling. */
+export function isKnownTimeZone(timeZone) {
+  return getCache(timeZone).isKnown;
+}
+
+function getOffsetMs(timeZone, epochMs) {
+  const { readOffsetMinutes, offsetsByEpochMs } = getCache(timeZone);
   if (!offsetsByEpochMs.has(epochMs)) {
     offsetsByEpochMs.set(epochMs, readOffsetMinutes(epochMs) * MINUTE_MS);
   }

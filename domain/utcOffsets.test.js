@@ -1,8 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { HOUR_MS } from './units.js';
 import { getDayStartMs, listUtcOffsets } from './utcOffsets.js';
-
-const HOUR_MS = 3_600_000;
 
 test.each([
   ['an ordinary day', 'Europe/Madrid', '2027-01-07', '2027-01-07T00:00+01:00'],

@@ -10,6 +10,7 @@ import {
   hashSignedContent,
 } from '@rondalog/domain/signedContent.js';
 import { toRecord } from '@rondalog/domain/sync/records.js';
+import { MINUTE_MS } from '@rondalog/domain/units.js';
 
 import { buildAnsweredItem, buildItems, SIGNATURE_STROKES } from './builders.js';
 
@@ -24,7 +25,7 @@ function buildRecord(entityType, fields) {
 
 /** Returns `record` with `changes`, edited `minuteCount` minutes after its last edit. */
 export function editRecord(record, changes, minuteCount = 1) {
-  const updatedAt = new Date(Date.parse(record.updatedAt) + minuteCount * 60_000).toISOString();
+  const updatedAt = new Date(Date.parse(record.updatedAt) + minuteCount * MINUTE_MS).toISOString();
   return { ...record, updatedAt, ...changes };
 }
 

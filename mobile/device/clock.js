@@ -1,7 +1,6 @@
 import { toLocalTimestamp } from '@rondalog/domain/time.js';
-import { createOffsetReader } from '@rondalog/domain/timeZones.js';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
+import { MINUTE_MS } from '@rondalog/domain/units.js';
+import { createOffsetReader } from '@rondalog/domain/utcOffsets.js';
 
 // Date keeps the previous time zone after a change, and so does an existing formatter: each call
 // needs a new one.
@@ -16,9 +15,9 @@ function getUtcOffsetMinutes(epochMs) {
  */
 export function resolveWallClockTime(wallClockTime) {
   const wallClockMs = Date.parse(`${wallClockTime}Z`);
-  const estimatedEpochMs = wallClockMs - getUtcOffsetMinutes(wallClockMs) * MILLISECONDS_PER_MINUTE;
+  const estimatedEpochMs = wallClockMs - getUtcOffsetMinutes(wallClockMs) * MINUTE_MS;
   const offsetMinutes = getUtcOffsetMinutes(estimatedEpochMs);
-  return toLocalTimestamp(wallClockMs - offsetMinutes * MILLISECONDS_PER_MINUTE, offsetMinutes);
+  return toLocalTimestamp(wallClockMs - offsetMinutes * MINUTE_MS, offsetMinutes);
 }
 
 export const clock = {

@@ -1,4 +1,5 @@
 import { getUtcOffset, toLocalTimestamp } from '@rondalog/domain/time.js';
+import { MINUTE_MS } from '@rondalog/domain/units.js';
 
 /** Returns a clock that stands still until `setTime` or `advanceTime` is called. */
 export function createFakeClock() {
@@ -11,7 +12,10 @@ export function createFakeClock() {
     getTimeZone: () => currentTimeZone,
     /** Uses the UTC offset of the current time. */
     toLocalTimestamp(epochMs) {
-      return toLocalTimestamp(epochMs, (getWallClockMs() - Date.parse(currentTimestamp)) / 60_000);
+      return toLocalTimestamp(
+        epochMs,
+        (getWallClockMs() - Date.parse(currentTimestamp)) / MINUTE_MS,
+      );
     },
     setTime(localTimestamp, timeZone = currentTimeZone) {
       currentTimestamp = localTimestamp;

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { BYTES_PER_MEGABYTE } from '@rondalog/domain/units.js';
 import { z } from 'zod';
 
 import { AuditEvent } from '../../../server/src/audit/audit.entities.js';
@@ -90,6 +91,6 @@ export async function assertNothingLost({ deployment, network, phones, inspectio
   );
   await assertContentsStored(deployment, phones, inspectionCount);
   const recordCount = await assertRecordsStored(deployment, network);
-  const sizeMb = Math.round((await assertFilesServed(network, phones)) / 1_000_000);
+  const sizeMb = Math.round((await assertFilesServed(network, phones)) / BYTES_PER_MEGABYTE);
   return `All present: ${inspectionCount} inspections, ${recordCount} records, ${fileCount} files (${sizeMb} MB)`;
 }

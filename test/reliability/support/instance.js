@@ -4,6 +4,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
+import { BYTES_PER_MEGABYTE } from '@rondalog/domain/units.js';
+
 import { LOOPBACK_HOST } from '../../../dev/stack/ports.js';
 import { waitUntil } from './waitUntil.js';
 
@@ -71,7 +73,7 @@ export function createInstance({ releaseDirectory, command, port }) {
       const [, kibibytes] = readFileSync(`/proc/${child.pid}/status`, 'utf8').match(
         /VmHWM:\s*(\d+)/,
       );
-      return Math.ceil((kibibytes * 1024) / 1_000_000);
+      return Math.ceil((kibibytes * 1024) / BYTES_PER_MEGABYTE);
     },
   };
   return instance;
