@@ -7,6 +7,8 @@ const MAX_PHRASE_LENGTH = 60;
 const WORD_PATTERN = /\p{L}[\p{L}\p{M}]/u;
 // "Shift: ____" or the key "NC = no cumple".
 const BLANK_OR_KEY_PATTERN = /^([^?]{0,30}: ?[_.]{4,}$|\S{1,3} ?= ?\p{L})/u;
+// The end of "Photo (if failed)" or "Yes (one per bay)".
+const TRAILING_NOTE_PATTERN = / \([^()]*\)$/;
 const CODE_PATTERN = /^([A-Za-z]{1,6}[-_.]|ID ){0,3}[A-Za-z]{0,3}\d[\d._-]*[a-z]?\)?$/;
 
 // List markers by style. Each is a whole cell, or the start of one.
@@ -16,8 +18,8 @@ const MARKER_PATTERNS = {
   // Word's second level of bullets is the letter o and a tab.
   innerBullet: /^o$/,
   level3: /^\d{1,2}(\.\d{1,2}){2,}[.)-]*( |$)/,
-  level1: /^\(?\d{1,4}(\.0$|\.0 |$|[.)]-? ?(?!\d)| ?[-–] (?!\d))/,
-  level2: /^\d{1,2}[.,]\d{1,2}([.)]-? ?(?!\d)|$)/,
+  level1: /^\(?\d{1,4}(\.0$|\.0 |$|[.)]-? ?(?!\d)|\)| ?[-–] (?!\d))/,
+  level2: /^\d{1,2}[.,]\d{1,2}([.)]-? ?(?!\d)|\)|$)/,
   upperCase: /^([IVX]{1,5}|[A-Z])([.)]-?( |$)|$)/,
   lowerCase: /^\(?([ivx]{1,5}|[a-z])([.)]-?( |$)|$)/,
 };
@@ -61,6 +63,9 @@ function describeCell(sourceRow, index, hasDecimalNumbering) {
   const line = normalizeLine(value);
   const { markerStyle, text } = splitMarker(line, hasDecimalNumbering);
   const phrase = toShortPhrase(line);
+  const phraseWithoutNote = line.endsWith(')')
+    ? toShortPhrase(line.replace(TRAILING_NOTE_PATTERN, ''))
+    : phrase;
   return {
     rowNumber,
     index,
@@ -69,7 +74,8 @@ function describeCell(sourceRow, index, hasDecimalNumbering) {
     text,
     markerStyle,
     phrase,
-    headingRole: getHeadingRole(phrase),
+    headingRole: getHeadingRole(phrase) ?? getHeadingRole(phraseWithoutNote),
+    yesNo: parseYesNo(phraseWithoutNote),
     hasWords: WORD_PATTERN.test(text),
     isFormField: isFormField(text),
     isBold: boldColumns.includes(index),
@@ -79,8 +85,8 @@ function describeCell(sourceRow, index, hasDecimalNumbering) {
 
 /**
  * Returns the non-blank cells of `sourceRow`. Each has its column `index`, its `value`, that
- * value as one `line`, the line's `text` after any list marker, the `markerStyle`, the `phrase` and
- * `headingRole` from the vocabulary, and `hasWords`, which is false for numbers, codes and ticks.
+ * value as one `line`, the line's `text` after any list marker, the `markerStyle`, the `phrase`,
+ * `headingRole` and `yesNo` from the vocabulary, and `hasWords`: false for numbers, codes and ticks.
  */
 export function describeCells(sourceRow, numberedIndexes = new Set()) {
   return sourceRow.cells
@@ -114,7 +120,7 @@ export function getCell(row, columnIndex) {
 }
 
 /** Returns true if `cell` has words other than an answer such as "Yes" or "N/A". */
-export function isProse(cell) {
+export function isFreeText(cell) {
   return cell.hasWords && cell.headingRole !== 'answer';
 }
 
@@ -124,7 +130,7 @@ export function isShortLabel({ markerStyle, line }) {
 
 /** Returns the yes or no in a cell of `row` as a boolean, or null if it has neither. */
 export function getYesNo(row, columnIndex) {
-  return parseYesNo(getCell(row, columnIndex)?.phrase);
+  return getCell(row, columnIndex)?.yesNo ?? null;
 }
 
 /** Returns true if `row` says yes or no in both flag `columns`, as each item of an export does. */

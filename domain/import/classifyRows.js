@@ -7,7 +7,7 @@ import { skipRowsOutsideTable } from './tableBounds.js';
 const MAX_SECTION_LENGTH = 120;
 
 /** Returns true for the header of another table, such as "Finding, Action, Due date". */
-function headsOtherTable(row) {
+function isOtherTableHeader(row) {
   const otherHeadingCount = row.cells.filter((cell) => cell.headingRole === 'other').length;
   return (
     otherHeadingCount >= 2 &&
@@ -15,13 +15,13 @@ function headsOtherTable(row) {
   );
 }
 
-function isFieldLine({ row, lead, isQuestion, markerStyle, hasMarkerCell }) {
-  const isListed = hasMarkerCell || (markerStyle !== null && !lead.text.endsWith(':'));
+function isFieldLine({ row, primaryCell, isQuestion, markerStyle, hasMarkerCell }) {
+  const isListed = hasMarkerCell || (markerStyle !== null && !primaryCell.text.endsWith(':'));
   const isField =
-    lead.isFormField ||
-    (lead.text.endsWith(':') &&
+    primaryCell.isFormField ||
+    (primaryCell.text.endsWith(':') &&
       row.cells.some((cell) => cell.isFormField && cell.text.endsWith(':')));
-  return (isField && !isQuestion && !isListed) || headsOtherTable(row);
+  return (isField && !isQuestion && !isListed) || isOtherTableHeader(row);
 }
 
 function isTitleLine({ markerStyle, isQuestion, isSentence }) {
@@ -40,19 +40,19 @@ function findHeaderSectionNames(headerRows, textColumn) {
   const leftRows = namedRows.filter(({ cell }) => cell.index <= textColumn);
   const sectionRows =
     leftRows.length > 0 ? leftRows : namedRows.filter(({ row }) => !hasTextHeading(row));
-  const namesSections =
+  const hasSectionNames =
     leftRows.length === 1
       ? !hasTextHeading(leftRows[0].row)
       : new Set(sectionRows.map(({ cell }) => cell.text)).size > 1;
-  return new Map(namesSections ? sectionRows.map(({ row, cell }) => [row, cell.text]) : []);
+  return new Map(hasSectionNames ? sectionRows.map(({ row, cell }) => [row, cell.text]) : []);
 }
 
 /** A marker that no other line shares is part of the text, as in "E. coli test". */
-function getItemText({ lead }, itemStyle) {
+function getItemText({ primaryCell }, itemStyle) {
   const isListMarker =
-    lead.markerStyle === 'bullet' ||
-    [itemStyle.markerStyle, ...itemStyle.listMarkerStyles].includes(lead.markerStyle);
-  return isListMarker ? lead.text : lead.line;
+    primaryCell.markerStyle === 'bullet' ||
+    [itemStyle.markerStyle, ...itemStyle.listMarkerStyles].includes(primaryCell.markerStyle);
+  return isListMarker ? primaryCell.text : primaryCell.line;
 }
 
 /**
@@ -89,7 +89,7 @@ export function classifyRows(rows, { headings, headerRows, pageTitleRows }, colu
     if (!line) {
       return { type: 'skipped', reason: 'noText' };
     }
-    const { text } = line.lead;
+    const { text } = line.primaryCell;
     if (textCell?.hasWords && getCell(row, columns.section)?.isFormField === false) {
       return { type: 'item', text: getItemText(line, itemStyle), isCertain: true };
     }

@@ -1,13 +1,13 @@
 import { groupRecordsBy } from '../collections.js';
-import { getCell, isProse } from './cells.js';
+import { getCell, isFreeText } from './cells.js';
 import { TEXT_ROLES } from './header.js';
-import { ITEM_TITLE_HEADINGS, parseYesNo } from './vocabulary.js';
+import { ITEM_TITLE_HEADINGS } from './vocabulary.js';
 
-// A few long notes must not outweigh many short items.
-const MAX_WEIGHED_LENGTH = 40;
-const MIN_TEXT_WEIGHT_SHARE = 0.6;
+// Of each text, so that a few long notes total less than many short items.
+const MAX_COUNTED_LENGTH = 40;
+const MIN_TEXT_LENGTH_RATIO = 0.6;
 // A column with at most this many different texts for each item groups the items.
-const MAX_GROUP_SHARE = 0.7;
+const MAX_GROUP_RATIO = 0.7;
 
 export const NON_TEXT_ROLES = [
   'number',
@@ -21,18 +21,18 @@ export const NON_TEXT_ROLES = [
 function describeColumn(index, cells, headings) {
   const columnHeadings = headings.filter((cell) => cell.index === index);
   const heading = columnHeadings.find((cell) => cell.headingRole !== null) ?? columnHeadings[0];
-  const proseCells = cells.filter(isProse);
-  const texts = [...new Set(proseCells.map((cell) => cell.text.toLowerCase()))];
+  const freeTextCells = cells.filter(isFreeText);
+  const texts = [...new Set(freeTextCells.map((cell) => cell.text.toLowerCase()))];
   return {
     index,
     heading: heading?.line ?? '',
     role: ITEM_TITLE_HEADINGS.has(heading?.phrase) ? 'item' : (heading?.headingRole ?? null),
-    sample: (proseCells[0] ?? cells[0])?.line ?? '',
-    rowNumbers: new Set(proseCells.map((cell) => cell.rowNumber)),
+    sample: (freeTextCells[0] ?? cells[0])?.line ?? '',
+    rowNumbers: new Set(freeTextCells.map((cell) => cell.rowNumber)),
     distinctCount: texts.length,
-    weight: texts.reduce((sum, text) => sum + Math.min(text.length, MAX_WEIGHED_LENGTH), 0),
-    isMostlyProse: proseCells.length > cells.length / 2,
-    hasYesNo: cells.some((cell) => parseYesNo(cell.phrase) !== null),
+    textLength: texts.reduce((sum, text) => sum + Math.min(text.length, MAX_COUNTED_LENGTH), 0),
+    isMostlyFreeText: freeTextCells.length > cells.length / 2,
+    hasYesNo: cells.some((cell) => cell.yesNo !== null),
   };
 }
 
@@ -52,29 +52,33 @@ function findByRole(columns, roles) {
 }
 
 /** Returns the column with the most text, or one before it in the same rows: guidance is longer. */
-function findByWeight(columns) {
-  const [heaviest] = [...columns].sort((first, second) => second.weight - first.weight);
-  const sharesRows = ({ rowNumbers }) =>
-    [...rowNumbers].filter((rowNumber) => heaviest.rowNumbers.has(rowNumber)).length >
+function findByTextLength(columns) {
+  const [longestColumn] = [...columns].sort(
+    (first, second) => second.textLength - first.textLength,
+  );
+  const overlapsLongestColumn = ({ rowNumbers }) =>
+    [...rowNumbers].filter((rowNumber) => longestColumn.rowNumbers.has(rowNumber)).length >
     rowNumbers.size / 2;
   return columns.find(
-    (column) => column.weight >= heaviest.weight * MIN_TEXT_WEIGHT_SHARE && sharesRows(column),
+    (column) =>
+      column.textLength >= longestColumn.textLength * MIN_TEXT_LENGTH_RATIO &&
+      overlapsLongestColumn(column),
   );
 }
 
 function findTextColumn(columns) {
-  const proseColumns = columns.filter((column) => column.distinctCount > 0);
-  const candidates = proseColumns.filter(({ role }) => !NON_TEXT_ROLES.includes(role));
+  const freeTextColumns = columns.filter((column) => column.distinctCount > 0);
+  const candidates = freeTextColumns.filter(({ role }) => !NON_TEXT_ROLES.includes(role));
   // "Item" also heads numbers, and names that span several rows.
   const maxDistinctCount = Math.max(...candidates.map((column) => column.distinctCount));
   const variedColumns = candidates.filter(
-    (column) => column.distinctCount > maxDistinctCount * MAX_GROUP_SHARE,
+    (column) => column.distinctCount > maxDistinctCount * MAX_GROUP_RATIO,
   );
   return (
     findByRole(variedColumns, TEXT_ROLES) ??
-    findByWeight(variedColumns) ??
+    findByTextLength(variedColumns) ??
     findByRole(columns, TEXT_ROLES) ??
-    findByWeight(proseColumns)
+    findByTextLength(freeTextColumns)
   );
 }
 
@@ -83,10 +87,10 @@ function findGroupingColumn(columns, textColumn, bodyRows) {
   const firstRow = bodyRows.find((row) => getCell(row, textColumn.index));
   const candidates = columns.filter((column) => {
     const firstCell = firstRow && getCell(firstRow, column.index);
-    return column.isMostlyProse && firstCell && isProse(firstCell) && !firstCell.isFormField;
+    return column.isMostlyFreeText && firstCell && isFreeText(firstCell) && !firstCell.isFormField;
   });
   const repeatsTexts = (column) =>
-    column.distinctCount <= textColumn.distinctCount * MAX_GROUP_SHARE;
+    column.distinctCount <= textColumn.distinctCount * MAX_GROUP_RATIO;
   const startsWithSectionRow = firstRow !== bodyRows[0];
   const leftColumns = candidates.filter(
     ({ index, role }) =>
@@ -100,12 +104,12 @@ function findGroupingColumn(columns, textColumn, bodyRows) {
 }
 
 function findGuidanceColumn(columns, textColumn) {
-  const proseColumns = columns.filter((column) => column.distinctCount > 0);
+  const freeTextColumns = columns.filter((column) => column.distinctCount > 0);
   return (
     findByRole(columns, ['guidance']) ??
-    findByRole(proseColumns, ['description']) ??
+    findByRole(freeTextColumns, ['description']) ??
     findByRole(
-      proseColumns.filter(({ index }) => index > textColumn?.index),
+      freeTextColumns.filter(({ index }) => index > textColumn?.index),
       ['item'],
     )
   );
@@ -116,9 +120,12 @@ function findGuidanceColumn(columns, textColumn) {
  * `photoRequired`. `choices` has those that the user set.
  */
 export function chooseColumns(columns, bodyRows, choices) {
-  const freeColumns = columns.filter(({ index }) => !Object.values(choices).includes(index));
-  const text = columns.find(({ index }) => index === choices.text) ?? findTextColumn(freeColumns);
-  const otherColumns = freeColumns.filter((column) => column !== text && column.sample !== '');
+  const unassignedColumns = columns.filter(({ index }) => !Object.values(choices).includes(index));
+  const text =
+    columns.find(({ index }) => index === choices.text) ?? findTextColumn(unassignedColumns);
+  const otherColumns = unassignedColumns.filter(
+    (column) => column !== text && column.sample !== '',
+  );
   const yesNoColumns = otherColumns.filter((column) => column.hasYesNo);
   const required = findByRole(yesNoColumns, ['required', 'optional']);
   const photoRequired = findByRole(yesNoColumns, ['photoRequired']);

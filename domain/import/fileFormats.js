@@ -38,14 +38,13 @@ export function assertSupportedFormat(bytes) {
 }
 
 export function decodeUtf8(bytes) {
-  const error = new ImportError('import_not_utf8', 'file: is not UTF-8 text');
   // UTF-16 without a byte order mark can be valid UTF-8, but it has zero bytes.
   if (bytes.includes(0)) {
-    throw error;
+    throw new ImportError('import_not_utf8', 'file: is not UTF-8 text');
   }
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw error;
+    throw new ImportError('import_not_utf8', 'file: is not UTF-8 text');
   }
 }

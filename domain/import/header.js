@@ -1,4 +1,4 @@
-import { getCell, hasItemFlags, isProse, isShortLabel } from './cells.js';
+import { getCell, hasItemFlags, isFreeText, isShortLabel } from './cells.js';
 import { findHeaderByLayout } from './headerLayout.js';
 import { KEY_LABELS } from './vocabulary.js';
 
@@ -8,7 +8,7 @@ const MAX_SCORED_HEADING_COUNT = 4;
 const TEXT_HEADING_SCORE = 3;
 const MAX_WEAK_HEADER_INDEX = 4;
 // An answer that this share of the rows has is printed beside the items, not a repeated header.
-const PRINTED_ANSWER_SHARE = 0.4;
+const PRINTED_ANSWER_RATIO = 0.4;
 
 function listHeadings(row) {
   return row.cells.filter((cell) => cell.headingRole !== null);
@@ -32,7 +32,7 @@ function findPrintedAnswerKeys(rows) {
   for (const cell of rows.flatMap(listHeadings)) {
     counts.set(toCellKey(cell), (counts.get(toCellKey(cell)) ?? 0) + 1);
   }
-  const minCount = Math.max(3, rows.length * PRINTED_ANSWER_SHARE);
+  const minCount = Math.max(3, rows.length * PRINTED_ANSWER_RATIO);
   return new Set([...counts.keys()].filter((key) => counts.get(key) >= minCount));
 }
 
@@ -50,8 +50,8 @@ function scoreHeader(row, printedAnswerKeys) {
   );
   const headingCount =
     new Set(headings.map((cell) => cell.phrase)).size + (hasNumberedColumns(row) ? 1 : 0);
-  const namesTable = headings.some((cell) => !['other', 'area'].includes(cell.headingRole));
-  if (headingCount < 2 || !namesTable || isAnswerKey(row)) {
+  const hasTableHeading = headings.some((cell) => !['other', 'area'].includes(cell.headingRole));
+  if (headingCount < 2 || !hasTableHeading || isAnswerKey(row)) {
     return 0;
   }
   return (
@@ -100,7 +100,7 @@ function continuesHeader(row, headerRow) {
       listHeadings(row).length >= 2
     );
   }
-  return hasTextHeading(row) && listHeadings(row).length >= row.cells.filter(isProse).length / 2;
+  return hasTextHeading(row) && listHeadings(row).length >= row.cells.filter(isFreeText).length / 2;
 }
 
 /** Returns the set of rows that repeat the title block above a repeated header, as on a second page. */

@@ -1,18 +1,18 @@
 // Finds a header whose words are not in the vocabulary. On a blank form, its labels stand right of
 // the items, above columns that are empty.
 import { groupRecordsBy } from '../collections.js';
-import { isProse, isShortLabel } from './cells.js';
+import { isFreeText, isShortLabel } from './cells.js';
 
-/** Returns the prose cells of the column that has the most of them. */
+/** Returns the free-text cells of the column that has the most of them. */
 function listItemCells(rows) {
-  const proseCells = rows.flatMap((row) => row.cells.filter(isProse));
-  const columns = [...groupRecordsBy(proseCells, 'index').values()];
+  const freeTextCells = rows.flatMap((row) => row.cells.filter(isFreeText));
+  const columns = [...groupRecordsBy(freeTextCells, 'index').values()];
   return columns.sort((first, second) => second.length - first.length)[0] ?? [];
 }
 
 function areAdjacentLabels(cells) {
   return (
-    cells.some((cell, position) => cells[position + 1]?.index === cell.index + 1) &&
+    cells.some((cell, cellIndex) => cells[cellIndex + 1]?.index === cell.index + 1) &&
     cells.every(isShortLabel)
   );
 }

@@ -28,7 +28,7 @@ function lacksMarker({ line, nextLine, itemStyle }) {
 }
 
 /** Returns true for a numbered heading above plain lines, but not a list's end or a lone "E. coli". */
-function headsUnmarkedLines({ previousLine, line, nextLine, itemStyle }) {
+function precedesUnmarkedLines({ previousLine, line, nextLine, itemStyle }) {
   return (
     line.markerStyle !== 'bullet' &&
     line.markerStyle !== previousLine?.markerStyle &&
@@ -41,7 +41,7 @@ function hasOuterMarker(context) {
   const { line, nextLine } = context;
   return (
     MARKER_LEVELS.indexOf(line.markerStyle) < MARKER_LEVELS.indexOf(nextLine?.markerStyle) &&
-    (nextLine.markerStyle !== null || headsUnmarkedLines(context))
+    (nextLine.markerStyle !== null || precedesUnmarkedLines(context))
   );
 }
 
@@ -60,7 +60,7 @@ function canBeHeading(context) {
         (itemStyle.startsTwice || hasEmphasis(context, 'isBold', 'isUpperCase', 'endsWithColon'));
 }
 
-function hasStrongSign(context) {
+function hasStrongIndicator(context) {
   return (
     context.line.isOutdented ||
     context.line.markerStyle === 'heading' ||
@@ -72,15 +72,17 @@ function hasStrongSign(context) {
 }
 
 // From the most reliable to the least.
-const WEAK_SIGNS = [
+const WEAK_INDICATORS = [
   (context) => lacksMarker(context) && hasEmphasis(context, 'isUpperCase', 'endsWithColon'),
   (context) => lacksMarker(context) || hasEmphasis(context, 'endsWithColon'),
   (context) => hasEmphasis(context, 'isUpperCase'),
   (context) => hasEmphasis(context, 'lacksAnswerCells') && !context.nextLine.lacksAnswerCells,
 ];
 
-function isShortName({ markerStyle, isQuestion, lead }) {
-  return markerStyle === null && !isQuestion && lead.text.split(' ').length <= MAX_NAME_WORD_COUNT;
+function isShortName({ markerStyle, isQuestion, primaryCell }) {
+  return (
+    markerStyle === null && !isQuestion && primaryCell.text.split(' ').length <= MAX_NAME_WORD_COUNT
+  );
 }
 
 function isAdjacent(line, nextLine) {
@@ -112,7 +114,7 @@ export function findHeadingLines(lines, itemStyle, { knownSectionCount, hasHeade
     }))
     .filter(canBeHeading);
   const innerContexts = contexts.filter(({ nextLine }) => nextLine && !nextLine.isOutdented);
-  const headingLines = new Set(contexts.filter(hasStrongSign).map(({ line }) => line));
+  const headingLines = new Set(contexts.filter(hasStrongIndicator).map(({ line }) => line));
   const countSections = () =>
     knownSectionCount +
     innerContexts.filter(
@@ -129,7 +131,9 @@ export function findHeadingLines(lines, itemStyle, { knownSectionCount, hasHeade
   }
 
   const candidateLists = [
-    ...WEAK_SIGNS.map((hasSign) => innerContexts.filter(hasSign).map(({ line }) => line)),
+    ...WEAK_INDICATORS.map((hasIndicator) =>
+      innerContexts.filter(hasIndicator).map(({ line }) => line),
+    ),
     listBlockHeadings(lines),
   ];
   for (const candidates of candidateLists.filter(canBeSections)) {

@@ -1,9 +1,9 @@
 import { MAX_ITEM_TEXT_LENGTH, MAX_ITEMS_PER_TEMPLATE } from '../limits.js';
+import { readCsvRows } from './csvRows.js';
 import { assertValuesWithinLimits, assertWithinLimit, ImportError } from './errors.js';
 import { assertSupportedFormat, decodeUtf8, isZipFile } from './fileFormats.js';
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from './limits.js';
 import { parseChecklist } from './parseChecklist.js';
-import { readCsvRows } from './textRows.js';
 
 // Instructions and lookup lists rarely have a header.
 const HEADERLESS_SHEET_WEIGHT = 0.2;
@@ -49,8 +49,11 @@ function toColumnChoices(fields) {
 }
 
 function addLengthMessage(skippedRow) {
+  if (skippedRow.reason !== 'textTooLong') {
+    return skippedRow;
+  }
   const message = `Row ${skippedRow.rowNumber} has more than ${MAX_ITEM_TEXT_LENGTH} characters. Shorten the item, or move part of it to a guidance column.`;
-  return skippedRow.reason === 'textTooLong' ? { ...skippedRow, message } : skippedRow;
+  return { ...skippedRow, message };
 }
 
 /**

@@ -1,12 +1,12 @@
-// A line is a row of the table, seen through its lead: the cell that has the row's text.
+// A line describes a row of the table by its `primaryCell`: the cell that has the row's text.
 import { groupRecordsBy } from '../collections.js';
-import { getCell, isProse } from './cells.js';
+import { getCell, isFreeText } from './cells.js';
 
-// How a row can stand out as a heading, provided that most rows do not.
+// Each of these indicates a heading, provided that most rows lack it.
 const EMPHASES = ['isBold', 'spansOtherColumn', 'isUpperCase', 'endsWithColon', 'lacksAnswerCells'];
-const MAX_EMPHASIZED_SHARE = 0.5;
+const MAX_EMPHASIZED_RATIO = 0.5;
 
-function findLead(row, textColumn, headings) {
+function findPrimaryCell(row, textColumn, headings) {
   const textCell = getCell(row, textColumn);
   if (textCell?.hasWords) {
     return textCell;
@@ -14,43 +14,49 @@ function findLead(row, textColumn, headings) {
   // A merged cell has its value in its leftmost column, and an indented item starts further right.
   const allowsIndent = !headings.some((heading) => heading.index === textColumn + 1);
   const lastIndex = allowsIndent ? textColumn + 1 : textColumn;
-  return row.cells.find((cell) => cell.index <= lastIndex && isProse(cell));
+  return row.cells.find((cell) => cell.index <= lastIndex && isFreeText(cell));
 }
 
 /** Returns the line of `row`, or null if it has no text. */
 export function describeLine(row, columns, headings) {
   const textColumn = columns.text;
-  const lead = textColumn === null ? undefined : findLead(row, textColumn, headings);
-  if (!lead) {
+  const primaryCell = textColumn === null ? undefined : findPrimaryCell(row, textColumn, headings);
+  if (!primaryCell) {
     return null;
   }
-  const previousCell = row.cells[row.cells.indexOf(lead) - 1];
-  const markerCell = lead.markerStyle === null && previousCell?.text === '' ? previousCell : lead;
+  const previousCell = row.cells[row.cells.indexOf(primaryCell) - 1];
+  const markerCell =
+    primaryCell.markerStyle === null && previousCell?.text === '' ? previousCell : primaryCell;
   return {
     row,
-    lead,
+    primaryCell,
     markerStyle: markerCell.markerStyle,
-    hasMarkerCell: markerCell !== lead,
+    hasMarkerCell: markerCell !== primaryCell,
     startsNumbering: markerCell.markerStyle === 'level1' && parseInt(markerCell.line, 10) === 1,
-    isInTextColumn: lead.index === textColumn,
-    isOutdented: lead.index < textColumn,
-    isQuestion: /^¿|\?$/.test(lead.text),
-    isSentence: /(\S+ ){4}\S+\.$/.test(lead.text.slice(-80)),
-    isBold: lead.isBold,
+    isInTextColumn: primaryCell.index === textColumn,
+    isOutdented: primaryCell.index < textColumn,
+    isQuestion: /^¿|\?$/.test(primaryCell.text),
+    isSentence: /(\S+ ){4}\S+\.$/.test(primaryCell.text.slice(-80)),
+    isBold: primaryCell.isBold,
     spansOtherColumn: headings.some(
-      ({ index }) => index > lead.index && index < lead.index + lead.columnSpan,
+      ({ index }) =>
+        index > primaryCell.index && index < primaryCell.index + primaryCell.columnSpan,
     ),
-    isUpperCase: lead.text === lead.text.toUpperCase() && lead.text !== lead.text.toLowerCase(),
-    endsWithColon: lead.text.endsWith(':'),
+    isUpperCase:
+      primaryCell.text === primaryCell.text.toUpperCase() &&
+      primaryCell.text !== primaryCell.text.toLowerCase(),
+    endsWithColon: primaryCell.text.endsWith(':'),
     lacksAnswerCells: row.cells.every(
       (cell) =>
-        cell.index <= lead.index || isProse(cell) || Object.values(columns).includes(cell.index),
+        cell.index <= primaryCell.index ||
+        isFreeText(cell) ||
+        Object.values(columns).includes(cell.index),
     ),
   };
 }
 
 /**
- * Returns what the items among `lines` look like: the commonest `markerStyle`, the
+ * Returns the style of the items among `lines`: the commonest `markerStyle`, the
  * `listMarkerStyles` that more than one line has, and the `rareEmphases` that most lines lack.
  * `startsTwice` is true if the numbers start 1, 1: a section and its first item.
  */
@@ -71,7 +77,7 @@ export function findItemStyle(lines) {
     rareEmphases: EMPHASES.filter(
       (emphasis) =>
         innerLines.filter((line) => line[emphasis]).length <=
-        innerLines.length * MAX_EMPHASIZED_SHARE,
+        innerLines.length * MAX_EMPHASIZED_RATIO,
     ),
   };
 }

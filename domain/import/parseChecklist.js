@@ -1,7 +1,7 @@
 import { MAX_ITEM_TEXT_LENGTH } from '../limits.js';
 import { groupItemsBySection } from '../templates.js';
 import { isLongerThan, normalizeText } from '../text.js';
-import { describeRows, getCell, getYesNo, isProse } from './cells.js';
+import { describeRows, getCell, getYesNo, isFreeText } from './cells.js';
 import { assignSections, skipEmptySections } from './sections.js';
 import { parseTables } from './tables.js';
 import { findInspectionType, findTitle } from './titleBlock.js';
@@ -34,7 +34,7 @@ function joinCells(row) {
 }
 
 function applyRowType(entry, rowType) {
-  const text = entry.text ?? entry.row.cells.find(isProse)?.text ?? joinCells(entry.row);
+  const text = entry.text ?? entry.row.cells.find(isFreeText)?.text ?? joinCells(entry.row);
   if (rowType) {
     return { ...entry, text, type: rowType, reason: entry.reason ?? 'userChoice' };
   }

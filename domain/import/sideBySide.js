@@ -2,7 +2,7 @@
 import { NON_TEXT_ROLES } from './columns.js';
 
 // The fewest texts that another table has for each text of the first one.
-const MIN_TEXT_SHARE = 0.2;
+const MIN_TEXT_RATIO = 0.2;
 
 /** Returns the answer headings of `row`. Outside the header, they stand in a run such as "Yes", "No". */
 function listAnswerHeadings(row, headerRows) {
@@ -21,14 +21,14 @@ export function findTableStartIndexes(rows, { availableColumns, headerRows }) {
   const maxTextCount = Math.max(...availableColumns.map((column) => column.distinctCount));
   const textIndexes = availableColumns
     .filter(({ role }) => !NON_TEXT_ROLES.includes(role))
-    .filter(({ distinctCount }) => distinctCount >= Math.max(2, maxTextCount * MIN_TEXT_SHARE))
+    .filter(({ distinctCount }) => distinctCount >= Math.max(2, maxTextCount * MIN_TEXT_RATIO))
     .map((column) => column.index);
   const answerCells = rows.flatMap((row) => listAnswerHeadings(row, headerRows));
   const tables = textIndexes
-    .map((textIndex, position) => ({
+    .map((textIndex, tableIndex) => ({
       textIndex,
       answers: answerCells.filter(
-        ({ index }) => index > textIndex && index < (textIndexes[position + 1] ?? Infinity),
+        ({ index }) => index > textIndex && index < (textIndexes[tableIndex + 1] ?? Infinity),
       ),
     }))
     .filter(({ answers }) => answers.length > 0);

@@ -1,10 +1,10 @@
 // Finds where a table's items start and end, between a form's title block and its closing block.
 
 // The share of a table's items that can be taken for its closing block.
-const MAX_CLOSING_SHARE = 0.3;
+const MAX_CLOSING_RATIO = 0.3;
 
 /** Returns true if `entry` is an item that looks like most others, which have `markerStyle`. */
-function isTypicalItem({ type, line, isCertain }, markerStyle) {
+function matchesItemStyle({ type, line, isCertain }, markerStyle) {
   if (type !== 'item') {
     return false;
   }
@@ -40,7 +40,7 @@ function findClosingFieldIndex(entries) {
     (entry, index) => entry.type === 'section' && isFollowedByItem(entries, index),
   );
   const minIndex = Math.max(
-    itemIndexes[Math.floor(itemIndexes.length * (1 - MAX_CLOSING_SHARE)) - 1] ?? 0,
+    itemIndexes[Math.floor(itemIndexes.length * (1 - MAX_CLOSING_RATIO)) - 1] ?? 0,
     itemIndexes.findLast((index) => entries[index].isCertain || entries[index].line.isQuestion) ??
       itemIndexes[0],
     lastSectionIndex,
@@ -52,8 +52,8 @@ function findClosingFieldIndex(entries) {
   return fieldIndex === -1 ? entries.length : fieldIndex;
 }
 
-function findEndIndex(entries, lastTypicalIndex) {
-  let endIndex = lastTypicalIndex + 1;
+function findEndIndex(entries, lastMatchIndex) {
+  let endIndex = lastMatchIndex + 1;
   while (endIndex < entries.length && continuesTable(entries[endIndex], entries[endIndex - 1])) {
     endIndex += 1;
   }
@@ -63,12 +63,12 @@ function findEndIndex(entries, lastTypicalIndex) {
 
 /** Returns `entries` with those before and after the items skipped. Most items have `markerStyle`. */
 export function skipRowsOutsideTable(entries, markerStyle) {
-  const isTypical = (entry) => isTypicalItem(entry, markerStyle);
-  const startIndex = entries.findIndex(isTypical);
+  const isMatchingItem = (entry) => matchesItemStyle(entry, markerStyle);
+  const startIndex = entries.findIndex(isMatchingItem);
   if (startIndex === -1) {
     return entries;
   }
-  const endIndex = findEndIndex(entries, entries.findLastIndex(isTypical));
+  const endIndex = findEndIndex(entries, entries.findLastIndex(isMatchingItem));
   const firstSectionIndex = entries.findIndex(
     ({ type, reason }) => type === 'section' || reason === 'header',
   );

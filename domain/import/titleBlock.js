@@ -1,4 +1,4 @@
-import { isProse } from './cells.js';
+import { isFreeText } from './cells.js';
 import { INSPECTION_TYPES_BY_WORD, NAME_LABELS, TITLE_PATTERN, TYPE_LABELS } from './vocabulary.js';
 
 function listTitleRows(entries) {
@@ -22,7 +22,7 @@ export function findTitle(entries) {
   }
   const titles = rows.flatMap((row) =>
     row.cells
-      .filter((cell) => isProse(cell) && !cell.isFormField && !/[:.]$/.test(cell.text))
+      .filter((cell) => isFreeText(cell) && !cell.isFormField && !/[:.]$/.test(cell.text))
       .map((cell) => ({ row, name: cell.text })),
   );
   return titles.find(({ name }) => TITLE_PATTERN.test(name)) ?? titles[0];

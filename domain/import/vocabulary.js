@@ -86,8 +86,10 @@ const DESCRIPTION_HEADING_PATTERN =
   /^(what to (check|look|inspect|verify)|que (comprobar|revisar|verificar))/;
 
 const YES_WORDS = toWordSet(`
-  yes y si s true verdadero 1 x ✓ ✔ ☑ required mandatory obligatorio obligatoria requerido`);
+  yes y si s true verdadero 1 x ✓ ✔ ✅ ☑ ☒ required mandatory obligatorio obligatoria requerido
+  requerida`);
 const NO_WORDS = toWordSet(`no n false falso 0 optional opcional`);
+const NOT_REQUIRED_PATTERN = /^not? (required|mandatory|obligatori[oa]|requerid[oa])$/;
 
 export const KEY_LABELS = toWordSet('key legend leyenda convenciones simbologia nomenclatura');
 // These head a column of items, but do not make their row a header: a signature block has a "Title".
@@ -103,10 +105,10 @@ export const INSPECTION_TYPES_BY_WORD = new Map([
   ['recorrido', 'walkthrough'],
 ]);
 
-/** Returns the words of `text` as the vocabulary spells them, without any part in parentheses. */
+/** Returns the words of `text` as the vocabulary spells them, without a suffix such as "(s)". */
 export function toPhrase(text) {
   return toSearchText(text.replace(/([a-z]{2})([A-Z])/g, '$1 $2'))
-    .replace(/\(.*\)|[\s!-"$-/:-@[-`{-~¿¡°º–—☐□]+/g, ' ')
+    .replace(/\(.*\)|[\s!-"$-/:-@[-`{-~¿¡°º–—☐□\uFE0F]+/g, ' ')
     .replace(/ +/g, ' ')
     .trim();
 }
@@ -138,5 +140,5 @@ export function parseYesNo(phrase) {
   if (YES_WORDS.has(phrase)) {
     return true;
   }
-  return NO_WORDS.has(phrase) ? false : null;
+  return NO_WORDS.has(phrase) || NOT_REQUIRED_PATTERN.test(phrase) ? false : null;
 }
