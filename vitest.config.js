@@ -25,7 +25,7 @@ export default defineConfig({
       'mobile/{api,database,operations,sync}/**/*.test.js',
       'server/src/**/*.test.js',
       'dev/**/*.test.js',
-      'test/{browser,bundles,contract,report,sync}/**/*.test.js',
+      'test/{browser,bundles,contract,formats,report,sync}/**/*.test.js',
     ],
     setupFiles: ['test/setupVitest.js'],
     // Many tests wait for PostgreSQL, Chromium or a timer, so two cores have work for three workers.

@@ -24,15 +24,16 @@ async function removeCronSchedules(boss) {
 /**
  * Starts the application inside the test's process, where it follows Vitest's clock, on a scratch
  * database and an SMTP sink. `environmentOverrides` replace its environment variables. It listens on
- * `port`, not on PORT, so that several instances can share one environment.
+ * `options.port`, not on PORT, so that several instances can share one environment. It takes over
+ * `options.resources`, a result of createServerResources, in place of new ones.
  */
-export async function startTestServer(environmentOverrides, { port = 0 } = {}) {
+export async function startTestServer(environmentOverrides, options = {}) {
   // The job queue's timers would spin when a test's clock returns from weeks ahead.
   vi.spyOn(systemClock, 'now').mockImplementation(vi.getRealSystemTime);
-  const resources = await createServerResources();
+  const resources = options.resources ?? (await createServerResources());
   const config = parseServerConfig({ ...resources.environment, ...environmentOverrides });
   const application = await createApplication(config);
-  await application.listen(port, config.HOST);
+  await application.listen(options.port ?? 0, config.HOST);
   const cronSchedules = await removeCronSchedules(application.get(PgBoss));
   const url = await application.getUrl();
   const api = supertest(url);
