@@ -41,7 +41,9 @@ describe.each(listReleases())('the server of release %s', (release) => {
   test('serves each photo, with the hash of its record', async () => {
     const photos = Object.values(expected.records.photos).filter(({ deletedAt }) => !deletedAt);
 
-    const hashes = await Promise.all(photos.map((photo) => fetchFileHash(client, photo.remotePath)));
+    const hashes = await Promise.all(
+      photos.map((photo) => fetchFileHash(client, photo.remotePath)),
+    );
 
     expect(hashes).toEqual(photos.map((photo) => photo.sha256));
   });
@@ -53,7 +55,10 @@ describe.each(listReleases())('the server of release %s', (release) => {
   });
 
   test('continues a session with the role that its user has now', async () => {
-    const { user } = await resumeSession(server, readFixture(release, 'phones/inspector/tokens.json'));
+    const { user } = await resumeSession(
+      server,
+      readFixture(release, 'phones/inspector/tokens.json'),
+    );
 
     expect(user).toMatchObject({ displayName: 'Íñigo Çelik', role: 'inspector' });
   });

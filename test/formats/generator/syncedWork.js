@@ -1,5 +1,8 @@
 // The work that reaches the server. `team` is the result of createFixtureTeam.
-import { changeFindingStatus, saveActionPlanFields } from '../../../mobile/operations/actionPlans.js';
+import {
+  changeFindingStatus,
+  saveActionPlanFields,
+} from '../../../mobile/operations/actionPlans.js';
 import { deleteDraft } from '../../../mobile/operations/deleteDraft.js';
 import { deleteFindings } from '../../../mobile/operations/findings.js';
 import { downloadHistory } from '../../../mobile/operations/history.js';

@@ -107,7 +107,11 @@ export async function addUnsentWork(team, { syncedDraft, ids }) {
     siteName: 'Taller São João',
     zoneName: 'Área de pintura',
   });
-  await addSchedule(supervisor, { ...location, templateId: template.id, firstDueDate: '2026-02-20' });
+  await addSchedule(supervisor, {
+    ...location,
+    templateId: template.id,
+    firstDueDate: '2026-02-20',
+  });
   const unsentIds = {
     typedDraft: syncedDraft.inspectionId,
     countersignedDraft: await startCountersignedDraft(supervisor, { template, location }),
