@@ -13,22 +13,15 @@ import {
   signDraft,
   startDraft,
 } from '../../test/scenarios.js';
-import {
-  insertPhotoRows,
-  listRows,
-  readStoredState,
-  setFindingStatus,
-} from '../../test/storedState.js';
+import { insertPhotoRows, readStoredState } from '../../test/storedState.js';
 import { listUnsignedPhotos } from '../database/finishedDrafts.js';
-import { listFollowUpFindings } from '../database/followUps.js';
-import { listOwnerPhotos, setPhotoUploaded } from '../database/photos.js';
+import { setPhotoUploaded } from '../database/photos.js';
 import { getSignedContent } from '../database/signedContents.js';
 import { getPhotoUploadStates, getSyncOverview } from '../database/syncOverview.js';
 import { deleteUploads, updateUpload } from '../database/uploads.js';
 import { retryUploads } from '../sync/uploads.js';
 import { deleteDraft } from './deleteDraft.js';
-import { discardFindingChanges } from './findingDrafts.js';
-import { saveFinding, saveFindingAsNew } from './findings.js';
+import { saveFinding } from './findings.js';
 import { loadHistory } from './history.js';
 import { removeMarkup, saveMarkup } from './photoMarkup.js';
 import { listCurrentPhotos, removePhoto, requireFreePhotoSlots } from './photos.js';
@@ -234,88 +227,4 @@ describe("an answer's marked photo", () => {
 
     expect(await listPhotoEntryTypes()).toEqual([expectedType, 'photosMarked', 'photosAdded']);
   });
-});
-
-describe("a saved finding's photo", () => {
-  let target;
-  let original;
-
-  beforeEach(async () => {
-    target = await addFindingWithPhoto();
-    [original] = await listPhotos(target);
-  });
-
-  test('stays unmarked outside the editor until the finding is saved', async () => {
-    await markPhoto(context, target);
-
-    expect(await listOwnerPhotos(context.database, 'finding', target.findingId)).toEqual([
-      original,
-    ]);
-  });
-
-  test('keeps its saved marks when new ones are discarded', async () => {
-    const savedCopy = await markPhoto(context, target);
-    await saveFinding(context, { target, fields: {} });
-    await markPhoto(context, target);
-
-    await discardFindingChanges(context, target);
-
-    expect(await listPhotos(target)).toMatchObject([{ id: savedCopy.id }]);
-    expect(listPhotoPaths()).toEqual(new Set([original.localUri, savedCopy.localUri]));
-  });
-
-  test('is shown marked in a follow-up report', async () => {
-    const { id } = await markPhoto(context, target);
-    await saveFinding(context, { target, fields: {} });
-
-    const [finding] = await listFollowUpFindings(context.database, [target.findingId]);
-
-    expect(finding.beforePhotos).toMatchObject([{ id, original: { id: original.id } }]);
-  });
-
-  test('cannot be marked once it is signed', async () => {
-    await completeDraft();
-
-    await expect(markPhoto(context, target)).rejects.toMatchObject({ code: 'photo_signed' });
-  });
-
-  test('cannot lose its marks once they are signed', async () => {
-    const photo = await markPhoto(context, target);
-    await saveFinding(context, { target, fields: {} });
-    await completeDraft();
-
-    await expect(removeMarkup(context, { owner: target, photo })).rejects.toMatchObject({
-      code: 'photo_signed',
-    });
-  });
-
-  test('does not pass its unsaved copy to a new finding', async () => {
-    await markPhoto(context, target);
-    await setFindingStatus(context, target, 'closed');
-
-    await saveFindingAsNew(context, { target, fields: {} });
-
-    expect(await listRows(context, 'photos')).toEqual([original]);
-    expect(listPhotoPaths()).toEqual(new Set([original.localUri]));
-  });
-});
-
-test('passes an unsaved photo with its marks to a new finding', async () => {
-  const target = await addPhotoTo(await addFinding(context, draft));
-  const { id, originalPhotoId } = await markPhoto(context, target);
-  await setFindingStatus(context, target, 'closed');
-
-  await saveFindingAsNew(context, { target, fields: {} });
-
-  const [, newFinding] = await listRows(context, 'findings');
-  expect(await listOwnerPhotos(context.database, 'finding', newFinding.id)).toMatchObject([
-    { id, original: { id: originalPhotoId, ownerId: newFinding.id } },
-  ]);
-});
-
-test('does not mark a closure photo of a closed finding', async () => {
-  const owner = await addPhotoTo({ ...(await addFinding(context, draft)), ownerType: 'closure' });
-  await setFindingStatus(context, owner, 'closed');
-
-  await expect(markPhoto(context, owner)).rejects.toMatchObject({ code: 'finding_locked' });
 });

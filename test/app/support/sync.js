@@ -75,3 +75,11 @@ export function getProblemCard(label) {
 export function listComparedValues() {
   return screen.queryAllByLabelText(/^(Yours|Kept): /).map(getLabel);
 }
+
+/** Runs `editRecords(context)` on the user's other phone, and lets the running app pull the result. */
+export async function pullEdit(phone, editRecords) {
+  const secondPhone = await addSecondPhone(phone);
+  await editRecords(secondPhone.context);
+  await syncPhones(secondPhone);
+  await resumeApp();
+}

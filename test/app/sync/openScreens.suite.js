@@ -2,17 +2,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { deleteDraft } from '../../../mobile/operations/deleteDraft.js';
-import { deleteFindings, saveFinding } from '../../../mobile/operations/findings.js';
 import { deleteLocation } from '../../../mobile/operations/locations.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
 import { suspendNextCall } from '../../fakes/suspension.js';
 import {
-  addFinding,
   addPhotos,
   addSiteWithZone,
-  advanceFinding,
   answerItems,
-  FINDING_FIELDS,
   getAnswerOwner,
   getTextField,
   signDraft,
@@ -24,7 +20,6 @@ import {
   enterComment,
   enterText,
   leaveField,
-  openDrawerScreen,
   pickOption,
   pressButton,
   takePhoto,
@@ -46,15 +41,8 @@ import {
   getTextInput,
   getTitle,
   listThumbnailUris,
-  queryButton,
 } from '../support/queries.js';
-import {
-  addColleaguePhone,
-  addSecondPhone,
-  listComparedValues,
-  resumeApp,
-  syncPhones,
-} from '../support/sync.js';
+import { addSecondPhone, listComparedValues, pullEdit, resumeApp } from '../support/sync.js';
 
 let phone;
 let draft;
@@ -64,18 +52,10 @@ beforeEach(async () => {
   draft = phone.draft;
 });
 
-/** Runs `editRecords(context)` on the user's other phone, and lets the running app pull the result. */
-async function pullEdit(editRecords) {
-  const secondPhone = await addSecondPhone(phone);
-  await editRecords(secondPhone.context);
-  await syncPhones(secondPhone);
-  await resumeApp();
-}
-
-const pullCompletion = () => pullEdit((context) => signDraft(context, draft));
-const pullDeletion = () => pullEdit((context) => deleteDraft(context, draft));
+const pullCompletion = () => pullEdit(phone, (context) => signDraft(context, draft));
+const pullDeletion = () => pullEdit(phone, (context) => deleteDraft(context, draft));
 const pullComment = (text) =>
-  pullEdit((context) => commitText(context, { field: getTextField(draft), text }));
+  pullEdit(phone, (context) => commitText(context, { field: getTextField(draft), text }));
 
 async function launchDetails() {
   await launchRunner(phone);
@@ -112,7 +92,7 @@ describe('an item’s card', () => {
   beforeEach(() => launchRunner(phone));
 
   test('shows an answer from another phone', async () => {
-    await pullEdit((context) => answerItems(context, draft, ['na']));
+    await pullEdit(phone, (context) => answerItems(context, draft, ['na']));
 
     expect(getAnswer(1)).toBe('N/A');
   });
@@ -173,7 +153,7 @@ describe('a drawn signature', () => {
     await launchReview(phone);
     await drawSignature();
 
-    await pullEdit((context) => answerItems(context, draft, ['na']));
+    await pullEdit(phone, (context) => answerItems(context, draft, ['na']));
 
     expect(getButton('Complete')).toBeDisabled();
     expect(screen.getByText('The inspection changed. Sign again.')).toBeOnTheScreen();
@@ -215,85 +195,6 @@ describe.each([
   });
 });
 
-describe('the editor of a saved finding', () => {
-  let target;
-
-  async function openEditor() {
-    await openDrawerScreen('Findings');
-    await pressButton(/Pallets block the east exit/);
-    await pressButton('Edit finding');
-  }
-
-  beforeEach(async () => {
-    target = await addFinding(phone.context, draft);
-    await launchApp(phone);
-    await openEditor();
-  });
-
-  function pullImmediateAction() {
-    const fields = { ...FINDING_FIELDS, immediateAction: 'Moved the pallets' };
-    return pullEdit((context) => saveFinding(context, { target, fields }));
-  }
-
-  function pullFindingDeletion() {
-    return pullEdit((context) => deleteFindings(context, { findingIds: [target.findingId] }));
-  }
-
-  async function pullClose() {
-    const supervisorPhone = await addColleaguePhone(phone, { role: 'supervisor' });
-    await advanceFinding(supervisorPhone.context, target, ['start', 'markDone', 'close']);
-    await syncPhones(supervisorPhone);
-    await resumeApp();
-  }
-
-  test('shows a pulled value in an untouched field, and keeps the typed one', async () => {
-    await enterText('Description', 'Pallets block both exits');
-
-    await pullImmediateAction();
-
-    expect(getTextInput('Description')).toHaveDisplayValue('Pallets block both exits');
-    expect(getTextInput('Immediate action')).toHaveDisplayValue('Moved the pallets');
-  });
-
-  test('does not write back the old value of an untouched field, even after a restart', async () => {
-    await enterText('Description', 'Pallets block both exits');
-    await pullImmediateAction();
-    await killAndRelaunchApp(phone);
-    await openEditor();
-
-    await pressButton('Save finding');
-
-    expect(await listRows(phone.context, 'findings')).toMatchObject([
-      { description: 'Pallets block both exits', immediateAction: 'Moved the pallets' },
-    ]);
-  });
-
-  describe.each([
-    ['closed', pullClose, /^This finding is closed/],
-    ['deleted', pullFindingDeletion, /^This finding was deleted on another phone/],
-  ])('that is %s on another phone', (_name, pullChange, expectedMessage) => {
-    test('becomes read-only', async () => {
-      await pullChange();
-
-      expect(getAlert(expectedMessage)).toBeOnTheScreen();
-      expect(queryButton(/^Save/)).not.toBeOnTheScreen();
-    });
-
-    test('saves the unsaved text and photo as a new finding', async () => {
-      await enterText('Description', 'The pallets are back');
-      await takePhoto(phone);
-      await pullChange();
-
-      await pressButton('Save as new');
-
-      await pressButton('Back');
-      await pressButton(/The pallets are back/);
-      expect(listThumbnailUris()).toHaveLength(1);
-      expect(getButton('Edit finding')).toBeOnTheScreen();
-    });
-  });
-});
-
 test('New inspection asks for another site if the chosen one is deleted', async () => {
   const { siteId } = await addSiteWithZone(phone.context, { siteName: 'Depot', zoneName: 'Dock' });
   await launchApp(phone);
@@ -301,7 +202,7 @@ test('New inspection asks for another site if the chosen one is deleted', async 
   await chooseOption('Physical');
   await pickOption('Site', 'Depot');
   await pickOption('Zone', 'Dock');
-  await pullEdit((context) => deleteLocation(context, { entityType: 'sites', id: siteId }));
+  await pullEdit(phone, (context) => deleteLocation(context, { entityType: 'sites', id: siteId }));
 
   await pressButton('Start');
 
