@@ -55,7 +55,13 @@ export const fileStorage = {
   },
 
   async writeBytes(path, bytes) {
-    await createFile(path, (file) => file.write(bytes));
+    await createFile(path, async (file) => {
+      await file.write(bytes);
+      // Android makes one write call and ignores its count, which is short on a nearly full disk.
+      if (file.size !== bytes.length) {
+        throw new Error(`The file at path "${path}" is truncated: no space left on device.`);
+      }
+    });
   },
 
   async readBase64(path) {

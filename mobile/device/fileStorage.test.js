@@ -124,6 +124,17 @@ describe('writeText', () => {
 });
 
 describe('writeBytes', () => {
+  test('rejects and deletes the truncated file that Android writes on a full disk', async () => {
+    jest.spyOn(File.prototype, 'write').mockImplementation(async function write(bytes) {
+      this.writeSync(bytes.slice(0, 1));
+    });
+
+    await expect(fileStorage.writeBytes(PATH, Uint8Array.of(1, 2))).rejects.toThrow(
+      'no space left',
+    );
+    expect(await fileStorage.hasFile(PATH)).toBe(false);
+  });
+
   test('stores the bytes in new directories', async () => {
     await fileStorage.writeBytes(PATH, Uint8Array.of(0xff, 0xd8, 0x00));
 
