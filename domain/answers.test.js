@@ -34,14 +34,14 @@ describe('getAnswerId', () => {
 describe('applyAnswerValue', () => {
   const answer = { value: 'compliant', comment: 'Checked twice', answeredAt: FIRST_TIMESTAMP };
 
-  test('stamps the first value', () => {
+  test('sets answeredAt for the first value', () => {
     expect(applyAnswerValue(EMPTY_ANSWER, 'na', FIRST_TIMESTAMP)).toMatchObject({
       value: 'na',
       answeredAt: FIRST_TIMESTAMP,
     });
   });
 
-  test('stamps a changed value again', () => {
+  test('updates answeredAt for a changed value', () => {
     expect(applyAnswerValue(answer, 'na', SECOND_TIMESTAMP).answeredAt).toBe(SECOND_TIMESTAMP);
   });
 

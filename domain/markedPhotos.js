@@ -12,7 +12,7 @@ export function listPhotoVersions(records, photoId) {
 }
 
 /** A copy in a finding draft has no `updatedAt` yet, and is the latest. The id breaks a tie. */
-function pickLaterCopy(first, second) {
+function selectLaterCopy(first, second) {
   if (!first.updatedAt || !second.updatedAt) {
     return first.updatedAt ? second : first;
   }
@@ -25,7 +25,7 @@ function toShownPhoto(versions) {
   if (copies.length === 0) {
     return original;
   }
-  const copy = copies.reduce(pickLaterCopy);
+  const copy = copies.reduce(selectLaterCopy);
   if (!original) {
     return { ...copy, original: { id: copy.originalPhotoId, sha256: null } };
   }

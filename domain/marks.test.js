@@ -35,7 +35,7 @@ test('keeps every point of a freehand mark', () => {
 
 test.each([
   ['a tap', false, drawMark('arrow', [100, 100])],
-  ['a slip of the finger', false, drawMark('freehand', [100, 100], [120, 110])],
+  ['a short accidental drag', false, drawMark('freehand', [100, 100], [120, 110])],
   [
     'a circle that was dragged back to its start',
     false,

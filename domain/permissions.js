@@ -16,10 +16,10 @@ export function canEditInspection(user, inspection) {
 
 /** `inspector` is the user record of `inspection.inspectorId`. */
 export function canDeleteDraft(user, inspection, inspector) {
-  const isAbandoned = inspector?.active === false;
+  const isInspectorInactive = inspector?.active === false;
   return (
     inspection.status === 'draft' &&
-    (inspection.inspectorId === user.id || (isSupervisor(user) && isAbandoned))
+    (inspection.inspectorId === user.id || (isSupervisor(user) && isInspectorInactive))
   );
 }
 

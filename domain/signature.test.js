@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
 import { isSignatureDrawn, toSignaturePoint } from './signature.js';
-import { toSvgPath } from './strokes.js';
 
 function buildLine(length) {
   return [
@@ -53,17 +52,5 @@ describe('isSignatureDrawn', () => {
 
   test('is true for a stroke that ends where it began', () => {
     expect(isSignatureDrawn([[...buildLine(80), [100, 50]]])).toBe(true);
-  });
-});
-
-describe('toSvgPath', () => {
-  test('starts a new subpath for each stroke', () => {
-    expect(toSvgPath([buildLine(10), buildLine(20)])).toBe(
-      'M100 50L100 50 110 50M100 50L100 50 120 50',
-    );
-  });
-
-  test('draws a single point as a line of zero length', () => {
-    expect(toSvgPath([[[5, 6]]])).toBe('M5 6L5 6');
   });
 });

@@ -74,7 +74,7 @@ describe('getOrderChanges', () => {
     ]);
   });
 
-  test('closes the gap that a deletion left', () => {
+  test('renumbers the siblings after a deletion', () => {
     expect(getOrderChanges(SIBLINGS.slice(2), 'x', 1)).toEqual([
       { id: 'c', order: 0 },
       { id: 'x', order: 1 },

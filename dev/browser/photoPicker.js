@@ -37,7 +37,7 @@ async function pickImages(maxCount) {
   return { status: images.length > 0 ? 'picked' : 'cancelled', images };
 }
 
-// A file chooser stands in for both the camera and the gallery. It needs no permission, and it
+// A file chooser replaces both the camera and the gallery. It needs no permission, and it
 // does not outlive its page, so there is nothing to deny or to recover.
 export const photoPicker = {
   takePhoto: () => pickImages(1),

@@ -16,6 +16,13 @@ export function assertFound(isFound) {
   }
 }
 
+/** `refusal` is null, or the `{ statusCode, errorCode, message }` of a rule in the domain. */
+export function assertNoRefusal(refusal) {
+  if (refusal) {
+    throw new HttpError(refusal.statusCode, refusal.errorCode, refusal.message);
+  }
+}
+
 export function assertSupervisor(user) {
   if (!isSupervisor(user)) {
     throw new HttpError(403, 'supervisor_required', 'Only a supervisor may send this request');

@@ -10,7 +10,7 @@ import {
   photoUploadSchema,
 } from '@rondalog/domain/sync/uploads.js';
 
-import { assertFound, HttpError, parseRequest, SWITCH_REFUSAL } from './errors.js';
+import { assertFound, assertNoRefusal, parseRequest, SWITCH_REFUSAL } from './errors.js';
 import { validateFile } from './fileValidation.js';
 import { createRandomId } from './random.js';
 import { assertCheckpointKnown, getLatestCheckpointId, writeRecords } from './teamStore.js';
@@ -19,12 +19,6 @@ function findPhotoOwner(store, { ownerType, ownerId, inspectionId }) {
   return ownerType === 'answer'
     ? store.inspections[inspectionId ?? store.answers[ownerId]?.inspectionId]
     : store.findings[ownerId];
-}
-
-function assertNoRefusal(refusal) {
-  if (refusal) {
-    throw new HttpError(refusal.statusCode, refusal.errorCode, refusal.message);
-  }
 }
 
 function assertUploadAllowed({ user, switches }, owner) {

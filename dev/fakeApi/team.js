@@ -4,7 +4,7 @@ import { isSameRecord, toRecord } from '@rondalog/domain/sync/records.js';
 import { MIME_TYPES } from '@rondalog/domain/sync/uploads.js';
 import { applyTeamChanges, teamChangesSchema } from '@rondalog/domain/team.js';
 
-import { assertFound, assertSupervisor, HttpError, parseRequest } from './errors.js';
+import { assertFound, assertNoRefusal, assertSupervisor, parseRequest } from './errors.js';
 import { receiveFile } from './media.js';
 import { createRandomId } from './random.js';
 import { writeRecords } from './teamStore.js';
@@ -28,10 +28,7 @@ export async function uploadLogo(context) {
   const { store, user } = context;
   const { sha256, ...dimensions } = await receiveFile(context, 'logo');
   const id = getLogoId(user.teamId, sha256);
-  const refusal = checkLogoUpload(user, { ...dimensions, isSigned: store.signedIds.includes(id) });
-  if (refusal) {
-    throw new HttpError(refusal.statusCode, refusal.errorCode, refusal.message);
-  }
+  assertNoRefusal(checkLogoUpload(user, { ...dimensions, isSigned: store.signedIds.includes(id) }));
   store.logos[id] = { id, sha256 };
   return { body: store.logos[id] };
 }

@@ -3,8 +3,8 @@ import { formatTimestamp } from '../time.js';
 import { getEntryType } from './entryTypes.js';
 import { markLostEdits } from './lostEdits.js';
 
-// In display order. Hashes, counters and user ids mean nothing to the user, and an entry's type
-// already tells a change of status.
+// In display order. Hashes, counters and user ids are not shown, and an entry's type
+// already identifies a change of status.
 const SHOWN_FIELDS = [
   'description',
   'severity',
@@ -23,7 +23,7 @@ const SHOWN_FIELDS = [
   'reason',
 ];
 
-// An entry of these types says nothing unless it has a shown change.
+// An entry of these types is omitted unless it has a shown change.
 const EDIT_TYPES = [
   'inspectionChanged',
   'commentChanged',

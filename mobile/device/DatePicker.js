@@ -57,14 +57,14 @@ function IosDatePicker({ minimumDate, ...modalProps }) {
   // The region decides the first day of the week.
   const localeIdentifier = [language, locale.getRegionCode()].filter(Boolean).join('_');
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForMonth = width > sizes.narrowScreenWidth && fontScale <= MAX_BAR_FONT_SCALE;
+  const canShowMonth = width > sizes.narrowScreenWidth && fontScale <= MAX_BAR_FONT_SCALE;
   return (
     <DateModal
       {...modalProps}
       renderCalendar={(date, setDate) => (
         <DateTimePicker
           mode="date"
-          display={hasRoomForMonth ? 'inline' : 'spinner'}
+          display={canShowMonth ? 'inline' : 'spinner'}
           value={toInstant(date)}
           minimumDate={toInstant(minimumDate)}
           onValueChange={(_event, instant) => setDate(toDate(instant))}

@@ -13,7 +13,8 @@ function getSizeOptions({ width, height }) {
 /**
  * Returns the URI of a temporary PNG of the view. The view needs `collapsable={false}` and a
  * background colour. With `pixelSize`, the view's `width` and `height` in device pixels, the PNG has
- * exactly that size, and the view may be covered or larger than the screen.
+ * exactly that size, and the view may be covered or larger than the screen. It does not wait for
+ * the view's images to load.
  */
 export async function captureView(viewRef, pixelSize) {
   const sizeOptions = pixelSize && getSizeOptions(pixelSize);

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@rondalog/domain/units.js';
 import { createOffsetReader } from '@rondalog/domain/utcOffsets.js';
 
 // Date keeps the previous time zone after a change, and so does an existing formatter: each call
-// needs a new one.
+// needs a new one. That is slow, so read the clock once per operation, not once per row.
 function getUtcOffsetMinutes(epochMs) {
   const readOffsetMinutes = createOffsetReader();
   return readOffsetMinutes(epochMs);

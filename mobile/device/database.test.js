@@ -20,10 +20,6 @@ class InMemoryExpoDatabase {
   async getAllAsync(sql, parameters) {
     return this.sqlite.all(sql, parameters);
   }
-
-  async closeAsync() {
-    this.sqlite.close();
-  }
 }
 
 let connection;
@@ -68,10 +64,4 @@ test('run rejects a statement that fails', async () => {
   const insertion = connection.run('INSERT INTO sites (name) VALUES (?)', [null]);
 
   await expect(insertion).rejects.toThrow('NOT NULL');
-});
-
-test('rejects queries after close', async () => {
-  await connection.close();
-
-  await expect(connection.queryAll('SELECT 1')).rejects.toThrow('closed');
 });

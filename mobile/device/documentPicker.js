@@ -8,6 +8,7 @@ import { Platform } from 'react-native';
 const MIME_TYPES = Platform.select({ android: ['text/*', 'application/*'], ios: ['*/*'] });
 
 export const documentPicker = {
+  /** Calls must not overlap. If Android ends the process meanwhile, the result is lost. */
   async pickDocument() {
     const { canceled, assets } = await getDocumentAsync({
       type: MIME_TYPES,

@@ -13,6 +13,10 @@ function logScreenLockError(error) {
 }
 
 export const downloader = {
+  /**
+   * The body of an error status is not available. The library's idle timeout is 10 seconds on
+   * Android and 60 on iOS.
+   */
   async downloadFile(path, { url, headers, signal, onProgress }) {
     const options = { headers, signal, onProgress: ({ bytesWritten }) => onProgress(bytesWritten) };
     // iOS suspends the app, and so ends the download, when the screen locks.

@@ -10,7 +10,7 @@ const UNIX_EPOCH_YEAR = 1970;
 /**
  * Returns the local timestamp for the EXIF values `dateTimeOriginal` (YYYY:MM:DD HH:mm:ss) and
  * `offsetTimeOriginal` (±HH:mm), or null if the first is missing, malformed or zero. Without a
- * valid offset, the time is wall-clock time in the phone's time zone.
+ * valid offset, which Android never gives, the time is wall-clock time in the phone's time zone.
  */
 export function parseExifTimestamp(dateTimeOriginal, offsetTimeOriginal) {
   const match = EXIF_TIME_PATTERN.exec(dateTimeOriginal);

@@ -3,6 +3,7 @@ import { NativeModules } from 'react-native';
 import { Passkey } from 'react-native-passkey';
 
 const STATUSES_BY_ERROR_NAME = {
+  // iOS also reports a missing passkey with this name.
   UserCancelled: 'cancelled',
   NoCredentials: 'missing',
   CredentialAlreadyExists: 'duplicate',
@@ -23,6 +24,7 @@ async function readResult(pendingCredential) {
   }
 }
 
+/** Needs Android 9 or later, and a build with an HTTPS server. Calls must not overlap. */
 export function createPasskeys() {
   // Passkey.isSupported checks only the system's version, so it is true in Expo Go too.
   const isBuildSupported = Boolean(

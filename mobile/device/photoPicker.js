@@ -49,6 +49,7 @@ async function listCachedImages(launchedAt) {
   return [...imagesByHash.values()];
 }
 
+// Calls must not overlap: on iOS the first would never settle.
 export const photoPicker = {
   async takePhoto() {
     if (!(await requestCameraAccess())) {
@@ -72,6 +73,7 @@ export const photoPicker = {
     );
   },
 
+  /** Delete each image's file once it is attached, or the next call returns it again. */
   async recoverPhotos(launchedAt) {
     try {
       const pendingResult = await ImagePicker.getPendingResultAsync();

@@ -7,6 +7,7 @@ export const printer = {
   // Android ignores the `margins` option.
   usesCssMargins: Platform.OS === 'android',
 
+  /** Images must be `data:` URIs. The result may never settle, so the caller needs a timeout. */
   async printToFile({ html, paper: { width, height, margin } }) {
     const byteCount = countUtf8Bytes(html);
     if (byteCount > MAX_REPORT_HTML_BYTES) {

@@ -28,7 +28,8 @@ export function createDeviceServices() {
   return {
     apiUrl: Constants.expoConfig.extra?.apiUrl,
     appVersion: Constants.expoConfig.version,
-    // Expo's fetch rejects the `{ uri, name, type }` parts of a multipart upload.
+    // Expo's fetch rejects the `{ uri, name, type }` parts of a multipart upload. XMLHttpRequest
+    // passes an `arraybuffer` response to JavaScript whole, as base64, so large files use `downloader`.
     httpAdapter: 'xhr',
     uploader,
     downloader,

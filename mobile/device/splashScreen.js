@@ -4,6 +4,6 @@ import { logger } from './logger.js';
 
 /** Keeps the splash screen visible until `hide()`. Must be called before the first render. */
 export function createSplashScreen() {
-  preventAutoHideAsync().catch((error) => logger.warn('preventAutoHideAsync failed.', error));
+  preventAutoHideAsync().catch((error) => logger.warn('preventAutoHideAsync failed', error));
   return { hide };
 }

@@ -6,6 +6,8 @@ const TOKENS_KEY = 'rondalog.tokens';
 const STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const tokenStorage = {
+  // On iOS the tokens can survive a reinstall, without the database. A rejection does not mean that
+  // the user signed out.
   async readTokens() {
     const json = await SecureStore.getItemAsync(TOKENS_KEY, STORE_OPTIONS);
     return json === null ? null : JSON.parse(json);

@@ -1,6 +1,7 @@
 import axios from 'axios';
 
 export const uploader = {
+  /** A missing file fails as a network error, and a null in `fields` is sent as "null". */
   uploadFile(axiosConfig, { fields, file: { uri, name, type } }) {
     const data = new FormData();
     for (const [fieldName, value] of Object.entries(fields)) {

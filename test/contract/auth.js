@@ -5,14 +5,20 @@ import { describe, expect, test } from 'vitest';
 
 import { createClient, readBody } from '../../dev/apiClient.js';
 import { buildEmail, buildWrongCode } from '../server/builders.js';
-import { addMember, buildErrorResponse, buildNewUser } from './support.js';
+import {
+  addMember,
+  buildErrorResponse,
+  buildNewUser,
+  INVALID_REQUEST,
+  INVALID_TOKEN,
+  NOT_FOUND,
+  postRefresh,
+} from './support.js';
 
 const INVALID_CODE = buildErrorResponse(401, 'invalid_code');
-const INVALID_TOKEN = buildErrorResponse(401, 'invalid_token');
 
 export function describeAuth(api) {
   const postVerify = (attempt) => api.anonymous.post('/auth/verify', attempt);
-  const postRefresh = ({ refreshToken }) => api.anonymous.post('/auth/refresh', { refreshToken });
   const postSignOut = ({ refreshToken }) => api.anonymous.post('/auth/sign-out', { refreshToken });
 
   async function requestNewMemberCode() {
@@ -28,7 +34,7 @@ export function describeAuth(api) {
 
     test('refuses a malformed address', async () => {
       expect(await api.anonymous.post('/auth/code', { email: 'name' })).toMatchObject(
-        buildErrorResponse(400, 'invalid_request'),
+        INVALID_REQUEST,
       );
     });
   });
@@ -71,18 +77,18 @@ export function describeAuth(api) {
   describe('POST /auth/refresh', () => {
     test('can be repeated while the successor is unused', async () => {
       const member = await addMember(api);
-      await readBody(postRefresh(member));
+      await readBody(postRefresh(api, member));
 
-      const session = await readBody(postRefresh(member));
+      const session = await readBody(postRefresh(api, member));
 
       expect((await createClient(api.backend, session).pull()).status).toBe(200);
     });
 
     test('refuses a token whose successor was used', async () => {
       const member = await addMember(api);
-      await readBody(postRefresh(await readBody(postRefresh(member))));
+      await readBody(postRefresh(api, await readBody(postRefresh(api, member))));
 
-      expect(await postRefresh(member)).toMatchObject(INVALID_TOKEN);
+      expect(await postRefresh(api, member)).toMatchObject(INVALID_TOKEN);
     });
   });
 
@@ -92,7 +98,7 @@ export function describeAuth(api) {
 
       await readBody(postSignOut(member));
 
-      expect([await member.pull(), await postRefresh(member)]).toMatchObject([
+      expect([await member.pull(), await postRefresh(api, member)]).toMatchObject([
         INVALID_TOKEN,
         INVALID_TOKEN,
       ]);
@@ -129,9 +135,7 @@ export function describeAuth(api) {
     });
 
     test('an unknown route is not found', async () => {
-      expect(await api.anonymous.get('/unknown')).toMatchObject(
-        buildErrorResponse(404, 'not_found'),
-      );
+      expect(await api.anonymous.get('/unknown')).toMatchObject(NOT_FOUND);
     });
   });
 }

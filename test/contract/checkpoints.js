@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { createJpeg } from '../images.js';
 import { buildPhotoUpload, buildSiteRecord } from '../records.js';
 import { pullAll, readBody } from '../../dev/apiClient.js';
-import { buildErrorResponse, PDF_BYTES, pushDraft } from './support.js';
+import { buildErrorResponse, INVALID_REQUEST, PDF_BYTES, pushDraft } from './support.js';
 
 const UNKNOWN_CHECKPOINT = buildErrorResponse(409, 'unknown_checkpoint');
 
@@ -76,9 +76,7 @@ export function describeCheckpoints(api) {
       });
 
       test('refuses a malformed checkpoint', async () => {
-        expect(await sendRequest('latest')).toMatchObject(
-          buildErrorResponse(400, 'invalid_request'),
-        );
+        expect(await sendRequest('latest')).toMatchObject(INVALID_REQUEST);
       });
     });
   });

@@ -3,9 +3,7 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { buildAuditEventRecord, buildCompletionRecord, buildTombstone } from '../records.js';
 import { readBody } from '../../dev/apiClient.js';
-import { addMember, buildErrorResponse, pushDraft } from './support.js';
-
-const NOT_FOUND = buildErrorResponse(404, 'not_found');
+import { addMember, INVALID_REQUEST, NOT_FOUND, pushDraft } from './support.js';
 
 async function listAuditEvents(client, entityId) {
   const body = await readBody(client.get('/audit-events', { params: { entityId } }));
@@ -119,9 +117,7 @@ export function describeHistory(api) {
     });
 
     test.each(['', '?entityId=5'])('refuses the query "%s"', async (query) => {
-      expect(await api.inspector.get(`/audit-events${query}`)).toMatchObject(
-        buildErrorResponse(400, 'invalid_request'),
-      );
+      expect(await api.inspector.get(`/audit-events${query}`)).toMatchObject(INVALID_REQUEST);
     });
   });
 }

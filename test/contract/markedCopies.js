@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createJpeg } from '../images.js';
 import { buildClosure, buildFindingRecord, buildPhotoUpload } from '../records.js';
-import { buildErrorResponse, pullRecord, pushDraft, uploadPhoto } from './support.js';
+import { INVALID_REQUEST, pullRecord, pushDraft, uploadPhoto } from './support.js';
 
 export function describeMarkedCopies(api) {
   describe('POST /photos with originalPhotoId', () => {
@@ -24,7 +24,7 @@ export function describeMarkedCopies(api) {
     }
 
     async function expectRefusal(overrides) {
-      expect(await uploadCopy(overrides)).toMatchObject(buildErrorResponse(400, 'invalid_request'));
+      expect(await uploadCopy(overrides)).toMatchObject(INVALID_REQUEST);
       expect(await pullRecord(api.inspector, 'photos', id)).toBeUndefined();
     }
 

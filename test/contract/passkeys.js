@@ -13,11 +13,15 @@ import {
   registerPasskey,
   signInWithPasskey,
 } from '../passkeys.js';
-import { addMember, buildErrorResponse } from './support.js';
+import {
+  addMember,
+  buildErrorResponse,
+  INVALID_REQUEST,
+  INVALID_TOKEN,
+  NOT_FOUND,
+} from './support.js';
 
 const INVALID_CHALLENGE = buildErrorResponse(400, 'invalid_challenge');
-const INVALID_REQUEST = buildErrorResponse(400, 'invalid_request');
-const INVALID_TOKEN = buildErrorResponse(401, 'invalid_token');
 const UNKNOWN_PASSKEY = buildErrorResponse(401, 'unknown_passkey');
 const PASSKEY_LIMIT = buildErrorResponse(409, 'passkey_limit');
 
@@ -26,7 +30,7 @@ async function listPasskeys(client) {
 }
 
 /** Returns an object whose `client` is a new member in the tests of the calling describe block. */
-function shareMember(api) {
+function addMemberBeforeAll(api) {
   const member = {};
   beforeAll(async () => {
     member.client = await addMember(api);
@@ -45,7 +49,7 @@ export function describePasskeys(api) {
   });
 
   describe('passkey registration', () => {
-    const member = shareMember(api);
+    const member = addMemberBeforeAll(api);
 
     test('asks for a discoverable passkey that verifies its user', async () => {
       const { data } = await postRegistrationOptions(member.client);
@@ -118,7 +122,7 @@ export function describePasskeys(api) {
   });
 
   describe('a user at the passkey limit', () => {
-    const member = shareMember(api);
+    const member = addMemberBeforeAll(api);
     let earlierRegistration;
 
     beforeAll(async () => {
@@ -140,7 +144,7 @@ export function describePasskeys(api) {
   });
 
   describe('passkey sign-in', () => {
-    const member = shareMember(api);
+    const member = addMemberBeforeAll(api);
     let passkeys;
 
     beforeAll(async () => {
@@ -210,7 +214,7 @@ export function describePasskeys(api) {
   });
 
   describe('DELETE /passkeys/:id', () => {
-    const member = shareMember(api);
+    const member = addMemberBeforeAll(api);
     const deletePasskey = (client, { id }) => client.delete(`/passkeys/${id}`);
 
     test('stops the passkey from signing in', async () => {
@@ -244,9 +248,7 @@ export function describePasskeys(api) {
     test("does not find another user's passkey", async () => {
       const { passkey } = await registerPasskey(member.client);
 
-      expect(await deletePasskey(api.supervisor, passkey)).toMatchObject(
-        buildErrorResponse(404, 'not_found'),
-      );
+      expect(await deletePasskey(api.supervisor, passkey)).toMatchObject(NOT_FOUND);
     });
   });
 }

@@ -15,6 +15,8 @@ import { pullAll, readBody } from '../../dev/apiClient.js';
 import {
   buildErrorResponse,
   downloadBytes,
+  INVALID_REQUEST,
+  NOT_FOUND,
   pullRecord,
   pushDraft,
   uploadPhoto,
@@ -144,13 +146,13 @@ export function describePhotos(api) {
             jpeg,
           );
 
-          expect(response).toMatchObject(buildErrorResponse(400, 'invalid_request'));
+          expect(response).toMatchObject(INVALID_REQUEST);
         },
       );
 
       test('refuses a body that is not multipart', async () => {
         expect(await api.inspector.post('/photos', buildPhotoUpload(stored.answer))).toMatchObject(
-          buildErrorResponse(400, 'invalid_request'),
+          INVALID_REQUEST,
         );
       });
 
@@ -206,26 +208,20 @@ export function describePhotos(api) {
         const { fields, remotePath } = await uploadPhoto(api.inspector, stored.answer);
         await deletePhoto(fields);
 
-        expect(await api.inspector.get(remotePath)).toMatchObject(
-          buildErrorResponse(404, 'not_found'),
-        );
+        expect(await api.inspector.get(remotePath)).toMatchObject(NOT_FOUND);
       });
 
       test("does not serve a deleted draft's photo", async () => {
         const { remotePath } = await uploadPhoto(api.inspector, stored.answer);
         await api.inspector.push({ inspections: [buildTombstone(stored.draft)] });
 
-        expect(await api.inspector.get(remotePath)).toMatchObject(
-          buildErrorResponse(404, 'not_found'),
-        );
+        expect(await api.inspector.get(remotePath)).toMatchObject(NOT_FOUND);
       });
 
       test.each(['..%2F..%2Fpackage.json', 'constructor'])(
         'does not find the id %s',
         async (id) => {
-          expect(await api.inspector.get(`/photos/${id}`)).toMatchObject(
-            buildErrorResponse(404, 'not_found'),
-          );
+          expect(await api.inspector.get(`/photos/${id}`)).toMatchObject(NOT_FOUND);
         },
       );
     });

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { readBody } from '../../dev/apiClient.js';
-import { addMember, buildErrorResponse } from './support.js';
+import { addMember, INVALID_REQUEST, INVALID_TOKEN } from './support.js';
 
 const PATH = '/me/preferences';
 
@@ -61,13 +61,13 @@ export function describePreferences(api) {
     test.each([{ language: 'fr' }, { digestEmail: 'false' }])('refuses %j', async (changes) => {
       const response = await api.inspector.patch(PATH, changes);
 
-      expect(response).toMatchObject(buildErrorResponse(400, 'invalid_request'));
+      expect(response).toMatchObject(INVALID_REQUEST);
     });
 
     test.each(['get', 'patch'])('refuses an anonymous %s', async (method) => {
       const response = await api.anonymous[method](PATH);
 
-      expect(response).toMatchObject(buildErrorResponse(401, 'invalid_token'));
+      expect(response).toMatchObject(INVALID_TOKEN);
     });
   });
 }

@@ -19,6 +19,11 @@ export function buildErrorResponse(statusCode, errorCode) {
   return { status: statusCode, data: { statusCode, errorCode, message: expect.any(String) } };
 }
 
+export const INVALID_REQUEST = buildErrorResponse(400, 'invalid_request');
+export const INVALID_TOKEN = buildErrorResponse(401, 'invalid_token');
+export const SUPERVISOR_REQUIRED = buildErrorResponse(403, 'supervisor_required');
+export const NOT_FOUND = buildErrorResponse(404, 'not_found');
+
 export function buildNewUser(overrides) {
   const { email, displayName, role } = buildUser(overrides);
   return { email, displayName, role };
@@ -55,6 +60,10 @@ export async function uploadPhoto(client, owner) {
   const bytes = await createJpeg();
   const { remotePath } = await readBody(client.upload('/photos', fields, bytes));
   return { fields, bytes, remotePath };
+}
+
+export function postRefresh({ anonymous }, { refreshToken }) {
+  return anonymous.post('/auth/refresh', { refreshToken });
 }
 
 export async function downloadBytes(client, remotePath) {

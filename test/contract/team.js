@@ -7,7 +7,14 @@ import { describe, expect, test } from 'vitest';
 import { pullAll, readBody } from '../../dev/apiClient.js';
 import { createJpeg, createPng } from '../images.js';
 import { buildCompletionRecord } from '../records.js';
-import { buildErrorResponse, downloadBytes, pushDraft } from './support.js';
+import {
+  buildErrorResponse,
+  downloadBytes,
+  INVALID_REQUEST,
+  NOT_FOUND,
+  pushDraft,
+  SUPERVISOR_REQUIRED,
+} from './support.js';
 
 export function describeTeam(api) {
   const updateTeam = (changes) => readBody(api.supervisor.patch('/team', changes));
@@ -75,25 +82,21 @@ export function describeTeam(api) {
 
     test('refuses an inspector', async () => {
       expect(await api.inspector.patch('/team', { name: 'Mine' })).toMatchObject(
-        buildErrorResponse(403, 'supervisor_required'),
+        SUPERVISOR_REQUIRED,
       );
     });
 
     test.each([{ name: ' ' }, { name: 'x'.repeat(81) }, { logoSha256: 'logo.png' }])(
       'refuses %o',
       async (changes) => {
-        expect(await api.supervisor.patch('/team', changes)).toMatchObject(
-          buildErrorResponse(400, 'invalid_request'),
-        );
+        expect(await api.supervisor.patch('/team', changes)).toMatchObject(INVALID_REQUEST);
       },
     );
 
     test('refuses another team’s logo', async () => {
       const { sha256 } = await uploadLogo(api.outsider);
 
-      expect(await api.supervisor.patch('/team', { logoSha256: sha256 })).toMatchObject(
-        buildErrorResponse(404, 'not_found'),
-      );
+      expect(await api.supervisor.patch('/team', { logoSha256: sha256 })).toMatchObject(NOT_FOUND);
     });
   });
 
@@ -120,7 +123,7 @@ export function describeTeam(api) {
 
     test('refuses an inspector', async () => {
       expect(await api.inspector.upload('/logos', {}, await createPng())).toMatchObject(
-        buildErrorResponse(403, 'supervisor_required'),
+        SUPERVISOR_REQUIRED,
       );
     });
 

@@ -5,7 +5,7 @@ import { describe, expect, test } from 'vitest';
 import { pullAll, readBody } from '../../dev/apiClient.js';
 import { buildTemplate } from '../builders.js';
 import { createWorkbook } from '../workbooks.js';
-import { buildErrorResponse, PDF_BYTES } from './support.js';
+import { buildErrorResponse, INVALID_REQUEST, PDF_BYTES, SUPERVISOR_REQUIRED } from './support.js';
 
 const CSV = 'Section,Question,Owner\nRoof,Hatch is locked,Facilities\n';
 
@@ -66,7 +66,7 @@ export function describeTemplates(api) {
 
     test.each([
       ['a PDF', PDF_BYTES, 422, 'import_pdf'],
-      ['a workbook that is cut short', 'PK\x03\x04', 422, 'import_damaged'],
+      ['a truncated workbook', 'PK\x03\x04', 422, 'import_damaged'],
       ['an empty file', '', 422, 'import_empty'],
       [
         'a file over the size limit',
@@ -81,20 +81,16 @@ export function describeTemplates(api) {
     });
 
     test('refuses a column choice that is not an index', async () => {
-      expect(await importChecklist(CSV, { textColumn: 'B' })).toMatchObject(
-        buildErrorResponse(400, 'invalid_request'),
-      );
+      expect(await importChecklist(CSV, { textColumn: 'B' })).toMatchObject(INVALID_REQUEST);
     });
 
     test('refuses a request without a file', async () => {
-      expect(await api.supervisor.post('/templates/import', {})).toMatchObject(
-        buildErrorResponse(400, 'invalid_request'),
-      );
+      expect(await api.supervisor.post('/templates/import', {})).toMatchObject(INVALID_REQUEST);
     });
 
     test('refuses an inspector', async () => {
       expect(await api.inspector.upload('/templates/import', {}, CSV)).toMatchObject(
-        buildErrorResponse(403, 'supervisor_required'),
+        SUPERVISOR_REQUIRED,
       );
     });
   });
@@ -123,16 +119,14 @@ export function describeTemplates(api) {
     test('refuses a template without items', async () => {
       const body = { template: buildTemplate({ items: [] }) };
 
-      expect(await api.supervisor.post('/templates/export', body)).toMatchObject(
-        buildErrorResponse(400, 'invalid_request'),
-      );
+      expect(await api.supervisor.post('/templates/export', body)).toMatchObject(INVALID_REQUEST);
     });
 
     test('refuses an inspector', async () => {
       const body = { template: buildTemplate() };
 
       expect(await api.inspector.post('/templates/export', body)).toMatchObject(
-        buildErrorResponse(403, 'supervisor_required'),
+        SUPERVISOR_REQUIRED,
       );
     });
   });

@@ -1,11 +1,17 @@
 import { describe, expect, test } from 'vitest';
 
 import { readBody, signIn } from '../../dev/apiClient.js';
-import { addMember, buildErrorResponse, buildNewUser, pullRecord } from './support.js';
-
-const SUPERVISOR_REQUIRED = buildErrorResponse(403, 'supervisor_required');
-const INVALID_REQUEST = buildErrorResponse(400, 'invalid_request');
-const INVALID_TOKEN = buildErrorResponse(401, 'invalid_token');
+import {
+  addMember,
+  buildErrorResponse,
+  buildNewUser,
+  INVALID_REQUEST,
+  INVALID_TOKEN,
+  NOT_FOUND,
+  postRefresh,
+  pullRecord,
+  SUPERVISOR_REQUIRED,
+} from './support.js';
 
 export function describeUsers(api) {
   describe('POST /users', () => {
@@ -53,7 +59,6 @@ export function describeUsers(api) {
 
   describe('PATCH /users/:id', () => {
     const patchUser = (client, { user }, changes) => client.patch(`/users/${user.id}`, changes);
-    const postRefresh = ({ refreshToken }) => api.anonymous.post('/auth/refresh', { refreshToken });
 
     test('changes only the given field, and the team pulls the change', async () => {
       const member = await addMember(api);
@@ -71,7 +76,7 @@ export function describeUsers(api) {
       await readBody(patchUser(api.supervisor, member, { role: 'inspector' }));
 
       expect(await member.pull()).toMatchObject(INVALID_TOKEN);
-      expect((await postRefresh(member)).data.user.role).toBe('inspector');
+      expect((await postRefresh(api, member)).data.user.role).toBe('inspector');
     });
 
     test('blocks both tokens of a deactivated user', async () => {
@@ -79,7 +84,7 @@ export function describeUsers(api) {
 
       await readBody(patchUser(api.supervisor, member, { active: false }));
 
-      expect([await member.pull(), await postRefresh(member)]).toMatchObject([
+      expect([await member.pull(), await postRefresh(api, member)]).toMatchObject([
         INVALID_TOKEN,
         INVALID_TOKEN,
       ]);
@@ -100,7 +105,7 @@ export function describeUsers(api) {
 
       await readBody(patchUser(api.supervisor, member, { active: true }));
 
-      expect(await postRefresh(member)).toMatchObject(INVALID_TOKEN);
+      expect(await postRefresh(api, member)).toMatchObject(INVALID_TOKEN);
     });
 
     test.each([{ role: 'inspector' }, { active: false }])(
@@ -120,7 +125,7 @@ export function describeUsers(api) {
 
     test("does not find another team's user", async () => {
       expect(await patchUser(api.outsider, api.inspector, { active: false })).toMatchObject(
-        buildErrorResponse(404, 'not_found'),
+        NOT_FOUND,
       );
     });
 
@@ -161,9 +166,7 @@ export function describeUsers(api) {
     });
 
     test("does not find another team's user", async () => {
-      expect(await getLastSync(api.outsider, api.inspector.user)).toMatchObject(
-        buildErrorResponse(404, 'not_found'),
-      );
+      expect(await getLastSync(api.outsider, api.inspector.user)).toMatchObject(NOT_FOUND);
     });
   });
 }

@@ -1,7 +1,7 @@
 import { getUtcOffset, toLocalTimestamp } from '@rondalog/domain/time.js';
 import { MINUTE_MS } from '@rondalog/domain/units.js';
 
-/** Returns a clock that stands still until `setTime` or `advanceTime` is called. */
+/** Returns a clock that is constant until `setTime` or `advanceTime` is called. */
 export function createFakeClock() {
   let currentTimestamp = '2027-01-07T09:00:00.000+01:00';
   let currentTimeZone = 'Europe/Madrid';

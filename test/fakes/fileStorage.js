@@ -3,8 +3,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { assertValidPath } from '../../mobile/device/paths.js';
+
 export function createFakeFileStorage(disk) {
-  const resolvePath = (relativePath) => path.join(disk.documentDirectory, relativePath);
+  function resolvePath(relativePath) {
+    assertValidPath(relativePath);
+    return path.join(disk.documentDirectory, relativePath);
+  }
 
   function prepareNewFile(relativePath) {
     disk.assertFreeSpace();

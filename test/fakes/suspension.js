@@ -1,6 +1,6 @@
 /**
  * Lets the next call of `service[methodName]` do its work, but withholds its result. Resolves at
- * that point to `resume()`, which releases the result. A call that is never resumed stands for a
+ * that point to `resume()`, which releases the result. A call that is never resumed simulates a
  * process that was killed there.
  */
 export function suspendNextCall(service, methodName) {

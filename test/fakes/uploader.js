@@ -3,6 +3,8 @@ import { fileURLToPath } from 'node:url';
 
 import axios from 'axios';
 
+import { createUploadForm } from '../../dev/uploadForm.js';
+
 const PROGRESS_INTERVAL_MS = 1000;
 
 /** Waits for `delayMs`, reporting progress unless `isStalled`; rejects if the request is aborted. */
@@ -30,10 +32,8 @@ export function createFakeUploader() {
     attempts: [],
     async uploadFile(axiosConfig, { fields, file }) {
       uploader.attempts.push(fields);
-      const formData = new FormData();
-      Object.entries(fields).forEach(([name, value]) => formData.append(name, value));
       const content = fs.readFileSync(fileURLToPath(file.uri));
-      formData.append('file', new Blob([content], { type: file.type }), file.name);
+      const formData = createUploadForm(fields, { ...file, content });
 
       await simulateTransfer(axiosConfig, uploader);
       if (uploader.isFailing) {

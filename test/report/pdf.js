@@ -2,6 +2,7 @@
 import { getDocument, OPS } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 const POINTS_PER_INCH = 72;
+const MILLIMETRES_PER_INCH = 25.4;
 const ROUND_LINE_CAP = 1;
 const MOVE_TO_COMMAND = 0;
 const OPERATOR_NAMES = new Map(Object.entries(OPS).map(([name, code]) => [code, name]));
@@ -52,7 +53,9 @@ export async function listLinkUrls(pdf) {
 /** Returns the first page's `[width, height]` in whole millimetres. */
 export async function readPaperSize(pdf) {
   const [viewBox] = await mapPages(pdf, (page) => page.view);
-  return viewBox.slice(2).map((points) => Math.round((points * 25.4) / 72));
+  return viewBox
+    .slice(2)
+    .map((points) => Math.round((points * MILLIMETRES_PER_INCH) / POINTS_PER_INCH));
 }
 
 /** Returns `{ width, height }` of each drawn image. One that spans two pages is listed twice. */

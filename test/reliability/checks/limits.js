@@ -3,14 +3,11 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { startPost } from '../../server/uploads.js';
 import { assertNone } from '../support/assertions.js';
+import { listCountLimits } from '../support/countLimits.js';
 import { startDeployment } from '../support/deployment.js';
-import {
-  buildLargestInvalidPush,
-  listCountLimits,
-  listOversizedLists,
-  listSizeLimits,
-} from '../support/limitCases.js';
+import { buildLargestInvalidPush, listOversizedLists } from '../support/oversizedLists.js';
 import { createSupervisorClient } from '../support/requests.js';
+import { listSizeLimits } from '../support/sizeLimits.js';
 
 const HEAP_LIMIT_MB = 256;
 const IDLE_TIMEOUT_MS = 120_000;

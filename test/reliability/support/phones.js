@@ -39,7 +39,10 @@ const TRANSIENT_ERROR_CODES = ['network_unreachable', 'request_timeout', 'server
 const photographs = await createPhotographs(7, MAX_PHOTO_EDGE_PIXELS);
 let photoCount = 0;
 
-/** The photographs already have their final size, and encoding them again would starve the server. */
+/**
+ * The photographs already have their final size, and encoding them again would take CPU time from
+ * the server.
+ */
 function createCopyingResizer(disk) {
   return {
     async resizeToFile(uri) {

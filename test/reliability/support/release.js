@@ -18,7 +18,7 @@ export function runCommand(file, args, cwd) {
 }
 
 /**
- * Builds the server into `releaseDirectory`, which stands for /opt/rondalog. The checkout's own
+ * Builds the server into `releaseDirectory`, the equivalent of /opt/rondalog. The checkout's own
  * build and .env are neither read nor changed.
  */
 export async function buildRelease(releaseDirectory) {

@@ -3,6 +3,7 @@ import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
 import { createTeam } from '../../../server/src/team/teams.js';
+import { buildTemplate } from '../../builders.js';
 import { createFakePasskeys } from '../../fakes/passkeys.js';
 import { buildTeamFields } from '../../server/builders.js';
 import { createClient, pushDraft } from '../../server/client.js';
@@ -17,6 +18,21 @@ const REQUEST_TIMEOUT_MS = 60_000;
 export function buildJsonRequest(path, json) {
   const headers = { 'content-type': 'application/json' };
   return { method: 'POST', path, headers, body: JSON.stringify(json) };
+}
+
+export function buildPushRequest(entityType, records) {
+  return buildJsonRequest('/sync', { [entityType]: records });
+}
+
+export function buildTemplateExportRequest(templateFields) {
+  return buildJsonRequest('/templates/export', { template: buildTemplate(templateFields) });
+}
+
+/** Returns an object with `value` under each of `count` short keys. */
+export function buildFields(count, value) {
+  return Object.fromEntries(
+    Array.from({ length: count }, (_, index) => [`f${index.toString(36)}`, value]),
+  );
 }
 
 export function buildUploadRequest(path, fields, fileBytes) {

@@ -20,15 +20,18 @@ import {
 import { buildEmail, buildUser, buildWrongCode } from '../../server/builders.js';
 import { buildPdf } from '../../server/uploads.js';
 import { createWorkbook } from '../../workbooks.js';
-import { addPasskey, buildJsonRequest, buildUploadRequest } from './requests.js';
+import {
+  buildFields,
+  buildJsonRequest,
+  buildPushRequest,
+  buildTemplateExportRequest,
+  buildUploadRequest,
+} from './requests.js';
 
 const IMAGE_WIDTH = 4096;
 
 const buildText = (length) => 'a'.repeat(length);
-const buildPush = (entityType, records) => buildJsonRequest('/sync', { [entityType]: records });
 const buildPatch = (path, json) => ({ ...buildJsonRequest(path, json), method: 'PATCH' });
-const buildExport = (fields) =>
-  buildJsonRequest('/templates/export', { template: buildTemplate(fields) });
 
 function padBody(request, byteCount) {
   return { ...request, body: request.body.padEnd(byteCount) };
@@ -40,13 +43,6 @@ function createLargeJpeg(pixelCount) {
   return sharp({ create: { ...size, channels: 3, background: 'grey' } })
     .jpeg({ progressive: true })
     .toBuffer();
-}
-
-/** Returns an object with `value` under each of `count` short keys. */
-function buildFields(count, value) {
-  return Object.fromEntries(
-    Array.from({ length: count }, (_, index) => [`f${index.toString(36)}`, value]),
-  );
 }
 
 /** Returns a request whose URL, header names and header values have `byteCount` bytes in all. */
@@ -94,14 +90,14 @@ export function listSizeLimits(client) {
   const uploadPhoto = (bytes) => buildUploadRequest('/photos', buildPhotoUpload(finding), bytes);
   const uploadFile = (fileType, bytes) =>
     buildUploadRequest('/files', { inspectionId: draft.id, fileType }, bytes);
-  const pushTemplate = (items) => buildPush('templates', [buildTemplate({ items })]);
-  const pushFinding = (fields) => buildPush('findings', [buildFindingRecord(draft, fields)]);
-  const pushAnswer = (fields) => buildPush('answers', [buildAnswerRecord(draft, fields)]);
-  const pushPlan = (fields) => buildPush('actionPlans', [buildPlanRecord(finding, fields)]);
+  const pushTemplate = (items) => buildPushRequest('templates', [buildTemplate({ items })]);
+  const pushFinding = (fields) => buildPushRequest('findings', [buildFindingRecord(draft, fields)]);
+  const pushAnswer = (fields) => buildPushRequest('answers', [buildAnswerRecord(draft, fields)]);
+  const pushPlan = (fields) => buildPushRequest('actionPlans', [buildPlanRecord(finding, fields)]);
   const pushEvent = (fields) =>
-    buildPush('auditEvents', [buildAuditEventRecord('findings', finding, fields)]);
+    buildPushRequest('auditEvents', [buildAuditEventRecord('findings', finding, fields)]);
   const pushSites = (length, fields) =>
-    buildPush(
+    buildPushRequest(
       'sites',
       Array.from({ length }, () => buildSiteRecord(fields)),
     );
@@ -111,7 +107,7 @@ export function listSizeLimits(client) {
   const importText = (text) => buildUploadRequest('/templates/import', {}, Buffer.from(text));
   const pushPauses = (count) => {
     const pauses = Array(count).fill({ fromDate: '2027-01-07', toDate: '2027-01-08' });
-    return buildPush('schedules', [buildScheduleRecord(draft, { pauses })]);
+    return buildPushRequest('schedules', [buildScheduleRecord(draft, { pauses })]);
   };
   const passkeyRequest = buildJsonRequest('/auth/passkey/authentication/options', {});
 
@@ -128,7 +124,7 @@ export function listSizeLimits(client) {
       4096,
       (size) => padBody(buildPatch('/me/preferences', { language: 'en' }), size),
     ],
-    ['Bytes of an export', 5_000_000, (size) => padBody(buildExport(), size)],
+    ['Bytes of an export', 5_000_000, (size) => padBody(buildTemplateExportRequest(), size)],
     ['Bytes of an import', 5_000_000, (size) => importText(''.padEnd(size, `${buildText(999)}\n`))],
     ['Items of an import', 1000, (size) => importText('Gate shuts\n'.repeat(size))],
     ['Rows of an import', 10_000, (size) => importText('1\n'.repeat(size))],
@@ -179,72 +175,5 @@ export function listSizeLimits(client) {
       200,
       (size) => buildJsonRequest('/auth/sign-out', { refreshToken: buildText(size) }),
     ],
-  ];
-}
-
-/** Returns `{ name, limit, request }` for requests that fit in 5 MB but are far past a list's limit. */
-export function listOversizedLists({ draft, finding }) {
-  const event = buildAuditEventRecord('findings', finding, {
-    fieldChanges: buildFields(490_000, 0),
-  });
-  const elements = Array(2_400_000).fill(0);
-  return [
-    { name: 'Millions of records', limit: 500, request: buildPush('sites', elements) },
-    {
-      name: 'Millions of objects',
-      limit: 500,
-      request: buildPush('sites', Array(1_600_000).fill({})),
-    },
-    { name: '490,000 event fields', limit: 100, request: buildPush('auditEvents', [event]) },
-    {
-      name: 'Millions of items',
-      limit: 1000,
-      request: buildPush('templates', [buildTemplate({ items: elements })]),
-    },
-    { name: 'Millions of exported items', limit: 1000, request: buildExport({ items: elements }) },
-    {
-      name: 'Millions of item ids',
-      limit: 1000,
-      request: buildPush('inspections', [{ ...draft, noncompliantItemIds: elements }]),
-    },
-  ];
-}
-
-/** Returns a push with as many invalid items as the limits allow. */
-export function buildLargestInvalidPush() {
-  const template = buildTemplate({ items: Array(1000).fill({}) });
-  return buildPush('templates', Array(500).fill(template));
-}
-
-/** Returns the limits on repeated requests. The first `limit` calls of `sendNext` get `expectedStatus`. */
-export function listCountLimits(client, rateLimit) {
-  const codeRequest = buildJsonRequest('/auth/code', { email: buildEmail() });
-  const verifyRequest = buildJsonRequest('/auth/verify', { email: buildEmail(), code: '000000' });
-  return [
-    {
-      name: 'Sign-in codes',
-      limit: 5,
-      expectedStatus: 204,
-      sendNext: () => client.send(codeRequest),
-    },
-    {
-      name: 'Failed sign-ins',
-      limit: 20,
-      expectedStatus: 401,
-      sendNext: () => client.send(verifyRequest),
-    },
-    { name: 'Passkeys', limit: 10, expectedStatus: 201, sendNext: () => addPasskey(client) },
-    {
-      name: 'Verification pages in a minute',
-      limit: 120,
-      expectedStatus: 404,
-      sendNext: () => client.send({ path: `/verify/${client.draft.id}/${'0'.repeat(64)}` }),
-    },
-    {
-      name: 'Requests in a minute',
-      limit: rateLimit,
-      expectedStatus: 404,
-      sendNext: () => client.send({ path: '/.well-known/assetlinks.json' }),
-    },
   ];
 }
