@@ -9,6 +9,7 @@ import { DatePicker } from './DatePicker.js';
 import { documentPicker } from './documentPicker.js';
 import { downloader } from './downloader.js';
 import { fileStorage } from './fileStorage.js';
+import { hashText } from './hashText.js';
 import { imageResizer } from './imageResizer.js';
 import { languageStorage } from './languageStorage.js';
 import { locale } from './locale.js';
@@ -48,6 +49,7 @@ export function createDeviceServices() {
     clock,
     locale,
     createId: randomUUID,
+    hashText,
     haptics: { signalSelection: selectionAsync },
     splashScreen: createSplashScreen(),
     logger,

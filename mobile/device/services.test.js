@@ -34,6 +34,7 @@ test.each([
   'locale.getRegionCode',
   'languageStorage.readSetting',
   'createId',
+  'hashText',
   'haptics.signalSelection',
   'splashScreen.hide',
   'logger.warn',

@@ -1,9 +1,5 @@
 import { isRepresentativePending } from '@rondalog/domain/representative.js';
-import {
-  addSignature,
-  getCompletionFields,
-  hashSignedContent,
-} from '@rondalog/domain/signedContent.js';
+import { addSignature, getCompletionFields } from '@rondalog/domain/signedContent.js';
 import { nameSchema } from '@rondalog/domain/text.js';
 
 import { insertSignedContent } from '../database/signedContents.js';
@@ -41,7 +37,7 @@ async function captureSignatureImage(context, padRef) {
   }
 }
 
-async function storeCompletion(edit, { reviewedContent, signature, signaturePath }) {
+async function storeCompletion({ hashText }, edit, { reviewedContent, signature, signaturePath }) {
   const { inspectionId } = reviewedContent;
   const { inspection, content, representative } = await requireCurrentReview(edit, reviewedContent);
   if (isRepresentativePending(representative)) {
@@ -57,7 +53,7 @@ async function storeCompletion(edit, { reviewedContent, signature, signaturePath
     completedAt: edit.timestamp,
   });
   const signedContent = JSON.stringify(completedContent);
-  const contentHash = hashSignedContent(signedContent);
+  const contentHash = await hashText(signedContent);
   await updateRecords(edit, 'inspections', [inspection], {
     ...getCompletionFields(completedContent),
     contentHash,
@@ -89,7 +85,7 @@ export async function completeInspection(
   const signaturePath = await captureSignatureImage(context, padRef);
   try {
     await runEdit(context, (edit) =>
-      storeCompletion(edit, { reviewedContent, signature, signaturePath }),
+      storeCompletion(context, edit, { reviewedContent, signature, signaturePath }),
     );
   } catch (error) {
     await deleteUnusedFiles(context, signaturePath ? [signaturePath] : []);

@@ -1,9 +1,6 @@
 // A pull brings neither signed content nor files. These functions fetch them when needed.
 import { getTeamLogo } from '@rondalog/domain/logos.js';
-import {
-  hashSignedContent,
-  SIGNED_CONTENT_FORMAT_VERSION,
-} from '@rondalog/domain/signedContent.js';
+import { SIGNED_CONTENT_FORMAT_VERSION } from '@rondalog/domain/signedContent.js';
 import { contentResponseSchema } from '@rondalog/domain/sync/messages.js';
 
 import { bytesSchema } from '../api/sendRequest.js';
@@ -29,14 +26,14 @@ import {
 const PREFETCHED_CONTENT_COUNT = 50;
 const UNAVAILABLE_FILE_CODES = ['not_found', 'photo_not_uploaded', 'unexpected_response'];
 
-async function downloadSignedContent({ api, database }, inspectionId) {
+async function downloadSignedContent({ api, database, hashText }, inspectionId) {
   const url = `/inspections/${inspectionId}/content`;
   const { signedContent } = await api.send({
     method: 'GET',
     url,
     responseSchema: contentResponseSchema,
   });
-  const contentHash = hashSignedContent(signedContent);
+  const contentHash = await hashText(signedContent);
   await database.transact(async (transaction) => {
     const inspection = await getInspection(transaction, inspectionId);
     if (contentHash !== inspection?.contentHash) {

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { createDownloader } from '../../dev/browser/downloader.js';
 import { createPng } from '../images.js';
@@ -98,6 +98,7 @@ export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } 
     clock: createFakeClock(),
     locale: { getLanguageCodes: () => ['en'], getRegionCode: () => 'ES' },
     createId: () => randomUUID(),
+    hashText: async (text) => createHash('sha256').update(text).digest('hex'),
     haptics: { signalSelection: async () => {} },
     splashScreen: { hide: () => {} },
     logger: createFakeLogger(),
