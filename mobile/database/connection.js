@@ -3,6 +3,9 @@ import { Mutex } from 'async-mutex';
 import { applyMigrations } from './migrate.js';
 import { MIGRATIONS } from './migrations/index.js';
 
+// SQLite's default of 2,000 KiB is less than the index of 30,000 findings that Home counts in.
+const PAGE_CACHE_KIB = 16_384;
+
 function toBindValue(value, index) {
   // expo-sqlite would bind undefined as NULL and hide the mistake.
   if (value === undefined) {
@@ -63,7 +66,9 @@ export function createDatabase(connection) {
 /** Opens and migrates the SQLite file of `userId`. */
 export async function openUserDatabase(services, userId) {
   const connection = await services.openDatabase(`user-${userId}.db`);
-  await connection.execute('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await connection.execute(
+    `PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -${PAGE_CACHE_KIB}`,
+  );
   const database = createDatabase(connection);
   await applyMigrations(database, MIGRATIONS);
   return database;

@@ -10,6 +10,7 @@ import { listUnsignedPhotos } from './finishedDrafts.js';
 import { getInspection } from './inspections.js';
 import { listPhotosByColumn } from './photos.js';
 import { listUnsentRecords } from './records.js';
+import { IN_JSON_ARRAY } from './rows.js';
 import { getSchedule } from './schedules.js';
 import { getSignedContent } from './signedContents.js';
 
@@ -36,18 +37,22 @@ const WITH_PROBLEMS = `WITH problems AS (
   FROM uploads WHERE uploadState = 'failed'
 )`;
 
-async function listGroupProblems(database, { problemType, subjectType, subjectId }) {
+const GROUP_ID = "concat_ws('/', problemType, subjectType, subjectId)";
+
+/** Returns a Map from each of `groupIds` to its problems. */
+async function getProblemsByGroupId(database, groupIds) {
   const rows = await database.queryAll(
-    `${WITH_PROBLEMS} SELECT entityType, entityId, errorCode, title, lostValues, serverRecord
-     FROM problems WHERE problemType = ? AND subjectType = ? AND subjectId = ?
-     ORDER BY entityType != subjectType, position`,
-    [problemType, subjectType, subjectId],
+    `${WITH_PROBLEMS}
+     SELECT ${GROUP_ID} AS groupId, entityType, entityId, errorCode, title, lostValues, serverRecord
+     FROM problems WHERE groupId ${IN_JSON_ARRAY} ORDER BY entityType != subjectType, position`,
+    [JSON.stringify(groupIds)],
   );
-  return rows.map((row) => ({
+  const problems = rows.map((row) => ({
     ...row,
     lostValues: JSON.parse(row.lostValues),
     serverRecord: JSON.parse(row.serverRecord),
   }));
+  return groupRecordsBy(problems, 'groupId');
 }
 
 async function getReferencedName(database, fieldName, id) {
@@ -153,17 +158,18 @@ async function listGroupPhotos(database, { subjectId }, problems) {
  */
 export async function listProblemGroups(database, { limit, offset }) {
   const rows = await database.queryAll(
-    `${WITH_PROBLEMS} SELECT problemType, subjectType, subjectId FROM problems
+    `${WITH_PROBLEMS} SELECT ${GROUP_ID} AS id, problemType, subjectType, subjectId FROM problems
      GROUP BY problemType, subjectType, subjectId
      ORDER BY problemType DESC, max(position) DESC LIMIT ? OFFSET ?`,
     [limit, offset],
   );
+  const groupIds = rows.map((row) => row.id);
+  const problemsByGroupId = await getProblemsByGroupId(database, groupIds);
   const groups = [];
   for (const row of rows) {
-    const problems = await listGroupProblems(database, row);
+    const problems = problemsByGroupId.get(row.id);
     groups.push({
       ...row,
-      id: Object.values(row).join('/'),
       problems,
       subject: await loadSubject(database, row),
       changes: await listChanges(database, row, problems),

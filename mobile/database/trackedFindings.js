@@ -44,8 +44,8 @@ function buildSearchCondition(term, members) {
   // EXISTS is evaluated once, and spares each row the lookup if no zone matches.
   const sql = `(EXISTS (${zoneIds}) AND zoneId IN (${zoneIds})
                 OR responsibleUserId IN (${memberIds.map(() => '?').join(', ')})
-                OR searchText || ' ' || planSearchText GLOB ?)`;
-  return [sql, pattern, pattern, ...memberIds, pattern];
+                OR searchText GLOB ? OR planSearchText GLOB ?)`;
+  return [sql, pattern, pattern, ...memberIds, pattern, pattern];
 }
 
 /** Returns the conditions that no index can seek, so that each finding is tested in turn. */
@@ -85,19 +85,16 @@ function buildSource(selection, statuses, { condition, table = 'findings' }) {
 async function scanSelection(database, selection, { needsRowIds }) {
   // A search reads the rows themselves, which is faster in table order than through an index.
   const table = selection.filter.searchQuery ? UNINDEXED_TABLE : 'findings';
-  const resolved = buildSource(selection, RESOLVED_STATUSES, { table });
-  const unresolved = buildSource(selection, UNRESOLVED_STATUSES, { table });
-  const idsSql = needsRowIds ? 'group_concat(rowid)' : 'NULL';
+  const { sql, parameters } = buildSource(selection, FINDING_STATUSES, { table });
+  const isUnresolved = buildStatusSql(UNRESOLVED_STATUSES);
+  const rowIdsSql = `iif(count(*) <= ${MAX_LOOKUP_COUNT}, json_group_array(rowid), NULL)`;
   const { rowIds, ...summary } = await database.queryOne(
-    `SELECT resolvedCount + unresolvedCount AS findingCount, overdueCount, unplannedCount,
-            iif(? AND resolvedCount + unresolvedCount <= ${MAX_LOOKUP_COUNT},
-                '[' || concat_ws(',', resolvedIds, unresolvedIds) || ']', NULL) AS rowIds
-     FROM (SELECT count(*) AS resolvedCount, ${idsSql} AS resolvedIds ${resolved.sql}),
-          (SELECT count(*) AS unresolvedCount, ${idsSql} AS unresolvedIds,
-                  count(*) FILTER (WHERE dueDate < ?) AS overdueCount,
-                  count(*) FILTER (WHERE NOT isPlanComplete) AS unplannedCount
-           ${unresolved.sql})`,
-    [needsRowIds, ...resolved.parameters, selection.today, ...unresolved.parameters],
+    `SELECT count(*) AS findingCount,
+            count(*) FILTER (WHERE dueDate < ? AND ${isUnresolved}) AS overdueCount,
+            count(*) FILTER (WHERE NOT isPlanComplete AND ${isUnresolved}) AS unplannedCount,
+            ${needsRowIds ? rowIdsSql : 'NULL'} AS rowIds
+     ${sql}`,
+    [selection.today, ...parameters],
   );
   return { summary, rowIds };
 }
