@@ -4,23 +4,37 @@ import {
   StreamableFile,
   UnprocessableEntityException,
 } from '@nestjs/common';
-import { ImportError } from '@rondalog/domain/import/errors.js';
 import { toExportSheet } from '@rondalog/domain/import/exportSheet.js';
-import { importFile } from '@rondalog/domain/import/importFile.js';
 import { MAX_IMPORT_FILE_BYTES } from '@rondalog/domain/import/limits.js';
 import { importFieldsSchema, XLSX_MIME_TYPE } from '@rondalog/domain/import/messages.js';
+import { Piscina } from 'piscina';
 import writeExcelFile from 'write-excel-file/node';
 
 import { InvalidRequestException } from '../http/exceptions.js';
 import { receiveMultipart } from '../media/multipart.js';
-import { readWorkbook } from './readWorkbook.js';
 
 const SIZE_REMEDY = "Remove its pictures, or copy the checklist's cells to a new workbook.";
+
+// Imports are rare, so the thread starts with one and soon returns its memory.
+const IMPORT_POOL_OPTIONS = {
+  filename: new URL('importWorker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: 30_000,
+};
+
+function addSizeRemedy(error) {
+  throw error instanceof PayloadTooLargeException
+    ? new PayloadTooLargeException(`${error.message}. ${SIZE_REMEDY}`)
+    : error;
+}
 
 async function receiveUpload(request) {
   const chunks = [];
   const memoryFile = { appendFile: (chunk) => chunks.push(chunk) };
-  const { fields } = await receiveMultipart(request, memoryFile, () => MAX_IMPORT_FILE_BYTES);
+  const { fields } = await receiveMultipart(request, memoryFile, () => MAX_IMPORT_FILE_BYTES).catch(
+    addSizeRemedy,
+  );
   const result = importFieldsSchema.safeParse(fields);
   if (!result.success) {
     throw new InvalidRequestException(result.error.issues);
@@ -30,23 +44,22 @@ async function receiveUpload(request) {
 
 @Injectable()
 export class TemplatesService {
+  #importPool = new Piscina(IMPORT_POOL_OPTIONS);
+
   async importChecklist(request) {
-    try {
-      const { bytes, fields } = await receiveUpload(request);
-      return await importFile(bytes, fields, readWorkbook);
-    } catch (error) {
-      if (error instanceof ImportError) {
-        throw new UnprocessableEntityException(error.message, { errorCode: error.errorCode });
-      }
-      if (error instanceof PayloadTooLargeException) {
-        throw new PayloadTooLargeException(`${error.message}. ${SIZE_REMEDY}`);
-      }
-      throw error;
+    const { checklist, refusal } = await this.#importPool.run(await receiveUpload(request));
+    if (refusal) {
+      throw new UnprocessableEntityException(refusal.message, { errorCode: refusal.errorCode });
     }
+    return checklist;
   }
 
   async exportTemplate(template, language) {
     const bytes = await writeExcelFile([toExportSheet(template, language)]).toBuffer();
     return new StreamableFile(bytes, { type: XLSX_MIME_TYPE });
+  }
+
+  async onApplicationShutdown() {
+    await this.#importPool.destroy();
   }
 }
