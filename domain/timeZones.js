@@ -1,6 +1,6 @@
 import { getLocalDate, toLocalTimestamp } from './time.js';
 import { MINUTE_MS } from './units.js';
-import { isKnownTimeZone, listUtcOffsets } from './utcOffsets.js';
+import { getUtcOffsetMs, isKnownTimeZone } from './utcOffsets.js';
 
 /**
  * Returns `localTimestamp` at the UTC offset of the IANA `timeZone`, or unchanged if the system does
@@ -11,9 +11,7 @@ export function getTimestampInZone(localTimestamp, timeZone) {
     return localTimestamp;
   }
   const epochMs = Date.parse(localTimestamp);
-  const offsets = listUtcOffsets(timeZone, epochMs, epochMs);
-  const { offsetMs } = offsets.findLast(({ startMs }) => startMs <= epochMs);
-  return toLocalTimestamp(epochMs, offsetMs / MINUTE_MS);
+  return toLocalTimestamp(epochMs, getUtcOffsetMs(timeZone, epochMs) / MINUTE_MS);
 }
 
 /** Returns the YYYY-MM-DD part of getTimestampInZone. */

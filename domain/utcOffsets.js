@@ -94,6 +94,12 @@ export function listUtcOffsets(timeZone, fromMs, toMs) {
   return offsets;
 }
 
+/** Returns the UTC offset of `timeZone` at `epochMs`. Its cache grows with the period, not with the calls. */
+export function getUtcOffsetMs(timeZone, epochMs) {
+  const offsets = listUtcOffsets(timeZone, epochMs, epochMs);
+  return offsets.findLast(({ startMs }) => startMs <= epochMs).offsetMs;
+}
+
 /** Returns the first instant of the YYYY-MM-DD `date` in `timeZone`, in epoch milliseconds. */
 export function getDayStartMs(date, timeZone) {
   const utcMidnightMs = Date.parse(date);

@@ -31,6 +31,7 @@ import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddSt
 import { AddNotifications1799383832332 } from './migrations/1799383832332-AddNotifications.js';
 import { AddSignedPhotos1799384704089 } from './migrations/1799384704089-AddSignedPhotos.js';
 import { AddEvidenceIndexes1799385778411 } from './migrations/1799385778411-AddEvidenceIndexes.js';
+import { AddRepeatIndex1799400100000 } from './migrations/1799400100000-AddRepeatIndex.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -83,6 +84,7 @@ export function getDataSourceOptions(databaseUrl) {
       AddNotifications1799383832332,
       AddSignedPhotos1799384704089,
       AddEvidenceIndexes1799385778411,
+      AddRepeatIndex1799400100000,
     ],
   };
 }

@@ -1,6 +1,7 @@
 import { groupRecordsBy, splitIntoChunks } from '@rondalog/domain/collections.js';
 import { findRepeatedId } from '@rondalog/domain/exports/rows.js';
 import { REPEAT_PERIOD_DAYS } from '@rondalog/domain/findings.js';
+import { getLocalDate } from '@rondalog/domain/time.js';
 
 import { TEAM_FILTER } from '../database/sql.js';
 import { findVisibleKeys, readContentBatches } from './readInspections.js';
@@ -17,15 +18,20 @@ const SELECT_FINDINGS = `
     WHERE "teamId" = $1 AND id = requested.id LIMIT 1
   ) AS found ORDER BY position`;
 
-// The closed findings that those created from $4 to $5 could repeat. 4 days cover the UTC offsets.
-const SELECT_CLOSED_FINDINGS = `
-  SELECT id, "zoneId", "itemId", "closedAt" FROM findings, LATERAL (
-    SELECT "closedAt" FROM action_plans WHERE "teamId" = $1 AND id = findings.id LIMIT 1
-  ) AS plan
-  WHERE "zoneId" = ANY ($2) AND "itemId" = ANY ($3) AND status = 'closed' AND "deletedAt" IS NULL
-    AND left("closedAt", 10)::date
-      BETWEEN left($4, 10)::date - ${REPEAT_PERIOD_DAYS} - 4 AND left($5, 10)::date + 4
-    AND ${TEAM_FILTER}`;
+// The closed findings that each finding in $2 could repeat: findRepeatedId decides. 4 days cover the
+// UTC offsets. OFFSET keeps the subquery a lookup by zone and item, whatever the statistics say.
+const SELECT_REPEAT_CANDIDATES = `
+  SELECT requested.id AS "repeatId", candidate.*
+  FROM unnest($2::uuid[], $3::uuid[], $4::uuid[], $5::date[]) AS requested (id, "zoneId", "itemId", date),
+  LATERAL (
+    SELECT id, "zoneId", "itemId", "closedAt" FROM findings, LATERAL (
+      SELECT "closedAt" FROM action_plans WHERE "teamId" = $1 AND id = findings.id LIMIT 1
+    ) AS plan
+    WHERE "zoneId" = requested."zoneId" AND "itemId" = requested."itemId"
+      AND status = 'closed' AND "deletedAt" IS NULL AND ${TEAM_FILTER}
+      AND left("closedAt", 10)::date BETWEEN date - ${REPEAT_PERIOD_DAYS} AND date + 4
+    OFFSET 0
+  ) AS candidate`;
 
 /** Yields the export's findings in arrays, oldest first, each with the fields of its plan. */
 export async function* readFindingBatches({ manager, teamId, findingIds }) {
@@ -55,18 +61,17 @@ async function readOrigins(context, findings) {
 /** Returns a batch of `findings` with the further fields that buildFindingRow needs. */
 export async function addFindingLinks(context, findings) {
   const originsById = await readOrigins(context, findings);
-  const listDistinct = (fieldName) => Array.from(groupRecordsBy(findings, fieldName).keys());
-  const closedFindings = await context.manager.query(SELECT_CLOSED_FINDINGS, [
+  const candidates = await context.manager.query(SELECT_REPEAT_CANDIDATES, [
     context.teamId,
-    listDistinct('zoneId'),
-    listDistinct('itemId'),
-    findings[0].createdAt,
-    findings.at(-1).createdAt,
+    findings.map(({ id }) => id),
+    findings.map(({ zoneId }) => zoneId),
+    findings.map(({ itemId }) => itemId),
+    findings.map(({ createdAt }) => getLocalDate(createdAt)),
   ]);
-  const closedByItemId = groupRecordsBy(closedFindings, 'itemId');
+  const candidatesByRepeatId = groupRecordsBy(candidates, 'repeatId');
   return findings.map((finding) => ({
     ...finding,
     ...originsById.get(finding.id),
-    repeatOf: findRepeatedId(finding, closedByItemId.get(finding.itemId) ?? []),
+    repeatOf: findRepeatedId(finding, candidatesByRepeatId.get(finding.id) ?? []),
   }));
 }

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@rondalog/domain/collections.js';
 import { buildRoundRow } from '@rondalog/domain/exports/rows.js';
 import { getEarlyDayCount } from '@rondalog/domain/schedules/calendar.js';
 import { addDateRanges } from '@rondalog/domain/schedules/history.js';
@@ -11,49 +12,66 @@ import { buildInstantSql, buildSelectList, TEAM_FILTER } from '../database/sql.j
 import { IS_NOT_VOIDED } from '../inspections/voids.js';
 import { Schedule } from '../schedules/schedule.entities.js';
 
+// Other requests run between two batches.
+const BATCH_SIZE = 25;
+
 const SELECT_SCHEDULES = `
   SELECT ${buildSelectList(Schedule, FIELD_NAMES.schedules)} FROM schedules
   WHERE "teamId" = $1 AND "siteId" = coalesce($2, "siteId")
   ORDER BY "siteId", "zoneId", id`;
 
+// For each zone in $2 and template in $3: the completions from its time in $4 until $5.
 const SELECT_COMPLETIONS = `
-  SELECT "completedAt" FROM inspections
-  WHERE "zoneId" = $2 AND "templateId" = $3 AND ${buildInstantSql('completedAt')} BETWEEN $4 AND $5
-    AND ${IS_NOT_VOIDED} AND ${TEAM_FILTER}`;
+  SELECT ARRAY(
+    SELECT "completedAt" FROM inspections
+    WHERE "zoneId" = requested."zoneId" AND "templateId" = requested."templateId"
+      AND ${buildInstantSql('completedAt')} BETWEEN "earliestTime" AND $5
+      AND ${IS_NOT_VOIDED} AND ${TEAM_FILTER}
+  ) AS timestamps
+  FROM unnest($2::uuid[], $3::uuid[], $4::timestamptz[])
+    WITH ORDINALITY AS requested ("zoneId", "templateId", "earliestTime", position)
+  ORDER BY position`;
 
-async function listCompletionDates({ manager, teamId, team, fromDate, exportedAt }, schedule) {
-  // One more day covers the UTC offset.
-  const earliestDate = addDays(fromDate, -getEarlyDayCount(schedule.interval) - 1);
-  const rows = await manager.query(SELECT_COMPLETIONS, [
+/** Returns `{ timestamps }` for each of `schedules`, in their order. */
+function readCompletions({ manager, teamId, fromDate, exportedAt }, schedules) {
+  return manager.query(SELECT_COMPLETIONS, [
     teamId,
-    schedule.zoneId,
-    schedule.templateId,
-    new Date(earliestDate),
+    schedules.map(({ zoneId }) => zoneId),
+    schedules.map(({ templateId }) => templateId),
+    // One more day covers the UTC offset.
+    schedules.map(({ interval }) => new Date(addDays(fromDate, -getEarlyDayCount(interval) - 1))),
     exportedAt,
   ]);
+}
+
+function buildScheduleRows(context, schedule, completionTimestamps) {
+  const { fromDate, toDate, today } = context;
   // As on the phone, lastCompletedAt dates an inspection whose signer's clock was ahead.
-  return [schedule.lastCompletedAt, ...rows.map((row) => row.completedAt)]
+  const completionDates = [schedule.lastCompletedAt, ...completionTimestamps]
     .filter(Boolean)
-    .map((timestamp) => getDateInZone(timestamp, team.timeZone))
+    .map((timestamp) => getDateInZone(timestamp, context.team.timeZone))
     .sort();
+  const pauseReason = getPauseReason({
+    site: context.sites.get(schedule.siteId),
+    zone: context.zones.get(schedule.zoneId),
+    template: context.templates.get(schedule.templateId),
+    inspector: context.users.get(schedule.inspectorId),
+  });
+  const rounds = listRounds(
+    { ...schedule, pauseReason },
+    { completionDates, fromDate, toDate, today },
+  );
+  return rounds.map((round) => buildRoundRow(context, schedule, round));
 }
 
 /** Yields an array of rows for each schedule: its rounds that are due in the export's period. */
 export async function* readRoundRows(context) {
-  const { manager, teamId, siteId = null, fromDate, toDate, today } = context;
+  const { manager, teamId, siteId = null, team } = context;
   const schedules = await manager.query(SELECT_SCHEDULES, [teamId, siteId]);
-  for (const schedule of addDateRanges(schedules, context.team.timeZone)) {
-    const completionDates = await listCompletionDates(context, schedule);
-    const pauseReason = getPauseReason({
-      site: context.sites.get(schedule.siteId),
-      zone: context.zones.get(schedule.zoneId),
-      template: context.templates.get(schedule.templateId),
-      inspector: context.users.get(schedule.inspectorId),
-    });
-    const rounds = listRounds(
-      { ...schedule, pauseReason },
-      { completionDates, fromDate, toDate, today },
-    );
-    yield rounds.map((round) => buildRoundRow(context, schedule, round));
+  for (const batch of splitIntoChunks(addDateRanges(schedules, team.timeZone), BATCH_SIZE)) {
+    const completions = await readCompletions(context, batch);
+    for (const [index, schedule] of batch.entries()) {
+      yield buildScheduleRows(context, schedule, completions[index].timestamps);
+    }
   }
 }

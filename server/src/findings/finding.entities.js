@@ -31,7 +31,7 @@ export const Finding = new EntitySchema({
     createdAt: LOCAL_TIMESTAMP_COLUMN,
     lastSeenOpenAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
   },
-  indices: [CURSOR_INDEX, { columns: ['siteId'] }, { columns: ['zoneId'] }],
+  indices: [CURSOR_INDEX, { columns: ['siteId'] }, { columns: ['zoneId', 'itemId'] }],
   foreignKeys: [createForeignKey('siteId', 'Site'), createForeignKey('zoneId', 'Zone')],
 });
 

@@ -14,7 +14,13 @@ export function buildAlertMessage(recipient, { type, actor, findings }) {
   return buildNotification(t, recipient, {
     subject: t(`notifications.${type}.subject`, values),
     introduction: t(`notifications.${type}.introduction`, values),
-    sections: [buildSection(t, { records: findings, formatRecord: formatFinding })],
+    sections: [
+      buildSection(t, {
+        records: findings,
+        totalCount: findings.length,
+        formatRecord: formatFinding,
+      }),
+    ],
     instruction: t(`notifications.${type}.instruction`),
     settingName: t(`notifications.${type}.setting`),
   });

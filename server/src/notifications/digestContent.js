@@ -2,12 +2,14 @@ import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { addDays } from '@rondalog/domain/time.js';
 import { Between } from 'typeorm';
 
-import { listOverdueSummaries, listReadyToCloseSummaries } from './findingSummaries.js';
+import { findOverdueSummaries, findReadyToCloseSummaries } from './findingSummaries.js';
 import { listMissedRounds } from './missedRounds.js';
 import { Digest } from './notification.entities.js';
 
 // A digest reports the rounds missed since the previous one, if that is no older than this.
 const MAX_CATCH_UP_DAYS = 7;
+
+const EMPTY_LIST = { records: [], totalCount: 0 };
 
 /** Returns the date of the user's previous digest or, without a recent one, the day before `date`. */
 async function findPreviousDate(manager, { teamId, userId, date }) {
@@ -20,7 +22,10 @@ async function findPreviousDate(manager, { teamId, userId, date }) {
   return previous?.date ?? yesterday;
 }
 
-/** Returns the lists of the `digest` of `user`: the team's for a supervisor, and otherwise their own. */
+/**
+ * Returns the lists of the `digest` of `user`, each as `{ records, totalCount }`: the team's for a
+ * supervisor, and otherwise their own.
+ */
 export async function loadDigestContent(manager, { user, team }, digest) {
   const scope = { manager, teamId: team.id };
   const filter = {
@@ -29,10 +34,11 @@ export async function loadDigestContent(manager, { user, team }, digest) {
     today: digest.date,
     timeZone: team.timeZone,
   };
+  const missedRounds = await listMissedRounds(scope, filter);
   return {
-    overdueFindings: await listOverdueSummaries(scope, filter),
+    overdueFindings: await findOverdueSummaries(scope, filter),
     // Only a supervisor can close a finding.
-    readyFindings: isSupervisor(user) ? await listReadyToCloseSummaries(scope) : [],
-    missedRounds: await listMissedRounds(scope, filter),
+    readyFindings: isSupervisor(user) ? await findReadyToCloseSummaries(scope) : EMPTY_LIST,
+    missedRounds: { records: missedRounds, totalCount: missedRounds.length },
   };
 }

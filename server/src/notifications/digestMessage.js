@@ -31,9 +31,13 @@ export function buildDigestMessage(recipient, content) {
     ['notifications.digest.readyToClose', readyFindings, formatFinding],
     ['notifications.digest.missed', missedRounds, formatRound],
   ]
-    .filter(([, records]) => records.length > 0)
-    .map(([headingKey, records, formatRecord]) =>
-      buildSection(t, { heading: t(headingKey, { count: records.length }), records, formatRecord }),
+    .filter(([, list]) => list.totalCount > 0)
+    .map(([headingKey, list, formatRecord]) =>
+      buildSection(t, {
+        heading: t(headingKey, { count: list.totalCount }),
+        ...list,
+        formatRecord,
+      }),
     );
 
   const date = formatDate(today);

@@ -85,7 +85,7 @@ export class DigestsService {
         return;
       }
       const content = await loadDigestContent(manager, recipient, digest);
-      if (Object.values(content).some((list) => list.length > 0)) {
+      if (Object.values(content).some((list) => list.totalCount > 0)) {
         const message = buildDigestMessage(recipient, { ...content, today: digest.date });
         await this.mailService.sendConfidentialMail(message);
       }

@@ -3,15 +3,18 @@
 import { buildTextMessage } from '../mail/textMessage.js';
 import { renderHtml } from './renderHtml.js';
 
-const MAX_ENTRIES_PER_SECTION = 10;
+export const MAX_ENTRIES_PER_SECTION = 10;
 
-/** Returns `{ heading, entries, remainder }`. `formatRecord(record)` returns an entry. */
-export function buildSection(t, { heading = null, records, formatRecord }) {
+/**
+ * Returns `{ heading, entries, remainder }` for a list of `totalCount` that starts with `records`.
+ * `formatRecord(record)` returns an entry.
+ */
+export function buildSection(t, { heading = null, records, totalCount, formatRecord }) {
   const entries = records
     .slice(0, MAX_ENTRIES_PER_SECTION)
     .map(formatRecord)
     .map((entry) => ({ ...entry, details: entry.details.filter(([, value]) => value) }));
-  const count = records.length - entries.length;
+  const count = totalCount - entries.length;
   return { heading, entries, remainder: count > 0 ? t('notifications.more', { count }) : null };
 }
 
