@@ -22,7 +22,8 @@ async function readBlobPart(blob) {
 
 /**
  * Returns the API in memory, behind an axios `httpAdapter` that resolves for every HTTP status.
- * docs/services.md describes the other members. The options adapt it to a platform:
+ * A test assigns to its `switches`. A backup is one string, without the uploaded bytes.
+ * The options adapt it to a platform:
  * - `readFilePart(part)`: resolves to the Uint8Array of a FormData's file part;
  * - `fileStore`: holds uploaded bytes by SHA-256, with a Map's `get` and `set`, which may be async;
  * - `onWrite()`: is awaited before the reply to each request other than a GET.
