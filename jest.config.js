@@ -2,7 +2,7 @@ import os from 'node:os';
 import path from 'node:path';
 
 // ES-module packages that Jest must transform, in addition to those that jest-expo lists.
-const ESM_PACKAGES = ['@noble', 'uuid'];
+const ESM_PACKAGES = ['@noble', 'thumbhash', 'uuid'];
 const SOURCE_FILE_PATTERN = '\\.[jt]sx?$';
 
 function createTransform(preset) {

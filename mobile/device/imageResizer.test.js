@@ -2,6 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
+import { rgbaToThumbHash } from 'thumbhash';
 
 import { imageResizer } from './imageResizer.js';
 
@@ -59,9 +60,10 @@ describe('resizeToFile', () => {
 });
 
 describe('resizeToFile for a PNG on Android', () => {
-  /** `meanAlpha` is 0 to 15. Without `hasAlpha`, its byte of the ThumbHash has another meaning. */
-  function resizePng({ hasAlpha, meanAlpha }) {
-    const hashBytes = [0, 0, hasAlpha ? 0x87 : 0x07, 0, 0, 0xf0 | meanAlpha];
+  /** The image has 100 pixels. */
+  function resizePng({ transparentPixelCount }) {
+    const rgbaBytes = new Uint8Array(100 * 4).fill(255, transparentPixelCount * 4);
+    const hashBytes = rgbaToThumbHash(10, 10, rgbaBytes);
     Image.generateThumbhashAsync.mockResolvedValue(Buffer.from(hashBytes).toString('base64'));
     jest.replaceProperty(Platform, 'OS', 'android');
     mockManipulator();
@@ -69,17 +71,17 @@ describe('resizeToFile for a PNG on Android', () => {
   }
 
   test('rejects a transparent background, which would turn black', async () => {
-    await expect(resizePng({ hasAlpha: true, meanAlpha: 14 })).rejects.toMatchObject({
+    await expect(resizePng({ transparentPixelCount: 5 })).rejects.toMatchObject({
       code: 'image_transparent',
     });
   });
 
   test('accepts an opaque screenshot', async () => {
-    expect((await resizePng({ hasAlpha: false, meanAlpha: 0 })).uri).toBe(outputFile.uri);
+    expect((await resizePng({ transparentPixelCount: 0 })).uri).toBe(outputFile.uri);
   });
 
   test('accepts transparent corners', async () => {
-    expect((await resizePng({ hasAlpha: true, meanAlpha: 15 })).uri).toBe(outputFile.uri);
+    expect((await resizePng({ transparentPixelCount: 2 })).uri).toBe(outputFile.uri);
   });
 });
 
