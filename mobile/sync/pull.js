@@ -1,6 +1,6 @@
-import { pullResponseSchema } from '@rondalog/domain/sync/messages.js';
 import { EDITABLE_ENTITY_TYPES, isSameRecord } from '@rondalog/domain/sync/records.js';
 
+import { fetchPage } from '../api/pullPages.js';
 import { listUnsentRecords } from '../database/records.js';
 import {
   getSyncPosition,
@@ -89,12 +89,7 @@ export async function pullChanges(context, { onProgress } = {}) {
   while (!isComplete) {
     const { cursor: since, checkpointId } = await getSyncPosition(context.database);
     const sentAt = context.clock.getTimestamp();
-    const page = await context.api.send({
-      method: 'GET',
-      url: '/sync',
-      params: { since, checkpointId },
-      responseSchema: pullResponseSchema,
-    });
+    const page = await fetchPage(context.api, { since, checkpointId });
     isComplete = await runEdit(context, (edit) => storePage(edit, { ...page, sentAt }, since));
     const pageRecordCount = Object.values(page.serverChanges).flat().length;
     recordCount += pageRecordCount;
