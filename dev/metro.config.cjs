@@ -1,5 +1,6 @@
 const path = require('node:path');
 
+const releaseConfig = require('@rondalog/mobile/metro.config.cjs');
 const { getDefaultConfig } = require('expo/metro-config');
 
 // Expo's development server calls this function, which Node 20 lacks.
@@ -13,6 +14,7 @@ Promise.withResolvers ??= function withResolvers() {
 
 const config = getDefaultConfig(__dirname);
 
+config.transformer.getTransformOptions = releaseConfig.transformer.getTransformOptions;
 // On Node 20, Expo does not discover the other workspaces, and edits in them would not reload.
 config.watchFolders = ['node_modules', 'domain', 'mobile'].map((directoryName) =>
   path.join(__dirname, '..', directoryName),

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { findingFieldsSchema } from '@rondalog/domain/findings.js';
 import { useEffect, useState } from 'react';
@@ -10,6 +9,7 @@ import { discardFindingChanges, saveFindingDraftFields } from '../operations/fin
 import { saveFinding, saveFindingAsNew } from '../operations/findings.js';
 import { useAutosavedForm } from './autosavedForm.js';
 import { useDeleteFindings } from './findings.js';
+import { createFormResolver } from './formResolver.js';
 import { useOperation } from './mutations.js';
 import { useCloseScreen } from './navigation.js';
 
@@ -20,7 +20,7 @@ import { useCloseScreen } from './navigation.js';
 function useFindingFields(storedFields) {
   const [touchedFieldNames] = useState(() => new Set());
   const { control, formState, getValues, handleSubmit, resetField } = useForm({
-    resolver: zodResolver(findingFieldsSchema),
+    resolver: createFormResolver(findingFieldsSchema),
     defaultValues: storedFields,
   });
 

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { listDraftProblems } from '@rondalog/domain/templateDrafts.js';
 import { templateDetailsSchema } from '@rondalog/domain/templates.js';
@@ -11,12 +10,13 @@ import { saveTemplateDetails } from '../operations/editTemplateDraft.js';
 import { loadSectionsWithItems, loadTemplateOutline } from '../operations/loadTemplateDraft.js';
 import { closeTemplateDraft, saveTemplateDraft } from '../operations/templateDrafts.js';
 import { useAutosavedForm } from './autosavedForm.js';
+import { createFormResolver } from './formResolver.js';
 import { useOperation } from './mutations.js';
 import { useCloseScreen } from './navigation.js';
 import { useDatabaseQuery } from './queries.js';
 import { useDiscardTemplateDraft } from './templates.js';
 
-const detailsResolver = zodResolver(templateDetailsSchema);
+const detailsResolver = createFormResolver(templateDetailsSchema);
 
 /** `data` is the result of loadTemplateOutline. */
 export function useTemplateOutline(templateId) {

@@ -1,5 +1,4 @@
 // `target` is `{ templateId, itemId }`. That of a new item also has the `sectionId`.
-import { zodResolver } from '@hookform/resolvers/zod';
 import {
   EMPTY_ITEM_FIELDS,
   isBlankItem,
@@ -17,13 +16,14 @@ import { formatItemText } from '../format/templates.js';
 import { deleteItem, moveItem, saveItem, saveNewItem } from '../operations/editTemplateDraft.js';
 import { loadItemForm } from '../operations/loadTemplateDraft.js';
 import { useAutosavedForm } from './autosavedForm.js';
+import { createFormResolver } from './formResolver.js';
 import { useMoveOperation } from './moves.js';
 import { useOperation } from './mutations.js';
 import { useCloseScreen } from './navigation.js';
 import { useDatabaseQuery } from './queries.js';
 import { useSectionsWithItems } from './templateSections.js';
 
-const FORM_OPTIONS = { resolver: zodResolver(itemFieldsSchema), mode: 'onChange' };
+const FORM_OPTIONS = { resolver: createFormResolver(itemFieldsSchema), mode: 'onChange' };
 
 /** `data` is the result of loadItemForm. */
 export function useItemForm(target) {

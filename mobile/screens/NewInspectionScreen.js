@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { newInspectionSchema } from '@rondalog/domain/inspections.js';
 import { INSPECTION_TYPES } from '@rondalog/domain/templates.js';
 import { useState } from 'react';
@@ -16,6 +15,7 @@ import { Card } from '../components/ui/Card.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useServices } from '../context/ServicesContext.js';
+import { createFormResolver } from '../hooks/formResolver.js';
 import { useNewInspectionOptions, useStartInspection } from '../hooks/inspections.js';
 import { layout } from '../styles/layout.js';
 
@@ -26,7 +26,7 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
   const startInspection = useStartInspection();
   const lastSite = sites.find((site) => site.id === lastSiteId && !site.archived);
   const { control, formState, setValue, handleSubmit } = useForm({
-    resolver: zodResolver(newInspectionSchema),
+    resolver: createFormResolver(newInspectionSchema),
     defaultValues: { type: null, siteId: lastSite?.id ?? null, zoneId: null, templateId: null },
   });
   const values = useWatch({ control });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
 import { ROLES } from '@rondalog/domain/team.js';
@@ -15,6 +14,7 @@ import { AppText } from '../components/ui/AppText.js';
 import { Card } from '../components/ui/Card.js';
 import { Screen } from '../components/ui/Screen.js';
 import { formatError } from '../format/errors.js';
+import { createFormResolver } from '../hooks/formResolver.js';
 import { useAddMember } from '../hooks/members.js';
 import { useUnsubmittedText } from '../hooks/textFields.js';
 import { layout } from '../styles/layout.js';
@@ -50,7 +50,7 @@ function NewMemberForm({ storedForm }) {
   const navigation = useNavigation();
   const addMember = useAddMember({ onSuccess: () => storedForm.discardText() });
   const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(newUserSchema),
+    resolver: createFormResolver(newUserSchema),
     defaultValues: storedForm.text ? JSON.parse(storedForm.text) : EMPTY_FIELDS,
   });
 

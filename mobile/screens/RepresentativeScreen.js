@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
 import { representativeSchema } from '@rondalog/domain/representative.js';
@@ -13,6 +12,7 @@ import { AppText } from '../components/ui/AppText.js';
 import { Button } from '../components/ui/Button.js';
 import { Card } from '../components/ui/Card.js';
 import { Screen } from '../components/ui/Screen.js';
+import { createFormResolver } from '../hooks/formResolver.js';
 import { useReview } from '../hooks/inspections.js';
 import { useRepresentativeAutosave } from '../hooks/representatives.js';
 import { layout } from '../styles/layout.js';
@@ -22,7 +22,7 @@ function RepresentativeForm({ inspectionId, representative: { signerName, role }
   const navigation = useNavigation();
   const { saveFields, ensureSaved } = useRepresentativeAutosave(inspectionId);
   const { control, handleSubmit, getValues, setFocus } = useForm({
-    resolver: zodResolver(representativeSchema),
+    resolver: createFormResolver(representativeSchema),
     defaultValues: { signerName, role },
   });
   const storeFields = () => saveFields(getValues());

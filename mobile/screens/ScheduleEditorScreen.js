@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { createScheduleFieldsSchema, isRestart } from '@rondalog/domain/schedules/fields.js';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { LiveMessage } from '../components/ui/LiveMessage.js';
 import { Notice } from '../components/ui/Notice.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
+import { createFormResolver } from '../hooks/formResolver.js';
 import { useCloseScreen } from '../hooks/navigation.js';
 import { useDeleteSchedule, useSaveSchedule, useScheduleEditor } from '../hooks/schedules.js';
 
@@ -42,7 +42,7 @@ function ScheduleForm({
   const deleteSchedule = useDeleteSchedule({ onDeleted: closeScreen });
   // Fields that the user has not changed follow a pull, so saving does not undo a colleague's edit.
   const { control, formState, setValue, handleSubmit, trigger } = useForm({
-    resolver: zodResolver(createScheduleFieldsSchema(schedule, today)),
+    resolver: createFormResolver(createScheduleFieldsSchema(schedule, today)),
     values: getStoredFields(schedule, today),
     resetOptions: { keepDirtyValues: true },
   });

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { verifyRequestSchema } from '@rondalog/domain/auth.js';
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@rondalog/domain/limits.js';
 import { useForm } from 'react-hook-form';
@@ -12,6 +11,7 @@ import { ButtonRow } from '../components/ui/ButtonRow.js';
 import { Notice } from '../components/ui/Notice.js';
 import { formatError } from '../format/errors.js';
 import { useRequestSignInCode, useSignIn } from '../hooks/account.js';
+import { createFormResolver } from '../hooks/formResolver.js';
 import { useCloseScreen } from '../hooks/navigation.js';
 
 export function SignInCodeScreen({ route }) {
@@ -21,7 +21,7 @@ export function SignInCodeScreen({ route }) {
   const signIn = useSignIn();
   const requestCode = useRequestSignInCode();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(verifyRequestSchema),
+    resolver: createFormResolver(verifyRequestSchema),
     defaultValues: { email, code: '' },
   });
   const error = signIn.error ?? requestCode.error;

@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { codeRequestSchema } from '@rondalog/domain/auth.js';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +9,13 @@ import { AppText } from '../components/ui/AppText.js';
 import { Button } from '../components/ui/Button.js';
 import { formatError } from '../format/errors.js';
 import { useRequestSignInCode } from '../hooks/account.js';
+import { createFormResolver } from '../hooks/formResolver.js';
 
 export function SignInEmailScreen({ navigation }) {
   const { t } = useTranslation();
   const requestCode = useRequestSignInCode();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(codeRequestSchema),
+    resolver: createFormResolver(codeRequestSchema),
     defaultValues: { email: '' },
   });
 

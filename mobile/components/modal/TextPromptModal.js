@@ -1,4 +1,3 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
 import { nameSchema } from '@rondalog/domain/text.js';
 import { useForm } from 'react-hook-form';
@@ -7,6 +6,7 @@ import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
 import { formatError } from '../../format/errors.js';
+import { createFormResolver } from '../../hooks/formResolver.js';
 import { useUnsubmittedText } from '../../hooks/textFields.js';
 import { layout } from '../../styles/layout.js';
 import { FormTextField } from '../form/FormTextField.js';
@@ -32,7 +32,7 @@ function TextPromptForm({
 }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ name: schema })),
+    resolver: createFormResolver(z.object({ name: schema })),
     defaultValues: { name: storedText.text ?? initialName },
   });
 

@@ -1,10 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
 import { createSectionSchema } from '@rondalog/domain/templateDrafts.js';
 import { useEffect, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { createFormResolver } from '../../hooks/formResolver.js';
 import { useAutosavedSection } from '../../hooks/templateSections.js';
 import { FormTextField } from '../form/FormTextField.js';
 import { Card } from '../ui/Card.js';
@@ -13,7 +13,10 @@ import { Card } from '../ui/Card.js';
 export function SectionNameField({ target, section, otherSections }) {
   const { t } = useTranslation();
   const { saveFields } = useAutosavedSection(target);
-  const resolver = useMemo(() => zodResolver(createSectionSchema(otherSections)), [otherSections]);
+  const resolver = useMemo(
+    () => createFormResolver(createSectionSchema(otherSections)),
+    [otherSections],
+  );
   const { control, trigger } = useForm({
     resolver,
     defaultValues: { name: section?.name ?? '' },
