@@ -97,6 +97,9 @@ export const fileStorage = {
   },
 
   async deleteTemporaryFile(uri) {
-    deleteIfExists(new File(uri));
+    // For an image of unknown MIME type, Android's picker returns the `content:` URI of the original.
+    if (uri.startsWith('file:')) {
+      deleteIfExists(new File(uri));
+    }
   },
 };

@@ -195,6 +195,15 @@ describe('deletion', () => {
     expect(await fileStorage.hasFile(PATH)).toBe(true);
   });
 
+  test("deleteTemporaryFile keeps the user's own document", async () => {
+    jest.spyOn(File.prototype, 'exists', 'get').mockReturnValue(true);
+    const deleteFile = jest.spyOn(File.prototype, 'delete').mockImplementation();
+
+    await fileStorage.deleteTemporaryFile('content://provider/document/1');
+
+    expect(deleteFile).not.toHaveBeenCalled();
+  });
+
   test('deleteTemporaryFile removes the file', async () => {
     const file = createTemporaryFile('photo');
 
