@@ -19,7 +19,7 @@ export const OUTLINE = {
 export const ITEMS = Object.values(OUTLINE).flat();
 
 /** Returns the lines of OUTLINE in a layout. Both functions get 1-based numbers. */
-export function layOut(formatSection, formatItem) {
+export function buildLayoutLines(formatSection, formatItem) {
   return Object.entries(OUTLINE).flatMap(([name, texts], sectionIndex) => [
     ...[formatSection(name, sectionIndex + 1)].flat(),
     ...texts.map((text, itemIndex) => formatItem(text, itemIndex + 1, sectionIndex + 1, name)),

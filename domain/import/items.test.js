@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { getOutline, ITEMS, layOut, OUTLINE, parseLines } from '../../test/checklistLines.js';
+import {
+  getOutline,
+  ITEMS,
+  buildLayoutLines,
+  OUTLINE,
+  parseLines,
+} from '../../test/checklistLines.js';
 
 test.each([
   'PPE',
@@ -50,7 +56,7 @@ test('takes items from "Title" beside "Description"', () => {
 });
 
 test('keeps a row that was added without a number', () => {
-  const lines = layOut(
+  const lines = buildLayoutLines(
     (name) => name,
     (text, number) => `${number === 2 ? '' : number}|${text}`,
   );

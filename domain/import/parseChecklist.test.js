@@ -1,7 +1,13 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { getOutline, ITEMS, layOut, OUTLINE, parseLines } from '../../test/checklistLines.js';
+import {
+  getOutline,
+  ITEMS,
+  buildLayoutLines,
+  OUTLINE,
+  parseLines,
+} from '../../test/checklistLines.js';
 import { parseChecklist, SKIP_REASONS } from './parseChecklist.js';
 import { toRows } from './rows.js';
 
@@ -19,7 +25,7 @@ describe('the rest of a form', () => {
   });
 
   test('continues after a comment field that ends each section', () => {
-    const lines = layOut(
+    const lines = buildLayoutLines(
       (name) => ['Comments:', name],
       (text, number) => `${number}|${text}`,
     );
@@ -62,7 +68,7 @@ describe('the rest of a form', () => {
     const actionLines = ['Actions', 'No.|Finding|Action|Responsible|Due date|Status', '1', '2'];
     const lines = [
       '#|Check|OK',
-      ...layOut(
+      ...buildLayoutLines(
         (name) => name,
         (text, number) => `${number}|${text}`,
       ),

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 
-import { getOutline, ITEMS, layOut, OUTLINE, parseLines } from '../../test/checklistLines.js';
+import {
+  getOutline,
+  ITEMS,
+  buildLayoutLines,
+  OUTLINE,
+  parseLines,
+} from '../../test/checklistLines.js';
 
 test.each([
   ['a row that starts further left', (name) => name, (text) => `|${text}`],
@@ -43,11 +49,13 @@ test.each([
   ['the lack of tick boxes', (name) => `|${name}`, (text) => `|${text}|☐|☐`],
   ['the lack of printed answers', (name) => `|${name}`, (text) => `|${text}|Yes|No`],
 ])('recognizes a section by %s', (description, formatSection, formatItem) => {
-  expect(getOutline(['#|Check|Yes|No', ...layOut(formatSection, formatItem)])).toEqual(OUTLINE);
+  expect(getOutline(['#|Check|Yes|No', ...buildLayoutLines(formatSection, formatItem)])).toEqual(
+    OUTLINE,
+  );
 });
 
 test('recognizes a section by its capitals', () => {
-  const lines = layOut(
+  const lines = buildLayoutLines(
     (name) => name.toUpperCase(),
     (text) => text,
   );
@@ -89,7 +97,7 @@ test('does not take the numbers below a title block for a section column', () =>
 });
 
 test('recognizes a section above each repeated header', () => {
-  const lines = layOut(
+  const lines = buildLayoutLines(
     (name) => [name, '#|Check|Yes|No'],
     (text, number) => `${number}|${text}`,
   );
@@ -98,7 +106,7 @@ test('recognizes a section above each repeated header', () => {
 });
 
 test('reads sections from merged cells under the heading "Item"', () => {
-  const lines = layOut(
+  const lines = buildLayoutLines(
     () => [],
     (text, number, section, name) => `${number === 1 ? name : ''}|${text}`,
   );
@@ -107,7 +115,7 @@ test('reads sections from merged cells under the heading "Item"', () => {
 });
 
 test('prefers section rows to an "Area" column', () => {
-  const lines = layOut(
+  const lines = buildLayoutLines(
     (name) => name,
     (text, number) => `${number}|${text}|North`,
   );
@@ -116,7 +124,7 @@ test('prefers section rows to an "Area" column', () => {
 });
 
 test('reads section names beside the heading "Item" in repeated headers', () => {
-  const lines = layOut(
+  const lines = buildLayoutLines(
     (name) => `Item|${name}|Yes|No`,
     (text, number) => `${number}|${text}`,
   );
@@ -125,7 +133,7 @@ test('reads section names beside the heading "Item" in repeated headers', () => 
 });
 
 test('reads section names at the right end of repeated headers', () => {
-  const lines = layOut(
+  const lines = buildLayoutLines(
     (name) => `Yes|No||${name}`,
     (text, number) => `||${text}|${number}`,
   );

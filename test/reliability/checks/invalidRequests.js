@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { countStatuses } from '../../server/requests.js';
 import { listFilePaths } from '../../server/uploads.js';
-import { assertNone } from '../support/assertions.js';
+import { assertEmpty } from '../support/assertions.js';
 import { createRequestArbitrary } from '../support/defects.js';
 import { startDeployment } from '../support/deployment.js';
 import { createSupervisorClient } from '../support/requests.js';
@@ -57,7 +57,7 @@ async function generateRequests(client, routes, count) {
     .slice(0, count);
 }
 
-function isCleanRefusal({ path }, { status, json, bytes }) {
+function isWellFormedRefusal({ path }, { status, json, bytes }) {
   // A 429 would show only that the request was never examined.
   const isRequestRefused = status >= 400 && status < 429 && Boolean(json?.errorCode);
   const isRecordRefused = status === 200 && json?.refused?.length === 1;
@@ -81,19 +81,19 @@ export async function checkInvalidRequests(context, { invalidRequestCount }) {
   for (const request of await generateRequests(client, routes, invalidRequestCount)) {
     const reply = await client.send(request);
     replies.push(reply);
-    if (!isCleanRefusal(request, reply)) {
+    if (!isWellFormedRefusal(request, reply)) {
       failures.push(formatExchange(request, reply));
     }
   }
 
-  assertNone(failures, 'Requests that were not cleanly refused');
+  assertEmpty(failures, 'Requests without a well-formed refusal');
   deployment.instances.forEach((instance) => instance.assertRunning());
   const currentData = await listStoredData(deployment);
-  assertNone(
+  assertEmpty(
     currentData.filter((line) => !previousData.includes(line)),
     'Rows and files stored',
   );
-  assertNone(
+  assertEmpty(
     previousData.filter((line) => !currentData.includes(line)),
     'Rows and files removed',
   );

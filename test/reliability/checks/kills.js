@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { assertNone, assertNothingLost, assertOnlyErrorReplies } from '../support/assertions.js';
+import { assertEmpty, assertNoDataLoss, assertOnlyErrorReplies } from '../support/assertions.js';
 import { startDeployment } from '../support/deployment.js';
 import { createNetwork } from '../support/network.js';
 import { createPhones, recordInspections, syncConcurrently } from '../support/phones.js';
@@ -33,13 +33,13 @@ export async function checkKills(context, { killCount }) {
     (writeRoute) => network.interruptedRoutes.filter((route) => route === writeRoute).length,
   );
   assert.ok(pushCount > 0, 'No kill interrupted a push');
-  assertNone(network.partialFilePaths, 'Partial files served');
+  assertEmpty(network.partialFilePaths, 'Partial files served');
   // This includes 409 unknown_checkpoint, after which phones would resend, and hide, a lost write.
   assertOnlyErrorReplies(network, []);
   const inspectionCount = killCount * phones.length;
   return [
     `${killCount} kills interrupted ${pushCount} pushes and ${photoCount + fileCount} uploads`,
     'No error reply and no partial file',
-    await assertNothingLost({ deployment, network, phones, inspectionCount }),
+    await assertNoDataLoss({ deployment, network, phones, inspectionCount }),
   ];
 }

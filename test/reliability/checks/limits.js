@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { startPost } from '../../server/uploads.js';
-import { assertNone } from '../support/assertions.js';
+import { assertEmpty } from '../support/assertions.js';
 import { listCountLimits } from '../support/countLimits.js';
 import { startDeployment } from '../support/deployment.js';
 import { buildLargestInvalidPush, listOversizedLists } from '../support/oversizedLists.js';
@@ -92,9 +92,9 @@ export async function checkLimits(context, { rateLimit, maxRefusalMs, includesId
     refusals.push({ name, limit, reply: await client.send(request) });
   }
 
-  assertNone(earlyRefusals.map(formatResult), 'Requests refused within a limit');
+  assertEmpty(earlyRefusals.map(formatResult), 'Requests refused within a limit');
   const unnamedRefusals = refusals.filter((refusal) => !isLimitNamed(refusal));
-  assertNone(unnamedRefusals.map(formatResult), 'Replies past a limit that do not name it');
+  assertEmpty(unnamedRefusals.map(formatResult), 'Replies past a limit that do not name it');
 
   const invalidPush = {
     name: 'Largest invalid push',
@@ -103,7 +103,7 @@ export async function checkLimits(context, { rateLimit, maxRefusalMs, includesId
   assert.equal(invalidPush.reply.json?.applied?.length, 0, formatResult(invalidPush));
   refusals.push(invalidPush);
   const slowRefusals = refusals.filter(({ reply }) => reply.latencyMs > maxRefusalMs);
-  assertNone(slowRefusals.map(formatResult), `Refusals slower than ${maxRefusalMs} ms`);
+  assertEmpty(slowRefusals.map(formatResult), `Refusals slower than ${maxRefusalMs} ms`);
   if (includesIdleTimeout) {
     await assertIdleTimeout(instance, client);
   }

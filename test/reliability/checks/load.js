@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
 import { measureCall } from '../../../bench/results.js';
-import { assertNothingLost, assertOnlyErrorReplies } from '../support/assertions.js';
+import { assertNoDataLoss, assertOnlyErrorReplies } from '../support/assertions.js';
 import { startDeployment } from '../support/deployment.js';
 import { createNetwork } from '../support/network.js';
 import { createPhones, recordInspections, syncConcurrently } from '../support/phones.js';
@@ -16,7 +16,7 @@ export async function checkLoad(context, { phoneCount, teamCount }) {
 
   const { durationMs } = await measureCall(() => syncConcurrently(phones));
 
-  const summary = await assertNothingLost({
+  const summary = await assertNoDataLoss({
     deployment,
     network,
     phones,

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { assertNothingLost, assertOnlyErrorReplies } from '../support/assertions.js';
+import { assertNoDataLoss, assertOnlyErrorReplies } from '../support/assertions.js';
 import { startDeployment } from '../support/deployment.js';
 import { createNetwork } from '../support/network.js';
 import {
@@ -94,5 +94,5 @@ export async function checkOutages(context) {
 
   deployment.instances.forEach((instance) => instance.assertRunning());
   const inspectionCount = SYNC_OUTAGES.length * INSPECTIONS_PER_OUTAGE * phones.length;
-  return [...lines, await assertNothingLost({ deployment, network, phones, inspectionCount })];
+  return [...lines, await assertNoDataLoss({ deployment, network, phones, inspectionCount })];
 }

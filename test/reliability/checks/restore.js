@@ -7,7 +7,7 @@ import { userSchema } from '@rondalog/domain/team.js';
 import { buildUser } from '../../server/builders.js';
 import { runNodeCommand } from '../../server/commands.js';
 import { signIn } from '../../sync/support/team.js';
-import { assertNothingLost, assertOnlyErrorReplies } from '../support/assertions.js';
+import { assertNoDataLoss, assertOnlyErrorReplies } from '../support/assertions.js';
 import { startDeployment } from '../support/deployment.js';
 import { readCodeBlock } from '../support/deploymentPage.js';
 import { createNetwork, hashBytes } from '../support/network.js';
@@ -106,6 +106,6 @@ export async function checkRestore(context, { restorePhoneCount: phoneCount }) {
   return [
     `${phoneCount} phones uploaded ${uploadCount} files during the backup`,
     `All ${restoredPhotoCount} restored photo rows had their files; phones resent ${resentPhotoCount} more`,
-    await assertNothingLost({ deployment, network, phones: signedInPhones, inspectionCount }),
+    await assertNoDataLoss({ deployment, network, phones: signedInPhones, inspectionCount }),
   ];
 }

@@ -15,7 +15,7 @@ const MAX_EXAMPLE_COUNT = 10;
 const { answers, ...RETAINED_ENTITIES } = { ...SYNCED_ENTITIES, auditEvents: AuditEvent };
 
 /** Throws with the `description`, the count and some examples, unless `problems` is empty. */
-export function assertNone(problems, description) {
+export function assertEmpty(problems, description) {
   const examples = Array.from(new Set(problems)).slice(0, MAX_EXAMPLE_COUNT);
   assert.ok(problems.length === 0, [`${description}: ${problems.length}`, ...examples].join('\n'));
 }
@@ -24,7 +24,7 @@ export function assertOnlyErrorReplies(network, expectedReplies) {
   const unexpectedReplies = network.errorReplies.filter(
     (reply) => !expectedReplies.includes(reply),
   );
-  assertNone(unexpectedReplies, 'Unexpected error replies');
+  assertEmpty(unexpectedReplies, 'Unexpected error replies');
 }
 
 async function assertRecordsStored({ manager }, { acknowledgedRecords }) {
@@ -35,7 +35,7 @@ async function assertRecordsStored({ manager }, { acknowledgedRecords }) {
     const missingIds = new Set(records.map(({ id }) => id));
     recordCount += missingIds.size;
     rows.forEach(({ id }) => missingIds.delete(id));
-    assertNone(Array.from(missingIds), `Acknowledged ${entityType} that are missing`);
+    assertEmpty(Array.from(missingIds), `Acknowledged ${entityType} that are missing`);
   }
   return recordCount;
 }
@@ -53,7 +53,7 @@ async function assertContentsStored({ manager }, phones, expectedCount) {
   for (const phone of phones) {
     const inspections = await listRows(phone, 'inspections');
     const differing = inspections.filter(({ contentHash }) => !storedHashes.has(contentHash));
-    assertNone(
+    assertEmpty(
       differing.map(({ id }) => id),
       "Signed contents that differ from a phone's",
     );
@@ -81,7 +81,7 @@ async function assertFilesServed({ sentFiles }, phones) {
  * Throws unless the server has the `inspectionCount` inspections that `phones` signed, every
  * file that they sent, and every record that it acknowledged. Returns a line for the table.
  */
-export async function assertNothingLost({ deployment, network, phones, inspectionCount }) {
+export async function assertNoDataLoss({ deployment, network, phones, inspectionCount }) {
   const fileCount = network.sentFiles.size;
   const expectedFileCount = inspectionCount * FILES_PER_INSPECTION;
   assert.equal(
