@@ -19,6 +19,15 @@ export async function getAnswersByItemId(database, inspectionId) {
   return indexByItemId(answers);
 }
 
+/** Like getAnswersByItemId, for `itemIds` only. */
+export async function getAnswersOfItems(database, inspectionId, itemIds) {
+  const answers = await database.queryAll(
+    `SELECT * FROM answers WHERE inspectionId = ? AND itemId ${IN_JSON_ARRAY}`,
+    [inspectionId, JSON.stringify(itemIds)],
+  );
+  return indexByItemId(answers);
+}
+
 /** Like getAnswersByItemId, but faster, because it reads only the columns that screens use. */
 export async function getAnswerSummariesByItemId(database, inspectionId) {
   const answers = await database.queryAll(

@@ -39,7 +39,8 @@ export function listEarlierFindings(database, draft) {
     `SELECT id, itemId, description, severity, status, createdAt
      FROM findings INDEXED BY findingsByZone
      WHERE zoneId = ? AND status IN ('open', 'in_progress', 'done') AND deletedAt IS NULL
-       AND itemId IN (SELECT id FROM inspectionItems WHERE inspectionId = ?) AND inspectionId != ?
+       AND EXISTS (SELECT 1 FROM inspectionItems WHERE inspectionId = ? AND id = findings.itemId)
+       AND inspectionId != ?
      ORDER BY createdAt, id`,
     [draft.zoneId, draft.id, draft.id],
   );

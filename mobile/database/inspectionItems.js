@@ -23,6 +23,15 @@ export async function listInspectionItems(database, inspectionId) {
   return rows.map(toItem);
 }
 
+export async function listSectionItems(database, inspectionId, sectionName) {
+  const rows = await database.queryAll(
+    `SELECT ${ITEM_COLUMNS} FROM inspectionItems WHERE inspectionId = ? AND section = ?
+     ORDER BY "order"`,
+    [inspectionId, sectionName],
+  );
+  return rows.map(toItem);
+}
+
 export function upsertInspectionItems(database, inspectionId, items) {
   const rows = items.map((item) => ({ ...item, inspectionId }));
   return upsertRows(database, 'inspectionItems', rows);

@@ -4,7 +4,6 @@ import { addDays } from '@rondalog/domain/time.js';
 
 import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 import { INSPECTION_SYNC_STATUS } from './syncOverview.js';
-import { IS_NOT_VOIDED } from './voids.js';
 
 // Must equal the expression in the table's indexes.
 const LIST_TIME = 'coalesce(completedAt, startedAt)';
@@ -13,7 +12,7 @@ const LIST_COLUMNS = `inspections.id, type, status, templateName, inspectorId, s
   equipmentId, itemCount, compliantCount, noncompliantCount, contentHash,
   sites.name AS siteName, zones.name AS zoneName,
   users.displayName AS inspectorName, users.active AS isInspectorActive,
-  ${INSPECTION_SYNC_STATUS} AS syncStatus, NOT ${IS_NOT_VOIDED} AS isVoided,
+  ${INSPECTION_SYNC_STATUS} AS syncStatus, inspections.id IN (SELECT id FROM voids) AS isVoided,
   coalesce(
     compliantCount + noncompliantCount + notApplicableCount,
     (SELECT count(*) FROM answers

@@ -114,7 +114,9 @@ function getKeptValue({ entityType, entityId, errorCode, title, lostValues }, fi
   return content?.items.find(isAnsweredItem)?.answer[fieldName];
 }
 
-function listLostChanges(problems, content) {
+async function listLostChanges(database, subjectId, problems) {
+  const isCompleted = problems.some(({ errorCode }) => errorCode === 'inspection_completed');
+  const content = isCompleted ? await getSignedContent(database, subjectId) : null;
   return problems.flatMap((problem) => {
     const { entityType, entityId, title, lostValues } = problem;
     return Object.entries(lostValues).map(([fieldName, { localValue }]) => {
@@ -131,7 +133,7 @@ async function listChanges(database, { problemType, subjectId }, problems) {
   const changes =
     problemType === 'refusal'
       ? await listRefusedChanges(database, problems)
-      : listLostChanges(problems, await getSignedContent(database, subjectId));
+      : await listLostChanges(database, subjectId, problems);
   for (const change of changes.filter(({ fieldName }) => fieldName in NAME_QUERIES)) {
     change.localValue = await getReferencedName(database, change.fieldName, change.localValue);
     change.serverValue = await getReferencedName(database, change.fieldName, change.serverValue);

@@ -1,7 +1,7 @@
 import { applyAnswerValue, EMPTY_ANSWER, getAnswerId } from '@rondalog/domain/answers.js';
 
-import { getAnswer, getAnswersByItemId } from '../database/answers.js';
-import { getInspectionItem, listInspectionItems } from '../database/inspectionItems.js';
+import { getAnswer, getAnswersOfItems } from '../database/answers.js';
+import { getInspectionItem, listSectionItems } from '../database/inspectionItems.js';
 import { getEditableDraft } from './drafts.js';
 import { runEdit, saveRecords } from './edits.js';
 
@@ -40,11 +40,13 @@ export function setAnswerValue(context, { inspectionId, itemId, value }) {
 export function markUnansweredNotApplicable(context, { inspectionId, sectionName }) {
   return runEdit(context, async (edit) => {
     await getEditableDraft(edit, inspectionId);
-    const answersByItemId = await getAnswersByItemId(edit, inspectionId);
+    const items = await listSectionItems(edit, inspectionId, sectionName);
+    const itemIds = items.map((item) => item.id);
+    const answersByItemId = await getAnswersOfItems(edit, inspectionId, itemIds);
     const changes = [];
-    for (const item of await listInspectionItems(edit, inspectionId)) {
+    for (const item of items) {
       const previous = answersByItemId.get(item.id) ?? null;
-      if (item.section === sectionName && !previous?.value) {
+      if (!previous?.value) {
         const answer = previous ?? buildEmptyAnswer(inspectionId, item);
         changes.push({ previous, next: applyAnswerValue(answer, 'na', edit.timestamp) });
       }

@@ -10,6 +10,7 @@ import { VOIDS } from './009-voids.js';
 import { DASHBOARD } from './010-dashboard.js';
 import { SIGNED_PHOTOS } from './011-signedPhotos.js';
 import { UNTRACKED_HAZARDS } from './012-untrackedHazards.js';
+import { UNSENT_ANSWERS } from './013-unsentAnswers.js';
 
 /** Append only: a released script never changes, because phones have already applied it. */
 export const MIGRATIONS = [
@@ -25,4 +26,5 @@ export const MIGRATIONS = [
   DASHBOARD,
   SIGNED_PHOTOS,
   UNTRACKED_HAZARDS,
+  UNSENT_ANSWERS,
 ];
