@@ -68,6 +68,20 @@ function buildListConditions({ fromDate, toDate, searchQuery = '', ...filter }) 
   return { whereClause: conditions.join(' AND '), parameters };
 }
 
+/** Without statistics, SQLite does not know that few inspections are drafts and most are completed. */
+function selectListTable({ id, status, siteId, inspectorId }) {
+  if (id) {
+    return 'inspections';
+  }
+  if (status === 'draft') {
+    return 'inspections INDEXED BY inspectionsByStatus';
+  }
+  if (siteId) {
+    return 'inspections INDEXED BY inspectionsBySite';
+  }
+  return inspectorId ? 'inspections INDEXED BY inspectionsByInspector' : 'inspections';
+}
+
 /**
  * Returns one page of list rows, newest first. Every key of `filter` is optional: `id`, `status`,
  * `siteId`, `inspectorId`, `searchQuery`, and the inclusive YYYY-MM-DD dates `fromDate` and `toDate`.
@@ -75,7 +89,7 @@ function buildListConditions({ fromDate, toDate, searchQuery = '', ...filter }) 
 export function listInspections(database, filter, { limit, offset }) {
   const { whereClause, parameters } = buildListConditions(filter);
   return database.queryAll(
-    `SELECT ${LIST_COLUMNS} FROM inspections ${LIST_JOINS}
+    `SELECT ${LIST_COLUMNS} FROM ${selectListTable(filter)} ${LIST_JOINS}
      WHERE ${whereClause}
      ORDER BY ${LIST_TIME} DESC, inspections.rowid DESC
      LIMIT ? OFFSET ?`,
