@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import sharp from 'sharp';
 
 const TEXTURE_EDGE = 2000;
@@ -10,18 +12,25 @@ const NOISE_LAYERS = [
 ];
 const RAW_FORMAT = { width: TEXTURE_EDGE, height: TEXTURE_EDGE, channels: 3 };
 const CONTRAST_FACTORS = [1, 0.5, 1.3, 0.8, 0.3, 1.6, 0.9];
+// The standard deviation of uniformly distributed bytes.
+const BYTE_SIGMA = 74;
 
-async function createNoiseLayer({ edge, sigma }) {
+async function createNoiseLayer({ edge, sigma }, seed) {
   const size = { width: edge, height: edge, channels: 3 };
-  const noise = { type: 'gaussian', mean: 128, sigma };
-  const pixels = await sharp({ create: { ...size, noise } })
+  const outputLength = edge * edge * size.channels;
+  const noise = createHash('shake256', { outputLength }).update(`${seed}/${edge}`).digest();
+  const contrast = sigma / BYTE_SIGMA;
+  const pixels = await sharp(noise, { raw: size })
+    .linear(contrast, 128 * (1 - contrast))
     .raw()
     .toBuffer();
   return sharp(pixels, { raw: size }).resize(TEXTURE_EDGE).raw().toBuffer();
 }
 
-async function createTexture() {
-  const [baseLayer, ...otherLayers] = await Promise.all(NOISE_LAYERS.map(createNoiseLayer));
+async function createTexture(seed) {
+  const [baseLayer, ...otherLayers] = await Promise.all(
+    NOISE_LAYERS.map((layer) => createNoiseLayer(layer, seed)),
+  );
   return sharp(baseLayer, { raw: RAW_FORMAT })
     .composite(otherLayers.map((input) => ({ input, raw: RAW_FORMAT, blend: 'overlay' })))
     .removeAlpha()
@@ -31,10 +40,10 @@ async function createTexture() {
 
 /**
  * Returns `photoCount` (at most 400) distinct `{ jpeg, width, height }` that compress as photographs
- * do, some much better than others. Every third is a portrait.
+ * do, some much better than others. Every third is a portrait. Their pixels depend only on `seed`.
  */
-export async function createPhotographs(photoCount, longEdge) {
-  const texture = await createTexture();
+export async function createPhotographs(photoCount, longEdge, seed = 1) {
+  const texture = await createTexture(seed);
   const shortEdge = longEdge * 0.75;
 
   async function createPhotograph(index) {
