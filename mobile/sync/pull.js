@@ -17,6 +17,8 @@ import { isSuperseded } from './refusals.js';
 import { resetForRole } from './resets.js';
 import { storeServerRecords } from './storeServerRecords.js';
 
+const SETUP_ENTITY_TYPES = ['teams', 'users', 'sites', 'zones', 'templates'];
+
 /**
  * Returns true if `serverRecord` replaces the refused `entry`. If the server's copy has changed
  * since the refusal without replacing it, the entry is queued for a new decision.
@@ -82,18 +84,27 @@ async function storePage(edit, page, since) {
   return !hasMore;
 }
 
+/**
+ * Returns true if the open screen should reload after `page`. Screens show a first pull's history
+ * only at its end, so until then only the records with which an inspection starts count.
+ */
+function hasVisibleChanges({ serverChanges, hasMore }, isFirstPull) {
+  const entityTypes = isFirstPull && hasMore ? SETUP_ENTITY_TYPES : Object.keys(serverChanges);
+  return entityTypes.some((entityType) => serverChanges[entityType].length > 0);
+}
+
 /** Stores the server's changes, each page with its cursor. Returns the number of records. */
 export async function pullChanges(context, { onProgress } = {}) {
   let recordCount = 0;
   let isComplete = false;
   while (!isComplete) {
-    const { cursor: since, checkpointId } = await getSyncPosition(context.database);
+    const { cursor: since, checkpointId, lastSyncAt } = await getSyncPosition(context.database);
     const sentAt = context.clock.getTimestamp();
     const page = await fetchPage(context.api, { since, checkpointId });
     isComplete = await runEdit(context, (edit) => storePage(edit, { ...page, sentAt }, since));
-    const pageRecordCount = Object.values(page.serverChanges).flat().length;
-    recordCount += pageRecordCount;
-    onProgress?.({ stage: 'pull', recordCount, hasChangedData: pageRecordCount > 0 });
+    recordCount += Object.values(page.serverChanges).flat().length;
+    const hasChangedData = hasVisibleChanges(page, lastSyncAt === null);
+    onProgress?.({ stage: 'pull', recordCount, hasChangedData });
   }
   return recordCount;
 }

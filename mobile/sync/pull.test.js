@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { mapEntityTypes, PULLED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 import axios from 'axios';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { buildItems, buildTeam, buildTemplate, buildUser } from '../../test/builders.js';
 import {
@@ -10,6 +12,7 @@ import {
   replyWithHtml,
 } from '../../test/fakes/httpAdapter.js';
 import { createTestServices } from '../../test/fakes/services.js';
+import { buildVoidRecord } from '../../test/records.js';
 import { createTestContext, restartSession } from '../../test/scenarios.js';
 import { listRows, preventDatabaseGrowth, readStoredState } from '../../test/storedState.js';
 import { getTeam } from '../database/teams.js';
@@ -101,6 +104,46 @@ test('follows hasMore and counts the records of all pages', async () => {
   ]);
 
   expect(await pullChanges(session)).toBe(3);
+});
+
+describe('reloading the open screen', () => {
+  const history = { voids: [buildVoidRecord({ id: randomUUID() }, buildUser())] };
+
+  /** Pulls, and returns `hasChangedData` of each page. */
+  async function listReloads(session) {
+    const reloads = [];
+    await pullChanges(session, { onProgress: (progress) => reloads.push(progress.hasChangedData) });
+    return reloads;
+  }
+
+  test('waits for the last page of history in a first pull', async () => {
+    const { session } = await createSession([
+      replyWithPage({ ...history, hasMore: true }),
+      replyWithPage(history),
+    ]);
+
+    expect(await listReloads(session)).toEqual([false, true]);
+  });
+
+  test('follows a page with a template in a first pull', async () => {
+    const { session } = await createSession([
+      replyWithPage({ templates: [buildTemplate()], hasMore: true }),
+      replyWithPage(),
+    ]);
+
+    expect(await listReloads(session)).toEqual([true, false]);
+  });
+
+  test('follows each page of history in a later pull', async () => {
+    const { session } = await createSession([
+      replyWithPage(),
+      replyWithPage({ ...history, hasMore: true }),
+      replyWithPage(history),
+    ]);
+    await pullChanges(session);
+
+    expect(await listReloads(session)).toEqual([true, true]);
+  });
 });
 
 test('resumes after the last stored page when the network fails between pages', async () => {
