@@ -26,3 +26,18 @@ export function createI18n(language) {
   });
   return i18n;
 }
+
+/**
+ * Returns `getTerm(key, defaultValue)` for texts without parameters, which in a loop is far faster than
+ * `t`. A `key` that names no text, as one from an AuditEvent can, gives `defaultValue`.
+ */
+export function createTermCache(i18n) {
+  const termsByKey = new Map();
+  return function getTerm(key, defaultValue) {
+    if (!termsByKey.has(key)) {
+      const term = i18n.getResource(i18n.language, 'translation', key);
+      termsByKey.set(key, typeof term === 'string' ? term : defaultValue);
+    }
+    return termsByKey.get(key);
+  };
+}

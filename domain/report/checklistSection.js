@@ -31,22 +31,28 @@ function renderStillOpenReference({ t }, { severity, createdAt }) {
   return html`<span class="badge finding-reference ${severity}">${label}</span> `;
 }
 
+function renderItemPhotos(formatter, item) {
+  if (item.photos.length === 0) {
+    return [];
+  }
+  const label = formatter.t('pdf.itemNumber', { itemNumber: getItemNumber(item) });
+  return renderPhotoRows(formatter, item.photos, label);
+}
+
 /** Returns the item's blocks: its row with the first row of photos, then each further row. */
 function renderItem(formatter, item, findingReferences) {
-  const { t, formatTime } = formatter;
+  const { getTerm, formatTime } = formatter;
   const { value, answeredAt, comment } = item.answer;
   const answerKey = value ?? 'unanswered';
-  const itemNumber = getItemNumber(item);
-  const label = t('pdf.itemNumber', { itemNumber });
-  const [firstRow = '', ...otherRows] = renderPhotoRows(formatter, item.photos, label);
+  const [firstRow = '', ...otherRows] = renderItemPhotos(formatter, item);
   const firstBlock = html`<div class="item">
     <div class="columns">
-      <p class="item-number">${itemNumber}</p>
+      <p class="item-number">${getItemNumber(item)}</p>
       <p class="main-column user-text">${item.text}</p>
-      <p class="answer ${answerKey}">${t(`terms.answer.${answerKey}`)}</p>
+      <p class="answer ${answerKey}">${getTerm(`terms.answer.${answerKey}`)}</p>
       <p class="answer-time">${answeredAt ? formatTime(answeredAt) : ''}</p>
     </div>
-    ${renderNote(t('pdf.comment'), comment)}
+    ${renderNote(getTerm('pdf.comment'), comment)}
     <p>${findingReferences}</p>
     ${firstRow}
   </div>`;

@@ -1,12 +1,13 @@
-import { createI18n } from '../i18n.js';
+import { createI18n, createTermCache } from '../i18n.js';
 import { formatTimestamp, getUtcOffset } from '../time.js';
 
 /**
- * Returns `t`, which translates into `language`, and `formatTime`, which adds a local timestamp's
- * UTC offset if it differs from that of `documentTimestamp`.
+ * Returns `t`, which translates into `language`, its cached form `getTerm`, and `formatTime`, which adds
+ * a local timestamp's UTC offset if it differs from that of `documentTimestamp`.
  */
 export function createFormatter(language, documentTimestamp) {
-  const { t } = createI18n(language);
+  const i18n = createI18n(language);
+  const { t } = i18n;
 
   function formatTime(localTimestamp) {
     const time = formatTimestamp(localTimestamp);
@@ -16,5 +17,5 @@ export function createFormatter(language, documentTimestamp) {
       : t('pdf.timeWithOffset', { time, utcOffset });
   }
 
-  return { t, formatTime };
+  return { t, getTerm: createTermCache(i18n), formatTime };
 }

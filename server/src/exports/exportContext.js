@@ -2,7 +2,7 @@
 // transaction, and holds no connection while it waits for the client.
 import { UnprocessableEntityException } from '@nestjs/common';
 import { EXPORT_LIMITS } from '@rondalog/domain/exports/limits.js';
-import { createI18n } from '@rondalog/domain/i18n.js';
+import { createI18n, createTermCache } from '@rondalog/domain/i18n.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
 import { addDays } from '@rondalog/domain/time.js';
 import { getDateInZone } from '@rondalog/domain/timeZones.js';
@@ -91,18 +91,6 @@ async function loadReferences({ manager, teamId }) {
     references[table] = new Map(rows.map((row) => [row.id, row]));
   }
   return references;
-}
-
-/** A call of `t` takes longer than writing a row. A key that an AuditEvent supplies can name anything. */
-function createTermCache(i18n) {
-  const termsByKey = new Map();
-  return function getTerm(key, defaultValue) {
-    if (!termsByKey.has(key)) {
-      const term = i18n.getResource(i18n.language, 'translation', key);
-      termsByKey.set(key, typeof term === 'string' ? term : defaultValue);
-    }
-    return termsByKey.get(key);
-  };
 }
 
 /**

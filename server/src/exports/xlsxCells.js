@@ -8,6 +8,8 @@ const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 const XML_ENTITIES = { '&': '&amp;', '<': '&lt;', '>': '&gt;' };
 // Markup, what XML cannot hold or would normalize, and an underscore that would start an escape.
 const ESCAPED_PATTERN = /[&<>]|[^\t\n -\uFFFD]|_(?=x[0-9A-Fa-f]{1,4}_)/g;
+// Any white space other than single spaces between words. On every cell, xml:space adds half to the file.
+const COLLAPSIBLE_SPACE_PATTERN = /^ | $| {2}|[\t\n]/;
 
 function escapeCharacter(character) {
   const code = character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0');
@@ -52,10 +54,11 @@ export function buildCell({ type, width }, value, timeZone) {
     return { value, lineCount: 1, xmlAfterReference: `${style}><v>${number}</v></c>` };
   }
   const text = value.replace(ESCAPED_PATTERN, escapeCharacter);
+  const spaceAttribute = COLLAPSIBLE_SPACE_PATTERN.test(value) ? ' xml:space="preserve"' : '';
   return {
     value,
     lineCount: estimateLineCount(value, width),
-    xmlAfterReference: `${style} t="inlineStr"><is><t xml:space="preserve">${text}</t></is></c>`,
+    xmlAfterReference: `${style} t="inlineStr"><is><t${spaceAttribute}>${text}</t></is></c>`,
   };
 }
 

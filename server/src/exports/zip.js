@@ -2,7 +2,8 @@ import { finished, Readable } from 'node:stream';
 
 import ZipStream from 'zip-stream';
 
-const DEFAULT_COMPRESSION_LEVEL = 5;
+// Level 5 takes twice the time, and makes a sheet less than 10% smaller.
+const DEFAULT_COMPRESSION_LEVEL = 3;
 
 function writeEntry(archive, { path, bytes, chunks }) {
   // A stream's size follows its data, so a sequential reader needs DEFLATE to find the data's end.
