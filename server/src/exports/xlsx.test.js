@@ -44,6 +44,21 @@ test.each([
   expect(await getSheetXml('text', value)).toContain(`>${expected}</t>`);
 });
 
+test.each([' Guard', 'Guard ', 'Guard  loose', 'Guard\tloose', 'Guard\nloose'])(
+  'the white space of %j is marked as significant',
+  async (value) => {
+    expect(await getSheetXml('text', value)).toContain(`<t xml:space="preserve">${value}</t>`);
+  },
+);
+
+test('repeated, empty and changed values stay in their rows', async () => {
+  const values = ['A', 'A', null, 'A', 'B'];
+
+  const bytes = await writeColumn('text', [values.map((value) => ({ value }))]);
+
+  expect((await readExportSheets(bytes)).Sheet.map((row) => row.Value)).toEqual(values);
+});
+
 test('a row is as tall as its wrapped text', async () => {
   expect(await getSheetXml('text', 'Guard is loose\nTagged')).toContain('<row r="2" ht="48">');
 });

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 
@@ -13,6 +14,12 @@ test('a streamed entry uses DEFLATE even at level 0, as sequential readers requi
   const archive = generateZip([{ path: 'a', chunks: [CHUNK] }], { compressionLevel: 0 });
 
   expect((await buffer(archive)).readUInt16LE(LOCAL_HEADER_METHOD_OFFSET)).toBe(DEFLATE_METHOD);
+});
+
+test("an entry's bytes are passed on without a copy", async () => {
+  const chunks = await Readable.from(generateZip([{ path: 'a', bytes: CHUNK }])).toArray();
+
+  expect(chunks).toContain(CHUNK);
 });
 
 test('a reader that stops also ends the source of the current entry', async () => {
