@@ -68,7 +68,7 @@ export function buildAnswerRows(context, inspection) {
 
 /**
  * Returns the id of the one of `closedFindings` that `finding` repeats, or undefined. The phone has
- * this rule in SQL, as REPEATED_FINDING_ID.
+ * this rule in SQL, and test/contract/repeatRule.test.js compares the two.
  */
 export function findRepeatedId(finding, closedFindings) {
   const isRepeated = ({ id, zoneId, itemId, closedAt }) =>

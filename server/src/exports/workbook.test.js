@@ -11,16 +11,17 @@ import {
   requestExportSummary,
 } from '../../../test/exports.js';
 import {
-  buildClosure,
   buildFindingRecord,
-  buildPlanRecord,
   buildScheduleRecord,
   buildTombstone,
   buildVoidRecord,
+  buildZoneRecord,
 } from '../../../test/records.js';
 import {
   createInspectorWorkplace,
   createSupervisorWorkplace,
+  pushDatedFinding,
+  toNoon,
 } from '../../../test/server/exportTeams.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 
@@ -47,68 +48,9 @@ function buildSignedItem(overrides) {
   return buildAnsweredItem({ guidance: undefined, ...overrides });
 }
 
-function toNoon(date) {
-  return `${date}T12:00:00.000+01:00`;
-}
-
-async function pushFinding({ reportedDate = '2027-01-07', closedDate, plan, ...overrides } = {}) {
-  const finding = buildFindingRecord(workplace.buildDraft(), {
-    createdAt: toNoon(reportedDate),
-    ...overrides,
-  });
-  const body = closedDate
-    ? buildClosure({ finding, supervisor: client.user }, { closedAt: toNoon(closedDate) })
-    : { findings: [finding], actionPlans: plan ? [buildPlanRecord(finding, plan)] : [] };
-  await pushRecords(client, body);
-  return finding;
-}
-
-describe('the period', () => {
-  test.each([
-    ['2026-12-31T17:59:59.999-05:00', 0],
-    ['2026-12-31T18:00:00.000-05:00', 1],
-    ['2027-02-01T07:59:59.999+09:00', 1],
-    ['2027-02-01T08:00:00.000+09:00', 0],
-  ])('January in Madrid has, of one inspection completed at %s, %i', async (completedAt, count) => {
-    await pushCompletion(workplace, { completedAt });
-
-    expect((await fetchExportSheets(client)).Inspections).toHaveLength(count);
-  });
-
-  test.each([
-    [{ reportedDate: '2027-01-07' }, [['Yes', 'No']]],
-    [{ reportedDate: '2026-10-01' }, [['No', 'No']]],
-    [{ reportedDate: '2027-02-02' }, [['No', 'No']]],
-    [{ reportedDate: '2026-10-01', closedDate: '2027-01-01' }, [['No', 'Yes']]],
-    [{ reportedDate: '2026-10-01', closedDate: '2027-02-01' }, [['No', 'No']]],
-    [{ reportedDate: '2026-10-01', closedDate: '2026-12-31' }, []],
-    [{ reportedDate: '2027-02-01', closedDate: '2027-02-02' }, []],
-  ])('the finding %j is [reported, closed] in January: %j', async (dates, expected) => {
-    await pushFinding(dates);
-
-    const { Findings } = await fetchExportSheets(client);
-
-    expect(Findings.map((row) => [row['Reported in period'], row['Closed in period']])).toEqual(
-      expected,
-    );
-  });
-
-  test.each([
-    [{ reportedDate: '2026-10-01' }, true],
-    [{ reportedDate: '2026-10-01', closedDate: '2027-01-05' }, false],
-    [{ reportedDate: '2027-01-05' }, false],
-  ])('with only the finding %j, isEmpty is %s', async (dates, isEmpty) => {
-    await pushFinding(dates);
-
-    const { body } = await requestExportSummary(client, 'workbook').expect(200);
-
-    expect(body).toMatchObject({ isEmpty, inspectionCount: 0, findingCount: 1 });
-  });
-});
-
 describe('findings', () => {
   test('an unclosed one has its plan and its age', async () => {
-    await pushFinding({
+    await pushDatedFinding(workplace, {
       plan: { rootCause: 'No marked bay', responsible: 'Maintenance', dueDate: '2027-02-09' },
     });
 
@@ -126,7 +68,7 @@ describe('findings', () => {
   });
 
   test('a closed one has its time to close', async () => {
-    await pushFinding({ closedDate: '2027-01-12' });
+    await pushDatedFinding(workplace, { closedDate: '2027-01-12' });
 
     expect((await fetchExportSheets(client)).Findings).toMatchObject([
       { Status: 'Closed', 'Days to close': 5, 'Closed by': 'Ana Ruiz', 'Age in days': null },
@@ -134,13 +76,15 @@ describe('findings', () => {
   });
 
   test('a responsible member has their current name', async () => {
-    await pushFinding({ plan: { responsible: 'A. Ruiz', responsibleUserId: client.user.id } });
+    await pushDatedFinding(workplace, {
+      plan: { responsible: 'A. Ruiz', responsibleUserId: client.user.id },
+    });
 
     expect((await fetchExportSheets(client)).Findings).toMatchObject([{ Responsible: 'Ana Ruiz' }]);
   });
 
   test('a deleted one is omitted', async () => {
-    await pushRecords(client, { findings: [buildTombstone(await pushFinding())] });
+    await pushRecords(client, { findings: [buildTombstone(await pushDatedFinding(workplace))] });
 
     expect((await fetchExportSheets(client)).Findings).toEqual([]);
   });
@@ -151,8 +95,12 @@ describe('findings', () => {
     ['2027-01-08', false],
   ])('one of 2027-01-07 repeats one closed on %s: %s', async (closedDate, isRepeat) => {
     const itemId = randomUUID();
-    const earlier = await pushFinding({ itemId, reportedDate: '2026-09-01', closedDate });
-    await pushFinding({ itemId });
+    const earlier = await pushDatedFinding(workplace, {
+      itemId,
+      reportedDate: '2026-09-01',
+      closedDate,
+    });
+    await pushDatedFinding(workplace, { itemId });
 
     const { Findings } = await fetchExportSheets(client);
 
@@ -162,10 +110,13 @@ describe('findings', () => {
 
 test('an answer names the earlier finding that is still open', async () => {
   const item = buildSignedItem({ value: 'noncompliant' });
-  const { id, itemId, description, severity, status, createdAt } = await pushFinding({
-    itemId: item.id,
-    reportedDate: '2026-12-01',
-  });
+  const { id, itemId, description, severity, status, createdAt } = await pushDatedFinding(
+    workplace,
+    {
+      itemId: item.id,
+      reportedDate: '2026-12-01',
+    },
+  );
   const stillOpenFindings = [{ id, itemId, description, severity, status, createdAt }];
   await pushCompletion(workplace, { items: [item], stillOpenFindings });
 
@@ -237,6 +188,29 @@ test('a round is done only by an inspection that is not voided', async () => {
   ]);
 });
 
+test("an inspection counts only for its own zone's schedule", async () => {
+  const template = buildTemplate();
+  const zones = Array.from({ length: 60 }, () => buildZoneRecord(workplace.site));
+  const drafts = zones.map(({ id }) =>
+    workplace.buildDraft({ zoneId: id, templateId: template.id }),
+  );
+  const schedules = drafts.map((draft) => buildScheduleRecord(draft));
+  await pushRecords(client, { zones, templates: [template], schedules });
+  for (const date of ['2027-01-07', '2027-01-14']) {
+    await pushCompletion(workplace, {
+      draft: { ...drafts[40], id: randomUUID() },
+      completedAt: toNoon(date),
+    });
+  }
+
+  const { Rounds } = await fetchExportSheets(client);
+
+  expect(Rounds.filter((row) => row.State === 'Done')).toMatchObject([
+    { Due: '2027-01-07', 'Schedule ID': schedules[40].id },
+    { Due: '2027-01-14', 'Schedule ID': schedules[40].id },
+  ]);
+});
+
 test('a deleted schedule keeps the rounds that were due before its deletion', async () => {
   const schedule = buildScheduleRecord(workplace.buildDraft(), {
     deletedAt: '2027-01-14T12:00:00.000Z',
@@ -249,7 +223,7 @@ test('a deleted schedule keeps the rounds that were due before its deletion', as
 });
 
 test('sheets, headings and terms are in the requested language', async () => {
-  await pushFinding({ severity: 'low' });
+  await pushDatedFinding(workplace, { severity: 'low' });
 
   const { Hallazgos } = await fetchExportSheets(client, { language: 'es' });
 
@@ -283,87 +257,5 @@ describe('text as users type it', () => {
     expect(headers['content-disposition']).toContain(
       'Findings-Almacen-No-2-Lodz-2027-01-01_2027-01-31.xlsx',
     );
-  });
-});
-
-describe('scope', () => {
-  test('a siteId omits the other sites', async () => {
-    const otherWorkplace = await createInspectorWorkplace(server, workplace);
-    await Promise.all([pushCompletion(workplace), pushCompletion(otherWorkplace), pushFinding()]);
-
-    const sheets = await fetchExportSheets(client, { siteId: otherWorkplace.site.id });
-
-    expect(sheets).toMatchObject({ Inspections: [{ Site: 'Plant South' }], Findings: [] });
-  });
-
-  test("another team's work is omitted", async () => {
-    await Promise.all([pushCompletion(workplace), pushFinding()]);
-    const outsider = await createSupervisorWorkplace(server);
-
-    expect(await fetchExportSheets(outsider.client)).toMatchObject({
-      Findings: [],
-      Answers: [],
-      Inspections: [],
-    });
-  });
-
-  test("an inspector gets no colleague's inspection, finding or rounds", async () => {
-    const inspector = await createInspectorWorkplace(server, workplace);
-    const [{ id }] = await Promise.all([
-      pushCompletion(inspector),
-      pushCompletion(workplace),
-      pushFinding(),
-    ]);
-
-    const sheets = await fetchExportSheets(inspector.client);
-
-    expect(sheets).toMatchObject({ Findings: [], Inspections: [{ 'Inspection ID': id }] });
-    expect(sheets).not.toHaveProperty('Rounds');
-  });
-
-  test("a responsible inspector gets the finding, and nothing of its colleague's inspection", async () => {
-    const inspector = await createInspectorWorkplace(server, workplace);
-    const draft = workplace.buildDraft();
-    await pushCompletion(workplace, { draft });
-    const plan = { responsible: 'Luis Vega', responsibleUserId: inspector.client.user.id };
-    await pushFinding({ inspectionId: draft.id, itemId: draft.items[0].id, plan });
-
-    expect((await fetchExportSheets(client)).Findings).toMatchObject([
-      { Item: draft.items[0].text },
-    ]);
-    expect((await fetchExportSheets(inspector.client)).Findings).toMatchObject([
-      { Item: null, Report: null },
-    ]);
-  });
-});
-
-describe('refusals', () => {
-  test.each([
-    { toDate: '2026-12-31' },
-    { toDate: '2028-01-02' },
-    { toDate: '2027-02-30' },
-    { language: 'fr' },
-    { siteId: 'north' },
-  ])('the query %j is invalid', async (query) => {
-    const { body } = await requestExportSummary(client, 'workbook', query).expect(400);
-
-    expect(body.message).toContain(Object.keys(query)[0]);
-  });
-
-  test("another team's site is unknown", async () => {
-    const { site } = await createSupervisorWorkplace(server);
-
-    const { body } = await requestExportSummary(client, 'workbook', { siteId: site.id });
-
-    expect(body).toMatchObject({ statusCode: 422, errorCode: 'export_unknown_site' });
-  });
-
-  test('more answers than the limit are refused before any byte is sent', async () => {
-    const { id } = await pushCompletion(workplace);
-    await server.manager.query('UPDATE inspections SET "itemCount" = 1000001 WHERE id = $1', [id]);
-
-    const { body } = await requestExport(client, 'workbook').expect(422);
-
-    expect(JSON.parse(body).errorCode).toBe('export_too_large');
   });
 });
