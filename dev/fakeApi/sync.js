@@ -1,4 +1,4 @@
-import { MAX_RECORDS_PER_REQUEST } from '@rondalog/domain/limits.js';
+import { MAX_RECORDS_PER_PAGE } from '@rondalog/domain/limits.js';
 import { canSeeInspection } from '@rondalog/domain/permissions.js';
 import { decidePush } from '@rondalog/domain/sync/decidePush.js';
 import { countLocationReferences } from '@rondalog/domain/sync/locationReferences.js';
@@ -101,7 +101,7 @@ export function pullChanges({ database, store, user, query }) {
   assertCheckpointKnown(store, checkpointId);
   database.lastSyncTimesByUserId[user.id] = new Date().toISOString();
   const changes = listVisibleChanges({ store, user }, since === null ? 0 : Date.parse(since));
-  const page = changes.slice(0, MAX_RECORDS_PER_REQUEST);
+  const page = changes.slice(0, MAX_RECORDS_PER_PAGE);
   const hasMore = changes.length > page.length;
 
   const serverChanges = mapEntityTypes(PULLED_ENTITY_TYPES, () => []);

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { z } from 'zod';
 
 import { getAnswerId } from '../answers.js';
 import { isImmediateActionMissing } from '../findings.js';
@@ -23,6 +24,11 @@ const NO_COMPLETION_FIELDS = {
   noncompliantCount: null,
   notApplicableCount: null,
   noncompliantItemIds: null,
+};
+
+const COMPILED_SCHEMAS = {
+  ...mapEntityTypes(PUSHED_ENTITY_TYPES, (entityType) => z.compile(RECORD_SCHEMAS[entityType])),
+  signedContent: z.compile(signedContentSchema),
 };
 
 const markedCopyIdsField = createBoundedListField(idField, { maxLength: MAX_RECORDS_PER_REQUEST });
@@ -64,7 +70,7 @@ function parseSignedContent(signedContent) {
     );
   }
   // Phones read the stored string without a schema, so it may not rely on a schema's defaults.
-  const parsedContent = parseWithSchema(signedContentSchema, content, ['signedContent']);
+  const parsedContent = parseWithSchema(COMPILED_SCHEMAS.signedContent, content, ['signedContent']);
   assertValid(
     dequal(parsedContent, content),
     'signedContent: has a missing or unknown field, or a value that is not in canonical form',
@@ -150,7 +156,7 @@ function copyResendFlag(record, { isResend }) {
 }
 
 function parseRecord(entityType, input) {
-  const record = parseWithSchema(RECORD_SCHEMAS[entityType], input);
+  const record = parseWithSchema(COMPILED_SCHEMAS[entityType], input);
   switch (entityType) {
     case 'inspections':
       return parseInspection(record, input);

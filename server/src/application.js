@@ -1,4 +1,6 @@
 import 'reflect-metadata';
+import { constants } from 'node:zlib';
+
 import { NestFactory } from '@nestjs/core';
 import compression from 'compression';
 
@@ -10,6 +12,12 @@ import { createLogger } from './logging/logger.js';
 import { logRequest } from './logging/requestLog.js';
 import { serveOpenApiDocument } from './openapi/openapi.js';
 import { refuseMalformedLink } from './verification/pageReplies.js';
+
+// At their default levels, compressing a page of records takes longer than reading it.
+const COMPRESSION_OPTIONS = {
+  level: constants.Z_BEST_SPEED,
+  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 function disableCaching(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
@@ -31,7 +39,7 @@ export async function createApplication(config) {
   application.set('trust proxy', config.TRUSTED_PROXIES);
   application.disable('etag');
   application.useSecurityHeaders();
-  application.use(logRequest, disableCaching, refuseIdleRequest, compression());
+  application.use(logRequest, disableCaching, refuseIdleRequest, compression(COMPRESSION_OPTIONS));
   application.use('/verify', refuseMalformedLink);
   application.useGlobalFilters(new ErrorFilter());
   application.useGlobalPipes(new RequestValidationPipe());

@@ -1,4 +1,5 @@
 import { pullResponseSchema } from '@rondalog/domain/sync/messages.js';
+import { splitIntoChunks } from '@rondalog/domain/collections.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildTemplate } from '../builders.js';
@@ -126,9 +127,10 @@ export function describePull(api) {
       // In the other team, so that the other tests' full pulls stay small.
       beforeEach(async () => {
         const { nextCursor } = await pullAll(api.outsider);
-        sites = Array.from({ length: 501 }, () => buildSiteRecord());
-        await api.outsider.push({ sites: sites.slice(0, 300) });
-        await api.outsider.push({ sites: sites.slice(300) });
+        sites = Array.from({ length: 2001 }, () => buildSiteRecord());
+        for (const chunk of splitIntoChunks(sites, 300)) {
+          await api.outsider.push({ sites: chunk });
+        }
         firstPage = await readBody(api.outsider.pull({ since: nextCursor }));
       });
 
@@ -136,8 +138,8 @@ export function describePull(api) {
         const secondPage = await readBody(api.outsider.pull({ since: firstPage.nextCursor }));
 
         expect([firstPage, secondPage]).toMatchObject([
-          { hasMore: true, serverChanges: { sites: sites.slice(0, 500) } },
-          { hasMore: false, serverChanges: { sites: sites.slice(500) } },
+          { hasMore: true, serverChanges: { sites: sites.slice(0, 2000) } },
+          { hasMore: false, serverChanges: { sites: sites.slice(2000) } },
         ]);
       });
 
@@ -147,7 +149,7 @@ export function describePull(api) {
 
         const { records } = await pullAll(api.outsider, firstPage.nextCursor);
 
-        expect(records.sites).toEqual([sites[500], editedSite]);
+        expect(records.sites).toEqual([sites[2000], editedSite]);
       });
     });
 

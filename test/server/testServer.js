@@ -7,7 +7,9 @@ import { createApplication } from '../../server/src/application.js';
 // eslint-disable-next-line import/namespace -- The parser of this directory rejects decorators.
 import { SessionService } from '../../server/src/auth/session.service.js';
 import { parseServerConfig } from '../../server/src/config/config.js';
-import { User } from '../../server/src/team/team.entities.js';
+import { SyncedRecord } from '../../server/src/sync/syncedRecord.entities.js';
+import { findRecord, saveRecords, SYNCED_ENTITIES } from '../../server/src/sync/syncedTables.js';
+import { runTeamWrite } from '../../server/src/sync/teamWrite.js';
 import { createTeam, createUser } from '../../server/src/team/teams.js';
 import { buildTeamFields, buildUser } from './builders.js';
 import { createClient } from './client.js';
@@ -72,7 +74,16 @@ export async function startTestServer(environmentOverrides, options = {}) {
       api.get('/sync').query({ since }).auth(accessToken, { type: 'bearer' }),
     createTeam: createTestTeam,
     createSupervisor: async (overrides) => (await createTestTeam(overrides)).supervisor,
-    updateUser: ({ teamId, id }, changes) => manager.update(User, { teamId, id }, changes),
+    updateUser: ({ teamId, id }, changes) =>
+      runTeamWrite(manager, { teamId }, async (teamWrite) => {
+        const user = await findRecord(teamWrite, 'users', id);
+        await saveRecords(teamWrite, 'users', [{ ...user, ...changes }]);
+      }),
+    /** Removes a record, as restoring an earlier backup would. */
+    async deleteRecord(entityType, id) {
+      await manager.delete(SYNCED_ENTITIES[entityType], { id });
+      await manager.delete(SyncedRecord, { entityType, id });
+    },
     fetchCode,
     signIn,
     /** As signIn, without the mail and its limits. */

@@ -2,7 +2,6 @@
 // that server's XLSX export.
 import { computeScore } from '@rondalog/domain/answers.js';
 import { toLocalTimestamp } from '@rondalog/domain/time.js';
-import pg from 'pg';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
@@ -13,6 +12,10 @@ import { DEMO_TEAM } from '../../dev/seed/teams.js';
 import { listSitesWithZones } from '../../mobile/database/locations.js';
 import { voidInspection } from '../../mobile/operations/voids.js';
 import { runSync } from '../../mobile/sync/runSync.js';
+import { runWithDatabase } from '../../server/src/database/dataSource.js';
+import { saveRecords } from '../../server/src/sync/syncedTables.js';
+import { runTeamWrite } from '../../server/src/sync/teamWrite.js';
+import { Team } from '../../server/src/team/team.entities.js';
 import { readDashboard, readDashboardList } from '../dashboard.js';
 import { readExportSheets } from '../exports.js';
 import { createTestServices } from '../fakes/services.js';
@@ -33,18 +36,20 @@ const VIEWS = [
 
 const resultsByView = new Map();
 
-async function setTeamTimeZone(connectionString) {
-  const client = new pg.Client({ connectionString });
-  await client.connect();
-  await client.query('UPDATE teams SET "timeZone" = $1', [TEAM_TIME_ZONE]);
-  await client.end();
+async function setTeamTimeZone(manager) {
+  const team = await manager.findOneByOrFail(Team, { name: DEMO_TEAM.name });
+  team.timeZone = TEAM_TIME_ZONE;
+  await manager.save(Team, team);
+  await runTeamWrite(manager, { teamId: team.id }, (teamWrite) =>
+    saveRecords(teamWrite, 'teams', [team]),
+  );
 }
 
 /** The phone has voided the latest inspection with a failed item. */
 async function createDemoPhone(backend) {
   await seedDatabase(backend.databaseUrl);
   await seedDemoTeam(toServerBackend(backend));
-  await setTeamTimeZone(backend.databaseUrl);
+  await runWithDatabase(backend.databaseUrl, setTeamTimeZone);
   const services = createTestServices({ apiUrl: backend.url, httpAdapter: sendRequestOverHttp });
   services.clock.setTime(toLocalTimestamp(Date.now(), 0));
   const phone = await signIn(backend, services, DEMO_TEAM.supervisor);

@@ -13,29 +13,11 @@ export const TEAM_KEY_COLUMNS = {
   id: { type: 'uuid', primary: true },
 };
 
-/** The columns of each table that a team's phones pull. */
-export const SYNCED_COLUMNS = {
-  ...TEAM_KEY_COLUMNS,
-  cursorTimestamp: TIMESTAMP_COLUMN,
-  // The size of the record's JSON, so that a pull can end its page without reading the records.
-  recordByteCount: { type: 'integer' },
-};
-
-export const EDITABLE_COLUMNS = { ...SYNCED_COLUMNS, updatedAt: TIMESTAMP_COLUMN };
+export const EDITABLE_COLUMNS = { ...TEAM_KEY_COLUMNS, updatedAt: TIMESTAMP_COLUMN };
 
 export const DELETABLE_COLUMNS = {
   ...EDITABLE_COLUMNS,
   deletedAt: { ...TIMESTAMP_COLUMN, nullable: true },
-};
-
-/**
- * The predicate is always true. It limits the index to queries on the cursor: with statistics that
- * predate a team, the planner would also choose it to find a row by id, and read all the team's rows.
- */
-export const CURSOR_INDEX = {
-  columns: ['teamId', 'cursorTimestamp'],
-  unique: true,
-  where: '"cursorTimestamp" IS NOT NULL',
 };
 
 /** For a table with no other parent; a parent's key includes the team. */

@@ -4,7 +4,7 @@ import { AuditEvent } from '../audit/audit.entities.js';
 import { RefreshToken, Session } from '../auth/session.entities.js';
 import { SignInCode, SignInFailure } from '../auth/signInCode.entities.js';
 import { ActionPlan, Finding } from '../findings/finding.entities.js';
-import { Answer, Inspection, SignedRecord, Void } from '../inspections/inspection.entities.js';
+import { Inspection, SignedRecord, Void } from '../inspections/inspection.entities.js';
 import { Site, Zone } from '../locations/location.entities.js';
 import { getLoggableMessage } from '../logging/logger.js';
 import { InspectionFile, Photo } from '../media/media.entities.js';
@@ -14,24 +14,12 @@ import { UserPreferences } from '../preferences/preferences.entities.js';
 import { PurgeCandidate } from '../purge/purge.entities.js';
 import { Schedule } from '../schedules/schedule.entities.js';
 import { Checkpoint } from '../sync/checkpoint.entities.js';
+import { SyncedRecord } from '../sync/syncedRecord.entities.js';
 import { Team, User } from '../team/team.entities.js';
 import { Template } from '../templates/template.entities.js';
 import { LastSync } from '../users/lastSync.entities.js';
 import { migrateDatabase } from './migrate.js';
-import { CreateTeamsAndSessions1799370910596 } from './migrations/1799370910596-CreateTeamsAndSessions.js';
-import { CreateSyncedRecords1799373007001 } from './migrations/1799373007001-CreateSyncedRecords.js';
-import { AddPurgeAndCodeNonce1799374393070 } from './migrations/1799374393070-AddPurgeAndCodeNonce.js';
-import { AddPasskeysAndLastSyncs1799375255352 } from './migrations/1799375255352-AddPasskeysAndLastSyncs.js';
-import { AddSchedules1799381544331 } from './migrations/1799381544331-AddSchedules.js';
-import { AddMarkedCopies1799381813879 } from './migrations/1799381813879-AddMarkedCopies.js';
-import { AddUserPreferences1799381905419 } from './migrations/1799381905419-AddUserPreferences.js';
-import { AddTeamLogo1799381949716 } from './migrations/1799381949716-AddTeamLogo.js';
-import { AddVoids1799383317548 } from './migrations/1799383317548-AddVoids.js';
-import { AddStillOpenLinks1799383357695 } from './migrations/1799383357695-AddStillOpenLinks.js';
-import { AddNotifications1799383832332 } from './migrations/1799383832332-AddNotifications.js';
-import { AddSignedPhotos1799384704089 } from './migrations/1799384704089-AddSignedPhotos.js';
-import { AddEvidenceIndexes1799385778411 } from './migrations/1799385778411-AddEvidenceIndexes.js';
-import { AddRepeatIndex1799400100000 } from './migrations/1799400100000-AddRepeatIndex.js';
+import { CreateSchema1799370000000 } from './migrations/1799370000000-CreateSchema.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
@@ -41,6 +29,12 @@ export function getDataSourceOptions(databaseUrl) {
     url: databaseUrl,
     connectTimeoutMS: CONNECTION_TIMEOUT_MS,
     installExtensions: false,
+    extra: {
+      // See waitForStatements.
+      pipeline: true,
+      // No statement runs long enough to gain from JIT compilation. lz4 is faster than the default.
+      options: '-c jit=off -c default_toast_compression=lz4',
+    },
     entities: [
       Team,
       User,
@@ -50,7 +44,7 @@ export function getDataSourceOptions(databaseUrl) {
       Schedule,
       Inspection,
       Void,
-      Answer,
+      SyncedRecord,
       SignedRecord,
       Finding,
       ActionPlan,
@@ -70,22 +64,7 @@ export function getDataSourceOptions(databaseUrl) {
       Digest,
       PurgeCandidate,
     ],
-    migrations: [
-      CreateTeamsAndSessions1799370910596,
-      CreateSyncedRecords1799373007001,
-      AddPurgeAndCodeNonce1799374393070,
-      AddPasskeysAndLastSyncs1799375255352,
-      AddSchedules1799381544331,
-      AddMarkedCopies1799381813879,
-      AddUserPreferences1799381905419,
-      AddTeamLogo1799381949716,
-      AddVoids1799383317548,
-      AddStillOpenLinks1799383357695,
-      AddNotifications1799383832332,
-      AddSignedPhotos1799384704089,
-      AddEvidenceIndexes1799385778411,
-      AddRepeatIndex1799400100000,
-    ],
+    migrations: [CreateSchema1799370000000],
   };
 }
 

@@ -18,26 +18,29 @@ class ClientWithConnectTimeout extends Client {
 }
 
 const POOL_OPTIONS = {
-  connectTimeoutMS: POOL_WAIT_TIMEOUT_MS,
-  extra: {
-    Client: ClientWithConnectTimeout,
-    // Detects a database host that has gone without closing its connections.
-    keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
-    // Releases a team's lock if the instance that holds it freezes or loses its network.
-    idle_in_transaction_session_timeout: 60_000,
-  },
+  Client: ClientWithConnectTimeout,
+  // Detects a database host that has gone without closing its connections.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+  // Releases a team's lock if the instance that holds it freezes or loses its network.
+  idle_in_transaction_session_timeout: 60_000,
 };
+
+function buildTypeOrmOptions(configService) {
+  const options = getDataSourceOptions(configService.get('DATABASE_URL'));
+  return {
+    ...options,
+    connectTimeoutMS: POOL_WAIT_TIMEOUT_MS,
+    extra: { ...options.extra, ...POOL_OPTIONS },
+    toRetry: () => false,
+  };
+}
 
 @Module({
   imports: [
     TypeOrmModule.forRootAsync({
       inject: [ConfigService],
-      useFactory: (configService) => ({
-        ...getDataSourceOptions(configService.get('DATABASE_URL')),
-        ...POOL_OPTIONS,
-        toRetry: () => false,
-      }),
+      useFactory: buildTypeOrmOptions,
       dataSourceFactory: openDataSource,
     }),
   ],

@@ -18,9 +18,14 @@ function buildSelectInspections(extraColumns) {
 const SELECT_SUMMARIES = buildSelectInspections(`
   type, "templateVersion", "equipmentId", remarks, "signerName",
   "compliantCount", "noncompliantCount", "notApplicableCount"`);
-const SELECT_CONTENTS = buildSelectInspections('"signedContent", items');
+const DRAFT_JSON = `(
+  SELECT "recordJson" FROM synced_records
+  WHERE status = 'draft' AND "teamId" = $1 AND id = requested.id AND "entityType" = 'inspections')`;
+const SELECT_CONTENTS = buildSelectInspections(
+  `"signedContent", ${DRAFT_JSON}::json -> 'items' AS items`,
+);
 const SELECT_KEYS = buildSelectInspections(
-  'coalesce(octet_length("signedContent"), octet_length(items::text), 0) AS "byteCount"',
+  `octet_length(coalesce("signedContent", ${DRAFT_JSON})) AS "byteCount"`,
 );
 
 /** Yields arrays of ids whose contents total MAX_BATCH_BYTES at most. A larger one stands alone. */

@@ -5,7 +5,6 @@ import { EntitySchema } from 'typeorm';
 
 import {
   createForeignKey,
-  CURSOR_INDEX,
   DELETABLE_COLUMNS,
   EDITABLE_COLUMNS,
   LOCAL_TIMESTAMP_COLUMN,
@@ -31,7 +30,7 @@ export const Finding = new EntitySchema({
     createdAt: LOCAL_TIMESTAMP_COLUMN,
     lastSeenOpenAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
   },
-  indices: [CURSOR_INDEX, { columns: ['siteId'] }, { columns: ['zoneId', 'itemId'] }],
+  indices: [{ columns: ['siteId'] }, { columns: ['zoneId', 'itemId'] }],
   foreignKeys: [createForeignKey('siteId', 'Site'), createForeignKey('zoneId', 'Zone')],
 });
 
@@ -50,7 +49,6 @@ export const ActionPlan = new EntitySchema({
     closedBy: { type: 'uuid', nullable: true },
     closedAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
   },
-  indices: [CURSOR_INDEX],
   foreignKeys: [createForeignKey('findingId', 'Finding')],
   checks: [{ name: 'action_plans_id_check', expression: 'id = "findingId"' }],
 });

@@ -1,16 +1,15 @@
-import { ANSWER_VALUES } from '@rondalog/domain/answers.js';
 import { INSPECTION_STATUSES } from '@rondalog/domain/inspections.js';
 import { INSPECTION_TYPES } from '@rondalog/domain/templates.js';
 import { EntitySchema } from 'typeorm';
 
 import {
   createForeignKey,
-  CURSOR_INDEX,
   DELETABLE_COLUMNS,
   EDITABLE_COLUMNS,
   LOCAL_TIMESTAMP_COLUMN,
   TEAM_FOREIGN_KEY,
   TEAM_KEY_COLUMNS,
+  TIMESTAMP_COLUMN,
 } from '../database/columns.js';
 
 export const Inspection = new EntitySchema({
@@ -31,8 +30,8 @@ export const Inspection = new EntitySchema({
     equipmentId: { type: 'text' },
     remarks: { type: 'text' },
     itemCount: { type: 'integer' },
-    // json, not jsonb: the value is only ever written and read whole.
-    items: { type: 'json', nullable: true },
+    // When the server stored this version. A completed inspection has no later one.
+    receivedAt: TIMESTAMP_COLUMN,
     completedAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
     signerName: { type: 'text', nullable: true },
     contentHash: { type: 'text', nullable: true },
@@ -43,12 +42,7 @@ export const Inspection = new EntitySchema({
     notApplicableCount: { type: 'integer', nullable: true },
     noncompliantItemIds: { type: 'uuid', array: true, nullable: true },
   },
-  indices: [
-    CURSOR_INDEX,
-    { columns: ['siteId'] },
-    { columns: ['zoneId'] },
-    { columns: ['contentHash'] },
-  ],
+  indices: [{ columns: ['siteId'] }, { columns: ['zoneId'] }, { columns: ['contentHash'] }],
   foreignKeys: [
     createForeignKey('siteId', 'Site'),
     createForeignKey('zoneId', 'Zone'),
@@ -73,28 +67,7 @@ export const Void = new EntitySchema({
     voidedAt: LOCAL_TIMESTAMP_COLUMN,
     reason: { type: 'text' },
   },
-  indices: [CURSOR_INDEX],
   foreignKeys: [createForeignKey('id', 'Inspection'), createForeignKey('voidedBy', 'User')],
-});
-
-/** Exists only while its inspection is a draft; a completion embeds the answers. */
-export const Answer = new EntitySchema({
-  name: 'Answer',
-  tableName: 'answers',
-  columns: {
-    ...EDITABLE_COLUMNS,
-    inspectionId: { type: 'uuid' },
-    itemId: { type: 'uuid' },
-    itemTextSnapshot: { type: 'text' },
-    value: { type: 'enum', enum: ANSWER_VALUES, enumName: 'answer_value', nullable: true },
-    comment: { type: 'text' },
-    answeredAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
-    // No foreign key: answers are pushed before findings.
-    stillOpenFindingId: { type: 'uuid', nullable: true },
-  },
-  indices: [CURSOR_INDEX, { columns: ['inspectionId'] }],
-  foreignKeys: [createForeignKey('inspectionId', 'Inspection')],
-  checks: [{ name: 'answers_time_check', expression: '(value IS NULL) = ("answeredAt" IS NULL)' }],
 });
 
 /**

@@ -1,11 +1,6 @@
 import { EntitySchema } from 'typeorm';
 
-import {
-  createForeignKey,
-  CURSOR_INDEX,
-  DELETABLE_COLUMNS,
-  TEAM_FOREIGN_KEY,
-} from '../database/columns.js';
+import { createForeignKey, DELETABLE_COLUMNS, TEAM_FOREIGN_KEY } from '../database/columns.js';
 
 const LOCATION_COLUMNS = {
   ...DELETABLE_COLUMNS,
@@ -17,7 +12,6 @@ export const Site = new EntitySchema({
   name: 'Site',
   tableName: 'sites',
   columns: LOCATION_COLUMNS,
-  indices: [CURSOR_INDEX],
   foreignKeys: [TEAM_FOREIGN_KEY],
 });
 
@@ -25,6 +19,5 @@ export const Zone = new EntitySchema({
   name: 'Zone',
   tableName: 'zones',
   columns: { ...LOCATION_COLUMNS, siteId: { type: 'uuid' } },
-  indices: [CURSOR_INDEX],
   foreignKeys: [createForeignKey('siteId', 'Site')],
 });

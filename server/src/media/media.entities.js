@@ -4,7 +4,6 @@ import { EntitySchema } from 'typeorm';
 
 import {
   createForeignKey,
-  CURSOR_INDEX,
   DELETABLE_COLUMNS,
   LOCAL_TIMESTAMP_COLUMN,
   TEAM_FOREIGN_KEY,
@@ -37,7 +36,6 @@ export const Photo = new EntitySchema({
     isSigned: { type: 'boolean', default: false },
   },
   indices: [
-    CURSOR_INDEX,
     { columns: ['originalPhotoId'], where: '"originalPhotoId" IS NOT NULL' },
     // For the audit pack: an inspection's answer photos, and a finding's photos.
     { columns: ['inspectionId'], where: '"inspectionId" IS NOT NULL' },

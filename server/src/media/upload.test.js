@@ -182,7 +182,7 @@ describe('one id uploaded more than once', () => {
 describe('after a restore that lost the row and left the file', () => {
   beforeEach(async () => {
     await uploadPhoto();
-    await server.manager.delete(Photo, { id: fields.id });
+    await server.deleteRecord('photos', fields.id);
   });
 
   test('serves the same content once it is uploaded again', async () => {

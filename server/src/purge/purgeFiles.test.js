@@ -204,7 +204,7 @@ describe.each([
 describe('a file whose row a restore has lost', () => {
   beforeEach(async () => {
     await uploadPhoto(finding);
-    await server.manager.delete(Photo, { id: fields.id });
+    await server.deleteRecord('photos', fields.id);
   });
 
   test('stays for 29 days after the purge first finds it, however old it is', async () => {

@@ -13,9 +13,9 @@ const COMPLETION_TIME = buildInstantSql('completedAt');
  * of receipt if it is earlier, so a phone whose clock is ahead completes no future round.
  */
 export const SELECT_COUNTED_COMPLETIONS = `
-  SELECT least(${COMPLETION_TIME}, "cursorTimestamp") AS "countedTime",
-    CASE WHEN ${COMPLETION_TIME} <= "cursorTimestamp" THEN "completedAt"
-      ELSE to_char("cursorTimestamp" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"+00:00"')
+  SELECT least(${COMPLETION_TIME}, "receivedAt") AS "countedTime",
+    CASE WHEN ${COMPLETION_TIME} <= "receivedAt" THEN "completedAt"
+      ELSE to_char("receivedAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"+00:00"')
     END AS "countedAt"
   FROM inspections
   WHERE "zoneId" = schedules."zoneId" AND "templateId" = schedules."templateId"

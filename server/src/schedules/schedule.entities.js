@@ -3,7 +3,6 @@ import { EntitySchema } from 'typeorm';
 
 import {
   createForeignKey,
-  CURSOR_INDEX,
   DELETABLE_COLUMNS,
   LOCAL_TIMESTAMP_COLUMN,
 } from '../database/columns.js';
@@ -23,7 +22,7 @@ export const Schedule = new EntitySchema({
     pauses: { type: 'json' },
     lastCompletedAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
   },
-  indices: [CURSOR_INDEX, { columns: ['zoneId'] }],
+  indices: [{ columns: ['zoneId'] }],
   foreignKeys: [
     createForeignKey('siteId', 'Site'),
     createForeignKey('zoneId', 'Zone'),

@@ -6,6 +6,7 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { buildItems, buildTemplate } from '../../../test/builders.js';
 import { buildSiteRecord, buildZoneRecord } from '../../../test/records.js';
 import { pullPages, pushDraft } from '../../../test/server/client.js';
+import { advanceClock } from '../../../test/server/clock.js';
 import { waitForBlockedQuery } from '../../../test/server/locks.js';
 import { buildDraftPush } from '../../../test/server/pushBodies.js';
 import { startTestServer } from '../../../test/server/testServer.js';
@@ -95,24 +96,32 @@ describe('GET /sync', () => {
 });
 
 describe('paging', () => {
-  test('returns 500 records in one page', async () => {
-    await client.push({ sites: buildSites(500) });
+  test('returns 2,000 records in one page', async () => {
+    await applyPush(server.manager, client.user, { sites: buildSites(2000) });
 
-    expect(countPerPage(await pullPages(client, since), 'sites')).toEqual([500]);
+    expect(countPerPage(await pullPages(client, since), 'sites')).toEqual([2000]);
   });
 
-  test('splits more records into pages in write order, across tables', async () => {
+  test('splits more records into pages in write order, across entity types', async () => {
     const template = buildTemplate();
-    const sites = buildSites(500);
+    const sites = buildSites(2000);
     await client.push({ templates: [template] });
-    await client.push({ sites });
+    await applyPush(server.manager, client.user, { sites });
 
     const pages = await pullPages(client, since);
 
     expect(pages.map((page) => page.serverChanges)).toEqual([
-      { ...NO_CHANGES, templates: [template], sites: sites.slice(0, 499) },
-      { ...NO_CHANGES, sites: sites.slice(499) },
+      { ...NO_CHANGES, templates: [template], sites: sites.slice(0, 1999) },
+      { ...NO_CHANGES, sites: sites.slice(1999) },
     ]);
+  });
+
+  test('reports no further page after a write that changed no record', async () => {
+    await client.push({ sites: buildSites(1) });
+    advanceClock({ minutes: 1 });
+    await client.push({});
+
+    expect(countPerPage(await pullPages(client, since), 'sites')).toEqual([1]);
   });
 
   test('ends a page before it exceeds 1 MB', async () => {
@@ -131,13 +140,9 @@ describe('paging', () => {
     const inspectorClient = await server.createMemberClient(client, 'inspector');
     const { zone } = await pushDraft(client);
     const { nextCursor } = (await inspectorClient.pull()).body;
-    const hiddenRecords = buildDraftPush({
-      zone,
-      inspector: client.user,
-      itemCount: 600,
-      findingCount: 0,
-    });
-    await applyPush(server.manager, client.user, hiddenRecords);
+    const hiddenDraft = { zone, inspector: client.user, itemCount: 1000, findingCount: 0 };
+    await applyPush(server.manager, client.user, buildDraftPush(hiddenDraft));
+    await applyPush(server.manager, client.user, buildDraftPush(hiddenDraft));
     const sites = buildSites(1);
     await client.push({ sites });
 
@@ -153,7 +158,7 @@ describe('concurrent writes', () => {
     await client.push({ sites: [firstSite] });
     let firstPagesPromise;
     await server.manager.transaction(async (transaction) => {
-      await transaction.query('LOCK TABLE zones');
+      await transaction.query('LOCK TABLE synced_records');
       firstPagesPromise = pullPages(client, since);
       await waitForBlockedQuery(server.manager);
       await applyPush(transaction, client.user, {

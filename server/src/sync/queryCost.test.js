@@ -17,7 +17,6 @@ import { Team } from '../team/team.entities.js';
 import { createTeam } from '../team/teams.js';
 import { readPage } from './pull.js';
 import { applyPush } from './push.js';
-import { getTeamState } from './teamState.js';
 
 // The number of stored answers, and also of findings, plans and AuditEvents.
 const TABLE_ROW_COUNT = 6000;
@@ -66,7 +65,7 @@ test('a push of 401 records runs as many statements as a push of 5', async () =>
   const smallCount = await countStatements(manager, () => applyPush(manager, user, buildBody(1)));
   const largeCount = await countStatements(manager, () => applyPush(manager, user, buildBody(100)));
 
-  expect([smallCount, largeCount]).toEqual([15, 15]);
+  expect([smallCount, largeCount]).toEqual([9, 9]);
 });
 
 test('a schedule adds no statement to the push of a draft of its template', async () => {
@@ -125,7 +124,7 @@ describe.each([
   );
 
   test('a pull with nothing new reads only the teams table', async () => {
-    const { latestCursorTimestamp } = await getTeamState(manager, user);
+    const { latestCursorTimestamp } = await manager.findOneBy(Team, { id: user.teamId });
     const teamCount = await manager.count(Team);
 
     expect(await countPullRows(user, latestCursorTimestamp)).toBeLessThanOrEqual(teamCount);

@@ -47,8 +47,9 @@ export class SyncController {
 
   @Get()
   @ApiRoute('Pull a page of changed records', { schema: pullResponseSchema })
-  @Bind(CurrentUser(), Query({ schema: pullQuerySchema }))
-  pullChanges(user, query) {
-    return this.syncService.pullChanges(user, query);
+  @Bind(CurrentUser(), Query({ schema: pullQuerySchema }), Res())
+  async pullChanges(user, query, response) {
+    const replyJson = await this.syncService.pullChanges(user, query);
+    response.type('json').send(replyJson);
   }
 }

@@ -23,9 +23,15 @@ export class SyncService {
     );
   }
 
+  /** Returns the reply as JSON text. */
   async pullChanges(user, { since, checkpointId }) {
-    const page = await readPage(this.manager, user, { since: new Date(since ?? 0), checkpointId });
+    const { serverChangesJson, ...page } = await readPage(this.manager, user, {
+      since: new Date(since ?? 0),
+      checkpointId,
+    });
     await this.lastSyncService.recordSync(user);
-    return { ...page, role: user.role, publicUrl: this.publicUrl, serverTime: new Date() };
+    const fields = { ...page, role: user.role, publicUrl: this.publicUrl, serverTime: new Date() };
+    const otherMembers = JSON.stringify(fields).slice(1, -1);
+    return `{"serverChanges":${serverChangesJson},${otherMembers}}`;
   }
 }

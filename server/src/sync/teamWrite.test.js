@@ -1,8 +1,11 @@
 import { beforeAll, expect, test } from 'vitest';
 
+import { buildSiteRecord } from '../../../test/records.js';
 import { advanceClock, freezeClock } from '../../../test/server/clock.js';
 import { waitForBlockedQuery } from '../../../test/server/locks.js';
 import { startTestServer } from '../../../test/server/testServer.js';
+import { SyncedRecord } from './syncedRecord.entities.js';
+import { findRecord, saveRecords } from './syncedTables.js';
 import { runTeamWrite } from './teamWrite.js';
 
 let server;
@@ -12,11 +15,19 @@ beforeAll(async () => {
   return server.close;
 });
 
-/** Runs one write and returns its `cursorCount` cursors in epoch milliseconds. */
-function issueCursors(teamId, cursorCount) {
-  return runTeamWrite(server.manager, { teamId }, ({ getNextCursor }) =>
-    Array.from({ length: cursorCount }, () => getNextCursor().getTime()),
+/** Saves `siteCount` sites and returns their cursors in epoch milliseconds. */
+async function saveSites(teamWrite, siteCount) {
+  const sites = Array.from({ length: siteCount }, () => buildSiteRecord());
+  await saveRecords(teamWrite, 'sites', sites);
+  const rows = await Promise.all(
+    sites.map(({ id }) => teamWrite.manager.findOneBy(SyncedRecord, { id })),
   );
+  return rows.map((row) => row.cursorTimestamp.getTime());
+}
+
+/** As saveSites, in a write of its own. */
+function issueCursors(teamId, cursorCount) {
+  return runTeamWrite(server.manager, { teamId }, (teamWrite) => saveSites(teamWrite, cursorCount));
 }
 
 test('counts up by 1 ms from the current time', async () => {
@@ -43,17 +54,32 @@ test('gives an overlapping write its cursor only after the first write commits',
   const { team } = await server.createTeam();
   let secondWritePromise;
 
-  const firstCursor = await runTeamWrite(
+  const [firstCursor] = await runTeamWrite(
     server.manager,
     { teamId: team.id },
-    async ({ getNextCursor }) => {
+    async (teamWrite) => {
       secondWritePromise = issueCursors(team.id, 1);
       await waitForBlockedQuery(server.manager);
-      return getNextCursor().getTime();
+      return saveSites(teamWrite, 1);
     },
   );
 
   expect(await secondWritePromise).toEqual([firstCursor + 1]);
+});
+
+test('lets readStored see the records of the write that it waited for', async () => {
+  const { id: teamId } = (await server.createTeam()).team;
+  const site = buildSiteRecord();
+  const readStored = (scope) => findRecord(scope, 'sites', site.id);
+  let storedPromise;
+
+  await runTeamWrite(server.manager, { teamId }, async (teamWrite) => {
+    storedPromise = runTeamWrite(server.manager, { teamId, readStored }, (_, stored) => stored);
+    await waitForBlockedQuery(server.manager);
+    await saveRecords(teamWrite, 'sites', [site]);
+  });
+
+  expect(await storedPromise).toEqual(site);
 });
 
 test("does not block another team's write", async () => {

@@ -1,12 +1,7 @@
 import { ROLES } from '@rondalog/domain/team.js';
 import { EntitySchema } from 'typeorm';
 
-import {
-  CURSOR_INDEX,
-  SYNCED_COLUMNS,
-  TEAM_FOREIGN_KEY,
-  TIMESTAMP_COLUMN,
-} from '../database/columns.js';
+import { TEAM_KEY_COLUMNS, TEAM_FOREIGN_KEY, TIMESTAMP_COLUMN } from '../database/columns.js';
 
 export const USER_EMAIL_CONSTRAINT = 'users_email_unique';
 
@@ -21,8 +16,7 @@ export const Team = new EntitySchema({
     createdAt: TIMESTAMP_COLUMN,
     logoId: { type: 'uuid', nullable: true },
     logoSha256: { type: 'text', nullable: true },
-    cursorTimestamp: TIMESTAMP_COLUMN,
-    // The highest cursorTimestamp among the team's rows in all tables.
+    // No record of the team has a later cursorTimestamp, and every future write gets a later one.
     latestCursorTimestamp: TIMESTAMP_COLUMN,
     latestCheckpointId: { type: 'uuid' },
   },
@@ -32,7 +26,7 @@ export const User = new EntitySchema({
   name: 'User',
   tableName: 'users',
   columns: {
-    ...SYNCED_COLUMNS,
+    ...TEAM_KEY_COLUMNS,
     // In lower case, and unique across teams, because sign-in names no team.
     email: { type: 'text' },
     displayName: { type: 'text' },
@@ -40,6 +34,5 @@ export const User = new EntitySchema({
     active: { type: 'boolean' },
   },
   uniques: [{ name: USER_EMAIL_CONSTRAINT, columns: ['email'] }],
-  indices: [CURSOR_INDEX],
   foreignKeys: [TEAM_FOREIGN_KEY],
 });

@@ -46,12 +46,12 @@ export function createTeam(manager, { name, language, timeZone, email, displayNa
   return manager.transaction(async (transaction) => {
     await transaction.insert(Team, {
       ...team,
-      cursorTimestamp: createdAt,
       latestCursorTimestamp: createdAt,
       // The write below replaces it with a logged one.
       latestCheckpointId: randomUUID(),
     });
     return runTeamWrite(transaction, { teamId: team.id }, async (teamWrite) => {
+      await saveRecords(teamWrite, 'teams', [team]);
       const supervisor = await insertUser(teamWrite, { email, displayName, role: 'supervisor' });
       await saveRecords(teamWrite, 'templates', templates);
       return { team, supervisor, templates };

@@ -1,7 +1,7 @@
 import { INSPECTION_TYPES } from '@rondalog/domain/templates.js';
 import { EntitySchema } from 'typeorm';
 
-import { CURSOR_INDEX, EDITABLE_COLUMNS, TEAM_FOREIGN_KEY } from '../database/columns.js';
+import { EDITABLE_COLUMNS, TEAM_FOREIGN_KEY } from '../database/columns.js';
 
 export const Template = new EntitySchema({
   name: 'Template',
@@ -12,8 +12,6 @@ export const Template = new EntitySchema({
     type: { type: 'enum', enum: INSPECTION_TYPES, enumName: 'inspection_type' },
     version: { type: 'integer' },
     active: { type: 'boolean' },
-    items: { type: 'jsonb' },
   },
-  indices: [CURSOR_INDEX],
   foreignKeys: [TEAM_FOREIGN_KEY],
 });

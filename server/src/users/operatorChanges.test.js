@@ -9,7 +9,6 @@ import { runNodeCommand } from '../../../test/server/commands.js';
 import { captureJsonLogs } from '../../../test/server/logs.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 import { parseUpdateUserOptions } from '../commands/updateUserOptions.js';
-import { User } from '../team/team.entities.js';
 import { readLoggedChanges, replayUserChanges, updateUserByEmail } from './operatorChanges.js';
 
 let server;
@@ -152,7 +151,7 @@ describe('user:replay', () => {
   test("recreates a missing user from the server's log, with the same id", async () => {
     const entries = captureJsonLogs();
     const { body: user } = await supervisor.send('post', '/users').send(buildUser());
-    await server.manager.delete(User, { id: user.id });
+    await server.deleteRecord('users', user.id);
     const changes = await readLoggedChanges(entries.map((entry) => JSON.stringify(entry)));
 
     await replayUserChanges(server.manager, changes);

@@ -7,7 +7,7 @@ import { EntityManager } from 'typeorm';
 // inspector, whose id the server chose. A completed row is never written again, so its cursor is
 // the time of receipt.
 const SELECT_COMPLETION = `
-  SELECT "signedContent", inspections."cursorTimestamp" AS "receivedAt", "voidedAt"
+  SELECT "signedContent", "receivedAt", "voidedAt"
   FROM inspections LEFT JOIN voids USING ("teamId", id)
   WHERE id = $1 AND "contentHash" = $2`;
 

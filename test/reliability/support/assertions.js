@@ -12,7 +12,7 @@ import { FILES_PER_INSPECTION } from './phones.js';
 const MAX_EXAMPLE_COUNT = 10;
 
 // A completion replaces its answer rows, so the signed content is checked instead.
-const { answers, ...RETAINED_ENTITIES } = { ...SYNCED_ENTITIES, auditEvents: AuditEvent };
+const RETAINED_ENTITIES = { ...SYNCED_ENTITIES, auditEvents: AuditEvent };
 
 /** Throws with the `description`, the count and some examples, unless `problems` is empty. */
 export function assertEmpty(problems, description) {

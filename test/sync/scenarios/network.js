@@ -39,7 +39,7 @@ export function describeNetwork() {
     expect(await listRows(phone, 'answers')).toMatchObject([{ value: 'na', syncState: 'local' }]);
     await syncPhones(phone);
 
-    expect(await server.listRows(team, 'answers')).toMatchObject([{ value: 'na' }]);
+    expect(await server.listRecords(team, 'answers')).toMatchObject([{ value: 'na' }]);
   });
 
   test.for(WRITE_ROUTES)(

@@ -11,7 +11,7 @@ const SERVER_TABLE_NAMES = {
   schedules: 'schedules',
   inspections: 'inspections',
   voids: 'voids',
-  answers: 'answers',
+  answers: null,
   findings: 'findings',
   actionPlans: 'action_plans',
   photos: 'photos',
@@ -40,12 +40,30 @@ function listEditorRefusals(refusals, version) {
   );
 }
 
+function indexById(rows) {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Returns the pulled records of `entityType`, each with the columns of its row in the type's table. */
+async function readSyncedRows({ server, team }, entityType) {
+  const records = indexById(await server.listRecords(team, entityType));
+  const tableName = SERVER_TABLE_NAMES[entityType];
+  if (!tableName) {
+    return records;
+  }
+  const tableRows = await server.listRows(team, tableName);
+  const rows = tableRows.map((row) => ({ ...records.get(row.id), ...row }));
+  expect(rows, `${tableName} has a row for each synced record`).toHaveLength(records.size);
+  expect(rows, `${tableName} agrees with synced_records`).toMatchObject(
+    rows.map(({ id }) => records.get(id)),
+  );
+  return indexById(rows);
+}
+
 async function readServerRows({ server, team }) {
-  const tableNames = { ...SERVER_TABLE_NAMES, auditEvents: 'audit_events' };
-  const serverRows = {};
-  for (const [entityType, tableName] of Object.entries(tableNames)) {
-    const rows = await server.listRows(team, tableName);
-    serverRows[entityType] = new Map(rows.map((row) => [row.id, row]));
+  const serverRows = { auditEvents: indexById(await server.listRows(team, 'audit_events')) };
+  for (const entityType of Object.keys(SERVER_TABLE_NAMES)) {
+    serverRows[entityType] = await readSyncedRows({ server, team }, entityType);
   }
   return serverRows;
 }
@@ -242,7 +260,7 @@ function expectLastCompletionsPublished({ schedules, inspections, voids }) {
     const completionTimes = [...inspections.values()]
       .filter((row) => row.completedAt && row.zoneId === zoneId && row.templateId === templateId)
       .filter((row) => !voids.has(row.id))
-      .map((row) => Math.min(Date.parse(row.completedAt), Date.parse(row.cursorTimestamp)));
+      .map((row) => Math.min(Date.parse(row.completedAt), Date.parse(row.receivedAt)));
     expect(lastCompletedAt && Date.parse(lastCompletedAt), 'lastCompletedAt').toBe(
       completionTimes.length > 0 ? Math.max(...completionTimes) : null,
     );

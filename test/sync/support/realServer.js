@@ -5,7 +5,8 @@ import path from 'node:path';
 import { getAdapter } from 'axios';
 
 import { updatePauses } from '../../../server/src/schedules/pauses.js';
-import { saveRecords } from '../../../server/src/sync/syncedTables.js';
+import { SyncedRecord } from '../../../server/src/sync/syncedRecord.entities.js';
+import { saveRecords, saveRecordsByType } from '../../../server/src/sync/syncedTables.js';
 import { runTeamWrite } from '../../../server/src/sync/teamWrite.js';
 import { Team } from '../../../server/src/team/team.entities.js';
 import { startTestServer } from '../../server/testServer.js';
@@ -30,11 +31,9 @@ export async function startRealServer(environmentOverrides, options) {
   const mediaDirectory = config.MEDIA_DIRECTORY;
 
   function writeRecords(teamId, recordsByType) {
-    return runTeamWrite(manager, { teamId }, async (teamWrite) => {
-      for (const [entityType, records] of Object.entries(recordsByType)) {
-        await saveRecords(teamWrite, entityType, records);
-      }
-    });
+    return runTeamWrite(manager, { teamId }, (teamWrite) =>
+      saveRecordsByType(teamWrite, recordsByType),
+    );
   }
 
   return {
@@ -50,11 +49,10 @@ export async function startRealServer(environmentOverrides, options) {
       const now = new Date();
       await manager.insert(Team, {
         ...team,
-        cursorTimestamp: now,
         latestCursorTimestamp: now,
         latestCheckpointId: randomUUID(),
       });
-      await writeRecords(team.id, recordsByType);
+      await writeRecords(team.id, { teams: [team], ...recordsByType });
     },
     saveUser: (user) =>
       runTeamWrite(manager, { teamId: user.teamId }, async (teamWrite) => {
@@ -70,6 +68,12 @@ export async function startRealServer(environmentOverrides, options) {
       const extraColumn = dateColumn ? `, "${dateColumn}"::text` : '';
       const sql = `SELECT *${extraColumn} FROM ${tableName} WHERE "teamId" = $1`;
       return JSON.parse(JSON.stringify(await manager.query(sql, [team.id])));
+    },
+
+    /** Returns the team's records of `entityType`, as a pull sends them. */
+    async listRecords(team, entityType) {
+      const rows = await manager.findBy(SyncedRecord, { teamId: team.id, entityType });
+      return rows.map((row) => JSON.parse(row.recordJson));
     },
 
     /** Returns the bytes of each stored file of the photo, signature or report `id`. */
