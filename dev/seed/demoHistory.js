@@ -1,9 +1,9 @@
 import { REPEAT_PERIOD_DAYS, RESOLVED_STATUSES } from '@rondalog/domain/findings.js';
 
-import { createRandom } from '../../bench/random.js';
 import { createEditLog, DAY_MS, HOUR_MS, toTimestamp } from './editLog.js';
 import { followUpFinding } from './followUps.js';
 import { completeDraft, fillDraft } from './inspections.js';
+import { createRandom } from './random.js';
 import { saveSchedules } from './schedules.js';
 import { DEMO_SITES } from './sites.js';
 
@@ -46,7 +46,10 @@ function listStartTimes({ random, nowMs }, { intervalDays }, lastDaysAgo) {
     .filter((startMs) => startMs + HOUR_MS < nowMs);
 }
 
-/** Returns the observation (see fillDraft) of `hazard` at `startMs`, after the zone's `findings`. */
+/**
+ * Returns the observation (see fillDraft) of `hazard` at `startMs`, after the zone's `findings`.
+ * Returns null while its finding is done but not closed, because the hazard has just been removed.
+ */
 function observeHazard(hazard, findings, startMs) {
   const earlierFindings = findings
     .filter((finding) => finding.hazard === hazard)
@@ -59,6 +62,9 @@ function observeHazard(hazard, findings, startMs) {
   );
   if (stillOpenFinding) {
     return { hazard, stillOpenFinding };
+  }
+  if (earlierFindings.some(({ status }) => status === 'done')) {
+    return null;
   }
   const closed = earlierFindings.findLast(
     ({ status, timeMs }) => status === 'closed' && startMs - timeMs < REPEAT_PERIOD_DAYS * DAY_MS,
@@ -74,7 +80,8 @@ function runRounds(demo, round, startTimes) {
       demo.random.getInteger(100) < NEW_HAZARD_PERCENT || hazardIndex === roundIndex;
     const observations = round.hazards
       .map((hazard) => observeHazard(hazard, findings, startMs))
-      .filter(({ stillOpenFinding }, hazardIndex) => isFound(hazardIndex) || stillOpenFinding);
+      .filter((observation, hazardIndex) => isFound(hazardIndex) || observation?.stillOpenFinding)
+      .filter(Boolean);
     const filledDraft = fillDraft(demo, round, { startMs, observations });
     completeDraft(demo, round, filledDraft);
     for (const finding of filledDraft.findings) {

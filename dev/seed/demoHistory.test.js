@@ -90,6 +90,14 @@ describe.each(['2027-01-04T00:05Z', '2027-03-31T12:00Z', '2028-02-27T23:50Z'])('
     );
   });
 
+  test('no zone has two unclosed findings for one hazard', () => {
+    const hazardKeys = records.findings
+      .filter(({ status }) => status !== 'closed')
+      .map(({ zoneId, description }) => `${zoneId}/${description}`);
+
+    expect(hazardKeys).toEqual([...new Set(hazardKeys)]);
+  });
+
   test('nothing has happened in the future', () => {
     expect(records.auditEvents.filter(({ at }) => Date.parse(at) > Date.parse(now))).toEqual([]);
   });

@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '@rondalog/domain/collections.js';
+import { getFileId } from '@rondalog/domain/inspections.js';
 import { MAX_RECORDS_PER_REQUEST } from '@rondalog/domain/limits.js';
 import { mapEntityTypes } from '@rondalog/domain/sync/records.js';
 
@@ -49,11 +50,19 @@ async function sendOwnWork(client, history) {
   const bytes = await renderSignature(buildSignatureStrokes(client.user.displayName));
   const signatures = listOwnRecords('inspections')
     .filter(({ status }) => status === 'completed')
-    .map(({ id }) => ({ inspectionId: id, fileType: 'signature', bytes }));
+    .map((inspection) => ({
+      id: getFileId(inspection, 'signature'),
+      inspectionId: inspection.id,
+      fileType: 'signature',
+      bytes,
+    }));
   await uploadFiles(client, '/files', signatures);
 }
 
-/** Signs in to `backend` (see apiClient.js) as each user of DEMO_TEAM, and sends their history. */
+/**
+ * Signs in to `backend` (see apiClient.js) as each user of DEMO_TEAM, and sends their history.
+ * Resolves to the parameter of seedReports.
+ */
 export async function seedDemoTeam(backend) {
   const members = [DEMO_TEAM.supervisor, ...DEMO_TEAM.inspectors];
   const [images, ...clients] = await Promise.all([
@@ -61,7 +70,8 @@ export async function seedDemoTeam(backend) {
     ...members.map(({ email }) => signIn(backend, email)),
   ]);
   const [supervisor] = clients;
-  const { teams, templates } = (await pullAll(supervisor)).records;
+  const { pages, records } = await pullAll(supervisor);
+  const { teams, templates } = records;
   const users = clients.map(({ user }) => user);
   const history = buildDemoHistory({ team: teams[0], users, templates, images, nowMs: Date.now() });
 
@@ -72,4 +82,10 @@ export async function seedDemoTeam(backend) {
     ),
   );
   await Promise.all(clients.map((client) => sendOwnWork(client, history)));
+  return {
+    clients,
+    publicUrl: pages[0].publicUrl,
+    inspections: listRecords(history.inspections).filter(({ status }) => status === 'completed'),
+    photos: listRecords(history.photos),
+  };
 }

@@ -3,20 +3,24 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { getFileId } from '@rondalog/domain/inspections.js';
 import { listSignedPhotos } from '@rondalog/domain/signedContent.js';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { downloadBytes } from '../../test/contract/support.js';
+import { readPageTexts } from '../../test/report/pdf.js';
 import { startBackend } from '../../test/server/backend.js';
 import { pullAll, readBody, signIn, toFakeBackend, toServerBackend } from '../apiClient.js';
 import { openFakeApi } from '../fakeApp/openFakeApi.js';
 import { isDemoTeamEmpty, seedDatabase } from './seedDatabase.js';
 import { seedDemoTeam } from './seedDemoTeam.js';
 import { seedFakeApi } from './seedFakeApi.js';
+import { seedReports } from './seedReports.js';
 import { DEMO_TEAM } from './teams.js';
 
 const backends = {};
 let server;
+let seededTeam;
 
 beforeAll(async () => {
   server = await startBackend();
@@ -26,7 +30,7 @@ beforeAll(async () => {
 beforeAll(async () => {
   backends.server = toServerBackend(server);
   await seedDatabase(server.databaseUrl);
-  await seedDemoTeam(backends.server);
+  seededTeam = await seedDemoTeam(backends.server);
 });
 
 beforeAll(async () => {
@@ -39,6 +43,17 @@ beforeAll(async () => {
 
 test('a seeded demo team no longer counts as empty', async () => {
   expect(await isDemoTeamEmpty(server.databaseUrl)).toBe(false);
+});
+
+test("the server stores a seeded inspection's PDF", async () => {
+  const [inspection] = seededTeam.inspections;
+  const [supervisor] = seededTeam.clients;
+
+  await seedReports({ ...seededTeam, inspections: [inspection] });
+
+  const pdf = await downloadBytes(supervisor, `/files/${getFileId(inspection, 'report')}`);
+  const [firstPageText] = await readPageTexts(pdf);
+  expect(firstPageText).toContain(JSON.parse(inspection.signedContent).reportNumber);
 });
 
 describe.each(['server', 'fake'])('on the %s', (backendName) => {

@@ -5,6 +5,7 @@ import { toServerBackend } from '../apiClient.js';
 import { startPreviewServer } from '../browser/previewServer.js';
 import { isDemoTeamEmpty, seedDatabase } from '../seed/seedDatabase.js';
 import { seedDemoTeam } from '../seed/seedDemoTeam.js';
+import { seedReports } from '../seed/seedReports.js';
 import { buildServerEnvironment, startApiServer } from './apiServer.js';
 import { ensureDatabase } from './database.js';
 import { DATA_DIRECTORY } from './directories.js';
@@ -22,11 +23,21 @@ function suggestFakeApi(error) {
   throw new Error(`${error.message}\n${suggestion}`, { cause: error });
 }
 
+async function addDemoData(backend, signal) {
+  console.log("Adding the demo team's inspections. Their PDFs follow in the background.");
+  const seededTeam = await seedDemoTeam(backend);
+  // Not awaited, because only an audit pack needs the PDFs.
+  seedReports(seededTeam, signal).catch((error) =>
+    console.warn(`The demo team's PDFs are incomplete: ${error.message}`),
+  );
+}
+
 await runStack(async (services, signal) => {
   const settings = loadSettings();
   for (const variableName of PORT_VARIABLES) {
     await assertPortFree(settings[variableName], variableName);
   }
+  console.log('Preparing the database and starting the server.');
   await ensureDatabase(settings.DATABASE_URL).catch(suggestFakeApi);
   const logins = await seedDatabase(settings.DATABASE_URL);
 
@@ -46,8 +57,8 @@ await runStack(async (services, signal) => {
   services.push(apiServer);
 
   if (await isDemoTeamEmpty(settings.DATABASE_URL)) {
-    console.log("Adding the demo team's inspections.");
-    await seedDemoTeam(toServerBackend({ url: apiServer.url, waitForCode: smtpSink.waitForCode }));
+    const backend = toServerBackend({ url: apiServer.url, waitForCode: smtpSink.waitForCode });
+    await addDemoData(backend, signal);
   }
   // After the seed, whose own sign-in codes are of no use to the developer.
   smtpSink.subscribe((message) => console.log(formatMailNotice(message)));
