@@ -52,3 +52,14 @@ export function listCompletionBlockers({ items, findings }) {
   }
   return blockers;
 }
+
+/**
+ * Returns `[{ reason: 'findingMissing', item }]` for each non-compliant item of the signed content
+ * that has neither a new nor a still-open finding. These do not prevent completion.
+ */
+export function listCompletionWarnings({ items, findings, stillOpenFindings }) {
+  const trackedItemIds = new Set([...findings, ...stillOpenFindings].map(({ itemId }) => itemId));
+  return items
+    .filter(({ id, answer }) => answer.value === 'noncompliant' && !trackedItemIds.has(id))
+    .map((item) => ({ reason: 'findingMissing', item }));
+}

@@ -1,5 +1,5 @@
 import { getStillOpenFinding, hasOutdatedLink } from '@rondalog/domain/answers.js';
-import { listCompletionBlockers } from '@rondalog/domain/inspections.js';
+import { listCompletionBlockers, listCompletionWarnings } from '@rondalog/domain/inspections.js';
 import { reviewRepresentative } from '@rondalog/domain/representative.js';
 import { isSignatureDrawn } from '@rondalog/domain/signature.js';
 import { buildSignedContent } from '@rondalog/domain/signedContent.js';
@@ -34,8 +34,8 @@ function listLinkBlockers({ items }) {
 }
 
 /**
- * Returns the `content` that completion would sign, the `blockers` that prevent any signature, and
- * the `representative` of reviewRepresentative.
+ * Returns the `content` that completion would sign, the `blockers` that prevent any signature, the
+ * `warnings` that do not, and the `representative` of reviewRepresentative.
  */
 export async function buildReview(database, { inspectionId, language }) {
   const draft = await loadDraft(database, inspectionId);
@@ -50,6 +50,7 @@ export async function buildReview(database, { inspectionId, language }) {
       ...listLinkBlockers(draft),
       ...listCompletionBlockers(content),
     ],
+    warnings: listCompletionWarnings(content),
     representative: reviewRepresentative(await getRepresentative(database, inspectionId), content),
   };
 }

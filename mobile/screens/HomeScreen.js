@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isRoundOpen } from '@rondalog/domain/schedules/rounds.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { UnsavedFindings } from '../components/finding/UnsavedFindings.js';
 import { UntrackedHazards } from '../components/finding/UntrackedHazards.js';
 import { InspectionCard } from '../components/inspection/InspectionCard.js';
 import { NewInspectionButton } from '../components/inspection/NewInspectionButton.js';
-import { DueRounds } from '../components/schedule/DueRounds.js';
+import { DueRounds, omitRoundDrafts } from '../components/schedule/DueRounds.js';
 import { ClockNotice } from '../components/syncStatus/ClockNotice.js';
 import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
@@ -26,7 +27,7 @@ import { useOpenFilteredFindings } from '../hooks/navigation.js';
 import { useIsFirstSyncPending } from '../hooks/sync.js';
 import { layout } from '../styles/layout.js';
 
-function Overview({ summary, today, hasDrafts }) {
+function Overview({ summary, today, drafts, hasOtherDrafts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openFilteredFindings = useOpenFilteredFindings();
@@ -55,10 +56,10 @@ function Overview({ summary, today, hasDrafts }) {
           />
         </ButtonRow>
         <UntrackedHazards findings={summary.untrackedHazards} today={today} />
-        <DueRounds {...summary.scheduleList} />
+        <DueRounds {...summary.scheduleList} drafts={drafts} />
       </FirstSyncGate>
       <UnsavedFindings />
-      {hasDrafts && <SectionHeading title={t('home.drafts')} />}
+      {hasOtherDrafts && <SectionHeading title={t('home.drafts')} />}
     </View>
   );
 }
@@ -89,20 +90,31 @@ function NoInspections({ summary }) {
 }
 
 function HomeContent({ summary, today }) {
-  const drafts = useInspections({ status: 'draft', inspectorId: useSession().userId });
+  const { userId } = useSession();
+  const draftQuery = useInspections({ status: 'draft', inspectorId: userId });
+  const drafts = draftQuery.data ?? [];
+  const otherDrafts = omitRoundDrafts(drafts, summary.scheduleList.schedules, userId);
   const { recentInspections } = summary;
   const isFirstSyncPending = useIsFirstSyncPending();
   const hasRecent = recentInspections.length > 0;
+  const hasOpenRounds = summary.scheduleList.schedules.some(isRoundOpen);
+  const isEmpty = !hasOpenRounds && !hasRecent && !isFirstSyncPending;
 
   return (
     <PagedList
-      query={drafts}
+      query={draftQuery}
+      data={otherDrafts}
       ListHeaderComponent={
-        <Overview summary={summary} today={today} hasDrafts={drafts.data?.length > 0} />
+        <Overview
+          summary={summary}
+          today={today}
+          drafts={drafts}
+          hasOtherDrafts={otherDrafts.length > 0}
+        />
       }
       ListHeaderComponentStyle={isFirstSyncPending && styles.centeredHeader}
       renderItem={({ item }) => <InspectionCard inspection={item} today={today} />}
-      emptyState={!hasRecent && !isFirstSyncPending && <NoInspections summary={summary} />}
+      emptyState={isEmpty && <NoInspections summary={summary} />}
       footer={hasRecent && <RecentInspections inspections={recentInspections} today={today} />}
     />
   );

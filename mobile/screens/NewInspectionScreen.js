@@ -19,7 +19,7 @@ import { createFormResolver } from '../hooks/formResolver.js';
 import { useNewInspectionOptions, useStartInspection } from '../hooks/inspections.js';
 import { layout } from '../styles/layout.js';
 
-function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
+function NewInspectionForm({ navigation, sites, templates, lastSiteId, lastType }) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const [inspectionId] = useState(() => createId());
@@ -27,7 +27,7 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
   const lastSite = sites.find((site) => site.id === lastSiteId && !site.archived);
   const { control, formState, setValue, handleSubmit } = useForm({
     resolver: createFormResolver(newInspectionSchema),
-    defaultValues: { type: null, siteId: lastSite?.id ?? null, zoneId: null, templateId: null },
+    defaultValues: { type: lastType, siteId: lastSite?.id ?? null, zoneId: null, templateId: null },
   });
   const values = useWatch({ control });
   const zones = sites.find((site) => site.id === values.siteId)?.zones ?? [];

@@ -24,7 +24,7 @@ export function ReviewScreen({ route }) {
       />
     );
   }
-  const { content, blockers, representative } = review.data;
+  const { content, blockers, warnings, representative } = review.data;
   const hasRepresentativeCard = blockers.length === 0 || representative.status !== 'absent';
   const openReport = () => replaceStackedScreens('Report', { inspectionId });
 
@@ -37,6 +37,7 @@ export function ReviewScreen({ route }) {
       <SignedContentList
         content={content}
         blockers={blockers}
+        warnings={warnings}
         representativeCard={
           hasRepresentativeCard && (
             <RepresentativeCard

@@ -14,7 +14,7 @@ export default {
   lastSeenOpen: 'Last seen still open on {{date}}',
   untrackedHeading: 'Seen open after closing ({{findingCount}})',
   untrackedMessage:
-    'An inspection found this problem still open after it was closed. No open finding tracks it.',
+    'An inspection found this problem still open after it was closed. Record it again to take it off Home. If it has been fixed since, close the new finding.',
   recordAgain: 'Record again',
   markedDone: 'It had been marked done.',
   stillOpen: 'Still open',

@@ -3,7 +3,9 @@ export default {
   missing: 'Missing',
   details: 'Details',
   blockers: 'Before you can complete',
-  blocker: {
+  warnings: 'Check before you sign',
+  issue: {
+    findingMissing: 'Non-compliant with no finding: it will get no action plan',
     unanswered: 'Required item not answered',
     photoMissing: 'Non-compliant item needs a photo',
     textTooLong: 'Text is too long',

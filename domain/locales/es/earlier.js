@@ -17,7 +17,7 @@ export default {
   lastSeenOpen: 'Seguía abierto el {{date}}',
   untrackedHeading: 'Persisten tras el cierre ({{findingCount}})',
   untrackedMessage:
-    'Una inspección encontró este problema después del cierre. Ningún hallazgo abierto le da seguimiento.',
+    'Una inspección encontró este problema después del cierre. Regístrelo de nuevo para quitarlo de Inicio. Si ya se corrigió, cierre el nuevo hallazgo.',
   recordAgain: 'Registrar de nuevo',
   markedDone: 'Se había marcado como resuelto.',
   stillOpen: 'Sigue abierto',

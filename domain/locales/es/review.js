@@ -3,7 +3,9 @@ export default {
   missing: 'Faltan',
   details: 'Datos',
   blockers: 'Antes de finalizar',
-  blocker: {
+  warnings: 'Revise antes de firmar',
+  issue: {
+    findingMissing: 'No cumple y no tiene hallazgo: no tendrá plan de acción',
     unanswered: 'Ítem obligatorio sin responder',
     photoMissing: 'Falta la foto de un ítem que no cumple',
     textTooLong: 'El texto es demasiado largo',

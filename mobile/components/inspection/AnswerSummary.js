@@ -14,7 +14,7 @@ function AnswerCount({ count, label, tone }) {
       aria-label={t('common.labeledValue', { label, value: count })}
       style={styles.count}
     >
-      <AppText variant="figure" tone={tone}>
+      <AppText variant="figure" tone={count > 0 ? tone : 'neutral'}>
         {count}
       </AppText>
       <AppText variant="secondary">{label}</AppText>

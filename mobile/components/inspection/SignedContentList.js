@@ -11,8 +11,8 @@ import { RepresentativeSignatureCard } from '../signature/RepresentativeSignatur
 import { SignatureCard } from '../signature/SignatureCard.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
 import { AnswerSummary } from './AnswerSummary.js';
-import { BlockerCard } from './BlockerCard.js';
 import { InspectionFacts } from './InspectionFacts.js';
+import { ReviewIssueCard } from './ReviewIssueCard.js';
 
 function RowSeparator() {
   return <View style={styles.separator} />;
@@ -30,13 +30,14 @@ function SectionHeader({ title }) {
 }
 
 /**
- * Shows all of signed `content`: before signing, with its `blockers`, the element
+ * Shows all of signed `content`: before signing, with its `blockers` and `warnings`, the element
  * `representativeCard` and `onEditFinding`, and afterwards with its signatures. `header` is an
  * optional element above it.
  */
 export function SignedContentList({
   content,
   blockers = [],
+  warnings = [],
   representativeCard,
   header,
   isVoided,
@@ -52,13 +53,21 @@ export function SignedContentList({
       title: t('review.blockers'),
       data: blockers,
       renderItem: ({ item: blocker }) => (
-        <BlockerCard inspectionId={content.inspectionId} blocker={blocker} />
+        <ReviewIssueCard inspectionId={content.inspectionId} issue={blocker} tone="danger" />
       ),
     },
     {
       key: 'representative',
       data: representativeCard ? [content] : [],
       renderItem: () => representativeCard,
+    },
+    {
+      key: 'warnings',
+      title: t('review.warnings'),
+      data: warnings,
+      renderItem: ({ item: warning }) => (
+        <ReviewIssueCard inspectionId={content.inspectionId} issue={warning} tone="warning" />
+      ),
     },
     {
       key: 'findings',

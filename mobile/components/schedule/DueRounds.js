@@ -10,7 +10,23 @@ import { ScheduleCard } from './ScheduleCard.js';
 
 const MAX_CARDS_PER_SECTION = 3;
 
-function RoundSection({ titleKey, schedules, today }) {
+function groupOpenRounds(schedules, userId) {
+  const openSchedules = schedules.filter(isRoundOpen);
+  return {
+    ownSchedules: openSchedules.filter(({ inspectorId }) => inspectorId === userId),
+    teamSchedules: openSchedules.filter(({ inspectorId }) => inspectorId !== userId),
+  };
+}
+
+/** Returns the `drafts` for which DueRounds shows the user `userId` no card of `schedules`. */
+export function omitRoundDrafts(drafts, schedules, userId) {
+  const roundDraftIds = Object.values(groupOpenRounds(schedules, userId))
+    .flatMap((group) => group.slice(0, MAX_CARDS_PER_SECTION))
+    .map(({ draftId }) => draftId);
+  return drafts.filter(({ id }) => !roundDraftIds.includes(id));
+}
+
+function RoundSection({ titleKey, schedules, drafts, today }) {
   const { t } = useTranslation();
   if (schedules.length === 0) {
     return null;
@@ -19,36 +35,43 @@ function RoundSection({ titleKey, schedules, today }) {
     <>
       <SectionHeading title={t(titleKey, { roundCount: schedules.length })} />
       {schedules.slice(0, MAX_CARDS_PER_SECTION).map((schedule) => (
-        <ScheduleCard key={schedule.id} schedule={schedule} today={today} />
+        <ScheduleCard
+          key={schedule.id}
+          schedule={schedule}
+          draft={drafts.find(({ id }) => id === schedule.draftId)}
+          today={today}
+        />
       ))}
     </>
   );
 }
 
-/** Home's most urgent rounds. The props are the result of loadSchedules. */
-export function DueRounds({ schedules, today }) {
+/** Home's most urgent rounds. `schedules` and `today` come from loadSchedules. */
+export function DueRounds({ schedules, today, drafts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useSession();
   if (schedules.length === 0) {
     return null;
   }
-  const openSchedules = schedules.filter(isRoundOpen);
+  const { ownSchedules, teamSchedules } = groupOpenRounds(schedules, userId);
   const pausedCount = schedules.filter(({ state }) => state === 'paused').length;
 
   return (
     <>
       <RoundSection
         titleKey="schedules.ownRounds"
-        schedules={openSchedules.filter(({ inspectorId }) => inspectorId === userId)}
+        schedules={ownSchedules}
+        drafts={drafts}
         today={today}
       />
       <RoundSection
         titleKey="schedules.teamRounds"
-        schedules={openSchedules.filter(({ inspectorId }) => inspectorId !== userId)}
+        schedules={teamSchedules}
+        drafts={drafts}
         today={today}
       />
-      {openSchedules.length === 0 && (
+      {!schedules.some(isRoundOpen) && (
         <IconLabel icon="checkmark-circle-outline" label={t('schedules.nothingDue')} />
       )}
       {pausedCount > 0 && (

@@ -8,7 +8,8 @@ import { formatDate } from '../../format/dates.js';
 import { joinParts } from '../../format/text.js';
 import { useStartRound } from '../../hooks/schedules.js';
 import { layout } from '../../styles/layout.js';
-import { spacing } from '../../styles/theme.js';
+import { sizes, spacing } from '../../styles/theme.js';
+import { AnswerProgress } from '../checklist/AnswerProgress.js';
 import { OverdueChip } from '../finding/DueLabel.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
@@ -41,14 +42,18 @@ function StartButton({ schedule }) {
   return (
     <Button
       variant="outline"
+      style={styles.startButton}
       label={schedule.draftId ? t('inspections.continue') : t('inspections.start')}
       onPress={() => startRound.mutate({ scheduleId: schedule.id }, { onSuccess: openRunner })}
     />
   );
 }
 
-/** `schedule` and `today` come from loadSchedules. With `onEdit`, it has an Edit button. */
-export function ScheduleCard({ schedule, today, onEdit }) {
+/**
+ * `schedule` and `today` come from loadSchedules. With `draft`, a row of listInspections, it shows
+ * the round's progress. With `onEdit`, it has an Edit button.
+ */
+export function ScheduleCard({ schedule, today, draft, onEdit }) {
   const { t } = useTranslation();
   const { state, templateName, interval, inspectorName, pauseReason, missedDueDate } = schedule;
   const isOwn = schedule.inspectorId === useSession().userId;
@@ -83,6 +88,7 @@ export function ScheduleCard({ schedule, today, onEdit }) {
           label={t('schedules.missedRound', { date: formatDate(t, missedDueDate, today) })}
         />
       )}
+      {draft && <AnswerProgress answeredCount={draft.answeredCount} itemCount={draft.itemCount} />}
       <View style={[layout.wrappingRow, layout.spaceBetween]}>
         <StateChip schedule={schedule} today={today} />
         {isRoundOpen(schedule) && <StartButton schedule={schedule} />}
@@ -98,4 +104,5 @@ export function ScheduleCard({ schedule, today, onEdit }) {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  startButton: { minWidth: 2 * sizes.touchTarget },
 });

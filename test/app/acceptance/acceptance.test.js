@@ -1,11 +1,11 @@
 import { toSvgPath } from '@rondalog/domain/strokes.js';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { tones } from '../../../mobile/styles/theme.js';
 import { buildStarterTemplates } from '../../../server/src/templates/starterTemplates.js';
 import { SIGNATURE_STROKES } from '../../builders.js';
 import { getBodyText, listEmbeddedJpegs } from '../../report/html.js';
-import { addSiteWithZone } from '../../scenarios.js';
+import { addSiteWithZone, startDraft } from '../../scenarios.js';
 import { captureAuditEvents, listRows } from '../../storedState.js';
 import {
   createPhoneWithFinding,
@@ -265,4 +265,22 @@ test('11. Camera denied: a message links to Settings and the gallery still works
   await pressButton('Gallery', getItemCard(1));
 
   expect(listThumbnailUris(getItemCard(1))).toHaveLength(1);
+});
+
+test('Home to the share sheet takes 21 taps and a signature, at the last site and type', async () => {
+  const phone = await createSignedInPhone({ templates });
+  await startDraft(phone.context);
+  await launchApp(phone);
+  const pressSpy = jest.spyOn(fireEvent, 'press');
+
+  await pressButton('New inspection');
+  await pickOption('Zone', 'Boiler Room');
+  await pickOption('Template', 'General area safety');
+  await pressButton('Start');
+  await answerOtherItems();
+  await signAndComplete();
+  await pressButton('Share');
+
+  expect(phone.services.sharing.sharedFiles).toHaveLength(1);
+  expect(pressSpy).toHaveBeenCalledTimes(21);
 });

@@ -41,6 +41,17 @@ test('an item shows the severity, status and age of each earlier finding', async
   ]);
 });
 
+test('Review does not warn of a missing finding for a linked item', async () => {
+  await launchRunner(phone);
+  await answerItem(1, 'Non-compliant');
+  await pressButton('Still open: Loose cable');
+
+  await pressButton('Review & Sign');
+
+  expect(screen.getByText('Still open from earlier inspections')).toBeOnTheScreen();
+  expect(listTexts(/with no finding/)).toEqual([]);
+});
+
 test('an earlier finding opens its plan', async () => {
   await launchRunner(phone);
 

@@ -131,6 +131,15 @@ describe('the template', () => {
   });
 });
 
+test('starts with the last type and no template', async () => {
+  await startDraft(context, { template: templates[2] });
+
+  await launchNewInspection();
+
+  expect(screen.getByRole('radio', { name: 'Walkthrough' })).toBeChecked();
+  expect(getButton('Template: Choose a template')).toBeEnabled();
+});
+
 describe('the site and zone', () => {
   test('start at the last site and no zone', async () => {
     await addSiteWithZone(context, { siteName: 'Depot' });

@@ -49,6 +49,40 @@ test('summarizes the answers and findings', async () => {
   expect(screen.getByText('Guard missing')).toBeOnTheScreen();
 });
 
+describe('a non-compliant item', () => {
+  const warningPattern = /Non-compliant with no finding/;
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createPhoneWithDraft();
+    await answerItems(phone.context, phone.draft, ['compliant', 'noncompliant']);
+  });
+
+  test('without a finding has a warning that opens it', async () => {
+    await launchReview(phone);
+
+    await pressButton(warningPattern);
+
+    expect(listTexts(/^Item \d$/)).toEqual(['Item 2']);
+  });
+
+  test('without a finding does not block completion', async () => {
+    await launchReview(phone);
+
+    await drawSignature();
+
+    expect(getButton('Complete')).toBeEnabled();
+  });
+
+  test('with a finding has no warning', async () => {
+    await addFinding(phone.context, phone.draft, { itemIndex: 1 });
+
+    await launchReview(phone);
+
+    expect(queryButton(warningPattern)).toBeNull();
+  });
+});
+
 describe('a blocker', () => {
   test('opens its item in an earlier section, from which Review & Sign is one tap', async () => {
     const phone = await createPhoneWithDraft({ items: buildItems([2, 1]) });

@@ -7,6 +7,7 @@ import { addSiteWithZone } from '../../scenarios.js';
 import { addSchedule, editSchedule } from '../../schedules.js';
 import { listRows } from '../../storedState.js';
 import {
+  answerItem,
   openDrawerScreen,
   pickOption,
   pressButton,
@@ -55,6 +56,28 @@ describe('Home', () => {
 
     expect(screen.getByText('Item 1')).toBeOnTheScreen();
     expect(await listRows(phone.context, 'inspections')).toHaveLength(1);
+  });
+
+  test('does not point a new user to New inspection while a round is due', async () => {
+    await addSchedule(phone.context, subject);
+
+    await launchApp(phone);
+
+    expect(listTexts(/Due today|No inspections yet/)).toEqual(['Due today']);
+  });
+
+  test('shows a started round once, with its progress', async () => {
+    await addSchedule(phone.context, subject);
+    await launchApp(phone);
+
+    await pressButton('Start');
+    await answerItem(1, 'Compliant');
+    await pressButton('Back');
+
+    expect(listTexts(LOCATION_NAME)).toHaveLength(1);
+    expect(screen.getByLabelText(`${LOCATION_NAME} · Fire safety`)).toHaveTextContent(
+      /1\/\d+.*Due today.*Continue/,
+    );
   });
 
   test("turns a round overdue at the team's midnight, an hour before the phone's", async () => {

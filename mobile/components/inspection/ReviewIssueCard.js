@@ -9,14 +9,14 @@ import { AppText } from '../ui/AppText.js';
 import { LinkCard } from '../ui/Card.js';
 import { NumberBadge } from '../ui/NumberBadge.js';
 
-/** One blocker of loadReview. A tap opens the screen on which it is resolved. */
-export function BlockerCard({ inspectionId, blocker }) {
+/** One blocker or warning of loadReview. A tap opens the screen on which it is resolved. */
+export function ReviewIssueCard({ inspectionId, issue, tone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openFindingEditor = useOpenFindingEditor();
-  const { reason, item, findingId, fieldName } = blocker;
+  const { reason, item, findingId, fieldName } = issue;
 
-  function openBlocker() {
+  function openIssue() {
     if (findingId) {
       openFindingEditor({ id: findingId, inspectionId, itemId: item?.id ?? null });
     } else if (item) {
@@ -31,13 +31,13 @@ export function BlockerCard({ inspectionId, blocker }) {
   }
 
   return (
-    <LinkCard tone="danger" onPress={openBlocker}>
+    <LinkCard tone={tone} onPress={openIssue}>
       {item && <NumberBadge number={getItemNumber(item)} />}
       <View style={layout.textColumn}>
         <AppText variant="heading">
           {item?.text ?? (fieldName ? t(`terms.${fieldName}`) : t('findings.noItem'))}
         </AppText>
-        <AppText variant="secondary">{t(`review.blocker.${reason}`)}</AppText>
+        <AppText variant="secondary">{t(`review.issue.${reason}`)}</AppText>
       </View>
     </LinkCard>
   );
