@@ -7,6 +7,7 @@ import { listDrawnImages, readPageTexts, readSignatureStrokes } from '../report/
 import { startBackend } from '../server/backend.js';
 import {
   addLocation,
+  answerCompliant,
   attachPhotos,
   blockApi,
   chooseOption,
@@ -14,10 +15,12 @@ import {
   enterText,
   getControl,
   getItemCard,
+  pickOption,
   pressButton,
   setConnected,
   shareReport,
   signIn,
+  waitUntilSynced,
 } from './support/actions.js';
 import { startWebApp } from './support/webApp.js';
 
@@ -43,8 +46,7 @@ async function fillNewInspection(page) {
   await chooseOption(page, 'Physical');
   await addLocation(page, 'Site', 'Plant North');
   await addLocation(page, 'Zone', 'Boiler Room');
-  await pressButton(page, /^Template/);
-  await chooseOption(page, /^General area safety/);
+  await pickOption(page, 'Template', /^General area safety/);
 }
 
 async function takePhoto(page, scope, dimensions) {
@@ -59,12 +61,6 @@ async function recordFinding(page, itemNumber) {
   await chooseOption(page, 'Medium');
   await takePhoto(page, page, { width: 800, height: 600 });
   await pressButton(page, 'Save finding');
-}
-
-async function answerCompliant(page, itemNumbers) {
-  for (const itemNumber of itemNumbers) {
-    await chooseOption(getItemCard(page, itemNumber), 'Compliant');
-  }
 }
 
 async function completeWithFinding(page) {
@@ -122,7 +118,7 @@ test(
     });
     const inspectorPage = await webApp.openPhone();
     await signIn(inspectorPage, backend, inspector.email);
-    await getControl(inspectorPage, 'button', 'Sync status: Synced').waitFor();
+    await waitUntilSynced(inspectorPage);
 
     await setConnected(inspectorPage, false);
     await fillNewInspection(inspectorPage);
@@ -132,7 +128,7 @@ test(
     await getControl(inspectorPage, 'button', 'Open PDF').waitFor();
     await getControl(inspectorPage, 'button', 'Sync status: Saved on phone').waitFor();
     await setConnected(inspectorPage, true);
-    await getControl(inspectorPage, 'button', 'Sync status: Synced').waitFor();
+    await waitUntilSynced(inspectorPage);
 
     const supervisorPage = await webApp.openPhone();
     await signIn(supervisorPage, backend, supervisor.email);

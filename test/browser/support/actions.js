@@ -25,12 +25,32 @@ export function chooseOption(scope, name) {
   return tapControl(getControl(scope, 'radio', name));
 }
 
+export async function pickOption(page, fieldLabel, optionName) {
+  await pressButton(page, new RegExp(`^${fieldLabel}:`));
+  await chooseOption(page, optionName);
+}
+
+export async function openDrawerScreen(page, name) {
+  await pressButton(page, 'Menu');
+  await tapControl(getControl(page, 'menuitem', name));
+}
+
+export function waitUntilSynced(page) {
+  return getControl(page, 'button', 'Sync status: Synced').waitFor();
+}
+
 export function enterText(scope, label, text) {
   return getControl(scope, 'textbox', label).fill(text);
 }
 
 export function getItemCard(page, itemNumber) {
   return getControl(page, 'group', `Item ${itemNumber}`);
+}
+
+export async function answerCompliant(page, itemNumbers) {
+  for (const itemNumber of itemNumbers) {
+    await chooseOption(getItemCard(page, itemNumber), 'Compliant');
+  }
 }
 
 export async function signIn(page, backend, email) {
