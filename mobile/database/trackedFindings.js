@@ -171,3 +171,11 @@ export async function countTrackedFindings(database, user, today) {
   const { summary } = await scanSelection(database, selection, { needsRowIds: false });
   return { openCount: summary.findingCount, overdueCount: summary.overdueCount };
 }
+
+/** Returns the number of the team's findings that wait for a supervisor to close them. */
+export async function countDoneFindings(database) {
+  const { findingCount } = await database.queryOne(
+    "SELECT count(*) AS findingCount FROM findings WHERE deletedAt IS NULL AND status = 'done'",
+  );
+  return findingCount;
+}

@@ -13,12 +13,7 @@ import { getVoid } from '../database/voids.js';
 import { AppError } from '../errors.js';
 import { completeInspection, loadReview } from '../operations/completeInspection.js';
 import { deleteDraft } from '../operations/deleteDraft.js';
-import {
-  changeDraftZone,
-  LAST_SITE_SETTING,
-  LAST_TYPE_SETTING,
-  startInspection,
-} from '../operations/drafts.js';
+import { changeDraftZone, LAST_SITE_SETTING, startInspection } from '../operations/drafts.js';
 import { loadHomeSummary } from '../operations/loadHomeSummary.js';
 import { useTeamToday } from './clock.js';
 import { assertDraftAvailable } from './drafts.js';
@@ -48,13 +43,12 @@ export function useHomeSummary(today) {
   );
 }
 
-/** `data` is `{ sites, templates, lastSiteId, lastType }`. */
+/** `data` is `{ sites, templates, lastSiteId }`. */
 export function useNewInspectionOptions() {
   return useDatabaseQuery(['newInspectionOptions'], async (database) => ({
     sites: await listSitesWithZones(database),
     templates: await listActiveTemplates(database),
     lastSiteId: await getSetting(database, LAST_SITE_SETTING),
-    lastType: await getSetting(database, LAST_TYPE_SETTING),
   }));
 }
 

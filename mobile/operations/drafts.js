@@ -15,7 +15,6 @@ import { AppError } from '../errors.js';
 import { createRecord, runEdit, updateRecords } from './edits.js';
 
 export const LAST_SITE_SETTING = 'lastSiteId';
-export const LAST_TYPE_SETTING = 'lastInspectionType';
 
 /** Returns the inspection; throws unless it is a draft of the editing user. */
 export async function getEditableDraft(edit, inspectionId) {
@@ -68,7 +67,6 @@ export async function createDraft(edit, { inspectionId, siteId, zoneId, template
   });
   await upsertInspectionItems(edit, inspectionId, snapshotItems(template.items));
   await setSetting(edit, LAST_SITE_SETTING, siteId);
-  await setSetting(edit, LAST_TYPE_SETTING, template.type);
 }
 
 /** Runs createDraft. The caller supplies `fields.inspectionId`, so a repeated call creates nothing. */

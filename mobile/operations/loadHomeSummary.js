@@ -3,7 +3,7 @@ import { getLocalDate } from '@rondalog/domain/time.js';
 
 import { getOldestInspectionTime, listInspections } from '../database/inspections.js';
 import { hasActiveSites } from '../database/locations.js';
-import { countTrackedFindings } from '../database/trackedFindings.js';
+import { countDoneFindings, countTrackedFindings } from '../database/trackedFindings.js';
 import { listUntrackedHazards } from '../database/untrackedHazards.js';
 import { getUser } from '../database/users.js';
 import { loadSchedules } from './loadSchedules.js';
@@ -11,15 +11,16 @@ import { loadSchedules } from './loadSchedules.js';
 const RECENT_INSPECTIONS_PAGE = { limit: 5, offset: 0 };
 
 /**
- * Returns `{ openCount, overdueCount, hasSites, hasInspections, recentInspections, scheduleList,
- * untrackedHazards }`. `scheduleList` is the result of loadSchedules: the team's for a supervisor, or
- * else the user's. `untrackedHazards` is empty for an inspector.
+ * Returns `{ openCount, overdueCount, closableCount, hasSites, hasInspections, recentInspections,
+ * scheduleList, untrackedHazards }`. `scheduleList` is the result of loadSchedules: the team's for a
+ * supervisor, or else the user's. For an inspector, `closableCount` is 0 and `untrackedHazards` empty.
  */
 export async function loadHomeSummary(database, { userId, timestamp }) {
   const user = await getUser(database, userId);
   const relatedId = isSupervisor(user) ? null : userId;
   return {
     ...(await countTrackedFindings(database, user, getLocalDate(timestamp))),
+    closableCount: isSupervisor(user) ? await countDoneFindings(database) : 0,
     hasSites: await hasActiveSites(database),
     hasInspections: (await getOldestInspectionTime(database)) !== null,
     recentInspections: await listInspections(

@@ -78,12 +78,16 @@ function SignedInspection({ inspection }) {
     <>
       <InspectionStatus inspection={inspection} />
       <InspectionLinks content={content.data} />
-      <VoidButton inspection={inspection} />
       <UnsignedPhotos inspectionId={inspection.id} />
     </>
   );
   return (
-    <SignedContentList content={content.data} header={header} isVoided={inspection.isVoided} />
+    <SignedContentList
+      content={content.data}
+      header={header}
+      footer={<VoidButton inspection={inspection} />}
+      isVoided={inspection.isVoided}
+    />
   );
 }
 
@@ -97,7 +101,7 @@ export function CompletedInspectionScreen({ navigation, route }) {
   }
   return (
     <Screen
-      title={title}
+      title={inspection.data.zoneName ?? title}
       subtitle={getReportNumber(inspection.data)}
       headerAccessory={<SyncChip />}
       footer={

@@ -39,6 +39,7 @@ function Overview({ summary, today, drafts, hasOtherDrafts }) {
         <FindingCounts
           openCount={summary.openCount}
           overdueCount={summary.overdueCount}
+          closableCount={summary.closableCount}
           onOpen={openFilteredFindings}
         />
         <ButtonRow>

@@ -19,7 +19,7 @@ import { createFormResolver } from '../hooks/formResolver.js';
 import { useNewInspectionOptions, useStartInspection } from '../hooks/inspections.js';
 import { layout } from '../styles/layout.js';
 
-function NewInspectionForm({ navigation, sites, templates, lastSiteId, lastType }) {
+function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
   const { t } = useTranslation();
   const { createId } = useServices();
   const [inspectionId] = useState(() => createId());
@@ -27,7 +27,7 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId, lastType 
   const lastSite = sites.find((site) => site.id === lastSiteId && !site.archived);
   const { control, formState, setValue, handleSubmit } = useForm({
     resolver: createFormResolver(newInspectionSchema),
-    defaultValues: { type: lastType, siteId: lastSite?.id ?? null, zoneId: null, templateId: null },
+    defaultValues: { type: null, siteId: lastSite?.id ?? null, zoneId: null, templateId: null },
   });
   const values = useWatch({ control });
   const zones = sites.find((site) => site.id === values.siteId)?.zones ?? [];
@@ -40,6 +40,11 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId, lastType 
       setValue(dependentFieldName, null);
     }
     setValue(fieldName, value, { shouldValidate: isSubmitted });
+  }
+
+  function selectTemplate(templateId) {
+    selectValue('type', templates.find(({ id }) => id === templateId).type);
+    selectValue('templateId', templateId);
   }
 
   /** A pull can remove what the user has chosen. Its field then asks for a new choice. */
@@ -109,7 +114,7 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId, lastType 
             type={values.type}
             value={values.templateId}
             errorMessage={getErrorMessage('templateId')}
-            onChange={(templateId) => selectValue('templateId', templateId)}
+            onChange={selectTemplate}
           />
         </Card>
       </FormScrollView>

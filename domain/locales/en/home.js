@@ -2,6 +2,8 @@ export default {
   title: 'Home',
   openFindings: 'Open findings',
   overduePlans: 'Overdue action plans',
+  readyToClose_one: '{{count, number}} plan ready to close',
+  readyToClose_other: '{{count, number}} plans ready to close',
   drafts: 'Drafts',
   recent: 'Recent inspections',
   allInspections: 'All inspections',

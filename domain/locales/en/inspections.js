@@ -30,7 +30,6 @@ export default {
   new: 'New inspection',
   start: 'Start',
   chooseTemplate: 'Choose a template',
-  chooseTypeFirst: 'Choose a type first',
   noTemplatesOfType: 'No templates of this type',
   templatesMissing: 'This phone has no templates yet. Connect to a network to download them.',
   itemCount_one: '{{count}} item',

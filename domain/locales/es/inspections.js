@@ -31,7 +31,6 @@ export default {
   new: 'Nueva inspección',
   start: 'Iniciar',
   chooseTemplate: 'Elija una plantilla',
-  chooseTypeFirst: 'Primero elija un tipo',
   noTemplatesOfType: 'No hay plantillas de este tipo',
   templatesMissing: 'Este teléfono aún no tiene plantillas. Conéctese a una red para descargarlas.',
   itemCount_one: '{{count}} ítem',

@@ -31,8 +31,8 @@ function SectionHeader({ title }) {
 
 /**
  * Shows all of signed `content`: before signing, with its `blockers` and `warnings`, the element
- * `representativeCard` and `onEditFinding`, and afterwards with its signatures. `header` is an
- * optional element above it.
+ * `representativeCard` and `onEditFinding`, and afterwards with its signatures. `header` and `footer`
+ * are optional elements above and below it.
  */
 export function SignedContentList({
   content,
@@ -40,6 +40,7 @@ export function SignedContentList({
   warnings = [],
   representativeCard,
   header,
+  footer,
   isVoided,
   onEditFinding,
 }) {
@@ -125,6 +126,8 @@ export function SignedContentList({
           <AnswerSummary items={content.items} />
         </View>
       }
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
       renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
       ItemSeparatorComponent={RowSeparator}
       stickySectionHeadersEnabled={false}
@@ -136,5 +139,6 @@ export function SignedContentList({
 const styles = StyleSheet.create({
   content: { padding: spacing.md },
   sectionHeader: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  footer: { paddingTop: spacing.md },
   separator: { height: spacing.sm },
 });

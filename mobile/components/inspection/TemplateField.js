@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { joinParts } from '../../format/text.js';
 import { useSyncActivity } from '../../hooks/sync.js';
 import { Field } from '../form/Field.js';
 import { PickerButton } from '../form/PickerButton.js';
@@ -16,15 +17,18 @@ function MissingTemplatesNotice() {
   );
 }
 
-/** Picks one of the `templates` of the inspection `type`, which is null until it is chosen. */
+/** Picks one of the `templates` of the inspection `type`, or of any type while that is null. */
 export function TemplateField({ templates, type, value, errorMessage, onChange }) {
   const { t } = useTranslation();
   const options = templates
-    .filter((template) => template.type === type)
+    .filter((template) => type === null || template.type === type)
     .map((template) => ({
       value: template.id,
       label: template.name,
-      description: t('inspections.itemCount', { count: template.itemCount }),
+      description: joinParts(
+        type === null && t(`terms.inspectionType.${template.type}`),
+        t('inspections.itemCount', { count: template.itemCount }),
+      ),
     }));
   const placeholder =
     options.length > 0 ? t('inspections.chooseTemplate') : t('inspections.noTemplatesOfType');
@@ -36,7 +40,7 @@ export function TemplateField({ templates, type, value, errorMessage, onChange }
       ) : (
         <PickerButton
           label={t('terms.template')}
-          placeholder={type === null ? t('inspections.chooseTypeFirst') : placeholder}
+          placeholder={placeholder}
           options={options}
           value={value}
           onChange={onChange}

@@ -44,7 +44,8 @@ test('shows the finding with its photo, and leads to its signed inspection', asy
 
   await pressButton('Inspection');
 
-  expect(getTitle()).toBe('Inspection');
+  expect(getTitle()).toBe('Boiler Room');
+  expect(getButton('Report')).toBeOnTheScreen();
 });
 
 test('labels a responsible member who is deactivated', async () => {

@@ -49,6 +49,31 @@ test('counts each unclosed finding as open, and an unresolved late one as overdu
   expect(getButton('Overdue action plans: 1')).toBeOnTheScreen();
 });
 
+describe('a plan that is done', () => {
+  async function launchWithDonePlan(role) {
+    const userPhone = await createSignedInPhone({ role });
+    const draft = await startDraft(userPhone.context);
+    await addFinding(userPhone.context, draft, { description: 'Loose cable' });
+    const target = await addFinding(userPhone.context, draft, { description: 'Oil leak' });
+    await addActionPlan(userPhone.context, target, { status: 'done', dueDate: '2027-01-07' });
+    await launchApp(userPhone);
+  }
+
+  test('is listed for a supervisor as ready to close', async () => {
+    await launchWithDonePlan('supervisor');
+
+    await pressButton('1 plan ready to close');
+
+    expect(listTexts(/Oil leak|Loose cable/)).toEqual(['Oil leak']);
+  });
+
+  test('is not offered to an inspector', async () => {
+    await launchWithDonePlan('inspector');
+
+    expect(queryButton(/ready to close/)).toBeNull();
+  });
+});
+
 test('lists the five latest completed inspections, newest first', async () => {
   const location = await addSiteWithZone(context);
   for (const hour of [10, 11, 12, 13, 14, 15]) {

@@ -89,6 +89,25 @@ describe('the template', () => {
     expect(listLabels('radio')).toEqual(['Boilers, 2 items']);
   });
 
+  test('is any active template until a type is chosen', async () => {
+    await launchNewInspection();
+
+    await openPicker('Template');
+
+    expect(listLabels('radio')).toEqual([
+      'Boilers, Physical · 2 items',
+      'Housekeeping, Walkthrough · 2 items',
+    ]);
+  });
+
+  test('selects its type', async () => {
+    await launchNewInspection();
+
+    await pickOption('Template', 'Housekeeping');
+
+    expect(screen.getByRole('radio', { name: 'Walkthrough' })).toBeChecked();
+  });
+
   test('is cleared by another type, but not by a second tap on the same', async () => {
     await launchNewInspection();
     await chooseOption('Physical');
@@ -129,15 +148,6 @@ describe('the template', () => {
 
     expect(getButton('Template: Choose a template')).toBeEnabled();
   });
-});
-
-test('starts with the last type and no template', async () => {
-  await startDraft(context, { template: templates[2] });
-
-  await launchNewInspection();
-
-  expect(screen.getByRole('radio', { name: 'Walkthrough' })).toBeChecked();
-  expect(getButton('Template: Choose a template')).toBeEnabled();
 });
 
 describe('the site and zone', () => {

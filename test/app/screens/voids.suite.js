@@ -5,7 +5,7 @@ import { answerItems, signDraft, startDraft } from '../../scenarios.js';
 import { enterText, pressButton } from '../support/actions.js';
 import { launchCompletedInspection, launchReport } from '../support/launch.js';
 import { createSignedInPhone } from '../support/phone.js';
-import { getButton, queryButton } from '../support/queries.js';
+import { getButton, listTexts, queryButton } from '../support/queries.js';
 
 let phone;
 let draft;
@@ -22,6 +22,12 @@ async function submitVoid() {
   await enterText('Reason', 'Wrong zone');
   await pressButton('Void');
 }
+
+test('the button follows the results', async () => {
+  await launchCompletedInspection(phone);
+
+  expect(listTexts(/^(Item 2|Void inspection)$/)).toEqual(['Item 2', 'Void inspection']);
+});
 
 test('the confirmation says that findings stay', async () => {
   await launchCompletedInspection(phone);
