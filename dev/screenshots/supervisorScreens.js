@@ -1,9 +1,4 @@
-import {
-  chooseOption,
-  enterText,
-  openDrawerScreen,
-  pressButton,
-} from '../../test/browser/support/actions.js';
+import { enterText, openDrawerScreen, pressButton } from '../../test/browser/support/actions.js';
 import { captureScreen } from './images.js';
 
 const DRAWER_ENTRIES = [
