@@ -1,1 +1,0 @@
-export const MARKED_COPIES = 'ALTER TABLE photos ADD COLUMN originalPhotoId TEXT;';

@@ -1,1 +1,0 @@
-export const SIGNED_PHOTOS = 'ALTER TABLE photos ADD COLUMN isSigned INTEGER NOT NULL DEFAULT 0;';
