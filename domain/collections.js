@@ -28,3 +28,8 @@ export function sumField(records, fieldName) {
 export function sumFields(records, fieldNames) {
   return Object.fromEntries(fieldNames.map((name) => [name, sumField(records, name)]));
 }
+
+/** Returns the values of `fieldName` in `records`, without null and undefined. Arrays are flattened. */
+export function listFieldValues(records, fieldName) {
+  return records.flatMap((record) => record[fieldName] ?? []);
+}

@@ -1,6 +1,7 @@
 // What a store must read before decidePush. `records` and `refused` come from parsePush.
 import { validate as isUuid } from 'uuid';
 
+import { listFieldValues } from '../collections.js';
 import { getAuditInspectionId } from './visibility.js';
 
 /** The ids to read from a table depend on the rows already read from the tables before it. */
@@ -18,43 +19,42 @@ export const PUSH_READ_ORDER = [
   'sites',
 ];
 
-function listValues(records, fieldName) {
-  return records.flatMap((record) => record[fieldName] ?? []);
-}
-
 function listReferencedIds(entityType, records, stored) {
   const listKnown = (knownType) => [...records[knownType], ...stored[knownType].values()];
   const listSigned = (fieldName) =>
-    listValues([...records.inspections, ...records.auditEvents], fieldName);
+    listFieldValues([...records.inspections, ...records.auditEvents], fieldName);
   switch (entityType) {
     case 'photos':
-      return [...listSigned('signedPhotoIds'), ...listValues(records.actionPlans, 'markedCopyIds')];
+      return [
+        ...listSigned('signedPhotoIds'),
+        ...listFieldValues(records.actionPlans, 'markedCopyIds'),
+      ];
     case 'answers':
       return records.photos.filter((photo) => !photo.inspectionId).map((photo) => photo.ownerId);
     case 'findings':
       return [
         ...listSigned('signedFindingIds'),
-        ...listValues(records.actionPlans, 'findingId'),
-        ...listValues(listKnown('photos'), 'ownerId'),
+        ...listFieldValues(records.actionPlans, 'findingId'),
+        ...listFieldValues(listKnown('photos'), 'ownerId'),
       ];
     case 'inspections':
       return [
-        ...listValues([...listKnown('answers'), ...listKnown('photos')], 'inspectionId'),
-        ...listValues(listKnown('voids'), 'id'),
+        ...listFieldValues([...listKnown('answers'), ...listKnown('photos')], 'inspectionId'),
+        ...listFieldValues(listKnown('voids'), 'id'),
         ...records.auditEvents.flatMap((auditEvent) => getAuditInspectionId(auditEvent) ?? []),
       ];
     case 'users':
-      return listValues(
+      return listFieldValues(
         [...records.schedules, ...records.inspections.filter((inspection) => inspection.deletedAt)],
         'inspectorId',
       );
     case 'zones':
-      return listValues(
+      return listFieldValues(
         [...records.schedules, ...listKnown('inspections'), ...listKnown('findings')],
         'zoneId',
       );
     case 'sites':
-      return listValues(
+      return listFieldValues(
         [
           ...records.zones,
           ...records.schedules,
@@ -75,13 +75,13 @@ export function listRefusedIds(entityType, refused) {
     .map((entry) => entry.id.toLowerCase());
 }
 
-/** `stored` has a Map from id to record for each entity type earlier in PUSH_READ_ORDER. */
+/** `stored` has a Map from id to record for each entity type earlier in PUSH_READ_ORDER. Ids can repeat. */
 export function listIdsToRead(entityType, { records, refused }, stored) {
-  const pushedIds = [
-    ...listValues(records[entityType] ?? [], 'id'),
+  return [
+    ...listFieldValues(records[entityType] ?? [], 'id'),
     ...listRefusedIds(entityType, refused),
+    ...listReferencedIds(entityType, records, stored),
   ];
-  return Array.from(new Set([...pushedIds, ...listReferencedIds(entityType, records, stored)]));
 }
 
 /** Returns the ids of the tombstones among `records`. */

@@ -2,7 +2,7 @@ import { Dependencies, Injectable } from '@nestjs/common';
 import { canSeeAuditEvent } from '@rondalog/domain/sync/visibility.js';
 import { EntityManager } from 'typeorm';
 
-import { findRecords } from '../sync/syncedTables.js';
+import { findRecordsByType } from '../sync/syncedTables.js';
 import { findAuditEvents } from './auditEvents.js';
 
 function listNamedIds(auditEvents) {
@@ -22,10 +22,7 @@ export class AuditService {
     const scope = { manager: this.manager, teamId: user.teamId };
     const auditEvents = await findAuditEvents(scope, entityId);
     const ids = listNamedIds(auditEvents);
-    const owners = {
-      inspections: await findRecords(scope, 'inspections', ids),
-      findings: await findRecords(scope, 'findings', ids),
-    };
+    const owners = await findRecordsByType(scope, { inspections: ids, findings: ids });
     return auditEvents.filter((auditEvent) => canSeeAuditEvent(user, auditEvent, owners));
   }
 }

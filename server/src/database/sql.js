@@ -70,3 +70,9 @@ export function buildUpsert(entity) {
     .join(', ');
   return `${buildInsertClause(entity)} ON CONFLICT ("teamId", id) DO UPDATE SET ${assignments}`;
 }
+
+/** Runs a `statement` from buildSelectByIds, and returns a Map from id to row. */
+export async function findRowsById({ manager, teamId }, statement, ids) {
+  const rows = ids.length === 0 ? [] : await manager.query(statement, [teamId, ids]);
+  return new Map(rows.map((row) => [row.id, row]));
+}

@@ -26,3 +26,10 @@ export class TooManyRequestsException extends HttpException {
     this.retryAfterSeconds = retryAfterSeconds;
   }
 }
+
+/** For a refusal, as the rules in `domain/` return one. */
+export class RefusalException extends HttpException {
+  constructor({ statusCode, errorCode, message }) {
+    super(message, statusCode, { errorCode });
+  }
+}

@@ -77,8 +77,10 @@ describe('the database', () => {
   });
 
   test('gives a 503 when it ends the connection between two statements', async () => {
-    vi.spyOn(MediaStorageService.prototype, 'publishFile').mockImplementationOnce(() =>
-      terminateSessions("state = 'idle in transaction'"),
+    vi.spyOn(MediaStorageService.prototype, 'publishFiles').mockImplementationOnce(() =>
+      expect
+        .poll(() => terminateSessions("state = 'idle in transaction'"), { timeout: 10_000 })
+        .not.toEqual([]),
     );
 
     expect((await uploadPhoto()).body).toEqual(DATABASE_UNAVAILABLE_BODY);

@@ -5,7 +5,6 @@ import { EntityManager } from 'typeorm';
 
 import { findRecord } from '../sync/syncedTables.js';
 import { InspectionFile } from './media.entities.js';
-import { findPhotoOwner } from './mediaRows.js';
 import { MediaStorageService } from './mediaStorage.service.js';
 
 /** One message for every cause, so that the reply does not show whether the file exists. */
@@ -29,7 +28,10 @@ export class DownloadService {
     const scope = { manager: this.manager, teamId };
     const photo = await findRecord(scope, 'photos', id);
     assertFound(photo?.remotePath);
-    assertFound(canDownloadPhoto(user, photo, await findPhotoOwner(scope, photo)));
+    const owner = photo.inspectionId
+      ? await findRecord(scope, 'inspections', photo.inspectionId)
+      : await findRecord(scope, 'findings', photo.ownerId);
+    assertFound(canDownloadPhoto(user, photo, owner));
     return this.storage.openFile({ teamId, id, fileType: 'photo', sha256: photo.sha256 });
   }
 

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 
 // Decoding a progressive JPEG takes up to 8 bytes of memory per pixel.
 const MAX_PIXEL_COUNT = 4096 * 4096;
+const JPEG_BLOCK_SIZE = 8;
 // PDF readers look for the end marker in this many bytes at the end of the file.
 const PDF_TRAILER_BYTES = 1024;
 
@@ -21,6 +22,8 @@ export const FILE_FORMATS = {
 
 // Each file is decoded once, and the cache would keep it open.
 sharp.cache(false);
+// Decoding is sequential, so more threads for one image would only wait for each other.
+sharp.concurrency(1);
 
 function createInvalidFileException(reason) {
   return new BadRequestException(`file: ${reason}`, { errorCode: 'invalid_file' });
@@ -49,17 +52,17 @@ async function decodeImage(filePath, formatName) {
     throw createInvalidFileException(`is a truncated or corrupt ${formatName}`);
   }
   const image = sharp(filePath, { limitInputPixels: false, ignoreIcc: true });
-  const { width, height, autoOrient } = await image.metadata().catch(throwUndecodable);
+  const { format, width, height, autoOrient } = await image.metadata().catch(throwUndecodable);
   if (width * height > MAX_PIXEL_COUNT) {
     throw createInvalidFileException(`exceeds ${MAX_PIXEL_COUNT} pixels`);
   }
-  // metadata() reads only the header. To reach the last row sharp decodes every row, a few at a time.
-  // resize() is faster, but at some heights it skips the last rows and accepts a truncated file.
-  await image
-    .extract({ left: 0, top: height - 1, width: 1, height: 1 })
-    .raw()
-    .toBuffer()
-    .catch(throwUndecodable);
+  // metadata() reads only the header. Either pixel makes sharp decode the whole file. resize() is faster,
+  // but skips an incomplete last row of JPEG blocks, and so would accept a file that is cut there.
+  const pixel =
+    format === 'jpeg' && height % JPEG_BLOCK_SIZE === 0
+      ? image.resize(1, 1, { fit: 'fill' })
+      : image.extract({ left: 0, top: height - 1, width: 1, height: 1 });
+  await pixel.raw().toBuffer().catch(throwUndecodable);
   return { width: autoOrient.width, height: autoOrient.height };
 }
 

@@ -1,5 +1,5 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream, statSync } from 'node:fs';
+import { createReadStream, existsSync, linkSync, statSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 
@@ -22,6 +22,20 @@ function openDirectory(directory) {
     }
     return [];
   });
+}
+
+/**
+ * Unlike rename(), link() never replaces a file; an existing one has the same content. It is synchronous
+ * because the team's lock is held, and the thread pool is busy decoding photos.
+ */
+function linkUnlessPresent(existingPath, newPath) {
+  try {
+    linkSync(existingPath, newPath);
+  } catch (error) {
+    if (error.code !== 'EEXIST') {
+      throw error;
+    }
+  }
 }
 
 async function syncDirectory(directory) {
@@ -48,9 +62,11 @@ export class MediaStorageService {
   /** Returns the result of `callback({ filePath, fileHandle })`, and then removes that file. */
   async runWithTemporaryFile(teamId, callback) {
     const directory = path.join(this.mediaDirectory, teamId, TEMPORARY_DIRECTORY_NAME);
-    // A missing volume must fail the upload: mkdir would create its path on another disk.
-    await fs.access(this.mediaDirectory);
-    await fs.mkdir(directory, { recursive: true });
+    if (!existsSync(directory)) {
+      // A missing volume must fail the upload: mkdir would create its path on another disk.
+      await fs.access(this.mediaDirectory);
+      await fs.mkdir(directory, { recursive: true });
+    }
     const filePath = path.join(directory, randomUUID());
     const fileHandle = await fs.open(filePath, 'ax+');
     try {
@@ -60,17 +76,16 @@ export class MediaStorageService {
     }
   }
 
-  /** Durably gives the file at `temporaryPath`, whose content is synced, the name of `fileKey`. */
-  async publishFile(temporaryPath, fileKey) {
-    const filePath = this.#getPath(fileKey);
-    // Unlike rename(), link() never replaces a file. An existing one has the same content.
-    await fs.link(temporaryPath, filePath).catch((error) => {
-      if (error.code !== 'EEXIST') {
-        throw error;
-      }
-    });
-    // The team's directory may itself be new.
-    await Promise.all([path.dirname(filePath), this.mediaDirectory].map(syncDirectory));
+  /** Durably names each of `files`: a `fileKey` with the `temporaryPath` of its synced content. */
+  async publishFiles(files) {
+    const directories = new Set();
+    for (const file of files) {
+      const filePath = this.#getPath(file);
+      linkUnlessPresent(file.temporaryPath, filePath);
+      // The team's directory may itself be new.
+      directories.add(path.dirname(filePath)).add(this.mediaDirectory);
+    }
+    await Promise.all(Array.from(directories, syncDirectory));
   }
 
   hasFile(fileKey) {

@@ -142,6 +142,26 @@ describe('durability', () => {
   });
 });
 
+describe('concurrent uploads', () => {
+  test.each([
+    ['a missing owner', () => ({ ownerId: randomUUID() })],
+    ['an unknown checkpoint', () => ({ checkpointId: randomUUID() })],
+  ])('are stored although every second one has %s', async (description, buildOverrides) => {
+    const uploads = Array.from({ length: 8 }, (_, index) => ({
+      ...fields,
+      id: randomUUID(),
+      ...(index % 2 === 1 && buildOverrides()),
+    }));
+
+    const responses = await Promise.all(
+      uploads.map((upload) => client.upload('/photos', upload, jpeg)),
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 409, 200, 409, 200, 409, 200, 409]);
+    expect(await listFilePaths(teamDirectory)).toHaveLength(4);
+  });
+});
+
 describe('one id uploaded more than once', () => {
   test('keeps one file, which matches its row, of concurrent uploads that differ', async () => {
     const responses = await sendConcurrently(8, async () => uploadPhoto(await createJpeg()));

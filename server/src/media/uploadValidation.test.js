@@ -107,6 +107,15 @@ describe('file formats', () => {
     });
   });
 
+  test.each([8, 65, 199, 900, 1200, 1600, 1601])(
+    'refuses a JPEG of %i rows without its last 10 bytes',
+    async (height) => {
+      const bytes = (await createJpeg({ height })).subarray(0, -10);
+
+      expect((await uploadFile('photo', bytes)).body.message).toBe(`file: ${CORRUPT_JPEG}`);
+    },
+  );
+
   test('accepts 4096 × 4096 pixels', async () => {
     const response = await uploadFile('photo', await createBlankJpeg(4096, 4096));
 

@@ -1,19 +1,13 @@
 import { In } from 'typeorm';
 
-import { buildSelectByIds } from '../database/sql.js';
+import { buildSelectByIds, findRowsById } from '../database/sql.js';
 import { Inspection } from '../inspections/inspection.entities.js';
 import { findSignedIds } from '../inspections/signedRecords.js';
-import { InspectionFile } from '../media/media.entities.js';
+import { findInspectionFiles } from '../media/inspectionFiles.js';
 import { findRecords } from '../sync/syncedTables.js';
 import { PurgeCandidate } from './purge.entities.js';
 
 const SELECT_INSPECTIONS = buildSelectByIds(Inspection, ['id', 'deletedAt']);
-const SELECT_INSPECTION_FILES = buildSelectByIds(InspectionFile, ['id', 'sha256']);
-
-async function findRowsById({ manager, teamId }, statement, ids) {
-  const rows = await manager.query(statement, [teamId, ids]);
-  return new Map(rows.map((row) => [row.id, row]));
-}
 
 function getFileState({ id, sha256 }, { photos, inspections, inspectionFiles, signedIds }) {
   const photo = photos.get(id);
@@ -45,7 +39,7 @@ export async function readFileStates(scope, files) {
   const stored = {
     photos,
     inspections: await findRowsById(scope, SELECT_INSPECTIONS, Array.from(inspectionIds)),
-    inspectionFiles: await findRowsById(scope, SELECT_INSPECTION_FILES, ids),
+    inspectionFiles: await findInspectionFiles(scope, ids),
     signedIds: await findSignedIds(scope, ids),
   };
   const candidates = await scope.manager.findBy(PurgeCandidate, {

@@ -2,7 +2,7 @@
 // and then copies the media directory therefore finds the file of every row.
 import { In } from 'typeorm';
 
-import { getPhotoRemotePath } from '../media/mediaRows.js';
+import { getPhotoRemotePath } from '../media/decideUpload.js';
 import { saveRecords } from '../sync/syncedTables.js';
 import { runTeamWrite } from '../sync/teamWrite.js';
 import { readFileStates } from './fileStates.js';

@@ -1,10 +1,9 @@
 import { listDeletedIds, listIdsToRead, PUSH_READ_ORDER } from '@rondalog/domain/sync/pushReads.js';
-import { mapEntityTypes } from '@rondalog/domain/sync/records.js';
 
 import { TEAM_FILTER } from '../database/sql.js';
 import { findSignedIds } from '../inspections/signedRecords.js';
 import { findMarkedCopies } from '../media/markedCopies.js';
-import { findRecordsByType } from './syncedTables.js';
+import { findRelatedRecords } from './syncedTables.js';
 
 function buildReferenceSelect(tableName, columnName) {
   return `
@@ -28,24 +27,11 @@ async function countLocationReferences({ manager, teamId }, locationIds) {
   return new Map(rows.map(({ id, referenceCount }) => [id, referenceCount]));
 }
 
-/** Reads the records that `push` names in one statement, and again while those name further ones. */
-async function readStoredRecords(scope, push) {
-  let stored = mapEntityTypes(PUSH_READ_ORDER, () => new Map());
-  let readIdCount = 0;
-  for (;;) {
-    const idsByType = mapEntityTypes(PUSH_READ_ORDER, (type) => listIdsToRead(type, push, stored));
-    const idCount = Object.values(idsByType).flat().length;
-    if (idCount === readIdCount) {
-      return stored;
-    }
-    stored = await findRecordsByType(scope, idsByType);
-    readIdCount = idCount;
-  }
-}
-
 /** Returns the `stored` parameter of decidePush for the parsed `push`. */
 export async function readStoredData(scope, push) {
-  const stored = await readStoredRecords(scope, push);
+  const stored = await findRelatedRecords(scope, PUSH_READ_ORDER, (entityType, found) =>
+    listIdsToRead(entityType, push, found),
+  );
   const { findings, photos, sites, zones } = push.records;
   for (const copy of await findMarkedCopies(scope, listDeletedIds(photos))) {
     stored.photos.set(copy.id, copy);

@@ -77,6 +77,24 @@ export async function findRecordsByType({ manager, teamId }, idsByType) {
   return recordsByType;
 }
 
+/**
+ * As findRecordsByType, for the ids that `listIds(entityType, found)` returns for each of `entityTypes`.
+ * `found` is the result so far: the search repeats while it leads to further ids.
+ */
+export async function findRelatedRecords(scope, entityTypes, listIds) {
+  let found = mapEntityTypes(entityTypes, () => new Map());
+  let previousIdCount = 0;
+  for (;;) {
+    const idsByType = mapEntityTypes(entityTypes, (type) => [...new Set(listIds(type, found))]);
+    const idCount = Object.values(idsByType).reduce((sum, ids) => sum + ids.length, 0);
+    if (idCount === previousIdCount) {
+      return found;
+    }
+    found = await findRecordsByType(scope, idsByType);
+    previousIdCount = idCount;
+  }
+}
+
 /** Returns a Map from id to record for those of `ids` that the team has. */
 export async function findRecords(scope, entityType, ids) {
   return (await findRecordsByType(scope, { [entityType]: ids }))[entityType];

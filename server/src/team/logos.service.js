@@ -1,8 +1,9 @@
-import { Dependencies, HttpException, Injectable, NotFoundException } from '@nestjs/common';
+import { Dependencies, Injectable, NotFoundException } from '@nestjs/common';
 import { MAX_UPLOAD_BYTES } from '@rondalog/domain/limits.js';
 import { checkLogoUpload, getLogoId } from '@rondalog/domain/logos.js';
 import { EntityManager } from 'typeorm';
 
+import { RefusalException } from '../http/exceptions.js';
 import { findSignedIds } from '../inspections/signedRecords.js';
 import { validateFile } from '../media/fileFormats.js';
 import { MediaStorageService } from '../media/mediaStorage.service.js';
@@ -31,11 +32,10 @@ export class LogosService {
       const signedIds = await findSignedIds({ manager: this.manager, teamId }, [id]);
       const refusal = checkLogoUpload(user, { ...dimensions, isSigned: signedIds.has(id) });
       if (refusal) {
-        const { message, statusCode, errorCode } = refusal;
-        throw new HttpException(message, statusCode, { errorCode });
+        throw new RefusalException(refusal);
       }
       await fileHandle.sync();
-      await this.storage.publishFile(filePath, getFileKey(teamId, id));
+      await this.storage.publishFiles([{ ...getFileKey(teamId, id), temporaryPath: filePath }]);
       return { id, sha256 };
     });
   }
