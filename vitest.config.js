@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vitest/config';
+import { BaseSequencer } from 'vitest/node';
 
 const serverDirectory = path.join(import.meta.dirname, 'server');
 
@@ -17,6 +18,18 @@ const serverDecoratorsPlugin = {
   },
 };
 
+// Without timings from an earlier run, Vitest starts the largest files first. These are small and
+// slow, so one worker would run them after the others had finished.
+const SLOW_FILE_PATTERN = /\/(mainJob|simulation|scenarios|pdf|contract\/api|pool)\.test\.js$/;
+
+class SlowFilesFirstSequencer extends BaseSequencer {
+  async sort(files) {
+    const sortedFiles = await super.sort(files);
+    const isSlow = ({ moduleId }) => SLOW_FILE_PATTERN.test(moduleId);
+    return [...sortedFiles.filter(isSlow), ...sortedFiles.filter((file) => !isSlow(file))];
+  }
+}
+
 export default defineConfig({
   plugins: [serverDecoratorsPlugin],
   test: {
@@ -28,6 +41,10 @@ export default defineConfig({
       'test/{browser,bundles,contract,formats,report,sync}/**/*.test.js',
     ],
     setupFiles: ['test/setupVitest.js'],
+    // Importing Nest, TypeORM and SQLite again for each file takes as long as most files' tests.
+    // Files therefore share their modules, and cannot use vi.mock.
+    isolate: false,
+    sequence: { sequencer: SlowFilesFirstSequencer },
     // Many tests wait for PostgreSQL, Chromium or a timer, so two cores have work for three workers.
     maxWorkers: Math.max(os.availableParallelism() - 1, 3),
     testTimeout: 60_000,

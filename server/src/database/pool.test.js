@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { DataSource } from 'typeorm';
-import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 
 import { LOOPBACK_HOST } from '../../../dev/stack/ports.js';
 import { sendConcurrently } from '../../../test/server/requests.js';
@@ -22,7 +22,8 @@ beforeAll(async () => {
   return server.close;
 });
 
-test('serves a request that has waited long for a free connection', async () => {
+// Both tests mostly wait, so they run at the same time.
+test.concurrent('serves a request that has waited long for a free connection', async () => {
   const client = await server.createTeamClient();
   const holdConnection = () => server.manager.transaction(() => delay(BUSY_DURATION_MS));
 
@@ -34,14 +35,17 @@ test('serves a request that has waited long for a free connection', async () => 
   expect(response.status).toBe(200);
 });
 
-test('takes a database that accepts but never answers for an outage', async () => {
-  const silentServer = createServer((socket) => socket.resume()).listen(0, LOOPBACK_HOST);
-  await once(silentServer, 'listening');
-  onTestFinished(() => silentServer.close());
-  const url = `postgres://user@${LOOPBACK_HOST}:${silentServer.address().port}/rondalog`;
-  const { options } = server.application.get(DataSource);
+test.concurrent(
+  'takes a database that accepts but never answers for an outage',
+  async ({ onTestFinished }) => {
+    const silentServer = createServer((socket) => socket.resume()).listen(0, LOOPBACK_HOST);
+    await once(silentServer, 'listening');
+    onTestFinished(() => silentServer.close());
+    const url = `postgres://user@${LOOPBACK_HOST}:${silentServer.address().port}/rondalog`;
+    const { options } = server.application.get(DataSource);
 
-  const error = await openDataSource({ ...options, url }).catch(({ cause }) => cause);
+    const error = await openDataSource({ ...options, url }).catch(({ cause }) => cause);
 
-  expect(toOutageException(error).errorCode).toBe('database_unavailable');
-});
+    expect(toOutageException(error).errorCode).toBe('database_unavailable');
+  },
+);
