@@ -97,8 +97,14 @@ test('by default, 200 users at one address sign in at once', async () => {
   const users = Array.from({ length: 200 }, () => buildUser({ teamId }));
   await runTeamWrite(server.manager, { teamId }, (write) => saveRecords(write, 'users', users));
 
+  await Promise.all(users.map(({ email }) => server.postCode(email).expect(204)));
+  // One at a time, so that the sink's timeout applies to each mail and not to all 200.
+  const codes = [];
+  for (const { email } of users) {
+    codes.push(await server.smtpSink.waitForCode(email));
+  }
   const responses = await Promise.all(
-    users.map(async ({ email }) => server.postVerify(email, await server.fetchCode(email))),
+    users.map(({ email }, index) => server.postVerify(email, codes[index])),
   );
 
   expect(countStatuses(responses)).toEqual({ 200: 200 });
