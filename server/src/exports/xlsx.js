@@ -17,7 +17,7 @@ function getColumnLetters(index) {
 
 /** Returns a function from a row and its number to its XML. */
 function createRowFormatter(columns, timeZone) {
-  // Half of all cells equal the one above, as the site in each answer of an inspection does.
+  // Many cells equal the one above, as the site in each answer of an inspection does.
   const latestCells = [];
 
   return function formatRow(row, rowNumber) {
