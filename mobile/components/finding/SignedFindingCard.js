@@ -12,7 +12,7 @@ import { RepeatChip } from './RepeatChip.js';
 import { SeverityChip } from './SeverityChip.js';
 
 /** A finding of signed content. `item` is undefined if it has none; `onEdit` is optional. */
-export function SignedFindingCard({ finding, item, onEdit }) {
+export function SignedFindingCard({ finding, item, onEdit, children }) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -36,6 +36,7 @@ export function SignedFindingCard({ finding, item, onEdit }) {
       <AppText variant="heading">{finding.description}</AppText>
       <LabeledValue label={t('terms.immediateAction')} value={finding.immediateAction} />
       <PhotoGrid photos={finding.photos} isCompact />
+      {children}
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { SeverityChip } from './SeverityChip.js';
 import { StillOpenLabel } from './StillOpenLabel.js';
 
 /** `finding` is one of the `stillOpenFindings` of signed content. */
-export function StillOpenFindingCard({ finding, item }) {
+export function StillOpenFindingCard({ finding, item, children }) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -24,6 +24,7 @@ export function StillOpenFindingCard({ finding, item }) {
       {finding.status === 'done' && (
         <AppText variant="secondary">{t('earlier.markedDone')}</AppText>
       )}
+      {children}
     </Card>
   );
 }

@@ -7,6 +7,7 @@ import { spacing } from '../../styles/theme.js';
 import { SignedItemCard } from '../checklist/SignedItemCard.js';
 import { SignedFindingCard } from '../finding/SignedFindingCard.js';
 import { StillOpenFindingCard } from '../finding/StillOpenFindingCard.js';
+import { PlanButton } from '../plan/PlanButton.js';
 import { RepresentativeSignatureCard } from '../signature/RepresentativeSignatureCard.js';
 import { SignatureCard } from '../signature/SignatureCard.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
@@ -79,7 +80,9 @@ export function SignedContentList({
           finding={finding}
           item={findItem(finding)}
           onEdit={onEditFinding && (() => onEditFinding(finding))}
-        />
+        >
+          {content.signature && <PlanButton findingId={finding.id} />}
+        </SignedFindingCard>
       ),
     },
     {
@@ -87,7 +90,9 @@ export function SignedContentList({
       title: t('earlier.stillOpenHeading'),
       data: content.stillOpenFindings,
       renderItem: ({ item: finding }) => (
-        <StillOpenFindingCard finding={finding} item={findItem(finding)} />
+        <StillOpenFindingCard finding={finding} item={findItem(finding)}>
+          {content.signature && <PlanButton findingId={finding.id} />}
+        </StillOpenFindingCard>
       ),
     },
     {

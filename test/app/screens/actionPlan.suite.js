@@ -25,6 +25,7 @@ import {
 } from '../support/actions.js';
 import { listPhotoFileUris } from '../support/files.js';
 import { runUntilIdle } from '../support/idle.js';
+import { launchCompletedInspection } from '../support/launch.js';
 import { killAndRelaunchApp, killApp, setAppState, suspendDatabase } from '../support/phone.js';
 import {
   getButton,
@@ -46,6 +47,37 @@ test('shows the finding with its photo, and leads to its signed inspection', asy
 
   expect(getTitle()).toBe('Boiler Room');
   expect(getButton('Report')).toBeOnTheScreen();
+});
+
+describe('a signed inspection', () => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await createPhoneWithFinding();
+    await answerItems(phone.context, phone.draft);
+    await signDraft(phone.context, phone.draft);
+  });
+
+  test("leads to its finding's plan", async () => {
+    await launchCompletedInspection(phone);
+
+    await pressButton('Action plan');
+
+    expect(getTextInput('Root cause')).toBeOnTheScreen();
+  });
+
+  test('opens a second copy of a plan, whose edit the first copy shows', async () => {
+    await launchActionPlan(phone);
+    await enterText('Root cause', 'Worn');
+    await pressButton('Inspection');
+    await pressButton('Action plan');
+
+    await enterText('Root cause', 'Worn seal');
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(getTextInput('Root cause')).toHaveDisplayValue('Worn seal');
+  });
 });
 
 test('labels a responsible member who is deactivated', async () => {
