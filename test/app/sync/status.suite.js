@@ -1,3 +1,4 @@
+import { MAX_RECORDS_PER_PAGE } from '@rondalog/domain/limits.js';
 import { screen } from '@testing-library/react-native';
 
 import { buildTemplate } from '../../builders.js';
@@ -100,7 +101,8 @@ describe('a new phone', () => {
   });
 
   test('counts what has arrived, in place of zero counts and the empty message', async () => {
-    const phone = createPhone({ templates: Array.from({ length: 500 }, () => buildTemplate()) });
+    const templates = Array.from({ length: MAX_RECORDS_PER_PAGE }, () => buildTemplate());
+    const phone = createPhone({ templates });
     const { httpAdapter } = phone.server;
     interceptRequests(phone, '/sync', (config) =>
       config.params.since ? new Promise(() => {}) : httpAdapter(config),
@@ -109,7 +111,7 @@ describe('a new phone', () => {
 
     await signIn(phone);
 
-    expect(screen.getByText('500 updates received')).toBeOnTheScreen();
+    expect(screen.getByText('2,000 updates received')).toBeOnTheScreen();
     expect(listTexts(/No inspections yet|Open findings/)).toEqual([]);
   });
 
