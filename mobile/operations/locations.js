@@ -11,6 +11,15 @@ import { AppError } from '../errors.js';
 import { createRecord, deleteRecords, runEdit, updateRecords } from './edits.js';
 import { recordSchedulePauses } from './schedulePauses.js';
 
+/** Throws if the location is deleted, which a pull can do while its dialog is open. */
+async function getEditableLocation(edit, entityType, id) {
+  const location = await getLocation(edit, entityType, id);
+  if (location?.deletedAt !== null) {
+    throw new AppError('location_deleted', `${entityType} record ${id} is deleted`);
+  }
+  return location;
+}
+
 async function assertUniqueName(edit, entityType, { id, siteId, name }) {
   const siblings =
     entityType === 'sites' ? await listLocations(edit, 'sites') : await listSiteZones(edit, siteId);
@@ -29,6 +38,7 @@ export function createLocation(context, { entityType, siteId, name }) {
   return runEdit(context, async (edit) => {
     const location = { id: edit.createId(), name: nameSchema.parse(name), archived: false };
     if (entityType === 'zones') {
+      await getEditableLocation(edit, 'sites', siteId);
       location.siteId = siteId;
     }
     await assertUniqueName(edit, entityType, location);
@@ -39,10 +49,7 @@ export function createLocation(context, { entityType, siteId, name }) {
 
 export function renameLocation(context, { entityType, id, name }) {
   return runEdit(context, async (edit) => {
-    const location = await getLocation(edit, entityType, id);
-    if (location?.deletedAt !== null) {
-      throw new AppError('location_deleted', `${entityType} record ${id} is deleted`);
-    }
+    const location = await getEditableLocation(edit, entityType, id);
     await assertUniqueName(edit, entityType, { ...location, name });
     await updateRecords(edit, entityType, [location], { name: nameSchema.parse(name) });
   });
@@ -50,7 +57,7 @@ export function renameLocation(context, { entityType, id, name }) {
 
 export function setLocationArchived(context, { entityType, id, archived }) {
   return runEdit(context, async (edit) => {
-    const location = await getLocation(edit, entityType, id);
+    const location = await getEditableLocation(edit, entityType, id);
     await updateRecords(edit, entityType, [location], { archived });
     await recordSchedulePauses(edit, id);
   });

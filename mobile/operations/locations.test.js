@@ -126,6 +126,12 @@ describe.each([
       expect((await readRecord()).archived).toBe(true);
     });
 
+    test('refuses a deleted record', async () => {
+      await deleteRecord();
+
+      await expect(setArchived(true)).rejects.toMatchObject({ code: 'location_deleted' });
+    });
+
     test('restores an archived record', async () => {
       await setArchived(true);
 
@@ -172,4 +178,12 @@ test('deleting a site deletes its own zones only', async () => {
   await deleteLocation(context, { entityType: 'sites', id: location.siteId });
 
   expect(await listLocations(context.database, 'zones')).toMatchObject([{ name: 'Dock' }]);
+});
+
+test('a deleted site takes no new zone', async () => {
+  await deleteLocation(context, { entityType: 'sites', id: location.siteId });
+
+  const result = createLocation(context, { ...location, entityType: 'zones', name: 'Dock' });
+
+  await expect(result).rejects.toMatchObject({ code: 'location_deleted' });
 });

@@ -3,7 +3,7 @@ import { EXPORT_TYPES } from '@rondalog/domain/exports/messages.js';
 import { getExportFileName } from '@rondalog/domain/report/fileName.js';
 
 import { downloadExport, fetchExportSummary } from '../api/exports.js';
-import { getSyncOverview } from '../database/syncOverview.js';
+import { hasUnsentWork } from '../database/syncStates.js';
 import { AppError } from '../errors.js';
 import { createExportPath, deleteExports } from './exportFiles.js';
 
@@ -13,14 +13,13 @@ const RESERVED_BYTES = 100_000_000;
 /** Settles as `promise` does, unless `signal` aborts first. The work behind `promise` continues. */
 function waitUnlessAborted(promise, signal) {
   return new Promise((resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error('The export was cancelled')));
+    const handleAbort = () => reject(new Error('signal aborted the export'));
+    if (signal.aborted) {
+      handleAbort();
+    }
+    signal.addEventListener('abort', handleAbort);
     promise.then(resolve, reject);
   });
-}
-
-async function checkForUnsentWork({ database }) {
-  const { hasQueuedWork, problemCounts } = await database.transact(getSyncOverview);
-  return hasQueuedWork || problemCounts.failure + problemCounts.refusal > 0;
 }
 
 async function assertFreeSpace({ fileStorage }, byteCount) {
@@ -50,8 +49,8 @@ async function buildExport(context, selection, { syncPhone, signal, onProgress }
   if (!allowsUnsentWork) {
     await waitUnlessAborted(syncPhone(), signal);
   }
-  const hasUnsentWork = await checkForUnsentWork(context);
-  if (hasUnsentWork && !allowsUnsentWork) {
+  const isWorkUnsent = await hasUnsentWork(context.database);
+  if (isWorkUnsent && !allowsUnsentWork) {
     throw new AppError('export_unsent_work', 'Records or files are unsent after a sync');
   }
 
@@ -71,8 +70,8 @@ async function buildExport(context, selection, { syncPhone, signal, onProgress }
     signal,
     onProgress: (byteCount) => onProgress({ stage: 'downloading', byteCount, estimatedByteCount }),
   });
-  const fileFacts = await verifyFile(context, exportType, filePath);
-  return { exportType, fileName, filePath, hasUnsentWork, ...counts, ...fileFacts };
+  const fileCounts = await verifyFile(context, exportType, filePath);
+  return { exportType, fileName, filePath, hasUnsentWork: isWorkUnsent, ...counts, ...fileCounts };
 }
 
 /**

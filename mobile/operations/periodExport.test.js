@@ -130,6 +130,15 @@ test('cancelling aborts the download', async () => {
   expect(await pendingExport).toBeNull();
 });
 
+test('an export that is cancelled between two stages keeps the previous one', async () => {
+  const phone = await createPhone([...SUCCESS, ...SUCCESS]);
+  const { filePath } = await exportPack(phone);
+
+  await exportPack(phone, { signal: AbortSignal.abort() });
+
+  expect(listPackPaths(phone)).toEqual([filePath]);
+});
+
 test('an export replaces the previous one', async () => {
   const phone = await createPhone([...SUCCESS, ...SUCCESS]);
   await exportPack(phone);

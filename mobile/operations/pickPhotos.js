@@ -11,7 +11,8 @@ import { assertOwnerEditable, attachPhoto, requireFreePhotoSlots } from './photo
 
 // Android can end the process while its camera or gallery is open. This setting holds
 // `{ owner, captureSource, launchedAt, recoveryCount }` from the launch until the result is
-// attached, so the next start can attach it.
+// attached, so the next start can attach it. On a full disk it becomes
+// `{ owner, failedImages, recoveryCount }`.
 const PENDING_PICK_SETTING = 'pendingPhotoPick';
 // An image whose decoding kills the process must not do so at every start.
 const MAX_RECOVERY_COUNT = 3;
@@ -21,6 +22,25 @@ function deletePendingPick({ database, logger }) {
   return deleteSetting(database, PENDING_PICK_SETTING).catch((error) =>
     logger.warn(`Failed to delete setting ${PENDING_PICK_SETTING}`, error),
   );
+}
+
+/** A failure is logged: the pending pick then stays as it is, and its images in the picker's cache. */
+function storeFailedImages({ database, logger }, { owner, failedImages }) {
+  const pendingPick = { owner, failedImages, recoveryCount: 0 };
+  return setSetting(database, PENDING_PICK_SETTING, pendingPick).catch((error) =>
+    logger.warn(`Failed to write setting ${PENDING_PICK_SETTING}`, error),
+  );
+}
+
+/**
+ * Deletes a pending pick that does not list its images. Call it at sign-in: the picker's cache is
+ * shared, so it can hold the images of another user who has signed in since the pick.
+ */
+export async function deletePickWithoutImages(database) {
+  const pendingPick = await getSetting(database, PENDING_PICK_SETTING);
+  if (pendingPick && !pendingPick.failedImages) {
+    await deleteSetting(database, PENDING_PICK_SETTING);
+  }
 }
 
 /** A camera photo is dated by the phone's clock; a gallery photo only by its own EXIF data. */
@@ -46,7 +66,9 @@ async function attachEachImage(context, { owner, images }) {
   }
   // On a full disk the pick stays pending: the process can end while the user is freeing space.
   const storageFullError = errors.find(isStorageFullError);
-  if (!storageFullError) {
+  if (storageFullError) {
+    await storeFailedImages(context, { owner, failedImages });
+  } else {
     await deletePendingPick(context);
   }
   if (errors.length > 0) {
@@ -112,19 +134,23 @@ export async function pickAndAttachPhotos(context, { owner, captureSource }) {
   return status;
 }
 
+async function recoverImages({ photoPicker }, { captureSource, launchedAt }) {
+  return addCaptureSource(await photoPicker.recoverPhotos(launchedAt), captureSource, launchedAt);
+}
+
 /**
  * Returns `{ owner, images, isDraft, itemIndex }` of a pick that a killed process interrupted; it
  * stays pending until the result is passed to attachPhotos. Returns null if there was none, or if
  * its owner is no longer on the phone.
  */
 export async function takeInterruptedPick(context) {
-  const { database, photoPicker, userId } = context;
+  const { database, userId } = context;
   const pendingPick = await getSetting(database, PENDING_PICK_SETTING);
   if (!pendingPick) {
     return null;
   }
 
-  const { owner, captureSource, launchedAt, recoveryCount } = pendingPick;
+  const { owner, failedImages, recoveryCount } = pendingPick;
   const inspection = await getInspection(database, owner.inspectionId);
   const isDraft = inspection !== null && canEditInspection({ id: userId }, inspection);
   const finding = owner.findingId ? await getFinding(database, owner.findingId) : null;
@@ -139,7 +165,6 @@ export async function takeInterruptedPick(context) {
     recoveryCount: recoveryCount + 1,
   });
   const item = await getInspectionItem(database, owner.inspectionId, owner.itemId);
-  const recoveredImages = await photoPicker.recoverPhotos(launchedAt);
-  const images = addCaptureSource(recoveredImages, captureSource, launchedAt);
+  const images = failedImages ?? (await recoverImages(context, pendingPick));
   return { owner, images, isDraft, itemIndex: item?.order };
 }

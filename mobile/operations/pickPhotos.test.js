@@ -217,7 +217,7 @@ describe('recovery after a killed process', () => {
     expect(await listItemPhotos()).toHaveLength(3);
   });
 
-  test('loses no photo if a stray tap hits the gallery as the camera opens', async () => {
+  test('loses no photo if the gallery is tapped while the camera opens', async () => {
     const camera = suspendNextCall(context.photoPicker, 'takePhoto');
     addPhotos(context, owner);
     await camera;
@@ -236,6 +236,19 @@ describe('recovery after a killed process', () => {
   test('attaches a photo that found no space before the user left the app', async () => {
     await takePhotoWithoutSpace();
     context = await restartSession(context);
+
+    await recoverPick();
+
+    expect(await listItemPhotos()).toHaveLength(1);
+  });
+
+  test('attaches a photo that found no space at three restarts', async () => {
+    await takePhotoWithoutSpace();
+    for (let index = 0; index < 3; index += 1) {
+      context = await restartSession(context);
+      context.imageResizer.resizeToFile.mockRejectedValueOnce(new Error('ENOSPC'));
+      await expect(recoverPick()).rejects.toMatchObject({ code: 'photos_not_saved' });
+    }
 
     await recoverPick();
 

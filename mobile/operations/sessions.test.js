@@ -8,6 +8,7 @@ import { readStoredState } from '../../test/storedState.js';
 import { exchangeRefreshToken, requestSignInCode } from '../api/auth.js';
 import { getUser } from '../database/users.js';
 import { pullChanges } from '../sync/pull.js';
+import { takeInterruptedPick } from './pickPhotos.js';
 import { createSessionManager } from './sessions.js';
 
 let server;
@@ -170,5 +171,38 @@ describe("when another team's user signs in with no restart", () => {
     await manager.endSession(secondSession);
 
     expect(await readStoredState(await signIn(user))).toEqual(firstState);
+  });
+});
+
+describe('when two users each leave a photo in the cache of a full disk', () => {
+  /** Signs in as `member`, takes a photo that finds no space, and signs out. Returns the images. */
+  async function leaveUnattachedPhoto(member, { isDatabaseFull = false } = {}) {
+    const session = await signIn(member);
+    await pullChanges(session);
+    const owner = getAnswerOwner(await startDraft(session));
+    vi.spyOn(services.imageResizer, 'resizeToFile').mockImplementationOnce(async () => {
+      services.disk.isFull = isDatabaseFull;
+      throw new Error('ENOSPC');
+    });
+    const { details } = await addPhotos(session, owner).catch((error) => error);
+    services.disk.isFull = false;
+    await manager.endSession(session);
+    return details.failedImages;
+  }
+
+  test('the first user recovers only their own', async () => {
+    const expectedImages = await leaveUnattachedPhoto(user);
+    await leaveUnattachedPhoto(addTeamWithUser());
+
+    const { images } = await takeInterruptedPick(await signIn(user));
+
+    expect(images).toEqual(expectedImages);
+  });
+
+  test('the first user recovers neither if the database could not record which is theirs', async () => {
+    await leaveUnattachedPhoto(user, { isDatabaseFull: true });
+    await leaveUnattachedPhoto(addTeamWithUser());
+
+    expect(await takeInterruptedPick(await signIn(user))).toBeNull();
   });
 });
