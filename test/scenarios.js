@@ -14,7 +14,7 @@ import {
 import { saveFinding } from '../mobile/operations/findings.js';
 import { createLocation } from '../mobile/operations/locations.js';
 import { saveMarkup } from '../mobile/operations/photoMarkup.js';
-import { listCurrentPhotos } from '../mobile/operations/photos.js';
+import { listCurrentPhotos } from '../mobile/operations/loadPhotos.js';
 import { pickAndAttachPhotos } from '../mobile/operations/pickPhotos.js';
 import { createSessionManager, openUserStorage } from '../mobile/operations/sessions.js';
 import { openTemplateDraft, saveTemplateDraft } from '../mobile/operations/templateDrafts.js';

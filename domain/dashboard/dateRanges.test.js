@@ -16,7 +16,7 @@ describe('splitTrendRange', () => {
     ]);
   });
 
-  test('adds the two spare days of 30 to the oldest week', () => {
+  test('adds the two remaining days of 30 to the oldest week', () => {
     expect(listTrendParts('2027-01-01', '2027-01-30')).toEqual([
       '2027-01-01/2027-01-09',
       '2027-01-10/2027-01-16',

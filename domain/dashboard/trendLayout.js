@@ -10,7 +10,7 @@ const TICK_LABEL_WIDTH = 4;
 const BASELINE_ABOVE_POINT = -0.75;
 const BASELINE_BELOW_POINT = 1.5;
 
-/** The axis spans at least one step, so that a change of a point does not look like a collapse. */
+/** The axis spans at least one step, so that a change of one percentage point is not exaggerated. */
 function getAxisMinimum(lowestScore) {
   const stepCount = Math.ceil((MAX_SCORE - lowestScore) / (1 - AXIS_CLEARANCE) / SCORE_AXIS_STEP);
   return Math.max(0, MAX_SCORE - Math.max(1, stepCount) * SCORE_AXIS_STEP);

@@ -42,15 +42,23 @@ function addMonths(dayNumber, monthCount) {
   return Math.min(Date.UTC(year, month, date.getUTCDate()), Date.UTC(year, month + 1, 0)) / DAY_MS;
 }
 
-// `advance(dayNumber, count)` adds `count` intervals. `meanDays` is the mean length of one,
+// `addIntervals(dayNumber, count)` adds `count` intervals. `meanDays` is the mean length of one,
 // rounded up. A round's window opens `earlyDays` before its due date.
 const INTERVALS = {
-  daily: { earlyDays: 0, meanDays: 1, advance: (day, count) => day + count },
-  weekdays: { earlyDays: 0, meanDays: 1.4, advance: addWeekdays },
-  weekly: { earlyDays: 2, meanDays: 7, advance: (day, count) => day + DAYS_PER_WEEK * count },
-  monthly: { earlyDays: 7, meanDays: 30.44, advance: addMonths },
-  quarterly: { earlyDays: 14, meanDays: 91.32, advance: (day, count) => addMonths(day, 3 * count) },
-  yearly: { earlyDays: 30, meanDays: 365.25, advance: (day, count) => addMonths(day, 12 * count) },
+  daily: { earlyDays: 0, meanDays: 1, addIntervals: (day, count) => day + count },
+  weekdays: { earlyDays: 0, meanDays: 1.4, addIntervals: addWeekdays },
+  weekly: { earlyDays: 2, meanDays: 7, addIntervals: (day, count) => day + DAYS_PER_WEEK * count },
+  monthly: { earlyDays: 7, meanDays: 30.44, addIntervals: addMonths },
+  quarterly: {
+    earlyDays: 14,
+    meanDays: 91.32,
+    addIntervals: (day, count) => addMonths(day, 3 * count),
+  },
+  yearly: {
+    earlyDays: 30,
+    meanDays: 365.25,
+    addIntervals: (day, count) => addMonths(day, 12 * count),
+  },
 };
 
 export const SCHEDULE_INTERVALS = Object.keys(INTERVALS);
@@ -67,23 +75,23 @@ export function getMaxWindowDayCount(interval) {
 
 /** Returns the round's `dueDate`, and the inclusive `firstDate` and `lastDate` of its window. */
 export function getRoundDates({ interval, firstDueDate }, roundIndex) {
-  const { earlyDays, advance } = INTERVALS[interval];
+  const { earlyDays, addIntervals } = INTERVALS[interval];
   const firstDueDay = toDayNumber(firstDueDate);
-  const dueDay = advance(firstDueDay, roundIndex);
+  const dueDay = addIntervals(firstDueDay, roundIndex);
   return {
     dueDate: formatDayNumber(dueDay),
     firstDate: formatDayNumber(dueDay - earlyDays),
-    lastDate: formatDayNumber(advance(firstDueDay, roundIndex + 1) - earlyDays - 1),
+    lastDate: formatDayNumber(addIntervals(firstDueDay, roundIndex + 1) - earlyDays - 1),
   };
 }
 
 /** Returns the index of the last round that is due by `latestDueDay`, or -1. */
 function findLastDueIndex({ interval, firstDueDate }, latestDueDay) {
-  const { meanDays, advance } = INTERVALS[interval];
+  const { meanDays, addIntervals } = INTERVALS[interval];
   const firstDueDay = toDayNumber(firstDueDate);
   // The estimate is never too high, and saves stepping through every earlier round.
   let roundIndex = Math.max(-1, Math.floor((latestDueDay - firstDueDay) / meanDays) - 1);
-  while (advance(firstDueDay, roundIndex + 1) <= latestDueDay) {
+  while (addIntervals(firstDueDay, roundIndex + 1) <= latestDueDay) {
     roundIndex += 1;
   }
   return roundIndex;

@@ -6,7 +6,7 @@ import { REPEAT_PERIOD_DAYS } from '@rondalog/domain/findings.js';
  * stored, because a colleague's close can reach the phone after the new finding was recorded. The
  * period counts the dates of the two local timestamps, as the reports print them.
  */
-export const REPEATED_FINDING_ID = `(
+const REPEATED_FINDING_ID = `(
   SELECT earlier.id FROM findings AS earlier
   WHERE earlier.zoneId = findings.zoneId AND earlier.itemId = findings.itemId
     AND earlier.status = 'closed' AND earlier.deletedAt IS NULL AND earlier.id != findings.id

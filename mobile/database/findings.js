@@ -14,16 +14,6 @@ export function listInspectionFindings(database, inspectionId) {
   );
 }
 
-/** Returns those of 'refusal' and 'conflict' that the finding or its plan has. */
-export async function listFindingProblemTypes(database, findingId) {
-  const rows = await database.queryAll(
-    `SELECT DISTINCT problemType FROM syncProblems
-     WHERE entityType IN ('findings', 'actionPlans') AND entityId = ?`,
-    [findingId],
-  );
-  return rows.map((row) => row.problemType);
-}
-
 /** Leaves out the columns that triggers copy from the finding's plan. */
 function toRow({
   dueDate,

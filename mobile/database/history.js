@@ -1,6 +1,6 @@
 // The server's events are kept apart from `auditEvents`. That table is pushed, and the server
 // credits each pushed event to its sender, so it must hold only the user's own.
-import { IN_JSON_ARRAY, upsertRows } from './rows.js';
+import { upsertRows } from './rows.js';
 
 export const MAX_DOWNLOADED_HISTORIES = 100;
 
@@ -49,12 +49,4 @@ export async function storeDownloadedHistory(transaction, { entityId, auditEvent
      WHERE rowid NOT IN (SELECT rowid FROM downloadedHistories ORDER BY rowid DESC LIMIT ?)`,
     [MAX_DOWNLOADED_HISTORIES],
   );
-}
-
-/** Returns a Map from each of `ids` that `tableName` has to its row, tombstones included. */
-export async function getRowsById(database, tableName, ids) {
-  const rows = await database.queryAll(`SELECT * FROM ${tableName} WHERE id ${IN_JSON_ARRAY}`, [
-    JSON.stringify(Array.from(new Set(ids))),
-  ]);
-  return new Map(rows.map((row) => [row.id, row]));
 }

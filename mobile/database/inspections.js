@@ -2,7 +2,7 @@ import { getReportNumber } from '@rondalog/domain/inspections.js';
 import { splitSearchTerms, toSearchText } from '@rondalog/domain/text.js';
 import { addDays } from '@rondalog/domain/time.js';
 
-import { IN_JSON_ARRAY, upsertRows } from './rows.js';
+import { IN_JSON_ARRAY, joinConditions, upsertRows } from './rows.js';
 import { INSPECTION_SYNC_STATUS } from './syncOverview.js';
 
 // Must equal the expression in the table's indexes.
@@ -40,32 +40,25 @@ export async function getInspection(database, inspectionId) {
   return row && { ...row, noncompliantItemIds: JSON.parse(row.noncompliantItemIds) };
 }
 
-function buildListConditions({ fromDate, toDate, searchQuery = '', ...filter }) {
-  const conditions = ['inspections.deletedAt IS NULL'];
-  const parameters = [];
-  for (const columnName of ['id', 'status', 'siteId', 'inspectorId']) {
-    if (filter[columnName]) {
-      conditions.push(`inspections.${columnName} = ?`);
-      parameters.push(filter[columnName]);
-    }
-  }
-  if (fromDate) {
-    conditions.push(`${LIST_TIME} >= ?`);
-    parameters.push(fromDate);
-  }
-  if (toDate) {
-    conditions.push(`${LIST_TIME} < ?`);
-    parameters.push(addDays(toDate, 1));
-  }
-  for (const term of splitSearchTerms(searchQuery)) {
-    conditions.push(
-      `(instr(inspections.searchText, ?)
-        OR inspections.siteId IN (SELECT id FROM sites WHERE instr(searchText, ?))
-        OR zoneId IN (SELECT id FROM zones WHERE instr(searchText, ?)))`,
-    );
-    parameters.push(term, term, term);
-  }
-  return { whereClause: conditions.join(' AND '), parameters };
+function buildSearchCondition(term) {
+  const sql = `(instr(inspections.searchText, ?)
+                OR inspections.siteId IN (SELECT id FROM sites WHERE instr(searchText, ?))
+                OR zoneId IN (SELECT id FROM zones WHERE instr(searchText, ?)))`;
+  return [sql, term, term, term];
+}
+
+function buildListConditions(filter) {
+  const { id, status, siteId, inspectorId, fromDate, toDate, searchQuery = '' } = filter;
+  return joinConditions([
+    ['inspections.deletedAt IS NULL'],
+    id && ['inspections.id = ?', id],
+    status && ['status = ?', status],
+    siteId && ['inspections.siteId = ?', siteId],
+    inspectorId && ['inspectorId = ?', inspectorId],
+    fromDate && [`${LIST_TIME} >= ?`, fromDate],
+    toDate && [`${LIST_TIME} < ?`, addDays(toDate, 1)],
+    ...splitSearchTerms(searchQuery).map(buildSearchCondition),
+  ]);
 }
 
 /** Without statistics, SQLite does not know that few inspections are drafts and most are completed. */
@@ -87,10 +80,10 @@ function selectListTable({ id, status, siteId, inspectorId }) {
  * `siteId`, `inspectorId`, `searchQuery`, and the inclusive YYYY-MM-DD dates `fromDate` and `toDate`.
  */
 export function listInspections(database, filter, { limit, offset }) {
-  const { whereClause, parameters } = buildListConditions(filter);
+  const { sql, parameters } = buildListConditions(filter);
   return database.queryAll(
     `SELECT ${LIST_COLUMNS} FROM ${selectListTable(filter)} ${LIST_JOINS}
-     WHERE ${whereClause}
+     WHERE ${sql}
      ORDER BY ${LIST_TIME} DESC, inspections.rowid DESC
      LIMIT ? OFFSET ?`,
     [...parameters, limit, offset],
@@ -150,7 +143,7 @@ export function setCurrentSectionIndex(database, inspectionId, sectionIndex) {
 export function setStoredReport(database, inspectionId, { reportPath, isLogoMissing, voidedAt }) {
   return database.run(
     'UPDATE inspections SET reportPath = ?, isReportLogoMissing = ?, reportVoidedAt = ? WHERE id = ?',
-    [reportPath, Number(isLogoMissing), voidedAt, inspectionId],
+    [reportPath, isLogoMissing, voidedAt, inspectionId],
   );
 }
 

@@ -126,6 +126,19 @@ describe('listInspections', () => {
     expect(await listIds({ siteId: location.siteId })).toEqual([draft.inspectionId]);
   });
 
+  test.each([
+    ['alone', () => ({})],
+    ['with the status', () => ({ status: 'draft' })],
+    ['with the site', () => ({ siteId: location.siteId })],
+  ])('filters by inspector, %s', async (_, getFilter) => {
+    const draft = await startDraft(context, { location });
+    await startDraft({ ...context, userId: context.createId() }, { location });
+
+    const ids = await listIds({ ...getFilter(), inspectorId: context.userId });
+
+    expect(ids).toEqual([draft.inspectionId]);
+  });
+
   test('filters by local date, including both ends of the range', async () => {
     await startDraftAt('2027-01-05T23:59:59.999-08:00');
     const first = await startDraftAt('2027-01-06T00:00:00.000-08:00');

@@ -46,3 +46,11 @@ export async function deleteRows(database, tableName, columnName, values) {
     ]);
   }
 }
+
+/** Returns a Map from each of `ids` that `tableName` has to its row, tombstones included. */
+export async function getRowsById(database, tableName, ids) {
+  const rows = await database.queryAll(`SELECT * FROM ${tableName} WHERE id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(Array.from(new Set(ids))),
+  ]);
+  return new Map(rows.map((row) => [row.id, row]));
+}

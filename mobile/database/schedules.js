@@ -1,24 +1,16 @@
-import {
-  formatDayNumber,
-  getEarlyDayCount,
-  getMaxWindowDayCount,
-  SCHEDULE_INTERVALS,
-} from '@rondalog/domain/schedules/calendar.js';
 import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
-import { addDays } from '@rondalog/domain/time.js';
 
-import { IN_JSON_ARRAY, upsertRows } from './rows.js';
+import { upsertRows } from './rows.js';
 import { IS_NOT_VOIDED } from './voids.js';
-import { buildDayNumberSql, getDayBounds } from './zonedDates.js';
 
 // These conditions and COMPLETION_TIME must match the index inspectionsByZone.
 const HAS_SCHEDULE_SUBJECT = `inspections.zoneId = schedules.zoneId
   AND inspections.templateId = schedules.templateId AND inspections.deletedAt IS NULL`;
-const COMPLETION_TIME = 'unixepoch(inspections.completedAt)';
+export const COMPLETION_TIME = 'unixepoch(inspections.completedAt)';
 
 // True if a row of `inspections` counts for a row of `schedules`. Its parameter is the current
 // timestamp: an inspection from a phone whose clock was ahead must not complete a future round.
-const COUNTS_FOR_SCHEDULE = `${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} <= unixepoch(?)
+export const COUNTS_FOR_SCHEDULE = `${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} <= unixepoch(?)
   AND ${IS_NOT_VOIDED}`;
 
 // Until a void has synced, the server's value can be the time of the voided inspection.
@@ -87,70 +79,9 @@ export async function listSchedules(database, selection) {
      LEFT JOIN templates ON templates.id = templateId
      LEFT JOIN users ON users.id = inspectorId
      ORDER BY sites.searchText, zones.searchText, templates.searchText, schedules.id`,
-    [Number(includesDeleted), relatedId, timestamp, userId, userId],
+    [includesDeleted, relatedId, timestamp, userId, userId],
   );
   return rows.map(toListedSchedule);
-}
-
-/** Returns an expression for the epoch seconds of `getUtcDate(interval)` in a row of `schedules`. */
-function buildIntervalTimeSql(getUtcDate) {
-  const branches = SCHEDULE_INTERVALS.map(
-    (interval) => `WHEN '${interval}' THEN ${Date.parse(getUtcDate(interval)) / 1000}`,
-  );
-  return `CASE interval ${branches.join(' ')} END`;
-}
-
-/**
- * Returns a Map from each of `scheduleIds` to the dates, in `timeZone` and in no order, of the
- * inspections on this phone that count for it at `timestamp`. They cover the windows of the rounds
- * that are due from `fromDate` to `toDate`.
- */
-export async function listCompletionDates(database, scheduleIds, scope) {
-  const { fromDate, toDate, timestamp, timeZone } = scope;
-  // These are compared as UTC dates, so each has a day to spare.
-  const getStartDate = (interval) => addDays(fromDate, -getEarlyDayCount(interval) - 1);
-  const getEndDate = (interval) => addDays(toDate, getMaxWindowDayCount(interval) + 1);
-  const dayNumberSql = buildDayNumberSql(COMPLETION_TIME, {
-    fromDate: getStartDate('yearly'),
-    toDate: scope.today,
-    timeZone,
-  });
-  const { json } = await database.queryOne(
-    `SELECT json_group_object(schedules.id, json((
-       SELECT json_group_array(${dayNumberSql}) FROM inspections
-       WHERE ${COMPLETION_TIME} >= ${buildIntervalTimeSql(getStartDate)}
-         AND ${COMPLETION_TIME} < ${buildIntervalTimeSql(getEndDate)}
-         AND ${COUNTS_FOR_SCHEDULE}
-     ))) AS json
-     FROM schedules WHERE schedules.id ${IN_JSON_ARRAY}`,
-    [timestamp, JSON.stringify(scheduleIds)],
-  );
-  return new Map(
-    Object.entries(JSON.parse(json)).map(([id, dayNumbers]) => [
-      id,
-      dayNumbers.map(formatDayNumber),
-    ]),
-  );
-}
-
-/**
- * Returns, for each of `rounds`, the id of the first inspection that counts for its `schedule` on its
- * `completionDate`, or null.
- */
-export async function listRoundInspectionIds(database, rounds, { timestamp, timeZone }) {
-  const days = rounds.map(({ schedule, completionDate }) => ({
-    scheduleId: schedule.id,
-    ...(completionDate && getDayBounds(completionDate, timeZone)),
-  }));
-  const rows = await database.queryAll(
-    `SELECT (SELECT inspections.id FROM inspections
-             WHERE ${COMPLETION_TIME} >= value ->> 'start' AND ${COMPLETION_TIME} < value ->> 'end'
-               AND ${COUNTS_FOR_SCHEDULE}
-             ORDER BY ${COMPLETION_TIME} LIMIT 1) AS inspectionId
-     FROM json_each(?) CROSS JOIN schedules ON schedules.id = value ->> 'scheduleId' ORDER BY key`,
-    [timestamp, JSON.stringify(days)],
-  );
-  return rows.map((row) => row.inspectionId);
 }
 
 export function upsertSchedules(database, schedules) {

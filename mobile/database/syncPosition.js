@@ -34,10 +34,10 @@ export async function updateSyncPosition(transaction, changes) {
 /** Stores the checkpoint and the clock offset of the reply to a request made at `sentAt`. */
 export function storeReplyPosition(edit, { checkpointId, serverTime, sentAt }) {
   const nowMs = Date.parse(edit.timestamp);
-  // A reply that waited while the app was suspended says nothing about the clocks.
-  const isPrompt = Math.abs(nowMs - Date.parse(sentAt)) <= MAX_ROUND_TRIP_MS;
+  // A reply that was delayed by a suspension of the app would give a wrong `clockOffsetMs`.
+  const isRoundTripShort = Math.abs(nowMs - Date.parse(sentAt)) <= MAX_ROUND_TRIP_MS;
   const clockOffsetMs = Date.parse(serverTime) - nowMs;
-  return updateSyncPosition(edit, { checkpointId, ...(isPrompt && { clockOffsetMs }) });
+  return updateSyncPosition(edit, { checkpointId, ...(isRoundTripShort && { clockOffsetMs }) });
 }
 
 export function restartPull(transaction) {

@@ -3,7 +3,7 @@
 // `lostValues` is `{ [fieldName]: { localValue, serverValue } }`.
 import { IN_JSON_ARRAY, upsertRows } from './rows.js';
 
-function toProblem(row) {
+export function toProblem(row) {
   return {
     ...row,
     lostValues: JSON.parse(row.lostValues),
@@ -65,4 +65,14 @@ export function deleteAnswerRefusals(database, inspectionId) {
      WHERE entityType = 'answers' AND problemType = 'refusal' AND inspectionId = ?`,
     [inspectionId],
   );
+}
+
+/** Returns those of 'refusal' and 'conflict' that the finding or its plan has. */
+export async function listFindingProblemTypes(database, findingId) {
+  const rows = await database.queryAll(
+    `SELECT DISTINCT problemType FROM syncProblems
+     WHERE entityType IN ('findings', 'actionPlans') AND entityId = ?`,
+    [findingId],
+  );
+  return rows.map((row) => row.problemType);
 }

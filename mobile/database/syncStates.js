@@ -16,8 +16,8 @@ export async function listQueuedIds(database, entityType) {
 export function countQueuedRecords(database) {
   const counts = PUSHED_ENTITY_TYPES.map((entityType) => {
     // An original and its marked copies count as one photo.
-    const counted = entityType === 'photos' ? 'DISTINCT coalesce(originalPhotoId, id)' : '*';
-    return `(SELECT count(${counted}) FROM ${entityType} WHERE ${IS_QUEUED}) AS ${entityType}`;
+    const countedSql = entityType === 'photos' ? 'DISTINCT coalesce(originalPhotoId, id)' : '*';
+    return `(SELECT count(${countedSql}) FROM ${entityType} WHERE ${IS_QUEUED}) AS ${entityType}`;
   });
   return database.queryOne(`SELECT ${counts.join(', ')}`);
 }

@@ -26,7 +26,10 @@ function matchesStatus(filter, status) {
   if (filter.isOverdue && RESOLVED_STATUSES.includes(status)) {
     return false;
   }
-  return filter.status === NOT_CLOSED ? status !== 'closed' : status === (filter.status ?? status);
+  if (filter.status === NOT_CLOSED) {
+    return status !== 'closed';
+  }
+  return !filter.status || filter.status === status;
 }
 
 function buildStatusSql(statuses) {
@@ -41,7 +44,7 @@ function buildSearchCondition(term, members) {
   const memberIds = members
     .filter((member) => toSearchText(member.displayName).includes(term))
     .map((member) => member.id);
-  // EXISTS is evaluated once, and spares each row the lookup if no zone matches.
+  // EXISTS is evaluated once, and skips the lookup for each row if no zone matches.
   const sql = `(EXISTS (${zoneIds}) AND zoneId IN (${zoneIds})
                 OR responsibleUserId IN (${memberIds.map(() => '?').join(', ')})
                 OR searchText GLOB ? OR planSearchText GLOB ?)`;

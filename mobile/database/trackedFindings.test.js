@@ -11,6 +11,7 @@ import { addFinding, createTestContext, PLAN_FIELDS, startDraft } from '../../te
 import { setFindingStatus } from '../../test/storedState.js';
 import { saveActionPlanFields } from '../operations/actionPlans.js';
 import { loadActionPlan } from '../operations/loadActionPlan.js';
+import { getFinding, upsertFindings } from './findings.js';
 import { listFollowUpFindings } from './followUps.js';
 import { listTrackedFindings } from './trackedFindings.js';
 import { upsertUsers } from './users.js';
@@ -39,6 +40,7 @@ test.each([
   ['the plan', 'extend', 1],
   ['the responsible person', 'wojcik', 1],
   ['the site, the zone and the description together', 'north boiler leaks', 1],
+  ['the description and the plan together', 'leaks extend', 1],
   ['a bracket as text', '[3]', 1],
   ['no wildcard', 'le*s', 0],
   ['nothing if one word is absent', 'leaks turbine', 0],
@@ -169,3 +171,28 @@ describe('with every status, severity and kind of date', () => {
     });
   });
 });
+
+// Up to 1,000 matches are looked up by rowid, and more are scanned again.
+test.each([1000, 1001])(
+  'pages hold each of %i simultaneous findings once',
+  async (findingCount) => {
+    const finding = await getFinding(
+      context.database,
+      (await addFinding(context, draft)).findingId,
+    );
+    const copies = Array.from({ length: findingCount - 1 }, (_, index) => ({
+      ...finding,
+      id: context.createId(),
+      status: FINDING_STATUSES[index % FINDING_STATUSES.length],
+    }));
+    await upsertFindings(context.database, copies);
+
+    const rows = [];
+    for (let offset = 0; offset < findingCount; offset += 300) {
+      rows.push(...(await listFindings({}, { limit: 300, offset })));
+    }
+
+    const expectedIds = [finding, ...copies].map(({ id }) => id);
+    expect(rows.map(({ id }) => id).sort()).toEqual(expectedIds.sort());
+  },
+);

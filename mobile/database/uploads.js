@@ -8,8 +8,10 @@ import { IS_QUEUED } from './syncStates.js';
 const INSERT_UPLOAD = `INSERT OR REPLACE INTO uploads
   (id, uploadType, inspectionId, findingId, uploadState, failureCount, retryAtMs)`;
 
-// Takes the time. No delay exceeds 10 minutes, so a longer wait means the clock was set back.
-const IS_WAITING = '(retryAtMs - ? BETWEEN 1 AND 600000)';
+export const MAX_RETRY_DELAY_MS = 600_000;
+
+// Its parameter is `nowMs`. A delay above the maximum means that the clock was set back.
+const IS_DELAYED = `(retryAtMs - ? BETWEEN 1 AND ${MAX_RETRY_DELAY_MS})`;
 
 // The server refuses a file whose owner it does not have, so the upload waits for the push.
 const IS_OWNER_PUSHED = `NOT EXISTS (
@@ -51,7 +53,7 @@ export function queueFileUpload(database, inspection, fileType) {
 /** Returns the next upload that is due at `nowMs`, or null. A PDF can be rebuilt, so it goes last. */
 export function getNextUpload(database, nowMs) {
   return database.queryOne(
-    `SELECT * FROM uploads WHERE uploadState = 'pending' AND NOT ${IS_WAITING} AND ${IS_OWNER_PUSHED}
+    `SELECT * FROM uploads WHERE uploadState = 'pending' AND NOT ${IS_DELAYED} AND ${IS_OWNER_PUSHED}
      ORDER BY uploadType = 'report', failureCount, rowid LIMIT 1`,
     [nowMs],
   );
@@ -60,7 +62,7 @@ export function getNextUpload(database, nowMs) {
 /** Returns the earliest time after `nowMs` at which an upload is retried, or null. */
 export async function getNextRetryTime(database, nowMs) {
   const row = await database.queryOne(
-    `SELECT min(retryAtMs) AS retryAtMs FROM uploads WHERE uploadState = 'pending' AND ${IS_WAITING}`,
+    `SELECT min(retryAtMs) AS retryAtMs FROM uploads WHERE uploadState = 'pending' AND ${IS_DELAYED}`,
     [nowMs],
   );
   return row.retryAtMs;

@@ -7,8 +7,8 @@ const SECONDS_PER_DAY = 86_400;
 /** Returns the epoch seconds at which `date` starts and the next date starts, in `timeZone`. */
 export function getDayBounds(date, timeZone) {
   return {
-    start: getDayStartMs(date, timeZone) / 1000,
-    end: getDayStartMs(addDays(date, 1), timeZone) / 1000,
+    startSeconds: getDayStartMs(date, timeZone) / 1000,
+    endSeconds: getDayStartMs(addDays(date, 1), timeZone) / 1000,
   };
 }
 
@@ -18,8 +18,8 @@ export function getDayBounds(date, timeZone) {
  */
 export function listDateConditions(secondsSql, { fromDate, toDate, timeZone }) {
   return [
-    fromDate && [`${secondsSql} >= ?`, getDayBounds(fromDate, timeZone).start],
-    toDate && [`${secondsSql} < ?`, getDayBounds(toDate, timeZone).end],
+    fromDate && [`${secondsSql} >= ?`, getDayBounds(fromDate, timeZone).startSeconds],
+    toDate && [`${secondsSql} < ?`, getDayBounds(toDate, timeZone).endSeconds],
   ];
 }
 

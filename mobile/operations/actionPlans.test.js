@@ -1,3 +1,4 @@
+import { EMPTY_ACTION_PLAN } from '@rondalog/domain/actionPlans.js';
 import { MAX_PHOTOS_PER_INSPECTION } from '@rondalog/domain/limits.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -9,7 +10,12 @@ import {
   PLAN_FIELDS,
   startDraft,
 } from '../../test/scenarios.js';
-import { insertPhotoRows, listRows, setFindingStatus } from '../../test/storedState.js';
+import {
+  captureAuditEvents,
+  insertPhotoRows,
+  listRows,
+  setFindingStatus,
+} from '../../test/storedState.js';
 import { upsertUsers } from '../database/users.js';
 import { changeFindingStatus, saveActionPlanFields } from './actionPlans.js';
 import { deleteFindings } from './findings.js';
@@ -30,7 +36,61 @@ beforeEach(async () => {
 const loadFindingWithPlan = () =>
   loadActionPlan(context.database, context.userId, target.findingId);
 const saveFields = (fields) => saveActionPlanFields(context, { ...target, fields });
-const closeElsewhere = () => setFindingStatus(context, target, 'closed');
+const storeClosedStatus = () => setFindingStatus(context, target, 'closed');
+
+describe('saveActionPlanFields', () => {
+  test("creates an unsent plan with the finding's id, and null in the other fields", async () => {
+    await saveFields({ rootCause: 'Worn seal' });
+
+    expect(await listRows(context, 'actionPlans')).toMatchObject([
+      { ...EMPTY_ACTION_PLAN, id: target.findingId, rootCause: 'Worn seal', syncState: 'local' },
+    ]);
+  });
+
+  test("stores an emptied field as '', because null would not replace the server's value", async () => {
+    await saveFields({ rootCause: 'Worn seal' });
+
+    await saveFields({ rootCause: '' });
+
+    expect(await listRows(context, 'actionPlans')).toMatchObject([{ rootCause: '' }]);
+  });
+
+  test('changes and audits only the given fields', async () => {
+    await saveFields({ rootCause: 'Worn seal' });
+
+    const [event] = await captureAuditEvents(context, () => saveFields({ dueDate: '2027-02-01' }));
+
+    expect(event.fieldChanges).toEqual({ dueDate: { oldValue: null, newValue: '2027-02-01' } });
+  });
+
+  test('clears responsibleUserId for a person outside the team', async () => {
+    await saveFields({ responsible: 'Ana Ruiz', responsibleUserId: context.userId });
+
+    await saveFields({ responsible: 'The contractor' });
+
+    expect(await listRows(context, 'actionPlans')).toMatchObject([{ responsibleUserId: null }]);
+  });
+
+  test.each([
+    ['dueDate', '2027-02-30'],
+    ['rootCause', 'x'.repeat(2001)],
+  ])('refuses an invalid %s', async (fieldName, value) => {
+    await expect(saveFields({ [fieldName]: value })).rejects.toMatchObject({
+      issues: [{ path: [fieldName] }],
+    });
+  });
+
+  test.each([
+    ['closed', storeClosedStatus],
+    ['deleted', () => deleteFindings(context, { findingIds: [target.findingId] })],
+  ])('refuses a %s finding', async (_, lockFinding) => {
+    await lockFinding();
+
+    await expect(saveFields({ rootCause: 'Late' })).rejects.toMatchObject({
+      code: 'finding_locked',
+    });
+  });
+});
 
 describe('typed text', () => {
   test('that is erased again leaves an unfilled field null', async () => {
@@ -41,16 +101,16 @@ describe('typed text', () => {
     expect((await loadFindingWithPlan()).plan.rootCause).toBeNull();
   });
 
-  test('stays a draft if the step that would save it is blocked', async () => {
+  test('stays a draft if the transition that would save it is blocked', async () => {
     await savePlanTextDraft(context, { field, text: 'No bay' });
 
-    const step = changeFindingStatus(context, { ...target, transition: 'start' });
+    const result = changeFindingStatus(context, { ...target, transition: 'start' });
 
-    await expect(step).rejects.toMatchObject({ code: 'transition_blocked' });
+    await expect(result).rejects.toMatchObject({ code: 'transition_blocked' });
     expect((await loadFindingWithPlan()).texts.rootCause).toBe('No bay');
   });
 
-  test('is saved by a step in place of an older draft', async () => {
+  test('is saved by a transition in place of an older draft', async () => {
     await saveFields(PLAN_FIELDS);
     await savePlanTextDraft(context, { field, text: 'No' });
 
@@ -68,7 +128,7 @@ describe('typed text', () => {
 
   test('becomes a conflict at the next start if its finding was closed', async () => {
     await savePlanTextDraft(context, { field, text: 'No bay' });
-    await closeElsewhere();
+    await storeClosedStatus();
 
     await commitPlanTextDrafts(context);
 
@@ -81,7 +141,7 @@ describe('typed text', () => {
 
 describe('a typed responsible name', () => {
   const member = buildUser({ displayName: 'Luis Paz' });
-  const namesake = buildUser({ displayName: 'Luis Paz' });
+  const sameNameMember = buildUser({ displayName: 'Luis Paz' });
   const accentedMember = buildUser({ displayName: 'Luís Paz' });
 
   test.each([
@@ -92,7 +152,7 @@ describe('a typed responsible name', () => {
       [accentedMember, member],
       member.id,
     ],
-    ['is no member if two have that name', [member, namesake], null],
+    ['is no member if two have that name', [member, sameNameMember], null],
     ['is not a deactivated member', [{ ...member, active: false }], null],
   ])('%s', async (_name, users, expectedId) => {
     await upsertUsers(context.database, users);
@@ -103,7 +163,7 @@ describe('a typed responsible name', () => {
   });
 
   test('keeps its member if it is unchanged', async () => {
-    await upsertUsers(context.database, [member, namesake]);
+    await upsertUsers(context.database, [member, sameNameMember]);
     await saveFields({ responsible: 'Luis Paz', responsibleUserId: member.id });
 
     await saveFields({ responsible: 'Luis Paz ' });
@@ -122,7 +182,7 @@ describe('a closure photo', () => {
   }
 
   test('is kept if the finding is closed while the camera is open', async () => {
-    await addPhotoDuring(closeElsewhere);
+    await addPhotoDuring(storeClosedStatus);
 
     expect((await loadFindingWithPlan()).closurePhotos).toHaveLength(1);
   });
@@ -136,7 +196,7 @@ describe('a closure photo', () => {
 
   test('cannot be removed from a closed finding', async () => {
     await addPhotos(context, getOwner());
-    await closeElsewhere();
+    await storeClosedStatus();
     const [photo] = (await loadFindingWithPlan()).closurePhotos;
 
     const removal = removePhoto(context, { owner: getOwner(), photoId: photo.id });

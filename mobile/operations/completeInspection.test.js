@@ -160,7 +160,7 @@ describe('completeInspection', () => {
     expect((await readSignedContent()).signature.strokes).toEqual(SIGNATURE_STROKES);
   });
 
-  test('stores one completion and one pad image after two quick taps', async () => {
+  test('stores one completion and one pad image after two concurrent calls', async () => {
     const input = { reviewedContent: (await reviewDraft()).content, ...SIGNATURE };
 
     await Promise.allSettled([

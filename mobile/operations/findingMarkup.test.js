@@ -15,7 +15,7 @@ import { listOwnerPhotos } from '../database/photos.js';
 import { discardFindingChanges } from './findingDrafts.js';
 import { saveFinding, saveFindingAsNew } from './findings.js';
 import { removeMarkup } from './photoMarkup.js';
-import { listCurrentPhotos } from './photos.js';
+import { listCurrentPhotos } from './loadPhotos.js';
 
 let context;
 let draft;

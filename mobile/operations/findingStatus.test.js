@@ -1,4 +1,3 @@
-import { EMPTY_ACTION_PLAN } from '@rondalog/domain/actionPlans.js';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildUser } from '../../test/builders.js';
@@ -10,8 +9,7 @@ import {
   startDraft,
 } from '../../test/scenarios.js';
 import { captureAuditEvents, listRows, readStoredState } from '../../test/storedState.js';
-import { changeFindingStatus, saveActionPlanFields } from './actionPlans.js';
-import { deleteFindings } from './findings.js';
+import { changeFindingStatus } from './actionPlans.js';
 
 let context;
 let target;
@@ -19,62 +17,6 @@ let target;
 beforeEach(async () => {
   context = await createTestContext({ user: buildUser({ role: 'supervisor' }) });
   target = await addFinding(context, await startDraft(context));
-});
-
-const saveFields = (fields) => saveActionPlanFields(context, { ...target, fields });
-
-describe('saveActionPlanFields', () => {
-  test("creates an unsent plan with the finding's id, and null in the other fields", async () => {
-    await saveFields({ rootCause: 'Worn seal' });
-
-    expect(await listRows(context, 'actionPlans')).toMatchObject([
-      { ...EMPTY_ACTION_PLAN, id: target.findingId, rootCause: 'Worn seal', syncState: 'local' },
-    ]);
-  });
-
-  test("stores an emptied field as '', because null would not replace the server's value", async () => {
-    await saveFields({ rootCause: 'Worn seal' });
-
-    await saveFields({ rootCause: '' });
-
-    expect(await listRows(context, 'actionPlans')).toMatchObject([{ rootCause: '' }]);
-  });
-
-  test('changes and audits only the given fields', async () => {
-    await saveFields({ rootCause: 'Worn seal' });
-
-    const [event] = await captureAuditEvents(context, () => saveFields({ dueDate: '2027-02-01' }));
-
-    expect(event.fieldChanges).toEqual({ dueDate: { oldValue: null, newValue: '2027-02-01' } });
-  });
-
-  test('clears responsibleUserId for a person outside the team', async () => {
-    await saveFields({ responsible: 'Ana Ruiz', responsibleUserId: context.userId });
-
-    await saveFields({ responsible: 'The contractor' });
-
-    expect(await listRows(context, 'actionPlans')).toMatchObject([{ responsibleUserId: null }]);
-  });
-
-  test.each([
-    ['dueDate', '2027-02-30'],
-    ['rootCause', 'x'.repeat(2001)],
-  ])('refuses an invalid %s', async (fieldName, value) => {
-    await expect(saveFields({ [fieldName]: value })).rejects.toMatchObject({
-      issues: [{ path: [fieldName] }],
-    });
-  });
-
-  test.each([
-    ['closed', () => advanceFinding(context, target, ['start', 'markDone', 'close'])],
-    ['deleted', () => deleteFindings(context, { findingIds: [target.findingId] })],
-  ])('refuses a %s finding', async (_, lockFinding) => {
-    await lockFinding();
-
-    await expect(saveFields({ rootCause: 'Late' })).rejects.toMatchObject({
-      code: 'finding_locked',
-    });
-  });
 });
 
 describe('changeFindingStatus', () => {

@@ -65,7 +65,7 @@ describe('saveFinding', () => {
     await expect(result).rejects.toThrow('validation.immediateActionRequired.critical');
   });
 
-  test('stores one finding and one photo after two quick taps', async () => {
+  test('stores one finding and one photo after two concurrent calls', async () => {
     const input = { target: createFindingTarget(context, draft), fields: FINDING_FIELDS };
     await addPhotos(context, input.target);
 

@@ -29,7 +29,7 @@ async function expectRefusalWithoutChange(action) {
 }
 
 /** A small edit fits in the existing pages, so a trigger makes its AuditEvent need a new one. */
-async function leaveNoPageForAuditEvents() {
+async function preventAuditEventInserts() {
   await context.database.run('CREATE TABLE padding (content)');
   await context.database.run(
     `CREATE TRIGGER addPadding AFTER INSERT ON auditEvents
@@ -46,13 +46,13 @@ describe.each(EDITS)('$name', ({ applyEdit, expectedEvents }) => {
   });
 
   test('changes no row and no file after SQLITE_FULL in mid-transaction', async () => {
-    await leaveNoPageForAuditEvents();
+    await preventAuditEventInserts();
 
     await expectRefusalWithoutChange(() => applyEdit(context, fixture));
   });
 
   test('succeeds at a retry after SQLITE_FULL', async () => {
-    await leaveNoPageForAuditEvents();
+    await preventAuditEventInserts();
     await expect(applyEdit(context, fixture)).rejects.toThrow();
     await allowDatabaseGrowth(context);
 

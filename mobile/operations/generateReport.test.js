@@ -121,7 +121,7 @@ describe('generateReport', () => {
   });
 });
 
-describe('a printer that never answers', () => {
+describe('a printer that never responds', () => {
   async function runUntilTimeout() {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     vi.spyOn(context.printer, 'printToFile').mockImplementationOnce(() => {

@@ -6,12 +6,12 @@ import { auditResponseSchema } from '@rondalog/domain/sync/messages.js';
 
 import {
   getDownloadedHistory,
-  getRowsById,
   listLocalAuditEvents,
   listRecordedFindings,
   storeDownloadedHistory,
 } from '../database/history.js';
 import { listInspectionItems } from '../database/inspectionItems.js';
+import { getRowsById } from '../database/rows.js';
 import { getSignedContent } from '../database/signedContents.js';
 import { loadSignedContent } from '../sync/downloads.js';
 

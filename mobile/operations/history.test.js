@@ -142,7 +142,7 @@ describe('an inspection’s history', () => {
     ]);
   });
 
-  test('tells a second signature from the one that stands', async () => {
+  test('distinguishes a second completion from the accepted one', async () => {
     await syncPhones(inspectorPhone);
     const secondPhone = await team.addPhone(team.inspector);
     setHour(secondPhone, 11);

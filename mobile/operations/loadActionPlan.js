@@ -4,11 +4,12 @@ import { canSeeInspection } from '@rondalog/domain/permissions.js';
 import { getActionPlan } from '../database/actionPlans.js';
 import { addRepeatOf } from '../database/earlierFindings.js';
 import { getFindingDraft } from '../database/findingDrafts.js';
-import { getFinding, listFindingProblemTypes } from '../database/findings.js';
+import { getFinding } from '../database/findings.js';
 import { getInspection } from '../database/inspections.js';
 import { getLocation } from '../database/locations.js';
 import { listOwnerPhotos } from '../database/photos.js';
 import { getPlanDraftTexts } from '../database/planTextDrafts.js';
+import { listFindingProblemTypes } from '../database/syncProblems.js';
 import { hasUntrackedHazard } from '../database/untrackedHazards.js';
 import { getUser } from '../database/users.js';
 

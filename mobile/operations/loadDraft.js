@@ -11,7 +11,7 @@ import { getLocation } from '../database/locations.js';
 import { listInspectionPhotos } from '../database/photos.js';
 import { listTextDrafts } from '../database/textDrafts.js';
 
-/** A photo outlives its answer's row if the user discards a refused answer or completion. */
+/** A photo has no answer row after the user has discarded a refused answer or completion. */
 function hasPhotoWithoutAnswer(photos, answersByItemId) {
   const answerIds = new Set(Array.from(answersByItemId.values(), (answer) => answer.id));
   return photos.some(({ ownerType, ownerId }) => ownerType === 'answer' && !answerIds.has(ownerId));

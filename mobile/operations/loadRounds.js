@@ -10,7 +10,7 @@ import {
 } from '@rondalog/domain/schedules/rounds.js';
 import { addDays, compareDates } from '@rondalog/domain/time.js';
 
-import { listCompletionDates, listRoundInspectionIds } from '../database/schedules.js';
+import { listCompletionDates, listRoundInspectionIds } from '../database/roundCompletions.js';
 import { getTeamTimeZone } from '../database/teams.js';
 import { listDatedSchedules } from './loadSchedules.js';
 

@@ -38,7 +38,6 @@ export function createLocation(context, { entityType, siteId, name }) {
   return runEdit(context, async (edit) => {
     const location = { id: edit.createId(), name: nameSchema.parse(name), archived: false };
     if (entityType === 'zones') {
-      await getEditableLocation(edit, 'sites', siteId);
       location.siteId = siteId;
     }
     await assertUniqueName(edit, entityType, location);

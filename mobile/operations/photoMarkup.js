@@ -5,9 +5,9 @@ import { getOriginalPhotoId } from '@rondalog/domain/markedPhotos.js';
 import { AppError } from '../errors.js';
 import { runEdit } from './edits.js';
 import { deleteTemporaryFile } from './mediaFiles.js';
+import { listCurrentPhotos } from './loadPhotos.js';
 import {
   addPhotoRecord,
-  listCurrentPhotos,
   listEditableVersions,
   removePhotoRecords,
   storePhotoFile,

@@ -24,7 +24,8 @@ import { deleteDraft } from './deleteDraft.js';
 import { saveFinding } from './findings.js';
 import { loadHistory } from './history.js';
 import { removeMarkup, saveMarkup } from './photoMarkup.js';
-import { listCurrentPhotos, removePhoto, requireFreePhotoSlots } from './photos.js';
+import { listCurrentPhotos, requireFreePhotoSlots } from './loadPhotos.js';
+import { removePhoto } from './photos.js';
 
 let context;
 let draft;

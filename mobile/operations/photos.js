@@ -1,20 +1,12 @@
 // `owner` is `{ ownerType: 'answer', inspectionId, itemId }`, or a finding's target with
 // `ownerType` 'finding' or 'closure'. A finding's photo changes stay in its draft until the finding
 // is saved; the others are saved at once.
-import { getAnswerId } from '@rondalog/domain/answers.js';
-import {
-  MAX_PHOTO_EDGE_PIXELS,
-  MAX_PHOTOS_PER_INSPECTION,
-  MAX_PHOTOS_PER_OWNER,
-  PHOTO_JPEG_QUALITY,
-} from '@rondalog/domain/limits.js';
-import { listPhotoVersions, listShownPhotos } from '@rondalog/domain/markedPhotos.js';
+import { MAX_PHOTO_EDGE_PIXELS, PHOTO_JPEG_QUALITY } from '@rondalog/domain/limits.js';
+import { listPhotoVersions } from '@rondalog/domain/markedPhotos.js';
 import { canEditInspection } from '@rondalog/domain/permissions.js';
-import { countFreePhotoSlots } from '@rondalog/domain/photos.js';
 
 import { listFindingDrafts } from '../database/findingDrafts.js';
 import { getFinding } from '../database/findings.js';
-import { listInspectionPhotoRecords, listOwnerPhotoRecords } from '../database/photos.js';
 import { AppError } from '../errors.js';
 import { getEditableFinding } from './actionPlans.js';
 import { updateAnswer } from './answers.js';
@@ -22,11 +14,10 @@ import { getEditableDraft, getOwnInspection } from './drafts.js';
 import { createPhoto, deletePhotos, runEdit } from './edits.js';
 import {
   assertFindingDraftAllowed,
-  listDraftPhotoRecords,
   listKnownSignedIds,
-  loadFindingWithDraft,
   updateFindingDraft,
 } from './findingDrafts.js';
+import { listCurrentPhotoRecords, requireFreePhotoSlots } from './loadPhotos.js';
 import { deleteUnusedFiles, getPhotoPath, importUnusedFile, markFileUsed } from './mediaFiles.js';
 
 /** Throws unless the photos of `owner` can be changed. */
@@ -38,60 +29,6 @@ export async function assertOwnerEditable(edit, owner) {
   } else {
     await assertFindingDraftAllowed(edit, owner);
   }
-}
-
-async function listCurrentRecords(database, owner) {
-  if (owner.ownerType === 'answer') {
-    return listOwnerPhotoRecords(database, 'answer', getAnswerId(owner.inspectionId, owner.itemId));
-  }
-  if (owner.ownerType === 'closure') {
-    return listOwnerPhotoRecords(database, 'closure', owner.findingId);
-  }
-  const { draft } = await loadFindingWithDraft(database, owner);
-  return listDraftPhotoRecords(database, draft);
-}
-
-/** Returns the photos of `owner` as listShownPhotos does, with a finding's unsaved changes. */
-export async function listCurrentPhotos(database, owner) {
-  return listShownPhotos(await listCurrentRecords(database, owner));
-}
-
-function countPhotos(records) {
-  return listShownPhotos(records).length;
-}
-
-/** An unsaved removal can be cancelled, so it frees a slot only for its own finding. */
-async function countInspectionPhotos(database, owner) {
-  const savedRecords = await listInspectionPhotoRecords(database, owner.inspectionId);
-  let photoCount = countPhotos(savedRecords);
-  for (const draft of await listFindingDrafts(database, owner.inspectionId)) {
-    const savedCount = countPhotos(savedRecords.filter(({ ownerId }) => ownerId === draft.id));
-    const difference = countPhotos(await listDraftPhotoRecords(database, draft)) - savedCount;
-    photoCount += draft.id === owner.findingId ? difference : Math.max(difference, 0);
-  }
-  return photoCount;
-}
-
-/** Returns how many more photos `owner` can take; throws if that is 0. */
-export async function requireFreePhotoSlots(database, owner) {
-  const ownerPhotoCount = (await listCurrentPhotos(database, owner)).length;
-  // The inspection's limit bounds its signed report, which has no closure photos.
-  const inspectionPhotoCount =
-    owner.ownerType === 'closure' ? 0 : await countInspectionPhotos(database, owner);
-  const freeSlotCount = countFreePhotoSlots({ ownerPhotoCount, inspectionPhotoCount });
-  if (freeSlotCount > 0) {
-    return freeSlotCount;
-  }
-  if (ownerPhotoCount >= MAX_PHOTOS_PER_OWNER) {
-    throw new AppError('owner_photo_limit', `The owner already has ${ownerPhotoCount} photos`, {
-      details: { limit: MAX_PHOTOS_PER_OWNER },
-    });
-  }
-  throw new AppError(
-    'inspection_photo_limit',
-    `Inspection ${owner.inspectionId} already has ${inspectionPhotoCount} photos`,
-    { details: { limit: MAX_PHOTOS_PER_INSPECTION } },
-  );
 }
 
 /**
@@ -174,7 +111,7 @@ export function attachPhoto(context, { owner, image: { uri, takenAt, captureSour
  */
 export async function listEditableVersions(edit, { owner, photoId }) {
   await assertOwnerEditable(edit, owner);
-  const versions = listPhotoVersions(await listCurrentRecords(edit, owner), photoId);
+  const versions = listPhotoVersions(await listCurrentPhotoRecords(edit, owner), photoId);
   const signedIds = owner.ownerType === 'finding' ? await listKnownSignedIds(edit, owner) : [];
   if (versions.some(({ id }) => signedIds.includes(id))) {
     throw new AppError('photo_signed', `Photo ${photoId} is named by a signed inspection`);

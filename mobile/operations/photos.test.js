@@ -21,7 +21,8 @@ import { insertPhotoRows, listRows, readStoredState } from '../../test/storedSta
 import { listFindingDrafts } from '../database/findingDrafts.js';
 import { deleteDraft } from './deleteDraft.js';
 import { loadFindingForm } from './findingDrafts.js';
-import { attachPhoto, removePhoto, requireFreePhotoSlots } from './photos.js';
+import { requireFreePhotoSlots } from './loadPhotos.js';
+import { attachPhoto, removePhoto } from './photos.js';
 
 let context;
 let draft;

@@ -7,7 +7,8 @@ import { deleteSetting, getSetting, setSetting } from '../database/settings.js';
 import { AppError, isStorageFullError } from '../errors.js';
 import { runEdit } from './edits.js';
 import { deleteTemporaryFile } from './mediaFiles.js';
-import { assertOwnerEditable, attachPhoto, requireFreePhotoSlots } from './photos.js';
+import { requireFreePhotoSlots } from './loadPhotos.js';
+import { assertOwnerEditable, attachPhoto } from './photos.js';
 
 // Android can end the process while its camera or gallery is open. This setting holds
 // `{ owner, captureSource, launchedAt, recoveryCount }` from the launch until the result is

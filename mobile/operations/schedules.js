@@ -9,8 +9,8 @@ import { AppError } from '../errors.js';
 import { createDraft } from './drafts.js';
 import { createRecord, deleteRecords, runEdit, updateRecords } from './edits.js';
 import { loadSchedules } from './loadSchedules.js';
+import { assertSupervisor } from './permissions.js';
 import { recordSchedulePauses } from './schedulePauses.js';
-import { assertSupervisor } from './templates.js';
 
 function loadScheduleById(edit, scheduleId) {
   const { userId, timestamp } = edit;

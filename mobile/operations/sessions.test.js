@@ -81,7 +81,7 @@ describe('restoreSession', () => {
     expect((await restoreAfterRestart()).userId).toBe(user.id);
   });
 
-  test('deletes tokens that outlived their database, as after a reinstall on iOS', async () => {
+  test('deletes tokens that have no database, as after a reinstall on iOS', async () => {
     await services.tokenStorage.writeTokens({
       userId: user.id,
       accessToken: 'access',

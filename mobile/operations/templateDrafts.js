@@ -22,7 +22,7 @@ import {
   loadSectionsWithItems,
   matchesDraftBase,
 } from './loadTemplateDraft.js';
-import { assertSupervisor } from './templates.js';
+import { assertSupervisor } from './permissions.js';
 
 /**
  * Inserts the draft of a new template and returns its id. The ordered `items` are

@@ -4,7 +4,7 @@ import { getInspection } from '../database/inspections.js';
 import { getVoid } from '../database/voids.js';
 import { AppError } from '../errors.js';
 import { createRecord, runEdit } from './edits.js';
-import { assertSupervisor } from './templates.js';
+import { assertSupervisor } from './permissions.js';
 
 /** Voids the completed inspection `inspectionId`, whose own record does not change. */
 export function voidInspection(context, { inspectionId, reason }) {

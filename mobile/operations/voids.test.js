@@ -101,8 +101,11 @@ describe('a second void', () => {
     await syncPhones(supervisor, secondSupervisor);
   });
 
-  test('gives way to the first, and shows its author both reasons', async () => {
+  test('is replaced by the first', async () => {
     expect(await readReason(secondSupervisor)).toBe('Wrong zone');
+  });
+
+  test('becomes a conflict with both reasons', async () => {
     expect(await listProblems(secondSupervisor)).toMatchObject([
       {
         errorCode: 'second_void',
@@ -125,7 +128,7 @@ describe('a second void', () => {
 });
 
 describe('after a role change', () => {
-  test("a demoted supervisor's phone drops the void, which still stands", async () => {
+  test("a demoted supervisor's phone deletes the void, and the inspector's keeps it", async () => {
     await addVoid();
     await syncPhones(supervisor);
 

@@ -4,12 +4,18 @@ import { MIME_TYPES } from '@rondalog/domain/sync/uploads.js';
 import { getInspection } from '../database/inspections.js';
 import { getPhoto, setPhotoUploaded } from '../database/photos.js';
 import { getSyncPosition, updateSyncPosition } from '../database/syncPosition.js';
-import { deleteUploads, getNextUpload, resetUploads, updateUpload } from '../database/uploads.js';
+import {
+  deleteUploads,
+  getNextUpload,
+  MAX_RETRY_DELAY_MS,
+  resetUploads,
+  updateUpload,
+} from '../database/uploads.js';
 import { AppError } from '../errors.js';
 import { runEdit } from '../operations/edits.js';
 import { recordDiscardedMarkup } from './problems.js';
 
-export const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
+export const RETRY_DELAYS_MS = [30_000, 120_000, MAX_RETRY_DELAY_MS];
 
 const SYNC_ERROR_CODES = ['invalid_token', 'signed_out', 'unknown_checkpoint'];
 // Sending the same file again cannot succeed.
@@ -81,7 +87,7 @@ function applyFailure(upload, error, nowMs) {
   const errorCode = error.details?.statusCode === 413 ? 'payload_too_large' : error.code;
   // Its owner may still come from another phone, so this is not the upload's failure.
   if (errorCode === 'owner_missing') {
-    return { ...upload, errorCode, retryAtMs: nowMs + RETRY_DELAYS_MS.at(-1) };
+    return { ...upload, errorCode, retryAtMs: nowMs + MAX_RETRY_DELAY_MS };
   }
   const delayMs = RETRY_DELAYS_MS[upload.failureCount];
   const isFailed = delayMs === undefined || PERMANENT_ERROR_CODES.includes(errorCode);

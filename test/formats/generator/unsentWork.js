@@ -4,7 +4,8 @@ import { saveActionPlanFields } from '../../../mobile/operations/actionPlans.js'
 import { saveItem } from '../../../mobile/operations/editTemplateDraft.js';
 import { saveFindingDraftFields } from '../../../mobile/operations/findingDrafts.js';
 import { getPhotoPath, importUnusedFile } from '../../../mobile/operations/mediaFiles.js';
-import { listCurrentPhotos, removePhoto } from '../../../mobile/operations/photos.js';
+import { listCurrentPhotos } from '../../../mobile/operations/loadPhotos.js';
+import { removePhoto } from '../../../mobile/operations/photos.js';
 import { pickAndAttachPhotos } from '../../../mobile/operations/pickPhotos.js';
 import { savePlanTextDraft } from '../../../mobile/operations/planTexts.js';
 import {

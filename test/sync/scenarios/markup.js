@@ -4,7 +4,8 @@ import { deleteUploads, queuePhotoUploads } from '../../../mobile/database/uploa
 import { loadFindingForm } from '../../../mobile/operations/findingDrafts.js';
 import { saveFinding } from '../../../mobile/operations/findings.js';
 import { removeMarkup } from '../../../mobile/operations/photoMarkup.js';
-import { listCurrentPhotos, removePhoto } from '../../../mobile/operations/photos.js';
+import { listCurrentPhotos } from '../../../mobile/operations/loadPhotos.js';
+import { removePhoto } from '../../../mobile/operations/photos.js';
 import { loseReply } from '../../fakes/network.js';
 import { addPhotos, advanceFinding, markPhoto, signDraft } from '../../scenarios.js';
 import { addTeamFinding, listProblems, readPhotoBytes, syncPhones } from '../support/phones.js';
