@@ -63,14 +63,17 @@ export function pushChanges({ store, user, body, switches }) {
   const request = parseRequest(pushRequestSchema, body);
   assertCheckpointKnown(store, request.checkpointId);
   const push = switches.refusing ? refuseEditableRecords(parsePush(request)) : parsePush(request);
+  const receivedAt = new Date().toISOString();
   const decision = decidePush({
     user,
     push,
     stored: readStoredRecords(store, push),
-    receivedAt: new Date().toISOString(),
+    receivedAt,
   });
 
-  const auditEvents = decision.auditEvents.filter(({ id }) => !store.auditEvents[id]);
+  const auditEvents = decision.auditEvents
+    .filter(({ id }) => !store.auditEvents[id])
+    .map((auditEvent) => ({ ...auditEvent, userId: user.id, receivedAt }));
   writeRecords(store, { ...decision.writes, auditEvents });
   updateLastCompletions(store, decision.scheduleZoneIds);
   updatePauses(store, decision.pauseRelatedIds);

@@ -197,11 +197,7 @@ function listAuditEvents({ results, refused, state, receivedAt }) {
       .flatMap((refusal) => buildRefusalEvent(refusal, user, receivedAt) ?? []),
     ...allowedAuditEvents.map((auditEvent) => toRecord('auditEvents', auditEvent)),
   ];
-  return Array.from(groupRecordsBy(auditEvents, 'id').values(), ([auditEvent]) => ({
-    ...auditEvent,
-    userId: user.id,
-    receivedAt,
-  }));
+  return Array.from(groupRecordsBy(auditEvents, 'id').values(), ([auditEvent]) => auditEvent);
 }
 
 /**
@@ -215,7 +211,7 @@ function listAuditEvents({ results, refused, state, receivedAt }) {
  *
  * Returns the `reply` with its HTTP `statusCode`, and what the store must do in one transaction:
  * - `writes`: records to upsert by entity type. A completed inspection has its `signedContent`;
- * - `auditEvents` and `signedIds` to insert unless they exist;
+ * - `auditEvents`, as those of `user` at `receivedAt`, and `signedIds` to insert unless they exist;
  * - `finishedInspectionIds`, whose answers are to be deleted;
  * - `scheduleZoneIds`: the zones whose schedules then need `lastCompletedAt` recomputed;
  * - `pauseRelatedIds`: the written records that may have paused or resumed a schedule.

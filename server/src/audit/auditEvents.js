@@ -3,20 +3,32 @@ import { randomUUID } from 'node:crypto';
 import { buildUserEvent } from '@rondalog/domain/sync/auditEvents.js';
 import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 
-import { buildInsert, buildSelectList, TEAM_FILTER } from '../database/sql.js';
+import { buildSelectList, TEAM_FILTER } from '../database/sql.js';
 import { AuditEvent } from './audit.entities.js';
 
-const INSERT_AUDIT_EVENTS = buildInsert(AuditEvent);
+const PUSHED_COLUMNS = FIELD_NAMES.auditEvents.map((name) => `"${name}"`).join(', ');
+
+// A user outside the team gives a null userId, which fails the statement.
+const INSERT_AUDIT_EVENTS = `
+  INSERT INTO audit_events ("teamId", "userId", "receivedAt", ${PUSHED_COLUMNS})
+  SELECT $1, (SELECT id FROM users WHERE "teamId" = $1 AND id = $2), $3, ${PUSHED_COLUMNS}
+  FROM json_populate_recordset(NULL::audit_events, $4)
+  ON CONFLICT DO NOTHING`;
 
 const SELECT_AUDIT_EVENTS = `
   SELECT ${buildSelectList(AuditEvent, [...FIELD_NAMES.auditEvents, 'userId', 'receivedAt'])}
   FROM audit_events WHERE ("entityId" = $2 OR "parentId" = $2) AND ${TEAM_FILTER}
   ORDER BY "receivedAt", id`;
 
-/** Inserts `auditEvents` in one statement. An event whose id is already stored is skipped. */
-export async function insertAuditEvents({ manager, teamId }, auditEvents) {
+/** Inserts one user's `auditEvents` in one statement. An event whose id is already stored is skipped. */
+export async function insertAuditEvents({ manager, teamId }, auditEvents, { userId, receivedAt }) {
   if (auditEvents.length > 0) {
-    await manager.query(INSERT_AUDIT_EVENTS, [teamId, JSON.stringify(auditEvents)]);
+    await manager.query(INSERT_AUDIT_EVENTS, [
+      teamId,
+      userId,
+      receivedAt,
+      JSON.stringify(auditEvents),
+    ]);
   }
 }
 
@@ -24,7 +36,10 @@ export async function insertAuditEvents({ manager, teamId }, auditEvents) {
 export function recordUserEvent(manager, change) {
   const receivedAt = new Date().toISOString();
   const auditEvent = buildUserEvent({ ...change, id: randomUUID(), receivedAt });
-  return insertAuditEvents({ manager, teamId: change.actor.teamId }, [auditEvent]);
+  return insertAuditEvents({ manager, teamId: change.actor.teamId }, [auditEvent], {
+    userId: change.actor.id,
+    receivedAt,
+  });
 }
 
 /** Returns the team's events whose `entityId` or `parentId` is `entityId`, oldest first. */

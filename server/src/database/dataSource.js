@@ -22,6 +22,8 @@ import { migrateDatabase } from './migrate.js';
 import { CreateSchema1799370000000 } from './migrations/1799370000000-CreateSchema.js';
 
 export const CONNECTION_TIMEOUT_MS = 5000;
+// Long, because a burst of requests that queue for a connection is not an outage.
+export const POOL_WAIT_TIMEOUT_MS = 60_000;
 
 export function getDataSourceOptions(databaseUrl) {
   return {

@@ -3,12 +3,10 @@ import { ConfigService } from '@nestjs/config';
 import { TypeOrmModule } from '@nestjs/typeorm';
 import { Client } from 'pg';
 
-import { getDataSourceOptions, openDataSource } from './dataSource.js';
+import { getDataSourceOptions, openDataSource, POOL_WAIT_TIMEOUT_MS } from './dataSource.js';
 
 // Just below the phone's 20 s timeout, so that a database that does not answer gives a 503.
 const CONNECT_TIMEOUT_MS = 15_000;
-// Longer, because a burst of requests that queue for the pool is not an outage.
-const POOL_WAIT_TIMEOUT_MS = 60_000;
 
 /** pg's pool would otherwise apply one timeout to both. */
 class ClientWithConnectTimeout extends Client {

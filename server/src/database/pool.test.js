@@ -9,6 +9,8 @@ import { LOOPBACK_HOST } from '../../../dev/stack/ports.js';
 import { sendConcurrently } from '../../../test/server/requests.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 import { toOutageException } from '../http/outages.js';
+import { applyPush } from '../sync/push.js';
+import { runTeamWrite } from '../sync/teamWrite.js';
 import { openDataSource } from './dataSource.js';
 
 const POOL_SIZE = 10;
@@ -49,3 +51,16 @@ test.concurrent(
     expect(toOutageException(error).errorCode).toBe('database_unavailable');
   },
 );
+
+test("serves another team while more of one team's pushes wait than the pool has connections", async () => {
+  const [client, otherClient] = [await server.createTeamClient(), await server.createTeamClient()];
+  let pushesPromise;
+
+  const response = await runTeamWrite(server.manager, client.user, async () => {
+    pushesPromise = sendConcurrently(POOL_SIZE, () => applyPush(server.manager, client.user, {}));
+    return otherClient.pull();
+  });
+  await pushesPromise;
+
+  expect(response.status).toBe(200);
+});

@@ -1,4 +1,5 @@
 import { ServiceUnavailableException } from '@nestjs/common';
+import { E_TIMEOUT } from 'async-mutex';
 import { QueryRunnerAlreadyReleasedError, QueryRunnerProviderAlreadyReleasedError } from 'typeorm';
 
 // The SQLSTATE classes connection exception, invalid authorization, insufficient resources, operator
@@ -29,6 +30,8 @@ function isDatabaseOutage(error) {
     LOST_CONNECTION_PATTERN.test(error.message) ||
     CONNECT_SYSCALLS.includes(error.syscall) ||
     SOCKET_ERROR_CODES.includes(error.code) ||
+    // From enqueuePush, when the team's earlier pushes do not end.
+    error === E_TIMEOUT ||
     // TypeORM releases a transaction's connection when it is lost between two statements.
     error instanceof QueryRunnerAlreadyReleasedError ||
     error instanceof QueryRunnerProviderAlreadyReleasedError

@@ -6,18 +6,22 @@ import { waitForStatements } from '../database/pipeline.js';
 import { insertSignedIds } from '../inspections/signedRecords.js';
 import { updateLastCompletions } from '../schedules/lastCompletions.js';
 import { updatePauses } from '../schedules/pauses.js';
+import { enqueuePush } from './pushQueue.js';
 import { readStoredData } from './pushReads.js';
 import { deleteAnswers, saveRecordsByType } from './syncedTables.js';
 import { runTeamWrite } from './teamWrite.js';
 
-async function writeDecision(teamWrite, decision, stored) {
+async function writeDecision(teamWrite, decision, { user, stored }) {
   // An inspection that is new to the server has no stored answers.
   const finishedIds = decision.finishedInspectionIds.filter((id) => stored.inspections.has(id));
   await waitForStatements([
     saveRecordsByType(teamWrite, decision.writes),
     deleteAnswers(teamWrite, finishedIds),
     insertSignedIds(teamWrite, decision.signedIds),
-    insertAuditEvents(teamWrite, decision.auditEvents),
+    insertAuditEvents(teamWrite, decision.auditEvents, {
+      userId: user.id,
+      receivedAt: teamWrite.receivedAt,
+    }),
     updateLastCompletions(teamWrite, decision.scheduleZoneIds),
   ]);
   await updatePauses(teamWrite, decision.pauseRelatedIds);
@@ -30,19 +34,22 @@ async function writeDecision(teamWrite, decision, stored) {
 export function applyPush(manager, user, body, onWrite) {
   // Validation is the longest step, so it runs before the team row is locked.
   const push = parsePush(body);
-  const options = {
-    teamId: user.teamId,
-    checkpointId: body.checkpointId,
-    readStored: (scope) => readStoredData(scope, push),
-  };
-  return runTeamWrite(manager, options, async (teamWrite, stored) => {
+
+  async function write(teamWrite, stored) {
     const { receivedAt, newCheckpointId } = teamWrite;
     const decision = decidePush({ user, push, stored, receivedAt });
-    await writeDecision(teamWrite, decision, stored);
+    await writeDecision(teamWrite, decision, { user, stored });
     await onWrite?.(teamWrite, { push, stored, writes: decision.writes });
     return {
       statusCode: decision.statusCode,
       reply: { ...decision.reply, checkpointId: newCheckpointId, serverTime: receivedAt },
     };
-  });
+  }
+
+  const options = {
+    teamId: user.teamId,
+    checkpointId: body.checkpointId,
+    readStored: (scope) => readStoredData(scope, push),
+  };
+  return enqueuePush(user.teamId, () => runTeamWrite(manager, options, write));
 }

@@ -18,7 +18,7 @@ async function saveTeamChange(teamWrite, { actor, previous, team }) {
   await manager.update(Team, { id }, { name, logoId, logoSha256 });
   await saveRecords(teamWrite, 'teams', [team]);
   const auditEvent = buildTeamEvent({ id: randomUUID(), actor, previous, team, receivedAt });
-  await insertAuditEvents(teamWrite, [auditEvent]);
+  await insertAuditEvents(teamWrite, [auditEvent], { userId: actor.id, receivedAt });
 }
 
 @Injectable()

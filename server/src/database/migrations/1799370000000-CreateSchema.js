@@ -387,8 +387,6 @@ const ADD_FOREIGN_KEYS = `
     FOREIGN KEY ("teamId", "inspectionId") REFERENCES "inspections"("teamId", "id");
   ALTER TABLE "inspection_files" ADD CONSTRAINT "FK_7589d435b4af102ec0c955684f8"
     FOREIGN KEY ("teamId", "inspectionId") REFERENCES "inspections"("teamId", "id");
-  ALTER TABLE "audit_events" ADD CONSTRAINT "FK_ddfdb9104b48c3baa2fa637d987"
-    FOREIGN KEY ("teamId", "userId") REFERENCES "users"("teamId", "id");
   ALTER TABLE "checkpoints" ADD CONSTRAINT "FK_32d0fe819dd16268ea6e9cf7e1d"
     FOREIGN KEY ("teamId") REFERENCES "teams"("id");
   ALTER TABLE "sessions" ADD CONSTRAINT "FK_ee216bb68be22a89a2a2777965c"
