@@ -38,6 +38,12 @@ describe.each(listReleases())('the server of release %s', (release) => {
     expect(await SERVER_READERS[partName](client)).toMatchObject(expected[partName]);
   });
 
+  test('is migrated to the schema that the entities declare', async () => {
+    const { upQueries } = await server.manager.dataSource.driver.createSchemaBuilder().log();
+
+    expect(upQueries.map(({ query }) => query)).toEqual([]);
+  });
+
   test('serves each photo, with the hash of its record', async () => {
     const photos = Object.values(expected.records.photos).filter(({ deletedAt }) => !deletedAt);
 

@@ -8,6 +8,7 @@ import { buildPhoto } from '../../../test/builders.js';
 import { buildCompletionRecord, buildVoidRecord } from '../../../test/records.js';
 import { getBodyText } from '../../../test/report/html.js';
 import { pushDraft } from '../../../test/server/client.js';
+import { advanceClock, freezeClock } from '../../../test/server/clock.js';
 import { captureJsonLogs } from '../../../test/server/logs.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 
@@ -55,11 +56,22 @@ describe('the page of a completion', () => {
   });
 
   test("has the time of receipt, in the report's time zone", async () => {
+    freezeClock();
     const completion = await pushCompletion({ timeZone: 'Asia/Kolkata' });
-    const receivedMs = Date.parse((await client.pull()).body.nextCursor);
 
     expect(await readPageText(completion)).toContain(
-      `Received by this server ${formatTimestamp(toLocalTimestamp(receivedMs, 330))} (UTC+05:30)`,
+      `Received by this server ${formatTimestamp(toLocalTimestamp(Date.now(), 330))} (UTC+05:30)`,
+    );
+  });
+
+  test("has the clock's time of receipt when the team's cursor is ahead of it", async () => {
+    advanceClock({ minutes: 5 });
+    await pushDraft(client);
+    advanceClock({ minutes: -5 });
+    const completion = await pushCompletion({ timeZone: 'UTC' });
+
+    expect(await readPageText(completion)).toContain(
+      `Received by this server ${formatTimestamp(toLocalTimestamp(Date.now(), 0))}`,
     );
   });
 
