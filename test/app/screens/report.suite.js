@@ -42,6 +42,7 @@ describe('a completed inspection', () => {
       'History',
       'Follow-up PDF',
       'Photo 1 of 1',
+      'Action plan',
       'Report',
     ]);
 
