@@ -41,8 +41,8 @@ describe('a completed inspection', () => {
       'Sync status: Synced',
       'History',
       'Follow-up PDF',
-      'Photo 1 of 1',
       'Action plan',
+      'Photo 1 of 1',
       'Report',
     ]);
 
