@@ -133,6 +133,22 @@ function getSectionProblemCode({ name, items }, usedNames) {
   return items.length === 0 ? 'emptySection' : null;
 }
 
+/** Returns a code or null for each of `sections`. */
+function listSectionProblemCodes(sections) {
+  const codes = [];
+  const usedNames = new Set();
+  for (const section of sections) {
+    codes.push(getSectionProblemCode(section, usedNames));
+    usedNames.add(toSearchText(section.name));
+  }
+  return codes;
+}
+
+/** Returns true if one of `sections` is empty, or has an invalid or duplicate name. */
+export function hasSectionProblem(sections) {
+  return listSectionProblemCodes(sections).some((code) => code !== null);
+}
+
 /** Returns the reason why `item` cannot be saved, or null. */
 export function getItemProblemCode(item) {
   const issue = itemFieldsSchema.safeParse(item).error?.issues[0];
@@ -159,10 +175,9 @@ function getSizeProblemCode(sections) {
  */
 export function listDraftProblems(sections) {
   const results = [{ code: getSizeProblemCode(sections) }];
-  const usedNames = new Set();
-  for (const section of sections) {
-    results.push({ code: getSectionProblemCode(section, usedNames), section });
-    usedNames.add(toSearchText(section.name));
+  const sectionCodes = listSectionProblemCodes(sections);
+  for (const [index, section] of sections.entries()) {
+    results.push({ code: sectionCodes[index], section });
     for (const item of section.items) {
       results.push({ code: getItemProblemCode(item), item });
     }

@@ -2,7 +2,7 @@
 import {
   EMPTY_TEMPLATE_FIELDS,
   hasSameContent,
-  listDraftProblems,
+  hasSectionProblem,
   toDraftSections,
   toTemplateFields,
 } from '@rondalog/domain/templateDrafts.js';
@@ -113,7 +113,7 @@ export function saveTemplateDraft(context, { templateId, replacedUpdatedAt }) {
     const { data: fields } = templateFieldsSchema.safeParse(
       toTemplateFields({ ...draft, sections }),
     );
-    if (!fields || listDraftProblems(sections).length > 0) {
+    if (!fields || hasSectionProblem(sections)) {
       return { status: 'invalid' };
     }
     if (!(await matchesDraftBase(edit, templateId, fields))) {

@@ -61,6 +61,30 @@ describe('saveTemplateDraft', () => {
     expect(events).toMatchObject([{ fieldChanges: { version: { oldValue: 1, newValue: 2 } } }]);
   });
 
+  test('refuses an empty section', async () => {
+    const sectionId = context.createId();
+    await saveSection(context, { templateId, sectionId, fields: { name: 'Roof' } });
+
+    expect(await saveTemplateDraft(context, { templateId })).toEqual({ status: 'invalid' });
+  });
+
+  test('refuses two sections with one name', async () => {
+    const [, { id: sectionId }] = await loadSectionsWithItems(context.database, templateId);
+    await saveSection(context, { templateId, sectionId, fields: { name: 'SECTION A' } });
+
+    expect(await saveTemplateDraft(context, { templateId })).toEqual({ status: 'invalid' });
+  });
+
+  test.each([
+    ['a blank text', { text: ' ' }],
+    ['a text of 301 characters', { text: 'x'.repeat(301) }],
+    ['a guidance of 2,001 characters', { guidance: 'x'.repeat(2001) }],
+  ])('refuses an item with %s', async (_, fields) => {
+    await saveItem(context, { templateId, itemId: template.items[0].id, fields });
+
+    expect(await saveTemplateDraft(context, { templateId })).toEqual({ status: 'invalid' });
+  });
+
   test('makes no version for a change of outer spaces', async () => {
     await renameDraft(` ${template.name} `);
 
