@@ -102,7 +102,13 @@ function ScheduleForm({
             })}
           />
         )}
-        <ScheduleFields choices={choices} values={values} errors={errors} onChange={changeField} />
+        <ScheduleFields
+          choices={choices}
+          values={values}
+          errors={errors}
+          today={today}
+          onChange={changeField}
+        />
         {isEdited && recentRounds.length > 0 && isRestart(schedule, values) && (
           <Notice message={t('schedules.restartWarning')} />
         )}

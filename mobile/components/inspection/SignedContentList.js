@@ -136,6 +136,8 @@ export function SignedContentList({
       renderSectionHeader={({ section }) => <SectionHeader title={section.title} />}
       ItemSeparatorComponent={RowSeparator}
       stickySectionHeadersEnabled={false}
+      // `footer` can open a dialog with a text field.
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

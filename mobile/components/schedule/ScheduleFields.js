@@ -26,9 +26,9 @@ function WindowExplanation({ interval }) {
 
 /**
  * `choices` has the records to pick from, by field name. `errors` are react-hook-form's, and
- * `onChange` takes a field's name and its value.
+ * `onChange` takes a field's name and its value. `today` is the team's date.
  */
-export function ScheduleFields({ choices, values, errors, onChange }) {
+export function ScheduleFields({ choices, values, errors, today, onChange }) {
   const { t } = useTranslation();
   const getFieldProps = (fieldName) => ({
     value: values[fieldName],
@@ -70,7 +70,11 @@ export function ScheduleFields({ choices, values, errors, onChange }) {
         }))}
         {...getFieldProps('interval')}
       />
-      <DateField label={t('schedules.firstDueDate')} {...getFieldProps('firstDueDate')} />
+      <DateField
+        label={t('schedules.firstDueDate')}
+        minimumDate={today}
+        {...getFieldProps('firstDueDate')}
+      />
       {values.interval && <WindowExplanation interval={values.interval} />}
     </Card>
   );

@@ -14,7 +14,7 @@ export function DownloadFailure({ message, query, header }) {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   return (
-    <ScrollView contentContainerStyle={layout.scrollContent}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.scrollContent}>
       {header}
       <ErrorState
         icon="cloud-offline-outline"

@@ -9,6 +9,8 @@ import { listRows } from '../../storedState.js';
 import {
   answerItem,
   openDrawerScreen,
+  openPicker,
+  pickDate,
   pickOption,
   pressButton,
   pressButtonRepeatedly,
@@ -150,6 +152,18 @@ describe('a new schedule', () => {
     expect(screen.getByText('Fire safety · Monthly')).toBeOnTheScreen();
   });
 
+  test('starts on the picked date', async () => {
+    await pickOption('Inspector', /^Ana Ruiz/);
+    await pickOption('Repeats', 'Monthly');
+
+    await pickDate('First due date', '2027-03-15');
+    await pressButton('Save');
+
+    expect(await listRows(phone.context, 'schedules')).toMatchObject([
+      { firstDueDate: '2027-03-15' },
+    ]);
+  });
+
   test('names each missing choice', async () => {
     await pressButton('Save');
 
@@ -176,6 +190,18 @@ describe('the editor', () => {
 
     expect(screen.getByText('Choose today or a later date to start from.')).toBeOnTheScreen();
     expect(screen.getByText(/^This change restarts the schedule/)).toBeOnTheScreen();
+  });
+
+  test('offers a first due date from today onwards', async () => {
+    phone.context.clock.setTime('2027-01-14T09:00:00.000+01:00');
+    await launchEditor();
+
+    await openPicker('First due date');
+
+    expect(screen.UNSAFE_getByType('DatePicker').props).toMatchObject({
+      initialDate: '2027-01-14',
+      minimumDate: '2027-01-14',
+    });
   });
 
   test('deletes after a confirmation', async () => {

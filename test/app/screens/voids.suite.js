@@ -6,6 +6,7 @@ import { enterText, pressButton } from '../support/actions.js';
 import { launchCompletedInspection, launchReport } from '../support/launch.js';
 import { createSignedInPhone } from '../support/phone.js';
 import { getButton, listTexts, queryButton } from '../support/queries.js';
+import { addSecondPhone, syncPhones } from '../support/sync.js';
 
 let phone;
 let draft;
@@ -44,6 +45,17 @@ test('a voided inspection shows its reason and cannot be voided again', async ()
 
   expect(screen.getByText('Wrong zone')).toBeOnTheScreen();
   expect(queryButton('Void inspection')).not.toBeOnTheScreen();
+});
+
+test('an inspection that is not downloaded can be voided offline', async () => {
+  await syncPhones(phone);
+  const secondPhone = await addSecondPhone(phone);
+  secondPhone.services.networkStatus.setConnected(false);
+  await launchCompletedInspection(secondPhone);
+
+  await submitVoid();
+
+  expect(screen.getByText('Wrong zone')).toBeOnTheScreen();
 });
 
 test('a mark replaces the score, also in the list', async () => {

@@ -3,8 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { upsertRows } from '../../../mobile/database/rows.js';
 import { addFinding, advanceFinding, startDraft } from '../../scenarios.js';
 import { listRows, setFindingStatus } from '../../storedState.js';
-import { openPicker, pressButton } from './actions.js';
-import { runUntilIdle } from './idle.js';
+import { pickDate, pressButton } from './actions.js';
 import { createSignedInPhone, launchApp } from './phone.js';
 import { getLabel } from './queries.js';
 
@@ -49,14 +48,8 @@ export async function launchNewActionPlan(options) {
   return launchActionPlan(await createPhoneWithFinding(options));
 }
 
-/** Confirms `date` in the fake date picker; by default, the date that the picker opens with. */
-export async function pickCommittedDate(date) {
-  await openPicker('Committed date');
-  const { initialDate, onClose, onSelect } = screen.UNSAFE_getByType('DatePicker').props;
-  await runUntilIdle(() => {
-    onClose();
-    onSelect(date ?? initialDate);
-  });
+export function pickCommittedDate(date) {
+  return pickDate('Committed date', date);
 }
 
 export function getFindingStatus() {

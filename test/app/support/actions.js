@@ -5,7 +5,7 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 
 import { SIGNATURE_STROKES } from '../../builders.js';
 import { runUntilIdle } from './idle.js';
-import { getItemCard, getTextInput, getTopLayer, queryModal } from './queries.js';
+import { getItemCard, getTextInput, getTopLayer, listAncestors, queryModal } from './queries.js';
 
 export function pressControl(role, name, container = getTopLayer()) {
   const control = container.getByRole(role, { name, disabled: false });
@@ -42,9 +42,30 @@ export async function pickOption(fieldLabel, optionName) {
   await chooseOption(optionName);
 }
 
+/** Confirms `date` in the fake date picker; by default, the date that the picker opens with. */
+export async function pickDate(fieldLabel, date) {
+  await openPicker(fieldLabel);
+  const { initialDate, onClose, onSelect } = screen.UNSAFE_getByType('DatePicker').props;
+  await runUntilIdle(() => {
+    onClose();
+    onSelect(date ?? initialDate);
+  });
+}
+
+/**
+ * While a phone's keyboard is open, a scroll view uses the next tap only to close it, even a tap in
+ * a Modal that it contains, unless it has `keyboardShouldPersistTaps`.
+ */
+function assertTapsPersist(input) {
+  for (const scrollView of listAncestors(input).filter(({ type }) => type === 'RCTScrollView')) {
+    expect(scrollView).toHaveProp('keyboardShouldPersistTaps', 'handled');
+  }
+}
+
 /** Replaces the text of a field, which keeps the focus. */
 export function enterText(label, text, container) {
   const input = getTextInput(label, container);
+  assertTapsPersist(input);
   return runUntilIdle(() => {
     fireEvent(input, 'focus');
     fireEvent.changeText(input, text);
@@ -130,7 +151,7 @@ export async function removePhoto(label) {
   await pressButton('Remove');
 }
 
-export function resizeSignaturePad(width) {
+function resizeSignaturePad(width) {
   const pad = screen.getByLabelText(/^(Signature pad|Recuadro de firma)$/);
   return runUntilIdle(() => fireEvent(pad, 'layout', { nativeEvent: { layout: { width } } }));
 }
