@@ -26,8 +26,6 @@ export function useDashboard(view) {
 export function useDashboardList(view, filter) {
   const getSelection = useGetSelection(view);
   return usePagedQuery(['dashboardList', view, filter, useTeamToday()], (database, page) =>
-    database.transact((transaction) =>
-      loadDashboardList(transaction, { selection: getSelection(), filter }, page),
-    ),
+    loadDashboardList(database, { selection: getSelection(), filter }, page),
   );
 }

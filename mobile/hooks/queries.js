@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import { useSession } from '../context/SessionContext.js';
 
@@ -36,7 +37,11 @@ export function usePagedQuery(key, loadPage) {
   const { database } = useSession();
   return useInfiniteQuery({
     queryKey: [DATABASE_KEY, ...key],
-    queryFn: ({ pageParam }) => loadPage(database, { limit: PAGE_SIZE, offset: pageParam }),
+    // `signal` aborts when the key changes, as with each keystroke of a search, or a reload starts.
+    queryFn: ({ pageParam: offset, signal }) =>
+      database.transact((transaction) =>
+        signal.aborted ? [] : loadPage(transaction, { limit: PAGE_SIZE, offset }),
+      ),
     initialPageParam: 0,
     getNextPageParam: (rows, _pages, offset) =>
       rows.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
@@ -44,4 +49,25 @@ export function usePagedQuery(key, loadPage) {
     placeholderData: keepPreviousData,
     enabled: useIsFocused(),
   });
+}
+
+/**
+ * Returns a function that requests the page after the loaded rows of a usePagedQuery. Fetching a
+ * page and reloading cancel each other, so the request stays pending until the row count changes.
+ */
+export function useRequestNextPage({ data, hasNextPage, isFetching, isError, fetchNextPage }) {
+  const rowCount = data?.length ?? 0;
+  const [requestedOffset, setRequestedOffset] = useState(null);
+  if (requestedOffset !== null && requestedOffset !== rowCount) {
+    setRequestedOffset(null);
+  }
+  const shouldFetch = requestedOffset === rowCount && hasNextPage && !isFetching && !isError;
+
+  useEffect(() => {
+    if (shouldFetch) {
+      fetchNextPage({ cancelRefetch: false });
+    }
+  }, [shouldFetch, fetchNextPage]);
+
+  return () => setRequestedOffset(rowCount);
 }

@@ -17,9 +17,7 @@ import { requestSync } from './sync.js';
 
 /** `data` is the groups of listProblemGroups. */
 export function useProblemGroups() {
-  return usePagedQuery(['problemGroups'], (database, page) =>
-    database.transact((transaction) => listProblemGroups(transaction, page)),
-  );
+  return usePagedQuery(['problemGroups'], listProblemGroups);
 }
 
 /** Withdraws the banners that lead to the Sync screen, when it is reached in any other way. */

@@ -21,10 +21,8 @@ function useLoadSelection(filter, today) {
 
 export function useTrackedFindings(filter, today) {
   const loadSelection = useLoadSelection(filter, today);
-  return usePagedQuery(['trackedFindings', filter, today], (database, page) =>
-    database.transact(async (transaction) =>
-      listTrackedFindings(transaction, await loadSelection(transaction), page),
-    ),
+  return usePagedQuery(['trackedFindings', filter, today], async (database, page) =>
+    listTrackedFindings(database, await loadSelection(database), page),
   );
 }
 

@@ -27,7 +27,7 @@ import { useOpenFilteredFindings } from '../hooks/navigation.js';
 import { useIsFirstSyncPending } from '../hooks/sync.js';
 import { layout } from '../styles/layout.js';
 
-function Overview({ summary, today, drafts, hasOtherDrafts }) {
+function HomeOverview({ summary, today, drafts, hasOtherDrafts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openFilteredFindings = useOpenFilteredFindings();
@@ -94,11 +94,12 @@ function HomeContent({ summary, today }) {
   const { userId } = useSession();
   const draftQuery = useInspections({ status: 'draft', inspectorId: userId });
   const drafts = draftQuery.data ?? [];
-  const otherDrafts = omitRoundDrafts(drafts, summary.scheduleList.schedules, userId);
-  const { recentInspections } = summary;
   const isFirstSyncPending = useIsFirstSyncPending();
+  const shownSchedules = isFirstSyncPending ? [] : summary.scheduleList.schedules;
+  const otherDrafts = omitRoundDrafts(drafts, shownSchedules, userId);
+  const { recentInspections } = summary;
   const hasRecent = recentInspections.length > 0;
-  const hasOpenRounds = summary.scheduleList.schedules.some(isRoundOpen);
+  const hasOpenRounds = shownSchedules.some(isRoundOpen);
   const isEmpty = !hasOpenRounds && !hasRecent && !isFirstSyncPending;
 
   return (
@@ -106,7 +107,7 @@ function HomeContent({ summary, today }) {
       query={draftQuery}
       data={otherDrafts}
       ListHeaderComponent={
-        <Overview
+        <HomeOverview
           summary={summary}
           today={today}
           drafts={drafts}

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { updateSyncPosition } from '../../../mobile/database/syncPosition.js';
 import { setLocationArchived } from '../../../mobile/operations/locations.js';
-import { deleteSchedule } from '../../../mobile/operations/schedules.js';
+import { deleteSchedule, startRound } from '../../../mobile/operations/schedules.js';
 import { buildTeam, buildTemplate } from '../../builders.js';
 import { addSiteWithZone } from '../../scenarios.js';
 import { addSchedule, editSchedule } from '../../schedules.js';
@@ -80,6 +81,20 @@ describe('Home', () => {
     expect(screen.getByLabelText(`${LOCATION_NAME} · Fire safety`)).toHaveTextContent(
       /1\/\d+.*Due today.*Continue/,
     );
+  });
+
+  test('lists a started round as a draft while the first sync hides the rounds', async () => {
+    const { id: scheduleId } = await addSchedule(phone.context, subject);
+    await startRound(phone.context, { scheduleId });
+    await updateSyncPosition(phone.context.database, { lastSyncAt: null });
+    phone.services.networkStatus.setConnected(false);
+
+    await launchApp(phone);
+
+    expect(listTexts(/not on this phone yet|Drafts/)).toEqual([
+      'Your team’s work is not on this phone yet.',
+      'Drafts',
+    ]);
   });
 
   test("turns a round overdue at the team's midnight, an hour before the phone's", async () => {
