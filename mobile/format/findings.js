@@ -1,5 +1,6 @@
 import { NOT_CLOSED } from '@rondalog/domain/findings.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
+import { getItemNumber } from '@rondalog/domain/templates.js';
 import { normalizeLine } from '@rondalog/domain/text.js';
 import { countDaysBetween, getLocalDate } from '@rondalog/domain/time.js';
 
@@ -54,6 +55,11 @@ export function formatBlockers(t, transition, blockers) {
   const [first, second, third] = blockers.map((blocker) => t(`plans.missingField.${blocker}`));
   const goal = t(`plans.goal.${transition}`);
   return t(`plans.missingFields.${blockers.length}`, { goal, first, second, third });
+}
+
+/** Returns "4 · Exits are clear" for a result of getFindingItem, or null without an `item`. */
+export function formatFindingItem(item) {
+  return item && joinParts(item.order !== null && getItemNumber(item), item.text);
 }
 
 /** Returns "12 days old" on the date `today`. A colleague's clock can put `createdAt` after it. */

@@ -8,10 +8,10 @@ import {
   getFindingDraft,
   upsertFindingDraft,
 } from '../database/findingDrafts.js';
+import { getFindingItem } from '../database/findingItems.js';
 import { getFinding } from '../database/findings.js';
-import { getInspectionItem } from '../database/inspectionItems.js';
 import { listOwnerPhotoRecords, listSignedFindingPhotoIds } from '../database/photos.js';
-import { getSignedContent, listSignedIds } from '../database/signedContents.js';
+import { listSignedIds } from '../database/signedContents.js';
 import { getUser } from '../database/users.js';
 import { getOwnInspection } from './drafts.js';
 import { runEdit } from './edits.js';
@@ -67,14 +67,11 @@ export async function listKnownSignedIds(database, { inspectionId, findingId }) 
 export async function loadFindingForm(database, userId, target) {
   const { finding, draft } = await loadFindingWithDraft(database, target);
   const user = await getUser(database, userId);
-  const content = await getSignedContent(database, target.inspectionId);
   const signedIds = await listKnownSignedIds(database, target);
   const isSigned = signedIds.includes(target.findingId) || Boolean(finding?.lastSeenOpenAt);
   const photos = listShownPhotos(await listDraftPhotoRecords(database, draft));
   return {
-    item:
-      content?.items.find(({ id }) => id === target.itemId) ??
-      (await getInspectionItem(database, target.inspectionId, target.itemId)),
+    item: await getFindingItem(database, target),
     fields: pickFields(draft),
     photos: photos.map((photo) => ({
       ...photo,

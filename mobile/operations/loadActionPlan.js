@@ -4,6 +4,7 @@ import { canSeeInspection } from '@rondalog/domain/permissions.js';
 import { getActionPlan } from '../database/actionPlans.js';
 import { addRepeatOf } from '../database/earlierFindings.js';
 import { getFindingDraft } from '../database/findingDrafts.js';
+import { getFindingItem } from '../database/findingItems.js';
 import { getFinding } from '../database/findings.js';
 import { getInspection } from '../database/inspections.js';
 import { getLocation } from '../database/locations.js';
@@ -41,6 +42,7 @@ export async function loadActionPlan(database, userId, findingId) {
     plan,
     assignee,
     texts: { ...savedTexts, ...(await getPlanDraftTexts(database, findingId)) },
+    item: await getFindingItem(database, finding),
     site: await getLocation(database, 'sites', finding.siteId),
     zone: await getLocation(database, 'zones', finding.zoneId),
     reporter: await getUser(database, finding.reporterId),

@@ -1,4 +1,3 @@
-import { getItemNumber } from '@rondalog/domain/templates.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -15,15 +14,11 @@ import { LabeledValue } from '../components/ui/LabeledValue.js';
 import { Notice } from '../components/ui/Notice.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
-import { joinParts } from '../format/text.js';
+import { formatFindingItem } from '../format/findings.js';
 import { useFindingEditor } from '../hooks/findingEditor.js';
 import { useFindingForm } from '../hooks/findings.js';
 import { usePhotoPicker } from '../hooks/photos.js';
 import { layout } from '../styles/layout.js';
-
-function formatItem(item) {
-  return item && joinParts(getItemNumber(item), item.text);
-}
 
 function FindingNotice({ form }) {
   const { t } = useTranslation();
@@ -43,7 +38,7 @@ function FindingNotice({ form }) {
 function LockedFinding({ form: { lockReason, fields, photos, item } }) {
   const { t } = useTranslation();
   return (
-    <Screen title={t('checklist.finding')} subtitle={formatItem(item)}>
+    <Screen title={t('checklist.finding')} subtitle={formatFindingItem(item)}>
       <ScrollView contentContainerStyle={layout.scrollContent}>
         <Notice tone="primary" icon="lock-closed" message={t(`findings.locked.${lockReason}`)} />
         <Card>
@@ -71,7 +66,7 @@ function FindingEditor({ target, form }) {
   return (
     <Screen
       title={form.isNew ? t('findings.record') : t('findings.edit')}
-      subtitle={formatItem(form.item)}
+      subtitle={formatFindingItem(form.item)}
       footer={
         <ButtonRow>
           <Button

@@ -3,6 +3,7 @@ export default {
   plan: 'Plan',
   closure: 'Closure',
   recorded: 'Recorded {{time}}',
+  checklistItem: 'Checklist item',
   recordedBy: 'Recorded {{time}} by {{name}}',
   rootCausePlaceholder: 'Why did it happen?',
   correctiveActionPlaceholder: 'What will fix it for good?',

@@ -3,6 +3,7 @@ export default {
   plan: 'Plan',
   closure: 'Cierre',
   recorded: 'Registrado: {{time}}',
+  checklistItem: 'Ítem de la lista de verificación',
   recordedBy: 'Registrado por {{name}}: {{time}}',
   rootCausePlaceholder: '¿Por qué ocurrió?',
   correctiveActionPlaceholder: '¿Qué evitará que se repita?',

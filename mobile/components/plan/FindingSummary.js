@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDateAndTime } from '../../format/dates.js';
+import { formatFindingItem } from '../../format/findings.js';
 import { useToday } from '../../hooks/clock.js';
 import { useOpenFindingEditor } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
@@ -19,7 +20,7 @@ import { LabeledValue } from '../ui/LabeledValue.js';
 import { RepeatLink } from './RepeatLink.js';
 import { StatusSteps } from './StatusSteps.js';
 
-export function FindingSummary({ findingWithPlan: { finding, photos, reporter } }) {
+export function FindingSummary({ findingWithPlan: { finding, item, photos, reporter } }) {
   const { t } = useTranslation();
   const today = useToday();
   const openFindingEditor = useOpenFindingEditor();
@@ -52,6 +53,7 @@ export function FindingSummary({ findingWithPlan: { finding, photos, reporter } 
       <AppText variant="secondary">{origin}</AppText>
       {finding.lastSeenOpenAt && <LastSeenOpenLabel lastSeenOpenAt={finding.lastSeenOpenAt} />}
       {finding.repeatOf && <RepeatLink repeatOf={finding.repeatOf} />}
+      <LabeledValue label={t('plans.checklistItem')} value={formatFindingItem(item)} />
       <LabeledValue label={t('terms.immediateAction')} value={finding.immediateAction} />
       <PhotoGrid photos={photos} isCompact />
       <View style={styles.steps}>
