@@ -65,7 +65,7 @@ export async function pushRecords(client, body) {
 }
 
 /** Pushes a site and a zone, and returns `{ client, site, zone, buildDraft(overrides) }`. */
-export async function createWorkplace(client, siteOverrides) {
+export async function createSiteFixture(client, siteOverrides) {
   const site = buildSiteRecord(siteOverrides);
   const zone = buildZoneRecord(site);
   await pushRecords(client, { sites: [site], zones: [zone] });

@@ -2,9 +2,9 @@
 // `{ id, fileType, sha256 }`, or null if the file has not been uploaded. See rows.js for `context`.
 import { version as getUuidVersion } from 'uuid';
 
+import { createSlug } from '../fileNames.js';
 import { getFileId } from '../inspections.js';
 import { listShownPhotos } from '../markedPhotos.js';
-import { createSlug } from '../report/fileName.js';
 import { listNumberedFindings } from '../report/numbering.js';
 import { getItemNumber } from '../templates.js';
 import { getDateInZone } from '../timeZones.js';

@@ -1,4 +1,4 @@
-import { html } from './markup.js';
+import { html } from './html.js';
 
 /**
  * Returns `blocks` with `heading` and the first block in one unbreakable box, so that a page never

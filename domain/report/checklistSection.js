@@ -3,7 +3,7 @@ import { groupRecordsBy } from '../collections.js';
 import { getItemNumber, groupItemsBySection } from '../templates.js';
 import { getLocalDate } from '../time.js';
 import { prependHeading, renderNote } from './blocks.js';
-import { html } from './markup.js';
+import { html } from './html.js';
 import { listNumberedFindings } from './numbering.js';
 import { renderPhotoRows } from './photoRows.js';
 

@@ -1,4 +1,4 @@
-import { createMarkup, html } from './markup.js';
+import { createMarkup, html } from './html.js';
 import { buildPageRule } from './pageRule.js';
 import { PREVIEW_STYLES, REPORT_STYLES } from './styles.js';
 

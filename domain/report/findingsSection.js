@@ -2,7 +2,7 @@ import { groupRecordsBy } from '../collections.js';
 import { getItemNumber } from '../templates.js';
 import { getLocalDate } from '../time.js';
 import { prependHeading, renderFindingBlocks, renderNote } from './blocks.js';
-import { html } from './markup.js';
+import { html } from './html.js';
 import { listNumberedFindings } from './numbering.js';
 import { renderPhotoRows } from './photoRows.js';
 import { renderRepeatNote } from './repeatNote.js';

@@ -2,7 +2,7 @@
 // The copies share the bytes that the text leaves. A copy's size is known only after encoding, so
 // each is planned from the earlier ones, and most photos are encoded once. Byte counts are base64.
 import { MAX_REPORT_HTML_BYTES } from '../limits.js';
-import { countUtf8Bytes } from './utf8.js';
+import { countUtf8Bytes } from '../utf8.js';
 
 // At least 300 dpi at the widest that a photo is printed.
 export const MAX_PRINT_EDGE_PIXELS = 1200;

@@ -1,5 +1,5 @@
 import { formatPhotoOrigin } from '../photos.js';
-import { html } from './markup.js';
+import { html } from './html.js';
 
 // The minimum limits the height of a short row; the maximum fits three landscape or five portrait
 // photos.

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { buildPhoto } from '../../test/builders.js';
 import { listEmbeddedJpegs } from '../../test/report/html.js';
 import { createFormatter } from './formatter.js';
-import { html } from './markup.js';
+import { html } from './html.js';
 import { embedPhotos, renderPhotoRows } from './photoRows.js';
 
 const formatter = createFormatter('en', '2027-01-07T09:41:00.000+01:00');

@@ -1,5 +1,5 @@
 import { getLocalDate } from '../time.js';
-import { html } from './markup.js';
+import { html } from './html.js';
 
 /** Returns '' unless the finding is a repeat. */
 export function renderRepeatNote({ t }, { repeatOf }) {

@@ -1,7 +1,7 @@
 import { SIGNATURE_HEIGHT, SIGNATURE_STROKE_WIDTH, SIGNATURE_WIDTH } from '../signature.js';
 import { toSvgPath } from '../strokes.js';
 import { renderDetailList } from './blocks.js';
-import { html } from './markup.js';
+import { html } from './html.js';
 import { renderVerificationLink } from './verificationLink.js';
 
 function renderSignature({ t }, strokes, details) {

@@ -1,7 +1,7 @@
 import { computeScore, countAnswers } from '../answers.js';
 import { getUtcOffset } from '../time.js';
 import { renderCount, renderDetailList } from './blocks.js';
-import { html } from './markup.js';
+import { html } from './html.js';
 import { renderTeamHeading } from './teamHeading.js';
 
 function renderScore({ t }, score) {

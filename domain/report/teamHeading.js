@@ -1,4 +1,4 @@
-import { html } from './markup.js';
+import { html } from './html.js';
 
 /** Returns the team's name, after its logo if the PNG data `logoBase64` is given. */
 export function renderTeamHeading(teamName, logoBase64) {

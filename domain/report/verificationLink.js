@@ -1,6 +1,6 @@
 import createQrCode from 'qrcode-generator';
 
-import { createMarkup, html } from './markup.js';
+import { createMarkup, html } from './html.js';
 
 const AUTOMATIC_QR_VERSION = 0;
 const QUIET_ZONE_MODULES = 4;

@@ -5,8 +5,8 @@ import { getTimestampInZone } from '../timeZones.js';
 import { renderNote } from './blocks.js';
 import { renderDocument } from './document.js';
 import { createFormatter } from './formatter.js';
+import { html } from './html.js';
 import { renderReportSections } from './layout.js';
-import { html } from './markup.js';
 import { renderVoidNotice } from './voidMarks.js';
 
 function omitPhotos(content) {

@@ -1,5 +1,5 @@
 import { renderNote } from './blocks.js';
-import { html } from './markup.js';
+import { html } from './html.js';
 
 /** Says that the report is void. `voiderName` and `reason` are shown only if they are given. */
 export function renderVoidNotice({ t, formatTime }, { voidedAt, voiderName, reason }) {

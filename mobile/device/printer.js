@@ -1,5 +1,5 @@
 import { MAX_REPORT_HTML_BYTES } from '@rondalog/domain/limits.js';
-import { countUtf8Bytes } from '@rondalog/domain/report/utf8.js';
+import { countUtf8Bytes } from '@rondalog/domain/utf8.js';
 import { printToFileAsync } from 'expo-print';
 import { Platform } from 'react-native';
 

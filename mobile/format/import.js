@@ -4,7 +4,7 @@ import {
   MAX_IMPORT_FILE_BYTES,
   MAX_IMPORT_ROWS,
 } from '@rondalog/domain/import/limits.js';
-import { getColumnLetters } from '@rondalog/domain/importPreview.js';
+import { getColumnLetters } from '@rondalog/domain/import/preview.js';
 import { MAX_ITEM_TEXT_LENGTH, MAX_ITEMS_PER_TEMPLATE } from '@rondalog/domain/limits.js';
 
 import { joinParts } from './text.js';

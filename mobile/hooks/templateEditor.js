@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { listDraftProblems } from '@rondalog/domain/templateDrafts.js';
+import { listDraftProblems } from '@rondalog/domain/templateDraftProblems.js';
 import { templateDetailsSchema } from '@rondalog/domain/templates.js';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,7 +1,7 @@
 // `source` is described in operations/templateImport.js.
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { parseChecklist } from '@rondalog/domain/import/parseChecklist.js';
-import { assignColumn } from '@rondalog/domain/importPreview.js';
+import { assignColumn } from '@rondalog/domain/import/preview.js';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useId, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,8 @@
 // Changes to an open template draft. Text is stored as typed, valid or not. A new section or item
 // gets its id from the caller and its row at the first keystroke, so an untouched one leaves none.
 import { MAX_ITEMS_PER_TEMPLATE } from '@rondalog/domain/limits.js';
-import { getOrderChanges, isBlankItem } from '@rondalog/domain/templateDrafts.js';
+import { getOrderChanges } from '@rondalog/domain/siblingOrder.js';
+import { isBlankItem } from '@rondalog/domain/templateDrafts.js';
 
 import {
   countDraftItems,

@@ -1,6 +1,6 @@
 // A follow-up report can be rebuilt at any time, so the phone keeps only the latest one.
+import { getFollowUpFileName } from '@rondalog/domain/fileNames.js';
 import { getTeamLogo } from '@rondalog/domain/logos.js';
-import { getFollowUpFileName } from '@rondalog/domain/report/fileName.js';
 import {
   buildFollowUpContent,
   listFollowUpPhotos,

@@ -1,6 +1,6 @@
 // Each build has a directory of its own, with the PDF and its preview. The inspection's
 // `reportPath` changes only when both are written, so a failure never costs the earlier report.
-import { getReportFileName } from '@rondalog/domain/report/fileName.js';
+import { getReportFileName } from '@rondalog/domain/fileNames.js';
 import { renderReportLayout } from '@rondalog/domain/report/layout.js';
 import { listPhotoReferences } from '@rondalog/domain/report/numbering.js';
 import { getVerificationUrl } from '@rondalog/domain/report/verificationLink.js';

@@ -1,6 +1,6 @@
 import { ARCHIVE_TAIL_BYTES, parseArchiveEnd } from '@rondalog/domain/exports/archiveEnd.js';
 import { EXPORT_TYPES } from '@rondalog/domain/exports/messages.js';
-import { getExportFileName } from '@rondalog/domain/report/fileName.js';
+import { getExportFileName } from '@rondalog/domain/fileNames.js';
 
 import { downloadExport, fetchExportSummary } from '../api/exports.js';
 import { hasUnsentWork } from '../database/syncStates.js';

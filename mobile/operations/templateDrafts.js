@@ -1,8 +1,8 @@
 // The template editor writes each change to a template draft, and only Save changes the template.
+import { hasSectionProblem } from '@rondalog/domain/templateDraftProblems.js';
 import {
   EMPTY_TEMPLATE_FIELDS,
   hasSameContent,
-  hasSectionProblem,
   toDraftSections,
   toTemplateFields,
 } from '@rondalog/domain/templateDrafts.js';

@@ -1,5 +1,5 @@
+import { getTemplateFileName } from '@rondalog/domain/fileNames.js';
 import { XLSX_MIME_TYPE } from '@rondalog/domain/import/messages.js';
-import { getTemplateFileName } from '@rondalog/domain/report/fileName.js';
 
 import { fetchTemplateWorkbook } from '../api/templates.js';
 import { getTemplate } from '../database/templates.js';

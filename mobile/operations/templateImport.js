@@ -1,6 +1,6 @@
 // An import's `source` is `{ file }`, a result of pickDocument, or `{ pastedText }`.
 import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROWS } from '@rondalog/domain/import/limits.js';
-import { readPastedRows } from '@rondalog/domain/import/textRows.js';
+import { readPastedRows } from '@rondalog/domain/import/pastedRows.js';
 import { EMPTY_TEMPLATE_FIELDS } from '@rondalog/domain/templateDrafts.js';
 import { normalizeLine } from '@rondalog/domain/text.js';
 

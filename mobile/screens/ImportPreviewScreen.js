@@ -1,4 +1,4 @@
-import { getImportBlocker } from '@rondalog/domain/importPreview.js';
+import { getImportBlocker } from '@rondalog/domain/import/preview.js';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 

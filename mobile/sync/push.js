@@ -3,9 +3,9 @@
 import { EMPTY_ACTION_PLAN } from '@rondalog/domain/actionPlans.js';
 import { groupRecordsBy, splitIntoChunks } from '@rondalog/domain/collections.js';
 import { MAX_RECORDS_PER_REQUEST } from '@rondalog/domain/limits.js';
-import { countUtf8Bytes } from '@rondalog/domain/report/utf8.js';
 import { pushResponseSchema } from '@rondalog/domain/sync/messages.js';
 import { PUSHED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
+import { countUtf8Bytes } from '@rondalog/domain/utf8.js';
 
 import { listUnsentRecords } from '../database/records.js';
 import { deleteSetting, getSetting, setSetting } from '../database/settings.js';

@@ -8,7 +8,7 @@ import { upsertFindings } from '../../mobile/database/findings.js';
 import { fetchExportSheets, pushRecords } from '../exports.js';
 import { buildClosure, buildFindingRecord, buildZoneRecord } from '../records.js';
 import { createTestContext } from '../scenarios.js';
-import { createSupervisorWorkplace } from '../server/exportTeams.js';
+import { createSupervisorSiteFixture } from '../server/exportTeams.js';
 import { startTestServer } from '../server/testServer.js';
 
 const FINDING_COUNT = 240;
@@ -84,13 +84,13 @@ beforeAll(async () => {
 test.each([1, 2, 3, 4, 5])(
   'the workbook and the phone name the same repeats (seed %i)',
   async (seed) => {
-    const workplace = await createSupervisorWorkplace(server);
-    const zones = [buildZoneRecord(workplace.site), buildZoneRecord(workplace.site)];
-    const records = { zones, ...generateRecords(workplace, zones, seed) };
+    const siteFixture = await createSupervisorSiteFixture(server);
+    const zones = [buildZoneRecord(siteFixture.site), buildZoneRecord(siteFixture.site)];
+    const records = { zones, ...generateRecords(siteFixture, zones, seed) };
 
     const phoneRepeats = await findPhoneRepeats(await createTestContext(), records);
 
     expect(phoneRepeats).not.toEqual({});
-    expect(await findWorkbookRepeats(workplace, records)).toEqual(phoneRepeats);
+    expect(await findWorkbookRepeats(siteFixture, records)).toEqual(phoneRepeats);
   },
 );

@@ -7,7 +7,7 @@ function getRoute({ method, url }) {
 }
 
 /** The server handles the request, but the phone gets no response. */
-export async function loseReply(request, deliverRequest) {
+export async function dropReply(request, deliverRequest) {
   await deliverRequest();
   return failWithNetworkError();
 }

@@ -5,17 +5,20 @@ import { unzipSync } from 'fflate';
 
 import { createEvidencePhoto, pushCompletion, pushRecords, requestExport } from '../exports.js';
 import { buildAnswerRecord, buildFindingRecord } from '../records.js';
-import { createSupervisorWorkplace } from './exportTeams.js';
+import { createSupervisorSiteFixture } from './exportTeams.js';
 
 const DIRECTORY_PREFIX = '2027-01-07_Almacen-No-2-Lodz_Boiler-Room';
 
-/** The directory that a pack gives to the completed `draft` of createPackWorkplace. */
+/** The directory that a pack gives to the completed `draft` of createPackSiteFixture. */
 export const DRAFT_DIRECTORY = `Inspections/${DIRECTORY_PREFIX}_4F9A2C`;
 
-/** As createSupervisorWorkplace, with a `draft` that has not been pushed. */
-export async function createPackWorkplace(server) {
-  const workplace = await createSupervisorWorkplace(server, { name: 'Almacén Nº 2 / Łódź' });
-  return { ...workplace, draft: workplace.buildDraft({ id: `4f9a2c${randomUUID().slice(6)}` }) };
+/** As createSupervisorSiteFixture, with a `draft` that has not been pushed. */
+export async function createPackSiteFixture(server) {
+  const siteFixture = await createSupervisorSiteFixture(server, { name: 'Almacén Nº 2 / Łódź' });
+  return {
+    ...siteFixture,
+    draft: siteFixture.buildDraft({ id: `4f9a2c${randomUUID().slice(6)}` }),
+  };
 }
 
 /** Resolves to the pack's `files` as Buffers by path, its `missingPaths`, and its `bytes`. */
@@ -38,9 +41,9 @@ export async function pushFinding({ client, draft }) {
   return { finding, findingDirectory: `Findings/${DIRECTORY_PREFIX}_${finding.id.slice(0, 8)}` };
 }
 
-export async function pushSignedPhoto(workplace) {
-  const { client, draft } = workplace;
+export async function pushSignedPhoto(siteFixture) {
+  const { client, draft } = siteFixture;
   const photo = await createEvidencePhoto(client, buildAnswerRecord(draft));
-  await pushCompletion(workplace, { draft, photos: [photo] });
+  await pushCompletion(siteFixture, { draft, photos: [photo] });
   return photo;
 }

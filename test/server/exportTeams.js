@@ -1,20 +1,20 @@
 import { createUser } from '../../server/src/team/teams.js';
-import { createWorkplace, pushRecords } from '../exports.js';
+import { createSiteFixture, pushRecords } from '../exports.js';
 import { buildClosure, buildFindingRecord, buildPlanRecord } from '../records.js';
 import { buildUser } from './builders.js';
 import { createClient } from './client.js';
 
-/** Returns the result of createWorkplace for the supervisor of a new team in Europe/Madrid. */
-export async function createSupervisorWorkplace(server, siteOverrides) {
+/** Returns the result of createSiteFixture for the supervisor of a new team in Europe/Madrid. */
+export async function createSupervisorSiteFixture(server, siteOverrides) {
   const session = await server.createSession(await server.createSupervisor());
-  return createWorkplace(createClient(server.url, session), siteOverrides);
+  return createSiteFixture(createClient(server.url, session), siteOverrides);
 }
 
-/** As createSupervisorWorkplace, for a new inspector at a second site of the team of `client`. */
-export async function createInspectorWorkplace(server, { client }) {
+/** As createSupervisorSiteFixture, for a new inspector at a second site of the team of `client`. */
+export async function createInspectorSiteFixture(server, { client }) {
   const inspector = await createUser(server.manager, buildUser({ teamId: client.user.teamId }));
   const session = await server.createSession(inspector);
-  return createWorkplace(createClient(server.url, session), { name: 'Plant South' });
+  return createSiteFixture(createClient(server.url, session), { name: 'Plant South' });
 }
 
 export function toNoon(date) {

@@ -1,4 +1,4 @@
-import { html } from '../markup.js';
+import { html } from '../html.js';
 
 export function renderStatusBadge({ t }, { status }) {
   return html`<span class="status ${status}">${t(`terms.findingStatus.${status}`)}</span>`;

@@ -1,5 +1,5 @@
 import { prependHeading, renderDetailList, renderFindingBlocks, renderNote } from '../blocks.js';
-import { html } from '../markup.js';
+import { html } from '../html.js';
 import { labelPhotos, renderLabeledPhotoRows } from '../photoRows.js';
 import { renderRepeatNote } from '../repeatNote.js';
 import { renderOverdueBadge, renderStatusBadge } from './badges.js';

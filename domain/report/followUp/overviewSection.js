@@ -1,5 +1,5 @@
 import { prependHeading } from '../blocks.js';
-import { html } from '../markup.js';
+import { html } from '../html.js';
 import { renderOverdueBadge, renderStatusBadge } from './badges.js';
 
 function renderRow(formatter, finding) {

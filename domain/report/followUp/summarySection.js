@@ -1,7 +1,7 @@
 import { FINDING_STATUSES } from '../../findings.js';
 import { getUtcOffset } from '../../time.js';
 import { renderCount, renderDetailList } from '../blocks.js';
-import { html } from '../markup.js';
+import { html } from '../html.js';
 import { renderTeamHeading } from '../teamHeading.js';
 
 function countByStatus(findings, status) {

@@ -1,4 +1,4 @@
-import { listOutlineEntries, listSkippedEntries } from '@rondalog/domain/importPreview.js';
+import { listOutlineEntries, listSkippedEntries } from '@rondalog/domain/import/preview.js';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, FlatList } from 'react-native';

@@ -1,4 +1,4 @@
-import { isTooLongRow } from '@rondalog/domain/importPreview.js';
+import { isTooLongRow } from '@rondalog/domain/import/preview.js';
 import { groupItemsBySection } from '@rondalog/domain/templates.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

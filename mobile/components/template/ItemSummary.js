@@ -1,4 +1,4 @@
-import { getItemProblemCode } from '@rondalog/domain/templateDrafts.js';
+import { getItemProblemCode } from '@rondalog/domain/templateDraftProblems.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 

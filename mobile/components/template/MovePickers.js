@@ -1,4 +1,4 @@
-import { listMoveTargets } from '@rondalog/domain/templateDrafts.js';
+import { listMoveTargets } from '@rondalog/domain/siblingOrder.js';
 import { useTranslation } from 'react-i18next';
 
 import { formatItemText, formatSectionName } from '../../format/templates.js';

@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
-import { createSectionSchema } from '@rondalog/domain/templateDrafts.js';
+import { createSectionSchema } from '@rondalog/domain/templateDraftProblems.js';
 import { useEffect, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

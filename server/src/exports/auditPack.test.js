@@ -9,7 +9,7 @@ import { createEvidencePhoto, pushCompletion, pushRecords } from '../../../test/
 import { createPng } from '../../../test/images.js';
 import { buildAnswerRecord, buildVoidRecord } from '../../../test/records.js';
 import {
-  createPackWorkplace,
+  createPackSiteFixture,
   DRAFT_DIRECTORY,
   fetchPack,
   pushFinding,
@@ -17,14 +17,14 @@ import {
   uploadFile,
 } from '../../../test/server/auditPacks.js';
 import {
-  createInspectorWorkplace,
-  createSupervisorWorkplace,
+  createInspectorSiteFixture,
+  createSupervisorSiteFixture,
 } from '../../../test/server/exportTeams.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 import { buildPdf } from '../../../test/server/uploads.js';
 
 let server;
-let workplace;
+let siteFixture;
 let client;
 let draft;
 
@@ -34,13 +34,13 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  workplace = await createPackWorkplace(server);
-  ({ client, draft } = workplace);
+  siteFixture = await createPackSiteFixture(server);
+  ({ client, draft } = siteFixture);
 });
 
 describe('contents', () => {
   test('the signed content, report and signature are the bytes that were sent', async () => {
-    const inspection = await pushCompletion(workplace, { draft, remarks: 'Łódź\n🧯' });
+    const inspection = await pushCompletion(siteFixture, { draft, remarks: 'Łódź\n🧯' });
     const signature = await createPng();
     await uploadFile(client, inspection, 'report', buildPdf());
     await uploadFile(client, inspection, 'signature', signature);
@@ -56,7 +56,7 @@ describe('contents', () => {
   });
 
   test('SHA256SUMS has the hash of every other file', async () => {
-    await (await pushSignedPhoto(workplace)).uploadPhoto();
+    await (await pushSignedPhoto(siteFixture)).uploadPhoto();
 
     const { SHA256SUMS, ...otherFiles } = (await fetchPack(client)).files;
 
@@ -70,7 +70,7 @@ describe('contents', () => {
     const answer = buildAnswerRecord(draft);
     const original = await createEvidencePhoto(client, answer);
     const copy = await createEvidencePhoto(client, answer, { originalPhotoId: original.id });
-    await pushCompletion(workplace, { draft, photos: [{ ...copy, original }] });
+    await pushCompletion(siteFixture, { draft, photos: [{ ...copy, original }] });
     await Promise.all([original.uploadPhoto(), copy.uploadPhoto()]);
 
     const { files } = await fetchPack(client);
@@ -80,10 +80,10 @@ describe('contents', () => {
   });
 
   test("a finding's signed photo is with its inspection, and its closure photo in its own directory", async () => {
-    const { finding, findingDirectory } = await pushFinding(workplace);
+    const { finding, findingDirectory } = await pushFinding(siteFixture);
     const photo = await createEvidencePhoto(client, finding);
     const closurePhoto = await createEvidencePhoto(client, finding, { ownerType: 'closure' });
-    await pushCompletion(workplace, { draft, findings: [{ ...finding, photos: [photo] }] });
+    await pushCompletion(siteFixture, { draft, findings: [{ ...finding, photos: [photo] }] });
     await Promise.all([photo.uploadPhoto(), closurePhoto.uploadPhoto()]);
 
     const { files } = await fetchPack(client);
@@ -97,13 +97,15 @@ describe('contents', () => {
   test('the logo that a report shows is included', async () => {
     const bytes = await createPng();
     const { body: logo } = await client.upload('/logos', {}, bytes).expect(200);
-    await pushCompletion(workplace, { team: { id: client.user.teamId, name: 'Acme Steel', logo } });
+    await pushCompletion(siteFixture, {
+      team: { id: client.user.teamId, name: 'Acme Steel', logo },
+    });
 
     expect((await fetchPack(client)).files[`Logos/${logo.id}.png`]).toEqual(bytes);
   });
 
   test('a photo of an answer that the completion does not name is included as unsigned', async () => {
-    await (await pushSignedPhoto(workplace)).uploadPhoto();
+    await (await pushSignedPhoto(siteFixture)).uploadPhoto();
     const photo = await createEvidencePhoto(client, buildAnswerRecord(draft));
     await photo.uploadPhoto();
 
@@ -115,8 +117,10 @@ describe('contents', () => {
   });
 
   test('two inspections with one report number get separate directories', async () => {
-    await pushCompletion(workplace, { draft });
-    await pushCompletion(workplace, { draft: { ...draft, id: `4f9a2c${randomUUID().slice(6)}` } });
+    await pushCompletion(siteFixture, { draft });
+    await pushCompletion(siteFixture, {
+      draft: { ...draft, id: `4f9a2c${randomUUID().slice(6)}` },
+    });
 
     expect(Object.keys((await fetchPack(client)).files)).toContain(
       `${DRAFT_DIRECTORY}_2/Signed-content.json`,
@@ -127,7 +131,7 @@ describe('contents', () => {
     const items = draft.items.map(({ id }) =>
       buildAnsweredItem({ id, order: 0, guidance: undefined, photos: [buildPhoto()] }),
     );
-    await pushCompletion(workplace, { draft, items });
+    await pushCompletion(siteFixture, { draft, items });
 
     expect((await fetchPack(client)).missingPaths.slice(-2)).toEqual([
       `${DRAFT_DIRECTORY}/Item-1_Photo-1.jpg`,
@@ -136,20 +140,20 @@ describe('contents', () => {
   });
 
   test('the longest names give paths that Windows accepts', async () => {
-    const longWorkplace = await createSupervisorWorkplace(server, {
+    const longSiteFixture = await createSupervisorSiteFixture(server, {
       name: 'CON: <a>|"b"?* ..\\'.padEnd(80, 'x'),
     });
-    await pushCompletion(longWorkplace);
+    await pushCompletion(longSiteFixture);
 
-    const { files } = await fetchPack(longWorkplace.client, { language: 'es' });
+    const { files } = await fetchPack(longSiteFixture.client, { language: 'es' });
 
     expect(Object.keys(files).filter((path) => !/^[\w/-]{1,120}(\.\w+)?$/.test(path))).toEqual([]);
   });
 
   test("an inspector's completion cannot bring in a colleague's photo", async () => {
-    const photo = await pushSignedPhoto(workplace);
+    const photo = await pushSignedPhoto(siteFixture);
     await photo.uploadPhoto();
-    const inspector = await createInspectorWorkplace(server, workplace);
+    const inspector = await createInspectorSiteFixture(server, siteFixture);
     await pushCompletion(inspector, { photos: [photo] });
 
     const { bytes } = await fetchPack(inspector.client);
@@ -162,7 +166,7 @@ describe('a voided inspection', () => {
   let inspection;
 
   beforeEach(async () => {
-    inspection = await pushCompletion(workplace, { draft });
+    inspection = await pushCompletion(siteFixture, { draft });
     await pushRecords(client, {
       voids: [buildVoidRecord(draft, client.user, { reason: 'Wrong zone' })],
     });
@@ -197,7 +201,7 @@ describe('a voided inspection', () => {
 });
 
 test('no shorter part of a pack passes as complete', async () => {
-  await pushCompletion(workplace);
+  await pushCompletion(siteFixture);
   const { bytes } = await fetchPack(client);
 
   const completeLengths = Array.from(bytes, (_, index) => index + 1).filter((length) =>

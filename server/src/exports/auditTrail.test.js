@@ -10,16 +10,16 @@ import {
   buildFindingRecord,
 } from '../../../test/records.js';
 import {
-  createPackWorkplace,
+  createPackSiteFixture,
   fetchPack,
   pushFinding,
   pushSignedPhoto,
 } from '../../../test/server/auditPacks.js';
-import { createInspectorWorkplace } from '../../../test/server/exportTeams.js';
+import { createInspectorSiteFixture } from '../../../test/server/exportTeams.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 
 let server;
-let workplace;
+let siteFixture;
 let client;
 let draft;
 
@@ -29,8 +29,8 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  workplace = await createPackWorkplace(server);
-  ({ client, draft } = workplace);
+  siteFixture = await createPackSiteFixture(server);
+  ({ client, draft } = siteFixture);
 });
 
 describe('the audit trail', () => {
@@ -41,7 +41,7 @@ describe('the audit trail', () => {
 
   async function pushAnswerChange(fieldChanges) {
     const eventFields = { parentId: draft.id, action: 'update', fieldChanges };
-    await pushCompletion(workplace, { draft });
+    await pushCompletion(siteFixture, { draft });
     await pushRecords(client, {
       auditEvents: [buildAuditEventRecord('answers', buildAnswerRecord(draft), eventFields)],
     });
@@ -63,7 +63,7 @@ describe('the audit trail', () => {
   });
 
   test('describes a still-open confirmation in words', async () => {
-    const { finding } = await pushFinding(workplace);
+    const { finding } = await pushFinding(siteFixture);
     const link = { findingId: finding.id, seenOpenAt: finding.createdAt };
     const event = buildAuditEventRecord('findings', finding, buildStillOpenEvent(draft.id, link));
     await pushRecords(client, { auditEvents: [event] });
@@ -96,17 +96,17 @@ describe('the audit trail', () => {
 
   test("omits a colleague's inspection for an inspector", async () => {
     await pushAnswerChange({});
-    const inspector = await createInspectorWorkplace(server, workplace);
+    const inspector = await createInspectorSiteFixture(server, siteFixture);
 
     expect(await fetchAuditRows(inspector.client)).toEqual([]);
   });
 
   test("omits a colleague's answer photos for a finding that has their inspection's id", async () => {
-    const photo = await pushSignedPhoto(workplace);
+    const photo = await pushSignedPhoto(siteFixture);
     await pushRecords(client, {
       auditEvents: [buildAuditEventRecord('photos', photo, { parentId: draft.id })],
     });
-    const inspector = await createInspectorWorkplace(server, workplace);
+    const inspector = await createInspectorSiteFixture(server, siteFixture);
     const ownDraft = inspector.buildDraft();
     await pushRecords(inspector.client, {
       inspections: [ownDraft],
@@ -117,8 +117,8 @@ describe('the audit trail', () => {
   });
 
   test('has all of a second completion that is too long for a cell', async () => {
-    const longDraft = workplace.buildDraft({ items: buildItems([200]) });
-    await pushCompletion(workplace, { draft: longDraft });
+    const longDraft = siteFixture.buildDraft({ items: buildItems([200]) });
+    await pushCompletion(siteFixture, { draft: longDraft });
     const second = buildCompletionRecord(longDraft, { remarks: 'Signed again' });
     await client.push({ inspections: [second] }).expect(200);
 

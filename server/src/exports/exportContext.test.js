@@ -7,14 +7,14 @@ import {
   requestExportSummary,
 } from '../../../test/exports.js';
 import {
-  createInspectorWorkplace,
-  createSupervisorWorkplace,
+  createInspectorSiteFixture,
+  createSupervisorSiteFixture,
   pushDatedFinding,
 } from '../../../test/server/exportTeams.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 
 let server;
-let workplace;
+let siteFixture;
 let client;
 
 beforeAll(async () => {
@@ -28,8 +28,8 @@ afterAll(() => {
 });
 
 beforeEach(async () => {
-  workplace = await createSupervisorWorkplace(server);
-  client = workplace.client;
+  siteFixture = await createSupervisorSiteFixture(server);
+  client = siteFixture.client;
 });
 
 describe('the period', () => {
@@ -39,7 +39,7 @@ describe('the period', () => {
     ['2027-02-01T07:59:59.999+09:00', 1],
     ['2027-02-01T08:00:00.000+09:00', 0],
   ])('January in Madrid has, of one inspection completed at %s, %i', async (completedAt, count) => {
-    await pushCompletion(workplace, { completedAt });
+    await pushCompletion(siteFixture, { completedAt });
 
     expect((await fetchExportSheets(client)).Inspections).toHaveLength(count);
   });
@@ -53,7 +53,7 @@ describe('the period', () => {
     [{ reportedDate: '2026-10-01', closedDate: '2026-12-31' }, []],
     [{ reportedDate: '2027-02-01', closedDate: '2027-02-02' }, []],
   ])('the finding %j is [reported, closed] in January: %j', async (dates, expected) => {
-    await pushDatedFinding(workplace, dates);
+    await pushDatedFinding(siteFixture, dates);
 
     const { Findings } = await fetchExportSheets(client);
 
@@ -67,7 +67,7 @@ describe('the period', () => {
     [{ reportedDate: '2026-10-01', closedDate: '2027-01-05' }, false],
     [{ reportedDate: '2027-01-05' }, false],
   ])('with only the finding %j, isEmpty is %s', async (dates, isEmpty) => {
-    await pushDatedFinding(workplace, dates);
+    await pushDatedFinding(siteFixture, dates);
 
     const { body } = await requestExportSummary(client, 'workbook').expect(200);
 
@@ -77,21 +77,21 @@ describe('the period', () => {
 
 describe('scope', () => {
   test('a siteId omits the other sites', async () => {
-    const otherWorkplace = await createInspectorWorkplace(server, workplace);
+    const otherSiteFixture = await createInspectorSiteFixture(server, siteFixture);
     await Promise.all([
-      pushCompletion(workplace),
-      pushCompletion(otherWorkplace),
-      pushDatedFinding(workplace),
+      pushCompletion(siteFixture),
+      pushCompletion(otherSiteFixture),
+      pushDatedFinding(siteFixture),
     ]);
 
-    const sheets = await fetchExportSheets(client, { siteId: otherWorkplace.site.id });
+    const sheets = await fetchExportSheets(client, { siteId: otherSiteFixture.site.id });
 
     expect(sheets).toMatchObject({ Inspections: [{ Site: 'Plant South' }], Findings: [] });
   });
 
   test("another team's work is omitted", async () => {
-    await Promise.all([pushCompletion(workplace), pushDatedFinding(workplace)]);
-    const outsider = await createSupervisorWorkplace(server);
+    await Promise.all([pushCompletion(siteFixture), pushDatedFinding(siteFixture)]);
+    const outsider = await createSupervisorSiteFixture(server);
 
     expect(await fetchExportSheets(outsider.client)).toMatchObject({
       Findings: [],
@@ -101,11 +101,11 @@ describe('scope', () => {
   });
 
   test("an inspector gets no colleague's inspection, finding or rounds", async () => {
-    const inspector = await createInspectorWorkplace(server, workplace);
+    const inspector = await createInspectorSiteFixture(server, siteFixture);
     const [{ id }] = await Promise.all([
       pushCompletion(inspector),
-      pushCompletion(workplace),
-      pushDatedFinding(workplace),
+      pushCompletion(siteFixture),
+      pushDatedFinding(siteFixture),
     ]);
 
     const sheets = await fetchExportSheets(inspector.client);
@@ -115,11 +115,15 @@ describe('scope', () => {
   });
 
   test("a responsible inspector gets the finding, and nothing of its colleague's inspection", async () => {
-    const inspector = await createInspectorWorkplace(server, workplace);
-    const draft = workplace.buildDraft();
-    await pushCompletion(workplace, { draft });
+    const inspector = await createInspectorSiteFixture(server, siteFixture);
+    const draft = siteFixture.buildDraft();
+    await pushCompletion(siteFixture, { draft });
     const plan = { responsible: 'Luis Vega', responsibleUserId: inspector.client.user.id };
-    await pushDatedFinding(workplace, { inspectionId: draft.id, itemId: draft.items[0].id, plan });
+    await pushDatedFinding(siteFixture, {
+      inspectionId: draft.id,
+      itemId: draft.items[0].id,
+      plan,
+    });
 
     expect((await fetchExportSheets(client)).Findings).toMatchObject([
       { Item: draft.items[0].text },
@@ -144,7 +148,7 @@ describe('refusals', () => {
   });
 
   test("another team's site is unknown", async () => {
-    const { site } = await createSupervisorWorkplace(server);
+    const { site } = await createSupervisorSiteFixture(server);
 
     const { body } = await requestExportSummary(client, 'workbook', { siteId: site.id });
 
@@ -152,7 +156,7 @@ describe('refusals', () => {
   });
 
   test('more answers than the limit are refused before any byte is sent', async () => {
-    const { id } = await pushCompletion(workplace);
+    const { id } = await pushCompletion(siteFixture);
     await server.manager.query('UPDATE inspections SET "itemCount" = 1000001 WHERE id = $1', [id]);
 
     const { body } = await requestExport(client, 'workbook').expect(422);

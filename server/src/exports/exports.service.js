@@ -5,7 +5,7 @@ import { ConflictException, Dependencies, Injectable } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { MAX_CONCURRENT_EXPORTS } from '@rondalog/domain/exports/limits.js';
 import { EXPORT_TYPES } from '@rondalog/domain/exports/messages.js';
-import { getExportFileName } from '@rondalog/domain/report/fileName.js';
+import { getExportFileName } from '@rondalog/domain/fileNames.js';
 import { Semaphore } from 'async-mutex';
 import { EntityManager } from 'typeorm';
 

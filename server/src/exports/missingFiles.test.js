@@ -16,7 +16,7 @@ import {
 import { createPng } from '../../../test/images.js';
 import { buildAnswerRecord, buildAuditEventRecord } from '../../../test/records.js';
 import {
-  createPackWorkplace,
+  createPackSiteFixture,
   DRAFT_DIRECTORY,
   fetchPack,
   pushFinding,
@@ -27,7 +27,7 @@ import { startTestServer } from '../../../test/server/testServer.js';
 import { buildPdf, listFilePaths } from '../../../test/server/uploads.js';
 
 let server;
-let workplace;
+let siteFixture;
 let client;
 let draft;
 
@@ -37,13 +37,13 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  workplace = await createPackWorkplace(server);
-  ({ client, draft } = workplace);
+  siteFixture = await createPackSiteFixture(server);
+  ({ client, draft } = siteFixture);
 });
 
 describe('files that have not been uploaded', () => {
   test('are listed, and counted at the end of the archive', async () => {
-    await pushSignedPhoto(workplace);
+    await pushSignedPhoto(siteFixture);
 
     const { missingPaths, bytes } = await fetchPack(client);
 
@@ -58,7 +58,7 @@ describe('files that have not been uploaded', () => {
   });
 
   test('include a report if only that of a second completion has arrived', async () => {
-    const inspection = await pushCompletion(workplace, { draft });
+    const inspection = await pushCompletion(siteFixture, { draft });
     await uploadFile(client, { ...inspection, contentHash: '1'.repeat(64) }, 'report', buildPdf());
 
     expect((await fetchPack(client)).missingPaths).toContain(`${DRAFT_DIRECTORY}/Report.pdf`);
@@ -66,7 +66,7 @@ describe('files that have not been uploaded', () => {
 
   test('include a photo whose upload is not the signed file', async () => {
     const photo = await createEvidencePhoto(client, buildAnswerRecord(draft));
-    await pushCompletion(workplace, { draft, photos: [{ ...photo, sha256: '1'.repeat(64) }] });
+    await pushCompletion(siteFixture, { draft, photos: [{ ...photo, sha256: '1'.repeat(64) }] });
     await photo.uploadPhoto();
 
     expect((await fetchPack(client)).missingPaths).toContain(
@@ -78,7 +78,7 @@ describe('files that have not been uploaded', () => {
     [['create'], ['Pending-photo-1.jpg']],
     [['create', 'delete'], []],
   ])('for an unsigned photo with the events %j are %j', async (actions, names) => {
-    const { finding, findingDirectory } = await pushFinding(workplace);
+    const { finding, findingDirectory } = await pushFinding(siteFixture);
     const photo = { id: randomUUID() };
     const auditEvents = actions.map((action) =>
       buildAuditEventRecord('photos', photo, { parentId: finding.id, action }),
@@ -100,7 +100,7 @@ describe('stored files', () => {
 
   beforeEach(async () => {
     const photo = await createEvidencePhoto(client, buildAnswerRecord(draft));
-    const inspection = await pushCompletion(workplace, { draft, photos: [photo] });
+    const inspection = await pushCompletion(siteFixture, { draft, photos: [photo] });
     await photo.uploadPhoto();
     await uploadFile(client, inspection, 'report', buildPdf());
     await uploadFile(client, inspection, 'signature', await createPng());

@@ -5,13 +5,13 @@ import { MAX_CONCURRENT_EXPORTS } from '@rondalog/domain/exports/limits.js';
 import { beforeAll, beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { EXPORT_QUERY, pushCompletion, requestExportSummary } from '../../../test/exports.js';
-import { createPackWorkplace, uploadFile } from '../../../test/server/auditPacks.js';
+import { createPackSiteFixture, uploadFile } from '../../../test/server/auditPacks.js';
 import { sendConcurrently } from '../../../test/server/requests.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 import { buildPdf } from '../../../test/server/uploads.js';
 
 let server;
-let workplace;
+let siteFixture;
 let client;
 
 beforeAll(async () => {
@@ -20,8 +20,8 @@ beforeAll(async () => {
 });
 
 beforeEach(async () => {
-  workplace = await createPackWorkplace(server);
-  client = workplace.client;
+  siteFixture = await createPackSiteFixture(server);
+  client = siteFixture.client;
 });
 
 describe('clients that stop reading', () => {
@@ -29,7 +29,7 @@ describe('clients that stop reading', () => {
   const REPORT_BYTES = 30_000_000;
 
   async function startStalledDownloads() {
-    await uploadFile(client, await pushCompletion(workplace), 'report', buildPdf(REPORT_BYTES));
+    await uploadFile(client, await pushCompletion(siteFixture), 'report', buildPdf(REPORT_BYTES));
     const url = `${server.url}/exports/audit-pack?${new URLSearchParams(EXPORT_QUERY)}`;
     return sendConcurrently(MAX_CONCURRENT_EXPORTS, async () => {
       const request = http.get(url, { headers: { authorization: `Bearer ${client.accessToken}` } });

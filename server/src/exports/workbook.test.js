@@ -18,15 +18,15 @@ import {
   buildZoneRecord,
 } from '../../../test/records.js';
 import {
-  createInspectorWorkplace,
-  createSupervisorWorkplace,
+  createInspectorSiteFixture,
+  createSupervisorSiteFixture,
   pushDatedFinding,
   toNoon,
 } from '../../../test/server/exportTeams.js';
 import { startTestServer } from '../../../test/server/testServer.js';
 
 let server;
-let workplace;
+let siteFixture;
 let client;
 
 beforeAll(async () => {
@@ -40,8 +40,8 @@ afterAll(() => {
 });
 
 beforeEach(async () => {
-  workplace = await createSupervisorWorkplace(server);
-  client = workplace.client;
+  siteFixture = await createSupervisorSiteFixture(server);
+  client = siteFixture.client;
 });
 
 function buildSignedItem(overrides) {
@@ -50,7 +50,7 @@ function buildSignedItem(overrides) {
 
 describe('findings', () => {
   test('an unclosed one has its plan and its age', async () => {
-    await pushDatedFinding(workplace, {
+    await pushDatedFinding(siteFixture, {
       plan: { rootCause: 'No marked bay', responsible: 'Maintenance', dueDate: '2027-02-09' },
     });
 
@@ -68,7 +68,7 @@ describe('findings', () => {
   });
 
   test('a closed one has its time to close', async () => {
-    await pushDatedFinding(workplace, { closedDate: '2027-01-12' });
+    await pushDatedFinding(siteFixture, { closedDate: '2027-01-12' });
 
     expect((await fetchExportSheets(client)).Findings).toMatchObject([
       { Status: 'Closed', 'Days to close': 5, 'Closed by': 'Ana Ruiz', 'Age in days': null },
@@ -76,7 +76,7 @@ describe('findings', () => {
   });
 
   test('a responsible member has their current name', async () => {
-    await pushDatedFinding(workplace, {
+    await pushDatedFinding(siteFixture, {
       plan: { responsible: 'A. Ruiz', responsibleUserId: client.user.id },
     });
 
@@ -84,7 +84,7 @@ describe('findings', () => {
   });
 
   test('a deleted one is omitted', async () => {
-    await pushRecords(client, { findings: [buildTombstone(await pushDatedFinding(workplace))] });
+    await pushRecords(client, { findings: [buildTombstone(await pushDatedFinding(siteFixture))] });
 
     expect((await fetchExportSheets(client)).Findings).toEqual([]);
   });
@@ -95,12 +95,12 @@ describe('findings', () => {
     ['2027-01-08', false],
   ])('one of 2027-01-07 repeats one closed on %s: %s', async (closedDate, isRepeat) => {
     const itemId = randomUUID();
-    const earlier = await pushDatedFinding(workplace, {
+    const earlier = await pushDatedFinding(siteFixture, {
       itemId,
       reportedDate: '2026-09-01',
       closedDate,
     });
-    await pushDatedFinding(workplace, { itemId });
+    await pushDatedFinding(siteFixture, { itemId });
 
     const { Findings } = await fetchExportSheets(client);
 
@@ -111,14 +111,14 @@ describe('findings', () => {
 test('an answer names the earlier finding that is still open', async () => {
   const item = buildSignedItem({ value: 'noncompliant' });
   const { id, itemId, description, severity, status, createdAt } = await pushDatedFinding(
-    workplace,
+    siteFixture,
     {
       itemId: item.id,
       reportedDate: '2026-12-01',
     },
   );
   const stillOpenFindings = [{ id, itemId, description, severity, status, createdAt }];
-  await pushCompletion(workplace, { items: [item], stillOpenFindings });
+  await pushCompletion(siteFixture, { items: [item], stillOpenFindings });
 
   expect((await fetchExportSheets(client)).Answers).toMatchObject([
     { Answer: 'Non-compliant', 'Still open since': '2026-12-01 12:00', 'Finding ID': id },
@@ -126,8 +126,8 @@ test('an answer names the earlier finding that is still open', async () => {
 });
 
 test('a voided inspection is marked in every sheet', async () => {
-  const draft = workplace.buildDraft();
-  await pushCompletion(workplace, { draft, findings: [buildFindingRecord(draft)] });
+  const draft = siteFixture.buildDraft();
+  await pushCompletion(siteFixture, { draft, findings: [buildFindingRecord(draft)] });
   await pushRecords(client, {
     voids: [buildVoidRecord(draft, client.user, { reason: 'Wrong zone' })],
   });
@@ -140,7 +140,7 @@ test('a voided inspection is marked in every sheet', async () => {
 });
 
 test('a voided inspection has no score', async () => {
-  const inspection = await pushCompletion(workplace);
+  const inspection = await pushCompletion(siteFixture);
   await pushRecords(client, { voids: [buildVoidRecord(inspection, client.user)] });
 
   expect((await fetchExportSheets(client)).Inspections).toMatchObject([{ Score: null }]);
@@ -148,23 +148,25 @@ test('a voided inspection has no score', async () => {
 
 test('a period with only rounds is empty for an inspector, whose export has none', async () => {
   const template = buildTemplate();
-  const schedule = buildScheduleRecord(workplace.buildDraft({ templateId: template.id }));
+  const schedule = buildScheduleRecord(siteFixture.buildDraft({ templateId: template.id }));
   await pushRecords(client, { templates: [template], schedules: [schedule] });
-  const inspector = await createInspectorWorkplace(server, workplace);
+  const inspector = await createInspectorSiteFixture(server, siteFixture);
 
   expect((await requestExportSummary(client, 'workbook')).body.isEmpty).toBe(false);
   expect((await requestExportSummary(inspector.client, 'workbook')).body.isEmpty).toBe(true);
 });
 
 test('a draft is omitted', async () => {
-  await pushRecords(client, { inspections: [workplace.buildDraft()] });
+  await pushRecords(client, { inspections: [siteFixture.buildDraft()] });
 
   expect(await fetchExportSheets(client)).toMatchObject({ Answers: [], Inspections: [] });
 });
 
 test('contents that span several batches give every answer once', async () => {
   for (let index = 0; index < 6; index += 1) {
-    await pushCompletion(workplace, { draft: workplace.buildDraft({ items: buildItems([1000]) }) });
+    await pushCompletion(siteFixture, {
+      draft: siteFixture.buildDraft({ items: buildItems([1000]) }),
+    });
   }
 
   const itemIds = (await fetchExportSheets(client)).Answers.map((row) => row['Item ID']);
@@ -174,11 +176,13 @@ test('contents that span several batches give every answer once', async () => {
 
 test('a round is done only by an inspection that is not voided', async () => {
   const template = buildTemplate();
-  const [draft, voidedDraft] = [1, 2].map(() => workplace.buildDraft({ templateId: template.id }));
+  const [draft, voidedDraft] = [1, 2].map(() =>
+    siteFixture.buildDraft({ templateId: template.id }),
+  );
   const schedule = buildScheduleRecord(draft, { interval: 'weekly', firstDueDate: '2027-01-14' });
   await pushRecords(client, { templates: [template], schedules: [schedule] });
-  await pushCompletion(workplace, { draft, completedAt: toNoon('2027-01-15') });
-  await pushCompletion(workplace, { draft: voidedDraft, completedAt: toNoon('2027-01-21') });
+  await pushCompletion(siteFixture, { draft, completedAt: toNoon('2027-01-15') });
+  await pushCompletion(siteFixture, { draft: voidedDraft, completedAt: toNoon('2027-01-21') });
   await pushRecords(client, { voids: [buildVoidRecord(voidedDraft, client.user)] });
 
   expect((await fetchExportSheets(client)).Rounds).toMatchObject([
@@ -190,14 +194,14 @@ test('a round is done only by an inspection that is not voided', async () => {
 
 test("an inspection counts only for its own zone's schedule", async () => {
   const template = buildTemplate();
-  const zones = Array.from({ length: 60 }, () => buildZoneRecord(workplace.site));
+  const zones = Array.from({ length: 60 }, () => buildZoneRecord(siteFixture.site));
   const drafts = zones.map(({ id }) =>
-    workplace.buildDraft({ zoneId: id, templateId: template.id }),
+    siteFixture.buildDraft({ zoneId: id, templateId: template.id }),
   );
   const schedules = drafts.map((draft) => buildScheduleRecord(draft));
   await pushRecords(client, { zones, templates: [template], schedules });
   for (const date of ['2027-01-07', '2027-01-14']) {
-    await pushCompletion(workplace, {
+    await pushCompletion(siteFixture, {
       draft: { ...drafts[40], id: randomUUID() },
       completedAt: toNoon(date),
     });
@@ -212,7 +216,7 @@ test("an inspection counts only for its own zone's schedule", async () => {
 });
 
 test('a deleted schedule keeps the rounds that were due before its deletion', async () => {
-  const schedule = buildScheduleRecord(workplace.buildDraft(), {
+  const schedule = buildScheduleRecord(siteFixture.buildDraft(), {
     deletedAt: '2027-01-14T12:00:00.000Z',
   });
   await pushRecords(client, { schedules: [schedule] });
@@ -223,7 +227,7 @@ test('a deleted schedule keeps the rounds that were due before its deletion', as
 });
 
 test('sheets, headings and terms are in the requested language', async () => {
-  await pushDatedFinding(workplace, { severity: 'low' });
+  await pushDatedFinding(siteFixture, { severity: 'low' });
 
   const { Hallazgos } = await fetchExportSheets(client, { language: 'es' });
 
@@ -235,7 +239,7 @@ describe('text as users type it', () => {
 
   test('is identical in every sheet, and stays text', async () => {
     const comment = `${'gap < 5 mm & "loose"\n'.padEnd(499, 'x')}🧯`;
-    const warehouse = await createSupervisorWorkplace(server, { name: siteName });
+    const warehouse = await createSupervisorSiteFixture(server, { name: siteName });
     const draft = warehouse.buildDraft();
     const findings = [buildFindingRecord(draft, { description: '=SUM(A1)' })];
     await pushCompletion(warehouse, { draft, findings, items: [buildSignedItem({ comment })] });
@@ -248,7 +252,7 @@ describe('text as users type it', () => {
   });
 
   test('gives a valid file name', async () => {
-    const warehouse = await createSupervisorWorkplace(server, { name: siteName });
+    const warehouse = await createSupervisorSiteFixture(server, { name: siteName });
 
     const { headers } = await requestExport(warehouse.client, 'workbook', {
       siteId: warehouse.site.id,

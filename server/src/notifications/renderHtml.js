@@ -1,5 +1,5 @@
 // Styles are inline and the layout uses tables, because many mail clients ignore anything else.
-import { html } from '@rondalog/domain/report/markup.js';
+import { html } from '@rondalog/domain/report/html.js';
 
 const SEVERITY_COLORS = { low: '#1565c0', medium: '#92400e', high: '#c2410c', critical: '#c62828' };
 const NEUTRAL_COLOR = '#555555';

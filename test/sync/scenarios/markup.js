@@ -6,7 +6,7 @@ import { saveFinding } from '../../../mobile/operations/findings.js';
 import { removeMarkup } from '../../../mobile/operations/photoMarkup.js';
 import { listCurrentPhotos } from '../../../mobile/operations/loadPhotos.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
-import { loseReply } from '../../fakes/network.js';
+import { dropReply } from '../../fakes/network.js';
 import { addPhotos, advanceFinding, markPhoto, signDraft } from '../../scenarios.js';
 import { addTeamFinding, listProblems, readPhotoBytes, syncPhones } from '../support/phones.js';
 
@@ -167,7 +167,7 @@ export function describeMarkup() {
   test("tells the author of discarded marks even if the upload's reply is lost", async () => {
     await markFindingPhoto(supervisor);
     await signDraft(inspector, target);
-    supervisor.network.interceptNext('POST /photos', loseReply);
+    supervisor.network.interceptNext('POST /photos', dropReply);
 
     await syncPhones(inspector, supervisor);
 

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { listProblemGroups } from '../../../mobile/database/problemGroups.js';
 import { hasUnsentWork } from '../../../mobile/database/syncStates.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
-import { loseReply, runBeforeReply } from '../../fakes/network.js';
+import { dropReply, runBeforeReply } from '../../fakes/network.js';
 import { addSiteWithZone, answerItems, getAnswerOwner } from '../../scenarios.js';
 import { listRows, readStoredState } from '../../storedState.js';
 import { completeFullInspection, expectServerToHoldPhoneData } from '../support/evidence.js';
@@ -47,7 +47,7 @@ export function describeNetwork() {
     async (route, { server, team }) => {
       const phone = await team.addPhone(team.inspector);
       await completeFullInspection(phone);
-      phone.network.interceptNext(route, loseReply);
+      phone.network.interceptNext(route, dropReply);
       await Promise.allSettled([syncPhones(phone)]);
 
       phone.clock.advanceTime(30_000);

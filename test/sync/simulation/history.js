@@ -29,7 +29,7 @@ const faults = fc.array(
     name: createWeightedChoice({
       none: 6,
       loseRequest: 1,
-      loseReply: 2,
+      dropReply: 2,
       repeat: 2,
       delay: 1,
       edit: 4,

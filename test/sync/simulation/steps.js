@@ -33,7 +33,7 @@ function createInterceptor(simulation, phone, { name, edit }) {
     if (name === 'repeat') {
       responses.push(await deliverRequest());
     }
-    if (name === 'loseReply') {
+    if (name === 'dropReply') {
       throw new Error('Network Error');
     }
     if (name === 'edit') {

@@ -1,5 +1,5 @@
-import { groupRecordsBy } from './collections.js';
-import { MAX_ITEMS_PER_TEMPLATE } from './limits.js';
+import { groupRecordsBy } from '../collections.js';
+import { MAX_ITEMS_PER_TEMPLATE } from '../limits.js';
 
 function toEntry(type, row) {
   return { ...row, type, id: `${type}/${row.rowKey}` };

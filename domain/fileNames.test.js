@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
-import { buildCompletedContent } from '../../test/builders.js';
-import { getReportFileName } from './fileName.js';
+import { buildCompletedContent } from '../test/builders.js';
+import { getReportFileName } from './fileNames.js';
 
 function getFileName(siteName, zoneName = 'Dock') {
   const content = buildCompletedContent({ site: { name: siteName }, zone: { name: zoneName } });

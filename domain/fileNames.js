@@ -1,8 +1,8 @@
 import removeAccents from 'remove-accents';
 
-import { EXPORT_TYPES } from '../exports/messages.js';
-import { createI18n } from '../i18n.js';
-import { getLocalDate } from '../time.js';
+import { EXPORT_TYPES } from './exports/messages.js';
+import { createI18n } from './i18n.js';
+import { getLocalDate } from './time.js';
 import { countUtf8Bytes } from './utf8.js';
 
 // Two names, the date and the extension total at most 100 characters and 255 bytes.

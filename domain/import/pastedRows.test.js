@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { toOutline } from '../../test/workbooks.js';
 import { parseChecklist } from './parseChecklist.js';
-import { readPastedRows } from './textRows.js';
+import { readPastedRows } from './pastedRows.js';
 
 function listCells(rows) {
   return rows.map((row) => row.cells);

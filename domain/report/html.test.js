@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { html } from './markup.js';
+import { html } from './html.js';
 
 test('escapes interpolated text', () => {
   expect(html`<p>${'<b> & "c"'}</p>`.source).toBe('<p>&lt;b&gt; &amp; &quot;c&quot;</p>');

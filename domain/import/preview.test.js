@@ -1,14 +1,14 @@
 import { describe, expect, test } from 'vitest';
 
-import { parseChecklist } from './import/parseChecklist.js';
-import { readPastedRows } from './import/textRows.js';
+import { parseChecklist } from './parseChecklist.js';
+import { readPastedRows } from './pastedRows.js';
 import {
   assignColumn,
   getColumnLetters,
   getImportBlocker,
   listOutlineEntries,
   listSkippedEntries,
-} from './importPreview.js';
+} from './preview.js';
 
 function parseLines(lines, options) {
   return parseChecklist(readPastedRows(lines.join('\n')), options);
