@@ -1,6 +1,7 @@
 import { REPEAT_PERIOD_DAYS, RESOLVED_STATUSES } from '@rondalog/domain/findings.js';
+import { DAY_MS, HOUR_MS } from '@rondalog/domain/units.js';
 
-import { createEditLog, DAY_MS, HOUR_MS, toTimestamp } from './editLog.js';
+import { createEditLog, toTimestamp } from './editLog.js';
 import { followUpFinding } from './followUps.js';
 import { completeDraft, fillDraft } from './inspections.js';
 import { createRandom } from './random.js';

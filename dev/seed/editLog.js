@@ -2,10 +2,6 @@ import { getAuditParentId, getFieldChanges } from '@rondalog/domain/audit.js';
 import { mapEntityTypes, PUSHED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 import { toLocalTimestamp } from '@rondalog/domain/time.js';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 /** The seeded teams work in UTC. */
 export function toTimestamp(epochMs) {
   return toLocalTimestamp(epochMs, 0);

@@ -1,6 +1,7 @@
 import { addDays, getLocalDate } from '@rondalog/domain/time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@rondalog/domain/units.js';
 
-import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from './editLog.js';
+import { toTimestamp } from './editLog.js';
 
 const ALLOWED_DAYS_BY_SEVERITY = { low: 28, medium: 14, high: 7, critical: 3 };
 const EXTENSION_DAYS = 7;

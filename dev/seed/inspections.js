@@ -9,8 +9,9 @@ import {
   hashSignedContent,
   listStillOpenLinks,
 } from '@rondalog/domain/signedContent.js';
+import { MINUTE_MS } from '@rondalog/domain/units.js';
 
-import { MINUTE_MS, toTimestamp } from './editLog.js';
+import { toTimestamp } from './editLog.js';
 import { buildSignatureStrokes } from './signatures.js';
 
 const MIN_ANSWER_MS = 25_000;

@@ -1,6 +1,7 @@
 import { getLocalDate } from '@rondalog/domain/time.js';
+import { DAY_MS } from '@rondalog/domain/units.js';
 
-import { DAY_MS, toTimestamp } from './editLog.js';
+import { toTimestamp } from './editLog.js';
 
 // Each takes its inspector, and its template unless it names one, from the zone's round in
 // DEMO_SITES. The last is new, so that the first inspector has a round due today.

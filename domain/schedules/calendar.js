@@ -2,8 +2,8 @@
 // each has a window of days around its due date. The windows adjoin, so every date from the first
 // window on belongs to exactly one round. Dates are YYYY-MM-DD; a day number counts from 1970-01-01.
 import { addDays } from '../time.js';
+import { DAY_MS } from '../units.js';
 
-const DAY_MS = 86_400_000;
 const DAYS_PER_WEEK = 7;
 const WEEKDAYS_PER_WEEK = 5;
 

@@ -6,12 +6,13 @@ import {
 } from '@rondalog/domain/import/limits.js';
 import { getColumnLetters } from '@rondalog/domain/import/preview.js';
 import { MAX_ITEM_TEXT_LENGTH, MAX_ITEMS_PER_TEMPLATE } from '@rondalog/domain/limits.js';
+import { BYTES_PER_MEGABYTE } from '@rondalog/domain/units.js';
 
 import { joinParts } from './text.js';
 
 /** The values that the `import` translations can name. */
 export const IMPORT_LIMITS = {
-  maxMegabytes: MAX_IMPORT_FILE_BYTES / 1_000_000,
+  maxMegabytes: MAX_IMPORT_FILE_BYTES / BYTES_PER_MEGABYTE,
   maxRowCount: MAX_IMPORT_ROWS,
   maxCellCount: MAX_IMPORT_CELLS,
   maxColumnCount: MAX_IMPORT_COLUMNS,

@@ -1,12 +1,10 @@
 // Sliding-window limits per email address. Each row of a limit's entity counts until it expires.
 import { SIGN_IN_CODE_LIFETIME_MINUTES } from '@rondalog/domain/limits.js';
+import { MINUTE_MS, SECOND_MS } from '@rondalog/domain/units.js';
 import { LessThanOrEqual } from 'typeorm';
 
 import { TooManyRequestsException } from '../http/exceptions.js';
 import { SignInCode, SignInFailure } from './signInCode.entities.js';
-
-const MILLISECONDS_PER_SECOND = 1000;
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export const CODE_LIMIT = {
   entity: SignInCode,
@@ -26,7 +24,7 @@ export const FAILURE_LIMIT = {
 
 /** Returns the `expiresAt` of a row that counts against `limit` from now. */
 export function getExpiresAt(limit) {
-  return new Date(Date.now() + limit.windowMinutes * MILLISECONDS_PER_MINUTE);
+  return new Date(Date.now() + limit.windowMinutes * MINUTE_MS);
 }
 
 /**
@@ -42,7 +40,7 @@ export function runWithinLimit(manager, limit, email, callback) {
     await transaction.delete(entity, { email, expiresAt: LessThanOrEqual(now) });
     const rows = await transaction.find(entity, { where: { email }, order: { expiresAt: 'ASC' } });
     if (rows.length >= maxCount) {
-      const retryAfterSeconds = Math.ceil((rows[0].expiresAt - now) / MILLISECONDS_PER_SECOND);
+      const retryAfterSeconds = Math.ceil((rows[0].expiresAt - now) / SECOND_MS);
       throw new TooManyRequestsException(
         `email: has reached the limit of ${maxCount} ${unit} in ${windowMinutes} minutes`,
         { errorCode, retryAfterSeconds },

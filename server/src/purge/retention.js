@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '@rondalog/domain/units.js';
 
 /**
  * For a deleted photo and for an orphaned file. Counted from the first purge that sees that state,

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@rondalog/domain/units.js';
 import { screen } from '@testing-library/react-native';
 
 import { getBodyText } from '../../report/html.js';
@@ -16,8 +17,6 @@ import { launchReport } from '../support/launch.js';
 import { createPhoneWithDraft, launchApp, setAppState } from '../support/phone.js';
 import { getButton } from '../support/queries.js';
 import { getList } from '../support/scroll.js';
-
-const MINUTE_MS = 60_000;
 
 let phone;
 let clock;
