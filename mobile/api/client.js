@@ -1,3 +1,4 @@
+import { getNowMs } from '../clock.js';
 import { AppError } from '../errors.js';
 import { exchangeRefreshToken, revokeRefreshToken } from './auth.js';
 import { downloadToFile } from './downloadToFile.js';
@@ -16,8 +17,6 @@ export function createApiClient(services, initialTokens) {
   let isClosed = false;
   let pause = null;
 
-  const getNowMs = () => Date.parse(services.clock.getTimestamp());
-
   function assertOpen() {
     if (isClosed) {
       throw new AppError('signed_out', `User ${tokens.userId} has signed out`);
@@ -26,7 +25,8 @@ export function createApiClient(services, initialTokens) {
 
   /** A clock that is set back ends the pause, which would otherwise last as much longer. */
   function assertNotPaused() {
-    if (pause && getNowMs() >= pause.startMs && getNowMs() < pause.error.details.retryAtMs) {
+    const nowMs = getNowMs(services);
+    if (pause && nowMs >= pause.startMs && nowMs < pause.error.details.retryAtMs) {
       throw pause.error;
     }
   }
@@ -79,7 +79,7 @@ export function createApiClient(services, initialTokens) {
         return await sendWithRefresh(request);
       } catch (error) {
         if (error.details?.retryAtMs) {
-          pause = { error, startMs: getNowMs() };
+          pause = { error, startMs: getNowMs(services) };
         }
         throw error;
       }

@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { z } from 'zod';
 
+import { getNowMs } from '../clock.js';
 import { AppError } from '../errors.js';
 
 export const REQUEST_TIMEOUT_MS = 20_000;
@@ -21,14 +22,14 @@ function readErrorBody({ data, headers }) {
   return isJsonBytes ? JSON.parse(new TextDecoder().decode(data)) : data;
 }
 
-function getErrorCode(response) {
-  const { status } = response;
-  const data = readErrorBody(response);
+function getErrorCode({ statusCode, serverErrorCode }) {
   // Only Rondalog's server sends an errorCode. Any other reply is from a proxy or a Wi-Fi portal.
-  if (typeof data?.errorCode === 'string' && status < 500) {
-    return data.errorCode;
+  if (typeof serverErrorCode === 'string' && statusCode < 500) {
+    return serverErrorCode;
   }
-  return CAPTIVE_PORTAL_STATUSES.includes(status) ? 'unexpected_response' : 'server_unavailable';
+  return CAPTIVE_PORTAL_STATUSES.includes(statusCode)
+    ? 'unexpected_response'
+    : 'server_unavailable';
 }
 
 /** Returns the delay that Retry-After asks for, in seconds or as a date; NaN if there is none. */
@@ -41,13 +42,15 @@ function getRetryDelayMs(headers, nowMs) {
   return Date.parse(retryAfter) - (headers.date ? Date.parse(headers.date) : nowMs);
 }
 
-function getErrorDetails({ clock }, { status: statusCode, headers }) {
+function getErrorDetails(services, response) {
+  const { status: statusCode, headers } = response;
+  const details = { statusCode, serverErrorCode: readErrorBody(response)?.errorCode };
   if (!RETRY_AFTER_STATUSES.includes(statusCode)) {
-    return { statusCode };
+    return details;
   }
-  const nowMs = Date.parse(clock.getTimestamp());
+  const nowMs = getNowMs(services);
   const delayMs = Math.min(getRetryDelayMs(headers, nowMs), MAX_RETRY_DELAY_MS);
-  return delayMs > 0 ? { statusCode, retryAtMs: nowMs + delayMs } : { statusCode };
+  return delayMs > 0 ? { ...details, retryAtMs: nowMs + delayMs } : details;
 }
 
 /** Aborts the request after REQUEST_TIMEOUT_MS without progress, however long it takes in all. */
@@ -92,7 +95,8 @@ async function sendWithTimeout({ apiUrl, httpAdapter, uploader }, { upload, ...c
  * Sends an axios request and returns its body, parsed with `responseSchema`. Without a schema the
  * response must be 204. Throws an AppError whose `code` is the server's `errorCode`, or
  * 'network_unreachable', 'request_timeout', 'server_unavailable' or 'unexpected_response'.
- * After a 429 or 503 with Retry-After, its `details.retryAtMs` is that time by `services.clock`.
+ * After an error reply, its `details` have `statusCode` and `serverErrorCode`; after a 429 or 503
+ * with Retry-After, also `retryAtMs`, which is that time by `services.clock`.
  * With `upload` (`{ fields, file }`) the body is multipart.
  */
 export async function sendRequest(services, { responseSchema, ...config }) {
@@ -100,10 +104,11 @@ export async function sendRequest(services, { responseSchema, ...config }) {
   const result = responseSchema?.safeParse(response.data) ?? { success: response.status === 204 };
   // A push whose records are all forbidden gets status 403 with the normal body.
   if (response.status >= 400 && !(response.status === 403 && result.success)) {
+    const details = getErrorDetails(services, response);
     throw new AppError(
-      getErrorCode(response),
+      getErrorCode(details),
       `${config.method} ${config.url} returned status ${response.status}`,
-      { details: getErrorDetails(services, response) },
+      { details },
     );
   }
   if (!result.success) {

@@ -7,7 +7,8 @@ import { useSession } from '../context/SessionContext.js';
 import { getSyncOverview } from '../database/syncOverview.js';
 import { countQueuedRecords } from '../database/syncStates.js';
 import { getNextRetryTime } from '../database/uploads.js';
-import { prefetchFiles } from '../sync/downloads.js';
+import { getNowMs } from '../clock.js';
+import { prefetchFiles } from '../sync/prefetch.js';
 import { runSync } from '../sync/runSync.js';
 import { useIsConnected } from './network.js';
 import { DATABASE_KEY, DOWNLOAD_KEY, invalidateDatabaseQueries } from './queries.js';
@@ -58,10 +59,6 @@ function startDownloads(session, queryClient) {
       return null;
     },
   });
-}
-
-function getNowMs({ clock }) {
-  return Date.parse(clock.getTimestamp());
 }
 
 async function getNextSyncDelay(session, syncStartMs) {

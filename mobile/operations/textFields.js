@@ -6,7 +6,7 @@ import { equipmentIdSchema, remarksSchema } from '@rondalog/domain/inspections.j
 import { canEditInspection } from '@rondalog/domain/permissions.js';
 
 import { deleteTextDraft, listAllTextDrafts, upsertTextDraft } from '../database/textDrafts.js';
-import { recordLateText } from '../sync/storeServerRecords.js';
+import { recordLateText } from '../sync/lateEdits.js';
 import { updateAnswer } from './answers.js';
 import { getEditableDraft, getOwnInspection } from './drafts.js';
 import { runEdit, updateRecords } from './edits.js';

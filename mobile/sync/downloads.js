@@ -1,19 +1,15 @@
 // A pull brings neither signed content nor files. These functions fetch them when needed.
-import { getTeamLogo } from '@rondalog/domain/logos.js';
 import { SIGNED_CONTENT_FORMAT_VERSION } from '@rondalog/domain/signedContent.js';
 import { contentResponseSchema } from '@rondalog/domain/sync/messages.js';
 
 import { bytesSchema } from '../api/sendRequest.js';
 import { getInspection } from '../database/inspections.js';
 import { getPhoto, setPhotoLocalUri } from '../database/photos.js';
-import { listPhotoIdsToPrefetch, prunePrefetchCandidates } from '../database/prefetchCandidates.js';
 import {
   getSignedContent,
   getSignedContentText,
   insertSignedContent,
-  listLatestIdsWithoutContent,
 } from '../database/signedContents.js';
-import { getTeam } from '../database/teams.js';
 import { insertUnusedFilePaths, listUnusedFilePaths } from '../database/unusedFiles.js';
 import { AppError } from '../errors.js';
 import {
@@ -23,10 +19,7 @@ import {
   markFileUsed,
 } from '../operations/mediaFiles.js';
 
-const PREFETCHED_CONTENT_COUNT = 50;
-const UNAVAILABLE_FILE_CODES = ['not_found', 'photo_not_uploaded', 'unexpected_response'];
-
-async function downloadSignedContent({ api, database, hashText }, inspectionId) {
+export async function downloadSignedContent({ api, database, hashText }, inspectionId) {
   const url = `/inspections/${inspectionId}/content`;
   const { signedContent } = await api.send({
     method: 'GET',
@@ -139,36 +132,5 @@ export async function tryDownloadLogo(context, logo) {
     await loadLogoFile(context, logo).catch((error) =>
       context.logger.warn(`Failed to download logo ${logo.id}`, error),
     );
-  }
-}
-
-export async function prefetchTeamLogo(context) {
-  const team = await getTeam(context.database);
-  await tryDownloadLogo(context, team && getTeamLogo(team));
-}
-
-/** One missing or damaged file must not stop the others; a failing network stops them all. */
-function skipUnavailableFile({ logger }, error) {
-  // The server answers 500 for a file that is missing on its disk.
-  if (!UNAVAILABLE_FILE_CODES.includes(error.code) && error.details?.statusCode !== 500) {
-    throw error;
-  }
-  logger.warn('Skipped a prefetch', error);
-}
-
-/**
- * Downloads the team's logo, the latest signed contents, and the photos of the user's drafts and
- * unclosed findings.
- */
-export async function prefetchFiles(context) {
-  const { database, userId } = context;
-  const handleError = (error) => skipUnavailableFile(context, error);
-  await prefetchTeamLogo(context);
-  for (const id of await listLatestIdsWithoutContent(database, PREFETCHED_CONTENT_COUNT)) {
-    await downloadSignedContent(context, id).catch(handleError);
-  }
-  await prunePrefetchCandidates(database, userId);
-  for (const id of await listPhotoIdsToPrefetch(database, userId)) {
-    await loadPhotoFile(context, id).catch(handleError);
   }
 }

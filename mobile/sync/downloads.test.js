@@ -20,7 +20,8 @@ import {
 import { createSyncTeam } from '../../test/sync/support/team.js';
 import { saveActionPlanFields } from '../operations/actionPlans.js';
 import { saveFinding } from '../operations/findings.js';
-import { loadPhotoFile, loadSignedContent, prefetchFiles } from './downloads.js';
+import { loadPhotoFile, loadSignedContent } from './downloads.js';
+import { prefetchFiles } from './prefetch.js';
 
 let server;
 let team;
@@ -185,6 +186,7 @@ describe('prefetchFiles', () => {
   test.each([
     [404, 'not_found'],
     [500, 'internal_server_error'],
+    [503, 'media_unavailable'],
   ])('continues after a %i for one file', async (statusCode, errorCode) => {
     const [id] = await pullCompletions([{}]);
     tablet.network.interceptNext(
@@ -195,6 +197,16 @@ describe('prefetchFiles', () => {
     await prefetchFiles(tablet);
 
     expect(await listDownloadedOwnerIds(tablet)).toEqual([photo.ownerId]);
+  });
+
+  test('stops when the database is unavailable', async () => {
+    const [id] = await pullCompletions([{}]);
+    tablet.network.interceptNext(
+      `GET /inspections/${id}/content`,
+      replyWithError(503, 'database_unavailable'),
+    );
+
+    await expect(prefetchFiles(tablet)).rejects.toMatchObject({ code: 'server_unavailable' });
   });
 
   test.each([

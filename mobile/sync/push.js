@@ -1,17 +1,12 @@
-// A group is the entries of listUnsentRecords that must share a request: one record, or a finding
-// with its plan.
 import { EMPTY_ACTION_PLAN } from '@rondalog/domain/actionPlans.js';
 import { groupRecordsBy, splitIntoChunks } from '@rondalog/domain/collections.js';
 import { MAX_RECORDS_PER_REQUEST } from '@rondalog/domain/limits.js';
 import { pushResponseSchema } from '@rondalog/domain/sync/messages.js';
-import { PUSHED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
-import { countUtf8Bytes } from '@rondalog/domain/utf8.js';
 
-import { listUnsentRecords } from '../database/records.js';
 import { deleteSetting, getSetting, setSetting } from '../database/settings.js';
 import { getSyncPosition } from '../database/syncPosition.js';
-import { listQueuedIds } from '../database/syncStates.js';
 import { runEdit } from '../operations/edits.js';
+import { countFittingGroups, getHalvedLimits, listQueue, loadGroups } from './pushGroups.js';
 import { storeOutcomes, storePushReply } from './storePushReply.js';
 
 const FULL_BATCH_LIMITS = { recordCount: MAX_RECORDS_PER_REQUEST, byteCount: 1_000_000 };
@@ -19,56 +14,8 @@ const FULL_BATCH_LIMITS = { recordCount: MAX_RECORDS_PER_REQUEST, byteCount: 1_0
 const BATCH_LIMITS_SETTING = 'pushBatchLimits';
 // Beyond this many, the fault is not in single records.
 const MAX_REJECTION_COUNT = 10;
-const ENVELOPE_BYTES = 300;
 // Templates and inspections can each be hundreds of kilobytes, so few are read at a time.
 const READ_CHUNK_SIZES = { templates: 10, inspections: 10 };
-
-/** Returns `[entityType, ids]` pairs, parents first. A plan is listed under its finding. */
-async function listQueue(transaction) {
-  const idsByEntityType = {};
-  for (const entityType of PUSHED_ENTITY_TYPES) {
-    idsByEntityType[entityType] = await listQueuedIds(transaction, entityType);
-  }
-  const { actionPlans, ...queue } = idsByEntityType;
-  return Object.entries({ ...queue, findings: [...new Set([...queue.findings, ...actionPlans])] });
-}
-
-async function loadGroups(transaction, entityType, ids) {
-  const entries = await listUnsentRecords(transaction, entityType, ids);
-  if (entityType === 'findings') {
-    entries.push(...(await listUnsentRecords(transaction, 'actionPlans', ids)));
-  }
-  const entriesById = groupRecordsBy(
-    entries.map((entry) => ({ ...entry, id: entry.record.id })),
-    'id',
-  );
-  return Array.from(entriesById.values(), (groupEntries) => ({
-    entries: groupEntries,
-    byteCount: countUtf8Bytes(JSON.stringify(groupEntries.map(({ record }) => record))),
-  }));
-}
-
-/** Returns how many of the first `groups` fit in `limits`. A larger group goes alone. */
-function countFittingGroups(groups, limits) {
-  let recordCount = 0;
-  let byteCount = ENVELOPE_BYTES;
-  for (const [index, group] of groups.entries()) {
-    recordCount += group.entries.length;
-    byteCount += group.byteCount;
-    if (recordCount > limits.recordCount || byteCount > limits.byteCount) {
-      return Math.max(index, 1);
-    }
-  }
-  return groups.length;
-}
-
-function getHalvedLimits(groups) {
-  return {
-    recordCount: Math.ceil(groups.flatMap((group) => group.entries).length / 2),
-    byteCount:
-      Math.ceil(groups.reduce((sum, group) => sum + group.byteCount, 0) / 2) + ENVELOPE_BYTES,
-  };
-}
 
 /**
  * A plan's unedited fields are sent as null, which replaces nothing, so that their stale values

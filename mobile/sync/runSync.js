@@ -1,8 +1,9 @@
+import { getNowMs } from '../clock.js';
 import { listQueuedConflictEventIds } from '../database/auditEvents.js';
 import { getSyncPosition, updateSyncPosition } from '../database/syncPosition.js';
 import { countRefusals } from '../database/syncProblems.js';
 import { runEdit } from '../operations/edits.js';
-import { prefetchTeamLogo } from './downloads.js';
+import { prefetchTeamLogo } from './prefetch.js';
 import { resendQueuedLogos } from './logoResends.js';
 import { pullChanges } from './pull.js';
 import { isRequestRejected, pushChanges } from './push.js';
@@ -14,10 +15,9 @@ const UPLOAD_TIME_SLICE_MS = 2000;
 
 /** Returns true if uploads may still be due. */
 async function uploadForTimeSlice(context, options) {
-  const getNowMs = () => Date.parse(context.clock.getTimestamp());
-  const deadlineMs = getNowMs() + UPLOAD_TIME_SLICE_MS;
+  const deadlineMs = getNowMs(context) + UPLOAD_TIME_SLICE_MS;
   while (await uploadNextFile(context, options)) {
-    if (getNowMs() >= deadlineMs) {
+    if (getNowMs(context) >= deadlineMs) {
       return true;
     }
   }

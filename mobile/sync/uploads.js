@@ -1,6 +1,7 @@
 import { uploadResponseSchema } from '@rondalog/domain/sync/messages.js';
 import { MIME_TYPES } from '@rondalog/domain/sync/uploads.js';
 
+import { getNowMs } from '../clock.js';
 import { getInspection } from '../database/inspections.js';
 import { getPhoto, setPhotoUploaded } from '../database/photos.js';
 import { getSyncPosition, updateSyncPosition } from '../database/syncPosition.js';
@@ -26,10 +27,6 @@ const PERMANENT_ERROR_CODES = [
   'not_inspector',
   'payload_too_large',
 ];
-
-function getNowMs({ clock }) {
-  return Date.parse(clock.getTimestamp());
-}
 
 /** Returns true if `error` concerns the whole sync, not one file. */
 function isSyncError(error) {

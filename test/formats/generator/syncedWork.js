@@ -12,7 +12,7 @@ import { listCurrentPhotos } from '../../../mobile/operations/loadPhotos.js';
 import { removePhoto } from '../../../mobile/operations/photos.js';
 import { commitText } from '../../../mobile/operations/textFields.js';
 import { voidInspection } from '../../../mobile/operations/voids.js';
-import { prefetchFiles } from '../../../mobile/sync/downloads.js';
+import { prefetchFiles } from '../../../mobile/sync/prefetch.js';
 import { linkFinding } from '../../earlierFindings.js';
 import {
   addFinding,

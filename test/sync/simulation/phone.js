@@ -2,7 +2,7 @@ import { toLocalTimestamp } from '@rondalog/domain/time.js';
 
 import { createApiClient } from '../../../mobile/api/client.js';
 import { openUserStorage } from '../../../mobile/operations/sessions.js';
-import { prefetchFiles } from '../../../mobile/sync/downloads.js';
+import { prefetchFiles } from '../../../mobile/sync/prefetch.js';
 import { runSync } from '../../../mobile/sync/runSync.js';
 import { retryUploads } from '../../../mobile/sync/uploads.js';
 import { createTestServices } from '../../fakes/services.js';
