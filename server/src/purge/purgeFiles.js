@@ -53,6 +53,7 @@ async function restorePhotos(teamWrite, files) {
     ...photo,
     deletedAt: null,
     remotePath: getPhotoRemotePath(photo.id),
+    isSigned: photo.ownerType === 'finding',
   }));
   await saveRecords(teamWrite, 'photos', photos);
 }

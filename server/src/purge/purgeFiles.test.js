@@ -201,6 +201,17 @@ describe.each([
   });
 });
 
+test("marks a finding's photo as signed when it restores it for a completion", async () => {
+  await uploadPhoto(finding);
+  await pushApplied({ photos: [buildTombstone(buildPhotoRecord(finding, fields))] });
+  await purgeOnDays(0, 30);
+  await pushApplied(buildCompletionPush());
+
+  await purgeOnDays(31);
+
+  expect(await findPhotoRow()).toMatchObject({ deletedAt: null, isSigned: true });
+});
+
 describe('a file whose row a restore has lost', () => {
   beforeEach(async () => {
     await uploadPhoto(finding);
