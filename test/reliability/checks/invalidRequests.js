@@ -10,10 +10,10 @@ import { buildValidInputs } from '../support/validInputs.js';
 
 const STACK_TRACE_PATTERN = /\.js:\d+|node_modules|node:internal/;
 
-// By design, a push with a refused record logs a checkpoint and a `refuse` event.
+// By design, a push with a refused record logs a `refuse` event, and a checkpoint with its cursor.
 const ROW_SOURCES = {
   checkpoints: '(SELECT)',
-  teams: `(SELECT to_jsonb(teams) - 'latestCheckpointId' FROM teams)`,
+  teams: `(SELECT to_jsonb(teams) - 'latestCheckpointId' - 'latestCursorTimestamp' FROM teams)`,
   audit_events: `(SELECT * FROM audit_events WHERE action <> 'refuse')`,
 };
 
