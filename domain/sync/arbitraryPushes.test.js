@@ -11,6 +11,7 @@ import {
   record,
 } from 'fast-check';
 import { expect, test } from 'vitest';
+import { z } from 'zod';
 
 import { buildTemplate } from '../../test/builders.js';
 import { createPushTeam, listOutcomes } from '../../test/pushes.js';
@@ -30,13 +31,19 @@ import {
 } from '../../test/records.js';
 import { hashSignedContent } from '../signedContent.js';
 import { pushResponseSchema } from './messages.js';
-import { PUSHED_ENTITY_TYPES, RECORD_SCHEMAS } from './records.js';
+import { mapEntityTypes, PUSHED_ENTITY_TYPES, RECORD_SCHEMAS } from './records.js';
 
 const RUN_OPTIONS = { seed: 1, numRuns: 150 };
 
 const anyValue = oneof(
   jsonValue({ maxDepth: 2, stringUnit: 'binary' }),
   constantFrom(null, '', UPDATED_AT, 'closed', 'answer', { valueOf: 0, toString: 0 }),
+  // Values that the schemas convert to a canonical form.
+  constantFrom(
+    '2027-01-07T09:00:00+01:00',
+    '2027-01-07T09:00:00.123456Z',
+    '3F1C2B7E-5D4A-4C8B-9E6F-0A1B2C3D4E5F',
+  ),
 );
 
 /** Picks a valid record by `index`, moves its `updatedAt`, and may replace one of its values. */
@@ -163,5 +170,25 @@ test('no push closes a finding without its plan, or a plan without its finding',
       expect(closedFindings.map(({ id }) => id)).toEqual(closedPlans.map(({ id }) => id));
     }),
     RUN_OPTIONS,
+  );
+});
+
+test('a compiled schema parses any record as the plain one does', () => {
+  const entries = listValidEntries(createPushTeam());
+  const compiledSchemas = mapEntityTypes(PUSHED_ENTITY_TYPES, (entityType) =>
+    z.compile(RECORD_SCHEMAS[entityType], { strict: true }),
+  );
+
+  assert(
+    property(recordChoice, ({ index, keyIndexes, value }) => {
+      const [entityType, valid] = entries[index % entries.length];
+      const input = replaceValue(valid, keyIndexes, value);
+      const expected = RECORD_SCHEMAS[entityType].safeParse(input);
+
+      const { data, error } = compiledSchemas[entityType].safeParse(input);
+
+      expect([data, error?.issues]).toEqual([expected.data, expected.error?.issues]);
+    }),
+    { ...RUN_OPTIONS, numRuns: 2000 },
   );
 });

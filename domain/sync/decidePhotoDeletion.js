@@ -1,12 +1,6 @@
 import { applyRecord, DEFERRED, refuseNotInspector, reportConflict } from './decisions.js';
 import { mergeRecords } from './merge.js';
-
-/** Returns the inspection of an answer's photo, or the finding of any other; or undefined. */
-function findPhotoOwner({ ownerType, ownerId, inspectionId }, current) {
-  return ownerType === 'answer'
-    ? current.inspections.get(inspectionId ?? current.answers.get(ownerId)?.inspectionId)
-    : current.findings.get(ownerId);
-}
+import { findPhotoOwner } from './uploads.js';
 
 /** A close in this push does not protect a photo: its sender deleted the photo before closing. */
 function isPhotoProtected({ id, ownerType, ownerId }, { initial, current }) {

@@ -1,74 +1,19 @@
-import { getAuditParentId } from '../audit.js';
-import { groupRecordsBy } from '../collections.js';
-import { applySeenOpenAt } from '../findings.js';
-import { canSeeInspection } from '../permissions.js';
-import { buildRefusalEvent, buildSecondCompletionEvent } from './auditEvents.js';
 import { indexClosures } from './decideFinding.js';
 import { deleteMarkedCopies } from './decidePhotoDeletion.js';
-import { decideRecord, isRecordVisible } from './decideRecord.js';
+import { decideRecord } from './decideRecord.js';
 import { archiveReferencedLocations } from './locationReferences.js';
-import { listRefusedIds } from './pushReads.js';
-import { EDITABLE_ENTITY_TYPES, isSameRecord, mapEntityTypes, toRecord } from './records.js';
-import { getAuditInspectionId } from './visibility.js';
+import {
+  applyStillOpenLinks,
+  protectAwaitedCopies,
+  protectSecondCompletions,
+  protectSignedRecords,
+} from './protections.js';
+import { checkAuditEvent, listAuditEvents } from './pushEvents.js';
+import { buildPushReply } from './pushReply.js';
+import { EDITABLE_ENTITY_TYPES, isSameRecord, mapEntityTypes } from './records.js';
 
 function isFinished(inspection) {
   return inspection.status === 'completed' || inspection.deletedAt !== null;
-}
-
-/** Protects the logo, findings and photos that a completion names, and restores deleted ones. */
-function protectSignedRecords(inspection, current) {
-  if (inspection.signedLogoId) {
-    current.signedIds.add(inspection.signedLogoId);
-  }
-  for (const id of inspection.signedFindingIds) {
-    current.signedIds.add(id);
-    const finding = current.findings.get(id);
-    if (finding?.deletedAt) {
-      current.findings.set(id, { ...finding, deletedAt: null });
-    }
-  }
-  for (const id of inspection.signedPhotoIds) {
-    const photo = current.photos.get(id);
-    // The signer has no right to an answer photo of another inspection.
-    if (photo?.inspectionId && photo.inspectionId !== inspection.id) {
-      continue;
-    }
-    current.signedIds.add(id);
-    // A tombstone without a file is restored by the file's upload.
-    if (photo?.remotePath) {
-      const isSigned = photo.ownerType === 'finding';
-      current.photos.set(id, { ...photo, deletedAt: null, isSigned });
-    }
-  }
-}
-
-/** A finding that is not stored yet gets its `lastSeenOpenAt` from the signer's push of it. */
-function applyStillOpenLinks(inspection, { findings }) {
-  for (const { findingId, seenOpenAt } of inspection.stillOpenLinks) {
-    if (findings.has(findingId)) {
-      findings.set(findingId, applySeenOpenAt(findings.get(findingId), seenOpenAt));
-    }
-  }
-}
-
-/** After a restore, a second completion comes back only as its inspector's AuditEvent. */
-function protectSecondCompletions({ user, records, current }) {
-  for (const auditEvent of records.auditEvents.filter(({ signedPhotoIds }) => signedPhotoIds)) {
-    const inspection = current.inspections.get(auditEvent.entityId);
-    if (inspection?.inspectorId === user.id && inspection.status === 'completed') {
-      protectSignedRecords({ ...auditEvent, id: inspection.id }, current);
-    }
-  }
-}
-
-/** Lets the marked copies that the applied `plan` names arrive after the close that it makes. */
-function protectAwaitedCopies(plan, { initial, current }) {
-  if (initial.actionPlans.get(plan.id)?.closedBy) {
-    return;
-  }
-  for (const id of plan.markedCopyIds.filter((copyId) => !current.photos.has(copyId))) {
-    current.signedIds.add(id);
-  }
 }
 
 /** Applies each record to `state.current`, and returns `[{ entityType, record, decision }]`. */
@@ -104,55 +49,6 @@ function dropFinishedAnswers({ answers, inspections }) {
   }
 }
 
-/** Returns the refusal of an event for the history of a user or of a hidden inspection, or null. */
-function checkAuditEvent(auditEvent, { user, current }) {
-  const inspection = current.inspections.get(getAuditInspectionId(auditEvent));
-  const entry = { entityType: 'auditEvents', id: auditEvent.id, statusCode: 403 };
-  if (['teams', 'users'].includes(auditEvent.entityType) || auditEvent.action === 'refuse') {
-    return { ...entry, errorCode: 'forbidden', message: 'Only the server writes this event' };
-  }
-  if (inspection && !canSeeInspection(user, inspection)) {
-    const message = "Only its inspector or a supervisor may add to an inspection's history";
-    return { ...entry, errorCode: 'not_inspector', message };
-  }
-  return null;
-}
-
-function buildReply(results, invalidEntries, state) {
-  const reply = {
-    applied: state.allowedAuditEvents.map(({ id }) => ({ entityType: 'auditEvents', id })),
-    conflicts: [],
-    refused: [...invalidEntries],
-    deferred: [],
-    serverChanges: mapEntityTypes(EDITABLE_ENTITY_TYPES, (entityType) =>
-      listRefusedIds(entityType, invalidEntries)
-        .flatMap((id) => state.current[entityType].get(id) ?? [])
-        .filter((serverCopy) => isRecordVisible(entityType, serverCopy, state))
-        .map((serverCopy) => toRecord(entityType, serverCopy)),
-    ),
-  };
-  for (const { entityType, record, decision } of results) {
-    const serverCopy = state.current[entityType].get(record.id);
-    const isArchivedInstead =
-      decision.outcome !== 'refused' &&
-      record.deletedAt &&
-      serverCopy?.archived &&
-      !serverCopy.deletedAt;
-    const { outcome, ...reason } = isArchivedInstead
-      ? { outcome: 'conflicts', errorCode: 'location_referenced' }
-      : decision;
-    reply[outcome].push({ entityType, id: record.id, ...reason });
-    if (
-      serverCopy &&
-      !isSameRecord(entityType, serverCopy, record) &&
-      isRecordVisible(entityType, serverCopy, state)
-    ) {
-      reply.serverChanges[entityType].push(toRecord(entityType, serverCopy));
-    }
-  }
-  return reply;
-}
-
 function listChangedRecords(entityType, stored, current) {
   return Array.from(current[entityType].values()).filter((record) => {
     const storedRecord = stored[entityType].get(record.id);
@@ -175,29 +71,6 @@ function listPauseRelatedIds(writes, stored) {
     ...writes.templates,
     ...writes.schedules,
   ].map(({ id }) => id);
-}
-
-/** Prefers the stored record to the pushed one. An invalid record that is not stored has no parent. */
-function getRefusalParentId({ entityType, id }, { initial, records }) {
-  const record =
-    initial[entityType]?.get(id) ?? records[entityType].find((pushed) => pushed.id === id);
-  return record ? getAuditParentId(entityType, record) : null;
-}
-
-/** Of the events with one id the first is kept, and the server's own come first. */
-function listAuditEvents({ results, refused, state, receivedAt }) {
-  const { user, allowedAuditEvents } = state;
-  const secondCompletions = results.filter(
-    ({ decision }) => decision.errorCode === 'second_completion',
-  );
-  const auditEvents = [
-    ...secondCompletions.map(({ record }) => buildSecondCompletionEvent(record)),
-    ...refused
-      .map((refusal) => ({ ...refusal, parentId: getRefusalParentId(refusal, state) }))
-      .flatMap((refusal) => buildRefusalEvent(refusal, user, receivedAt) ?? []),
-    ...allowedAuditEvents.map((auditEvent) => toRecord('auditEvents', auditEvent)),
-  ];
-  return Array.from(groupRecordsBy(auditEvents, 'id').values(), ([auditEvent]) => auditEvent);
 }
 
 /**
@@ -232,7 +105,7 @@ export function decidePush({ user, push, stored, receivedAt }) {
   const auditRefusals = records.auditEvents.map((auditEvent) => checkAuditEvent(auditEvent, state));
   state.allowedAuditEvents = records.auditEvents.filter((_, index) => !auditRefusals[index]);
 
-  const reply = buildReply(results, [...push.refused, ...auditRefusals.filter(Boolean)], state);
+  const reply = buildPushReply(results, [...push.refused, ...auditRefusals.filter(Boolean)], state);
   const { applied, conflicts, deferred, refused } = reply;
   const isAllForbidden =
     applied.length + conflicts.length + deferred.length === 0 &&

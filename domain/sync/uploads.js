@@ -37,6 +37,16 @@ export const fileUploadSchema = z.object({
 // Below, `owner` is the inspection of a signature, a report or an answer's photo, and the finding of
 // any other photo. If the id is already stored, it is the stored row's owner.
 
+/** Returns the owner of a photo, or undefined if it is not in the Maps by id. */
+export function findPhotoOwner(
+  { ownerType, ownerId, inspectionId },
+  { answers, findings, inspections },
+) {
+  return ownerType === 'answer'
+    ? inspections.get(inspectionId ?? answers.get(ownerId)?.inspectionId)
+    : findings.get(ownerId);
+}
+
 function isInspection(owner) {
   return 'inspectorId' in owner;
 }

@@ -30,7 +30,8 @@ async function removeCronSchedules(boss) {
  * `options.resources`, a result of createServerResources, in place of new ones.
  */
 export async function startTestServer(environmentOverrides, options = {}) {
-  // The job queue's timers would spin when a test's clock returns from weeks ahead.
+  // The job queue's timers would spin when a test's clock returns from weeks ahead. Its workers still
+  // time each fetch with Date, so a return during one prints a TimeoutOverflowWarning and repeats it.
   vi.spyOn(systemClock, 'now').mockImplementation(vi.getRealSystemTime);
   const resources = options.resources ?? (await createServerResources());
   const config = parseServerConfig({ ...resources.environment, ...environmentOverrides });

@@ -1,4 +1,9 @@
-import { buildUploadedPhoto, checkMarkedCopy, checkUpload } from '@rondalog/domain/sync/uploads.js';
+import {
+  buildUploadedPhoto,
+  checkMarkedCopy,
+  checkUpload,
+  findPhotoOwner,
+} from '@rondalog/domain/sync/uploads.js';
 
 import { UNKNOWN_CHECKPOINT_REFUSAL } from '../sync/checkpoints.js';
 
@@ -6,16 +11,9 @@ export function getPhotoRemotePath(id) {
   return `/photos/${id}`;
 }
 
-/** Returns the inspection of an answer's photo, or the finding of any other, if it is stored. */
-function getPhotoOwner({ ownerType, ownerId, inspectionId }, { answers, findings, inspections }) {
-  return ownerType === 'answer'
-    ? inspections.get(inspectionId ?? answers.get(ownerId)?.inspectionId)
-    : findings.get(ownerId);
-}
-
 function decidePhoto({ user, upload, file }, current, receivedAt) {
   const stored = current.photos.get(upload.id);
-  const owner = getPhotoOwner(stored ?? upload, current);
+  const owner = findPhotoOwner(stored ?? upload, current);
   const refusal = checkUpload(user, owner);
   if (refusal) {
     return { refusal };

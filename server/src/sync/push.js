@@ -35,7 +35,7 @@ export function applyPush(manager, user, body, onWrite) {
   // Validation is the longest step, so it runs before the team row is locked.
   const push = parsePush(body);
 
-  async function write(teamWrite, stored) {
+  async function decideAndWrite(teamWrite, stored) {
     const { receivedAt, newCheckpointId } = teamWrite;
     const decision = decidePush({ user, push, stored, receivedAt });
     await writeDecision(teamWrite, decision, { user, stored });
@@ -51,5 +51,5 @@ export function applyPush(manager, user, body, onWrite) {
     checkpointId: body.checkpointId,
     readStored: (scope) => readStoredData(scope, push),
   };
-  return enqueuePush(user.teamId, () => runTeamWrite(manager, options, write));
+  return enqueuePush(user.teamId, () => runTeamWrite(manager, options, decideAndWrite));
 }

@@ -7,7 +7,7 @@ const MAX_CONCURRENT_PUSHES = 2;
 
 const semaphoresByTeamId = new Map();
 
-/** Returns the result of `write()`, which starts once the team's earlier pushes leave room for it. */
+/** Returns the result of `write()`. At most MAX_CONCURRENT_PUSHES run at a time for one `teamId`. */
 export function enqueuePush(teamId, write) {
   if (!semaphoresByTeamId.has(teamId)) {
     const semaphore = withTimeout(new Semaphore(MAX_CONCURRENT_PUSHES), POOL_WAIT_TIMEOUT_MS);

@@ -1,4 +1,5 @@
 // A `scope` is `{ manager, teamId }`. The `teamWrite` that runTeamWrite provides is also one.
+import { sumField } from '@rondalog/domain/collections.js';
 import { mapEntityTypes, PULLED_ENTITY_TYPES, toRecord } from '@rondalog/domain/sync/records.js';
 import { getRestrictingInspectionId } from '@rondalog/domain/sync/visibility.js';
 
@@ -86,7 +87,7 @@ export async function findRelatedRecords(scope, entityTypes, listIds) {
   let previousIdCount = 0;
   for (;;) {
     const idsByType = mapEntityTypes(entityTypes, (type) => [...new Set(listIds(type, found))]);
-    const idCount = Object.values(idsByType).reduce((sum, ids) => sum + ids.length, 0);
+    const idCount = sumField(Object.values(idsByType), 'length');
     if (idCount === previousIdCount) {
       return found;
     }
