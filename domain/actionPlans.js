@@ -44,6 +44,9 @@ export const FINDING_TRANSITIONS = {
   close: { fromStatus: 'done', toStatus: 'closed', isSupervisorOnly: true },
 };
 
+/** The key of FINDING_TRANSITIONS that advances each status. */
+export const NEXT_TRANSITIONS = { open: 'start', in_progress: 'markDone', done: 'close' };
+
 /** A field can be emptied after Start, so every step checks the plan again. */
 function listPlanBlockers(
   transition,

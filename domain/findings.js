@@ -82,3 +82,10 @@ export function applySeenOpenAt(finding, seenOpenAt) {
     seenOpenAt && (!lastSeenOpenAt || Date.parse(seenOpenAt) > Date.parse(lastSeenOpenAt));
   return isLater ? { ...finding, lastSeenOpenAt: seenOpenAt } : finding;
 }
+
+/** Returns true if a finding has a `lastSeenOpenAt` that its `closedAt`, if any, does not follow. */
+export function isLastSeenOpen({ lastSeenOpenAt, closedAt }) {
+  return (
+    Boolean(lastSeenOpenAt) && (!closedAt || Date.parse(lastSeenOpenAt) > Date.parse(closedAt))
+  );
+}

@@ -6,7 +6,7 @@ export function createConfirmationActions(onChange) {
 
   return {
     requestConfirmation(modalProps) {
-      // Replacing the open dialog would change the question under the user's finger.
+      // Replacing the open dialog would apply the user's next tap to another question.
       if (resolveConfirmation) {
         return Promise.resolve(false);
       }

@@ -5,12 +5,22 @@ import {
   MAX_NAME_LENGTH,
 } from '@rondalog/domain/limits.js';
 
+import { joinParts } from './text.js';
+
 export function formatSectionName(t, section) {
   return section.name.trim() || t('templates.sections.unnamed');
 }
 
 export function formatItemText(t, item) {
   return item.text.trim() || t('templates.items.noText');
+}
+
+/** Returns "Required · photo if non-compliant" or "Optional". */
+export function formatItemRequirements(t, { required, photoRequired }) {
+  return joinParts(
+    required ? t('checklist.required') : t('checklist.optional'),
+    photoRequired && t('checklist.photoRequired'),
+  );
 }
 
 /** Returns the message for a `code` of listDraftProblems. */

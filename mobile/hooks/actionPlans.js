@@ -38,7 +38,7 @@ function getTextsByName(fieldEntries) {
 }
 
 /**
- * Returns the state of an editable plan. `listBlockers(transition)` judges the text on the screen,
+ * Returns the state of an editable plan. `listBlockers(transition)` validates the displayed text,
  * so a step becomes available while its last field is still being typed.
  */
 export function usePlanForm(findingWithPlan) {

@@ -10,7 +10,7 @@ import { invalidateDatabaseQueries } from './queries.js';
  * Returns `saveFields(fields, onSuccess?)`, which runs `operation` as useAutosave does, with the
  * input `{ ...target, fields, signal }`. The next save under `saveKey` aborts `signal`, so that
  * typing builds no queue of writes on slow storage. A failed save runs again when the screen is
- * left, unless `forgetFailure` is called first.
+ * left, unless `clearFailure` is called first.
  */
 export function useAutosavedForm(saveKey, operation, target) {
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ export function useAutosavedForm(saveKey, operation, target) {
     save(input, { onSuccess, onError: keepFailedInput });
   }
 
-  function forgetFailure() {
+  function clearFailure() {
     failedInputRef.current = null;
     clearError(saveKey);
   }
@@ -65,5 +65,5 @@ export function useAutosavedForm(saveKey, operation, target) {
 
   useFocusEffect(useCallback(() => retryFailure, [retryFailure]));
 
-  return { saveFields, ensureSaved, forgetFailure };
+  return { saveFields, ensureSaved, clearFailure };
 }

@@ -15,7 +15,7 @@ import { useCloseScreen } from './navigation.js';
 
 /**
  * A form whose untouched fields follow `storedFields`, so that a pull shows in them.
- * `getTouchedFields()` leaves those out, so that a save never writes an outdated value back.
+ * `getTouchedFields()` omits those, so that a save never writes an outdated value back.
  */
 function useFindingFields(storedFields) {
   const [touchedFieldNames] = useState(() => new Set());
@@ -58,7 +58,7 @@ export function useFindingEditor(target, form) {
   const hasChanges = fields.isDirty || form.hasChanges;
   const closeOnSuccess = {
     onSuccess() {
-      draft.forgetFailure();
+      draft.clearFailure();
       closeScreen();
     },
   };
@@ -79,7 +79,7 @@ export function useFindingEditor(target, form) {
   }
 
   function closeDeletedFinding() {
-    draft.forgetFailure();
+    draft.clearFailure();
     const isOverActionPlan = navigation.getState().routes.at(-2)?.name === 'ActionPlan';
     if (navigation.isFocused()) {
       navigation.pop(isOverActionPlan ? 2 : 1);

@@ -16,17 +16,17 @@ export function useMarkupEditor({ owner, photo }) {
   const navigation = useNavigation();
   const imageRef = useRef(null);
   const [marks, setMarks] = useState([]);
-  const saving = useOperation(saveMarkup);
+  const saveMutation = useOperation(saveMarkup);
   useDrawingGuard({
     hasDrawing: marks.length > 0,
-    mutation: saving,
+    mutation: saveMutation,
     successActionType: 'POP_TO',
     title: t('markup.discardTitle'),
     message: t('markup.discardMessage'),
   });
 
   function returnToViewer(copy) {
-    const viewerRoute = navigation.getState().routes.find(({ name }) => name === 'PhotoViewer');
+    const viewerRoute = navigation.getState().routes.at(-2);
     const photos = viewerRoute.params.photos.map((entry) => (entry.id === photo.id ? copy : entry));
     navigation.popTo('PhotoViewer', { photos }, { merge: true });
   }
@@ -34,10 +34,10 @@ export function useMarkupEditor({ owner, photo }) {
   return {
     imageRef,
     marks,
-    isSaving: saving.isPending,
+    isSaving: saveMutation.isPending,
     addMark: (mark) => setMarks((currentMarks) => [...currentMarks, mark]),
     undoMark: () => setMarks((currentMarks) => currentMarks.slice(0, -1)),
-    saveMarks: () => saving.mutate({ owner, photo, imageRef }, { onSuccess: returnToViewer }),
+    saveMarks: () => saveMutation.mutate({ owner, photo, imageRef }, { onSuccess: returnToViewer }),
   };
 }
 

@@ -86,7 +86,7 @@ function useBackgroundMutation(options) {
  * Returns `save(input, callbacks?)` and `isError` for an `operation` that runs at each tap or
  * keystroke. No call is dropped and no query reloads. A failure shows in the error banner with
  * Retry, unless `options.onError` is set. `saveKey` names the saved value: a later save of that
- * value, from any component, withdraws the Retry, which would put an older value over it.
+ * value, from any component, removes the Retry, which would overwrite it with an older value.
  */
 export function useAutosave(saveKey, operation, options) {
   const session = useSession();

@@ -68,19 +68,20 @@ export function usePhotoPicker(owner) {
     queryFn: () => photoPicker.isGalleryDenied(),
     refetchOnMount: false,
   });
-  const pick = useOperation(pickAndAttachPhotos, {
+  const pickMutation = useOperation(pickAndAttachPhotos, {
     mutationKey: ADD_PHOTOS_KEY,
     onSuccess: (status) => status === 'denied' && galleryDenial.refetch(),
     onError: (error) => attachImages.offerRetry(error, owner),
   });
 
   return {
-    isCameraDenied: pick.data === 'denied' && pick.variables.captureSource === 'camera',
+    isCameraDenied:
+      pickMutation.data === 'denied' && pickMutation.variables.captureSource === 'camera',
     isGalleryAvailable: !galleryDenial.data,
-    isCancelled: pick.data === 'cancelled',
+    isCancelled: pickMutation.data === 'cancelled',
     isSaving,
-    openCamera: () => pick.mutate({ owner, captureSource: 'camera' }),
-    openGallery: () => pick.mutate({ owner, captureSource: 'gallery' }),
+    openCamera: () => pickMutation.mutate({ owner, captureSource: 'camera' }),
+    openGallery: () => pickMutation.mutate({ owner, captureSource: 'gallery' }),
     openSettings: () => photoPicker.openSettings().catch(showError),
   };
 }

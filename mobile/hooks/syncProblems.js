@@ -20,7 +20,7 @@ export function useProblemGroups() {
   return usePagedQuery(['problemGroups'], listProblemGroups);
 }
 
-/** Withdraws the banners that lead to the Sync screen, when it is reached in any other way. */
+/** Clears the banners that lead to the Sync screen, when it is reached in any other way. */
 export function useClearProblemBanners() {
   const { clearError } = useFeedback();
   useFocusEffect(

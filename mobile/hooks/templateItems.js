@@ -77,7 +77,7 @@ export function useItemEditor(templateId, { id: itemId, text, guidance, required
 
   function finishDeleting(isDeleted) {
     if (isDeleted) {
-      autosave.forgetFailure();
+      autosave.clearFailure();
       closeScreen();
     }
   }

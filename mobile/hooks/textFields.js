@@ -8,8 +8,8 @@ import { commitText, saveTextDraft } from '../operations/textFields.js';
 import { findPendingSaveInput, useAutosave } from './mutations.js';
 import { invalidateDatabaseQueries, useDatabaseQuery } from './queries.js';
 
-const INSPECTION_OPERATIONS = { saveDraft: saveTextDraft, commit: commitText };
-const PLAN_OPERATIONS = { saveDraft: savePlanTextDraft, commit: commitPlanText };
+const INSPECTION_OPERATIONS = { saveDraft: saveTextDraft, commitDraft: commitText };
+const PLAN_OPERATIONS = { saveDraft: savePlanTextDraft, commitDraft: commitPlanText };
 
 export function getFieldSaveKey({ findingId, inspectionId, itemId, fieldName }) {
   return ['field', findingId ?? inspectionId, itemId, fieldName].join('/');
@@ -42,7 +42,7 @@ export function useAutosavedText(field, storedText) {
     saveKey,
     async (session, { isCommit, ...change }) => {
       if (isCommit) {
-        await operations.commit(session, change);
+        await operations.commitDraft(session, change);
         await invalidateDatabaseQueries(queryClient);
       } else {
         await operations.saveDraft(session, change);

@@ -11,7 +11,7 @@ import { formatFilterScope } from '../format/findings.js';
 import { useOperation } from './mutations.js';
 import { usePagedQuery } from './queries.js';
 
-// One row more than fits, so that the follow-up refuses a longer list instead of cutting it.
+// One row more than fits, so that the follow-up refuses a longer list instead of truncating it.
 const FOLLOW_UP_PAGE = { limit: MAX_FOLLOW_UP_FINDINGS + 1, offset: 0 };
 
 function useLoadSelection(filter, today) {

@@ -24,9 +24,9 @@ import { layout } from '../styles/layout.js';
 function DashboardSections({ dashboard }) {
   const navigation = useNavigation();
   const { siteId, period } = dashboard.scope;
-  const onOpen = (filter, heading) =>
+  const openList = (filter, heading) =>
     navigation.navigate('DashboardList', { filter, heading, view: { siteId, period } });
-  const sectionProps = { dashboard, onOpen };
+  const sectionProps = { dashboard, onOpen: openList };
 
   return (
     <>

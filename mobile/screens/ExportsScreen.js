@@ -20,12 +20,12 @@ export function ExportsScreen() {
   const [fields, setFields] = useState(DEFAULT_FIELDS);
   const sites = useSites().data ?? [];
   const dates = getPeriodDates(fields.period, useTeamToday());
-  const job = useExport();
-  const hasStatus = job.isPending || job.isError || Boolean(job.data);
+  const exportJob = useExport();
+  const hasStatus = exportJob.isPending || exportJob.isError || Boolean(exportJob.data);
 
   function startExport() {
     const site = sites.find(({ id }) => id === fields.siteId);
-    job.mutate({
+    exportJob.mutate({
       exportType: fields.exportType,
       query: { ...dates, siteId: site?.id, language: i18n.language },
       siteName: site?.name,
@@ -36,16 +36,16 @@ export function ExportsScreen() {
     <Screen
       title={t('exports.title')}
       headerAccessory={<SyncChip />}
-      footer={<ExportActions job={job} onStart={startExport} />}
+      footer={<ExportActions exportJob={exportJob} onStart={startExport} />}
     >
       {/* The key shows each state from its top, where the warnings are. */}
       <ScrollView
-        key={job.status}
+        key={exportJob.status}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={layout.scrollContent}
       >
         {hasStatus ? (
-          <ExportStatus job={job} />
+          <ExportStatus exportJob={exportJob} />
         ) : (
           <ExportFields fields={fields} dates={dates} sites={sites} onChange={setFields} />
         )}

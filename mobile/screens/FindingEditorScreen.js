@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { FindingFields } from '../components/finding/FindingFields.js';
 import { SeverityChip } from '../components/finding/SeverityChip.js';
 import { FormScrollView } from '../components/form/FormScrollView.js';
-import { PhotoEditor } from '../components/photo/PhotoEditor.js';
+import { PhotoFields } from '../components/photo/PhotoFields.js';
 import { PhotoGrid } from '../components/photo/PhotoGrid.js';
 import { AppText } from '../components/ui/AppText.js';
 import { Button } from '../components/ui/Button.js';
@@ -86,7 +86,14 @@ function FindingEditor({ target, form }) {
       <FormScrollView>
         <FindingNotice form={form} />
         <FindingFields control={editor.control} onChange={editor.saveDraft} />
-        <PhotoEditor owner={owner} photos={form.photos} picker={picker} />
+        <Card>
+          <PhotoFields
+            title={t('photos.title')}
+            owner={owner}
+            photos={form.photos}
+            picker={picker}
+          />
+        </Card>
         {form.canDelete && !form.lockReason && (
           <Button
             variant="text"

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { DEFAULT_FINDING_FILTER } from '@rondalog/domain/findings.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
 import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
+import { NoFilterMatches } from '../components/ui/NoFilterMatches.js';
 import { PagedList } from '../components/ui/PagedList.js';
 import { QueryState } from '../components/ui/QueryState.js';
 import { Screen } from '../components/ui/Screen.js';
@@ -41,17 +41,8 @@ function NoOpenFindings({ today, onShowClosed }) {
   );
 }
 
-function NoMatches({ onClearFilters }) {
-  const { t } = useTranslation();
-  return (
-    <EmptyState icon="search-outline" message={t('findings.noMatches')}>
-      <Button variant="outline" label={t('inspections.clearFilters')} onPress={onClearFilters} />
-    </EmptyState>
-  );
-}
-
 function FindingList({ initialFilter = DEFAULT_FINDING_FILTER }) {
-  const navigation = useNavigation();
+  const { t } = useTranslation();
   const today = useToday();
   const [filter, setFilter] = useState(initialFilter);
   const findings = useTrackedFindings(filter, today);
@@ -67,23 +58,18 @@ function FindingList({ initialFilter = DEFAULT_FINDING_FILTER }) {
           {summary && <TrackerSummary summary={summary} filter={filter} today={today} />}
         </View>
       }
-      renderItem={({ item: finding }) => (
-        <FindingCard
-          finding={finding}
-          today={today}
-          onPress={() => navigation.navigate('ActionPlan', { findingId: finding.id })}
-        />
-      )}
+      renderItem={({ item: finding }) => <FindingCard finding={finding} today={today} />}
       emptyState={
-        !findings.isPlaceholderData && (
-          <FirstSyncGate>
-            {isDefaultFilter(filter) ? (
-              <NoOpenFindings today={today} onShowClosed={() => setFilter(CLOSED_FILTER)} />
-            ) : (
-              <NoMatches onClearFilters={() => setFilter(DEFAULT_FINDING_FILTER)} />
-            )}
-          </FirstSyncGate>
-        )
+        <FirstSyncGate>
+          {isDefaultFilter(filter) ? (
+            <NoOpenFindings today={today} onShowClosed={() => setFilter(CLOSED_FILTER)} />
+          ) : (
+            <NoFilterMatches
+              message={t('findings.noMatches')}
+              onClearFilters={() => setFilter(DEFAULT_FINDING_FILTER)}
+            />
+          )}
+        </FirstSyncGate>
       }
     />
   );

@@ -7,8 +7,8 @@ import { EMPTY_FILTER, InspectionFilters } from '../components/inspection/Inspec
 import { NewInspectionButton } from '../components/inspection/NewInspectionButton.js';
 import { FirstSyncGate } from '../components/syncStatus/FirstSyncGate.js';
 import { SyncChip } from '../components/syncStatus/SyncChip.js';
-import { Button } from '../components/ui/Button.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
+import { NoFilterMatches } from '../components/ui/NoFilterMatches.js';
 import { PagedList } from '../components/ui/PagedList.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useToday } from '../hooks/clock.js';
@@ -19,11 +19,7 @@ function NoInspections({ isFiltered, onClearFilters }) {
   if (!isFiltered) {
     return <EmptyState icon="clipboard-outline" message={t('inspections.empty')} />;
   }
-  return (
-    <EmptyState icon="search-outline" message={t('inspections.noMatches')}>
-      <Button variant="outline" label={t('inspections.clearFilters')} onPress={onClearFilters} />
-    </EmptyState>
-  );
+  return <NoFilterMatches message={t('inspections.noMatches')} onClearFilters={onClearFilters} />;
 }
 
 export function InspectionsScreen() {

@@ -1,12 +1,10 @@
 import { newInspectionSchema } from '@rondalog/domain/inspections.js';
-import { INSPECTION_TYPES } from '@rondalog/domain/templates.js';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceGroup } from '../components/form/ChoiceGroup.js';
-import { Field } from '../components/form/Field.js';
 import { FormScrollView } from '../components/form/FormScrollView.js';
+import { InspectionTypeField } from '../components/inspection/InspectionTypeField.js';
 import { TemplateField } from '../components/inspection/TemplateField.js';
 import { LocationField } from '../components/site/LocationField.js';
 import { ClockNotice } from '../components/syncStatus/ClockNotice.js';
@@ -15,6 +13,7 @@ import { Card } from '../components/ui/Card.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useServices } from '../context/ServicesContext.js';
+import { clearRemovedChoices } from '../hooks/formChoices.js';
 import { createFormResolver } from '../hooks/formResolver.js';
 import { useNewInspectionOptions, useStartInspection } from '../hooks/inspections.js';
 import { layout } from '../styles/layout.js';
@@ -25,7 +24,7 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
   const [inspectionId] = useState(() => createId());
   const startInspection = useStartInspection();
   const lastSite = sites.find((site) => site.id === lastSiteId && !site.archived);
-  const { control, formState, setValue, handleSubmit } = useForm({
+  const { control, formState, getValues, setValue, handleSubmit } = useForm({
     resolver: createFormResolver(newInspectionSchema),
     defaultValues: { type: null, siteId: lastSite?.id ?? null, zoneId: null, templateId: null },
   });
@@ -47,16 +46,6 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
     selectValue('templateId', templateId);
   }
 
-  /** A pull can remove what the user has chosen. Its field then asks for a new choice. */
-  function clearRemovedChoices() {
-    const optionsByFieldName = { siteId: sites, zoneId: zones, templateId: templates };
-    for (const [fieldName, options] of Object.entries(optionsByFieldName)) {
-      if (!options.some(({ id }) => id === values[fieldName])) {
-        setValue(fieldName, null);
-      }
-    }
-  }
-
   const startIfValid = handleSubmit((fields) =>
     startInspection.mutate(
       { ...fields, inspectionId },
@@ -65,7 +54,10 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
   );
 
   function submitForm() {
-    clearRemovedChoices();
+    clearRemovedChoices(
+      { getValues, setValue },
+      { siteId: sites, zoneId: zones, templateId: templates },
+    );
     startIfValid();
   }
 
@@ -83,17 +75,11 @@ function NewInspectionForm({ navigation, sites, templates, lastSiteId }) {
       <FormScrollView>
         <ClockNotice />
         <Card style={layout.column}>
-          <Field label={t('terms.type')} errorMessage={getErrorMessage('type')}>
-            <ChoiceGroup
-              label={t('terms.type')}
-              options={INSPECTION_TYPES.map((type) => ({
-                value: type,
-                label: t(`terms.inspectionType.${type}`),
-              }))}
-              value={values.type}
-              onChange={(type) => selectValue('type', type, 'templateId')}
-            />
-          </Field>
+          <InspectionTypeField
+            value={values.type}
+            errorMessage={getErrorMessage('type')}
+            onChange={(type) => selectValue('type', type, 'templateId')}
+          />
           <LocationField
             entityType="sites"
             locations={sites}

@@ -11,6 +11,7 @@ import { LiveMessage } from '../components/ui/LiveMessage.js';
 import { Notice } from '../components/ui/Notice.js';
 import { PendingScreen } from '../components/ui/PendingScreen.js';
 import { Screen } from '../components/ui/Screen.js';
+import { clearRemovedChoices } from '../hooks/formChoices.js';
 import { createFormResolver } from '../hooks/formResolver.js';
 import { useCloseScreen } from '../hooks/navigation.js';
 import { useDeleteSchedule, useSaveSchedule, useScheduleEditor } from '../hooks/schedules.js';
@@ -41,7 +42,7 @@ function ScheduleForm({
   const saveSchedule = useSaveSchedule();
   const deleteSchedule = useDeleteSchedule({ onDeleted: closeScreen });
   // Fields that the user has not changed follow a pull, so saving does not undo a colleague's edit.
-  const { control, formState, setValue, handleSubmit, trigger } = useForm({
+  const { control, formState, getValues, setValue, handleSubmit, trigger } = useForm({
     resolver: createFormResolver(createScheduleFieldsSchema(schedule, today)),
     values: getStoredFields(schedule, today),
     resetOptions: { keepDirtyValues: true },
@@ -70,13 +71,8 @@ function ScheduleForm({
     saveSchedule.mutate({ scheduleId, fields }, { onSuccess: closeScreen }),
   );
 
-  /** A field whose record is no longer among its choices asks for a new one. */
   function submitForm() {
-    for (const [fieldName, records] of Object.entries(choices)) {
-      if (!records.some(({ id }) => id === values[fieldName])) {
-        setValue(fieldName, null);
-      }
-    }
+    clearRemovedChoices({ getValues, setValue }, choices);
     saveIfValid();
   }
 

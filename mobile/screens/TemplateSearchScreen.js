@@ -4,12 +4,12 @@ import { FlatList } from 'react-native';
 
 import { SearchField } from '../components/form/SearchField.js';
 import { ItemLinkCard } from '../components/template/ItemLinkCard.js';
-import { RENDER_WINDOW_SIZE } from '../components/template/OutlineList.js';
 import { EmptyState } from '../components/ui/EmptyState.js';
 import { QueryState } from '../components/ui/QueryState.js';
 import { Screen } from '../components/ui/Screen.js';
 import { useItemSearch } from '../hooks/templateItems.js';
 import { layout } from '../styles/layout.js';
+import { RENDER_WINDOW_SIZE } from '../styles/theme.js';
 
 /** The route's params are `{ templateId }`. */
 export function TemplateSearchScreen({ route }) {

@@ -14,6 +14,7 @@ export const layout = StyleSheet.create({
   textColumn: { flex: 1, gap: spacing.xs },
   centeredText: { textAlign: 'center' },
   scrollContent: { flexGrow: 1, padding: spacing.md, gap: spacing.md },
+  touchTarget: { minHeight: sizes.touchTarget },
   control: {
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,

@@ -78,6 +78,7 @@ export const sizes = {
   logo: 88,
   numberBadge: 28,
   progressBar: 8,
+  selectionBorder: 4,
   thumbnail: 72,
   multilineInput: 96,
   countCardWidth: 130,
@@ -106,6 +107,9 @@ export const charts = {
 };
 
 export const opacities = { pressed: 0.6, disabled: 0.45 };
+
+// The height of a long list that stays rendered, in viewports.
+export const RENDER_WINDOW_SIZE = 7;
 
 export const MAX_FONT_SCALE = 2;
 // Bars that do not scroll grow less, as the systems' own do, to leave room for the content.

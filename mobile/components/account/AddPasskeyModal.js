@@ -14,7 +14,7 @@ export function AddPasskeyModal({ onClose }) {
       storageKey="passkeys"
       title={t('passkeys.add')}
       label={t('passkeys.name')}
-      initialName={deviceName}
+      initialText={deviceName}
       submitLabel={t('common.add')}
       autoFocus={false}
       mutation={addPasskey}

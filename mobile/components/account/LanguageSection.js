@@ -11,7 +11,7 @@ import { SectionHeading } from '../ui/SectionHeading.js';
 export function LanguageSection() {
   const { t } = useTranslation();
   const { setting, saveSetting } = useLanguageSetting();
-  const save = useOperation((_session, newSetting) => saveSetting(newSetting));
+  const saveMutation = useOperation((_session, newSetting) => saveSetting(newSetting));
   const options = [
     { value: SYSTEM_LANGUAGE, label: t('language.system') },
     // Each name is in its own language, for a user who cannot read the current one.
@@ -29,7 +29,7 @@ export function LanguageSection() {
           label={t('language.title')}
           options={options}
           value={setting}
-          onChange={save.mutate}
+          onChange={saveMutation.mutate}
         />
         <AppText variant="secondary">{t('language.effect')}</AppText>
       </Card>

@@ -3,13 +3,14 @@ import { MAX_COMMENT_LENGTH, MAX_PHOTOS_PER_OWNER } from '@rondalog/domain/limit
 import { getItemNumber } from '@rondalog/domain/templates.js';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
-import { joinParts } from '../../format/text.js';
+import { formatItemRequirements } from '../../format/templates.js';
 import { useChooseAnswer, useRecordFinding } from '../../hooks/answers.js';
 import { usePhotoPicker } from '../../hooks/photos.js';
+import { useIsLargeText } from '../../hooks/textSize.js';
 import { layout } from '../../styles/layout.js';
-import { answerTones, MAX_BAR_FONT_SCALE } from '../../styles/theme.js';
+import { answerTones } from '../../styles/theme.js';
 import { FindingLinks } from '../finding/FindingLinks.js';
 import { AutosavedTextField } from '../form/AutosavedTextField.js';
 import { ChoiceGroup } from '../form/ChoiceGroup.js';
@@ -31,10 +32,7 @@ function ItemHints({ item }) {
     <>
       {Boolean(item.guidance) && <AppText variant="secondary">{item.guidance}</AppText>}
       <AppText variant="label" tone="neutral">
-        {joinParts(
-          item.required ? t('checklist.required') : t('checklist.optional'),
-          item.photoRequired && t('checklist.photoRequired'),
-        )}
+        {formatItemRequirements(t, item)}
       </AppText>
     </>
   );
@@ -68,7 +66,7 @@ export function ChecklistItemCard({ inspectionId, item }) {
   const [isOfferingStillOpen, setIsOfferingStillOpen] = useState(false);
   const [isEditingComment, setIsEditingComment] = useState(false);
   const commentInputRef = useRef(null);
-  const isLargeText = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const isLargeText = useIsLargeText();
 
   const comment = item.commentDraft ?? item.answer.comment;
   const isAtPhotoLimit = item.photos.length >= MAX_PHOTOS_PER_OWNER;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRecordFinding, useStillOpenLink } from '../../hooks/answers.js';
 import { useOpenActionPlan } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
-import { radii, sizes } from '../../styles/theme.js';
+import { radii } from '../../styles/theme.js';
 import { StillOpenLabel } from '../finding/StillOpenLabel.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
@@ -33,7 +33,10 @@ function EarlierFindingCard({ finding, answer, onLink, onUnlink }) {
   const isLinked = answer.stillOpenFindingId === finding.id;
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => openActionPlan(finding.id)} style={[layout.row, styles.link]}>
+      <Touchable
+        onPress={() => openActionPlan(finding.id)}
+        style={[layout.row, layout.touchTarget]}
+      >
         <View style={layout.textColumn}>
           <EarlierFindingSummary finding={finding} />
         </View>
@@ -92,5 +95,4 @@ export function EarlierFindings({ inspectionId, item }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.control },
-  link: { minHeight: sizes.touchTarget },
 });

@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import { useDraftItem } from '../../hooks/drafts.js';
+import { RENDER_WINDOW_SIZE } from '../../styles/theme.js';
 import { FormScrollView } from '../form/FormScrollView.js';
 import { Button } from '../ui/Button.js';
 import { ChecklistItemCard } from './ChecklistItemCard.js';
 import { SectionFooter } from './SectionFooter.js';
 
 const INITIAL_CARD_COUNT = 5;
-// The height that stays rendered, in viewports.
-const RENDER_WINDOW_SIZE = 7;
 
 const ItemRow = memo(function ItemRow({ inspectionId, itemIndex }) {
   const item = useDraftItem(inspectionId, itemIndex);

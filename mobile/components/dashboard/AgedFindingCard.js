@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween } from '@rondalog/domain/time.js';
 import { getDateInZone } from '@rondalog/domain/timeZones.js';
 import { useTranslation } from 'react-i18next';
@@ -10,18 +9,13 @@ import { IconLabel } from '../ui/IconLabel.js';
 /** A FindingCard that says how long the finding has been open, or took to close. */
 export function AgedFindingCard({ finding, today }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const timeZone = useTeamTimeZone();
   const isClosed = finding.status === 'closed';
   const endDate = isClosed ? getDateInZone(finding.closedAt, timeZone) : today;
   const count = Math.max(0, countDaysBetween(getDateInZone(finding.createdAt, timeZone), endDate));
 
   return (
-    <FindingCard
-      finding={finding}
-      today={today}
-      onPress={() => navigation.navigate('ActionPlan', { findingId: finding.id })}
-    >
+    <FindingCard finding={finding} today={today}>
       <IconLabel
         icon="hourglass-outline"
         label={t('common.labeledValue', {

@@ -5,7 +5,7 @@ import { BarRow } from './BarRow.js';
 import { ChartCard } from './ChartCard.js';
 import { RankedRows } from './RankedRows.js';
 
-function ItemRow({ item: { itemId, text, failureCount, latestFailure }, maxCount, onOpen }) {
+function FailedItemRow({ item: { itemId, text, failureCount, latestFailure }, maxCount, onOpen }) {
   const { t } = useTranslation();
   const heading = t('common.labeledValue', { label: t('terms.answer.noncompliant'), value: text });
   return (
@@ -26,14 +26,14 @@ function SignedItemRow({ item, ...rowProps }) {
   const content = useSignedContent(item.latestFailure).data;
   const signedItem = content?.items.find(({ id }) => id === item.itemId);
   const text = signedItem?.text ?? t('dashboard.failed.removedItem');
-  return <ItemRow item={{ ...item, text }} {...rowProps} />;
+  return <FailedItemRow item={{ ...item, text }} {...rowProps} />;
 }
 
 export function FailedItemsCard({ dashboard: { scope, failedItems }, onOpen }) {
   const { t } = useTranslation();
 
   function renderRow(item) {
-    const Row = item.text === null ? SignedItemRow : ItemRow;
+    const Row = item.text === null ? SignedItemRow : FailedItemRow;
     return (
       <Row key={item.itemId} item={item} maxCount={failedItems[0].failureCount} onOpen={onOpen} />
     );

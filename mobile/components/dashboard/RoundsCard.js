@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatNumber } from '../../format/dashboard.js';
 import { layout } from '../../styles/layout.js';
-import { charts, roundStates, sizes, spacing } from '../../styles/theme.js';
+import { charts, roundStates, spacing } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Icon } from '../ui/Icon.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -20,7 +20,7 @@ function LegendRow({ segment: { state, count, icon, tone }, onOpen }) {
     <Touchable
       aria-label={t('common.labeledValue', { label, value })}
       onPress={() => onOpen({ listType: 'rounds', state }, label)}
-      style={[layout.row, styles.legendRow]}
+      style={[layout.row, layout.touchTarget]}
     >
       <Icon name={icon} tone={tone} />
       <AppText style={layout.fill}>{label}</AppText>
@@ -66,5 +66,4 @@ export function RoundsCard({ dashboard: { scope, roundCounts }, onOpen }) {
 
 const styles = StyleSheet.create({
   chart: { justifyContent: 'center', columnGap: spacing.lg },
-  legendRow: { minHeight: sizes.touchTarget },
 });

@@ -17,7 +17,7 @@ import { AppText } from '../ui/AppText.js';
 import { Touchable } from '../ui/Touchable.js';
 import { ChartCard } from './ChartCard.js';
 
-/** With large text, `header` stands above the cells, because it no longer fits beside them. */
+/** With large text, `header` is above the cells, because it no longer fits beside them. */
 function GridRow({ header, children }) {
   const { fontScale } = useWindowDimensions();
   const isStacked = fontScale > 1;

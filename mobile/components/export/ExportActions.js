@@ -9,20 +9,20 @@ import { DisabledReason } from '../ui/DisabledReason.js';
 // A retry would give the same result.
 const FINAL_ERROR_CODES = ['export_empty', 'export_too_large', 'not_found'];
 
-/** The footer for each state of `job`, a result of useExport. `onStart` starts a new one. */
-export function ExportActions({ job, onStart }) {
+/** The footer for each state of `exportJob`, a result of useExport. `onStart` starts a new one. */
+export function ExportActions({ exportJob, onStart }) {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
   const share = useShareExport();
-  const { data: result, error, variables: selection } = job;
+  const { data: result, error, variables: selection } = exportJob;
 
-  if (job.isPending) {
-    return <Button variant="outline" label={t('common.cancel')} onPress={job.cancelExport} />;
+  if (exportJob.isPending) {
+    return <Button variant="outline" label={t('common.cancel')} onPress={exportJob.cancelExport} />;
   }
   if (result) {
     return (
       <ButtonRow>
-        <Button variant="outline" label={t('common.done')} onPress={job.reset} />
+        <Button variant="outline" label={t('common.done')} onPress={exportJob.reset} />
         <Button
           icon="share-outline"
           label={t('report.share')}
@@ -32,7 +32,7 @@ export function ExportActions({ job, onStart }) {
     );
   }
   if (FINAL_ERROR_CODES.includes(error?.code)) {
-    return <Button label={t('common.back')} onPress={job.reset} />;
+    return <Button label={t('common.back')} onPress={exportJob.reset} />;
   }
   const isUnsentWork = error?.code === 'export_unsent_work';
   return (
@@ -40,11 +40,11 @@ export function ExportActions({ job, onStart }) {
       <DisabledReason reason={!isConnected && t('exports.offline')} />
       {error ? (
         <ButtonRow>
-          <Button variant="outline" label={t('common.back')} onPress={job.reset} />
+          <Button variant="outline" label={t('common.back')} onPress={exportJob.reset} />
           <Button
             label={isUnsentWork ? t('exports.exportAnyway') : t('common.retry')}
             disabled={!isConnected}
-            onPress={() => job.mutate({ ...selection, allowsUnsentWork: isUnsentWork })}
+            onPress={() => exportJob.mutate({ ...selection, allowsUnsentWork: isUnsentWork })}
           />
         </ButtonRow>
       ) : (

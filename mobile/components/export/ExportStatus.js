@@ -16,7 +16,7 @@ import { ProgressBar } from '../ui/ProgressBar.js';
 // The total is an estimate, so the bar stops short of its end.
 const MAX_PERCENTAGE = 99;
 
-function Explanation({ text }) {
+function ExplanationText({ text }) {
   return (
     <AppText variant="secondary" style={layout.centeredText}>
       {text}
@@ -44,7 +44,7 @@ function ExportProgress({ stage, byteCount, estimatedByteCount }) {
           total: formatByteCount(t, Math.max(byteCount, estimatedByteCount)),
         })}
       </AppText>
-      <Explanation text={t('exports.keepOpen')} />
+      <ExplanationText text={t('exports.keepOpen')} />
     </EmptyState>
   );
 }
@@ -53,7 +53,7 @@ function FailureMessage({ icon, tone, message, explanation }) {
   useAnnouncement(explanation ? `${message} ${explanation}` : message);
   return (
     <EmptyState icon={icon} tone={tone} message={message}>
-      {explanation && <Explanation text={explanation} />}
+      {explanation && <ExplanationText text={explanation} />}
     </EmptyState>
   );
 }
@@ -108,10 +108,14 @@ function ExportResult({ result }) {
   );
 }
 
-/** `job` is a result of useExport that is running, has failed or has a file. */
-export function ExportStatus({ job }) {
-  if (job.isPending) {
-    return <ExportProgress {...job.progress} />;
+/** `exportJob` is a result of useExport that is running, has failed or has a file. */
+export function ExportStatus({ exportJob }) {
+  if (exportJob.isPending) {
+    return <ExportProgress {...exportJob.progress} />;
   }
-  return job.error ? <ExportFailure error={job.error} /> : <ExportResult result={job.data} />;
+  return exportJob.error ? (
+    <ExportFailure error={exportJob.error} />
+  ) : (
+    <ExportResult result={exportJob.data} />
+  );
 }

@@ -1,16 +1,11 @@
 import { isFindingOverdue } from '@rondalog/domain/findings.js';
-import { countDaysBetween, getLocalDate } from '@rondalog/domain/time.js';
+import { getLocalDate } from '@rondalog/domain/time.js';
 import { useTranslation } from 'react-i18next';
 
 import { formatDate } from '../../format/dates.js';
 import { AppText } from '../ui/AppText.js';
 import { Chip } from '../ui/Chip.js';
-
-export function OverdueChip({ dueDate, today }) {
-  const { t } = useTranslation();
-  const label = t('findings.daysOverdue', { count: countDaysBetween(dueDate, today) });
-  return <Chip label={label} icon="alarm" tone="danger" isSolid />;
-}
+import { OverdueChip } from '../ui/OverdueChip.js';
 
 function formatProgress(t, { status, dueDate, closedAt }, today) {
   if (status === 'done') {

@@ -1,8 +1,10 @@
-import { isFindingOverdue } from '@rondalog/domain/findings.js';
+import { isFindingOverdue, isLastSeenOpen } from '@rondalog/domain/findings.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinParts } from '../../format/text.js';
+import { useOpenActionPlan } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../ui/AppText.js';
 import { TouchableCard } from '../ui/Card.js';
@@ -20,22 +22,16 @@ function getTone(finding, today) {
   return finding.status === 'done' ? 'success' : undefined;
 }
 
-/** A close supersedes every earlier "Still open" answer. */
-function isLastSeenOpen({ lastSeenOpenAt, closedAt }) {
-  return (
-    Boolean(lastSeenOpenAt) && (!closedAt || Date.parse(lastSeenOpenAt) > Date.parse(closedAt))
-  );
-}
-
-/** `finding` is a row of listTrackedFindings. `children` are further lines of detail. */
-export function FindingCard({ finding, today, onPress, children }) {
+/** Opens the plan of `finding`, a row of listTrackedFindings. `children` are further details. */
+export const FindingCard = memo(function FindingCard({ finding, today, children }) {
   const { t } = useTranslation();
+  const openActionPlan = useOpenActionPlan();
   const { severity, status, description, zoneName, siteName, responsible } = finding;
 
   return (
-    <TouchableCard tone={getTone(finding, today)} onPress={onPress}>
+    <TouchableCard tone={getTone(finding, today)} onPress={() => openActionPlan(finding.id)}>
       <View style={layout.wrappingRow}>
-        <View style={[layout.wrappingRow, styles.chips]}>
+        <View style={[layout.wrappingRow, layout.growInRow]}>
           <SeverityChip severity={severity} />
           <Chip
             label={t(`terms.findingStatus.${status}`)}
@@ -54,8 +50,4 @@ export function FindingCard({ finding, today, onPress, children }) {
       )}
     </TouchableCard>
   );
-}
-
-const styles = StyleSheet.create({
-  chips: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { useOpenFindingEditor } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
-import { sizes } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Chip } from '../ui/Chip.js';
 import { Icon } from '../ui/Icon.js';
@@ -15,7 +14,7 @@ function FindingLink({ finding, isUnsaved }) {
   const { t } = useTranslation();
   const openFindingEditor = useOpenFindingEditor();
   return (
-    <Touchable onPress={() => openFindingEditor(finding)} style={[layout.row, styles.link]}>
+    <Touchable onPress={() => openFindingEditor(finding)} style={[layout.row, layout.touchTarget]}>
       <View style={[layout.wrappingRow, layout.fill]}>
         {isUnsaved ? (
           <Chip label={t('findings.unsaved')} icon="create-outline" tone="warning" />
@@ -42,6 +41,5 @@ export function FindingLinks({ findings, findingDrafts }) {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: sizes.touchTarget },
   description: { flexGrow: 1, flexBasis: '60%' },
 });

@@ -7,7 +7,7 @@ import { Card } from '../ui/Card.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
 import { FindingLinks } from './FindingLinks.js';
 
-/** The way back to unsaved findings whose inspection is finished. Renders nothing without any. */
+/** Links to unsaved findings whose inspection is finished. Renders nothing without any. */
 export function UnsavedFindings() {
   const { t } = useTranslation();
   const findingDrafts = useOrphanedFindingDrafts().data ?? [];

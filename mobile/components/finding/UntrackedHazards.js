@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { useOpenActionPlan } from '../../hooks/navigation.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
 import { FindingCard } from './FindingCard.js';
 
@@ -9,7 +8,6 @@ const MAX_CARD_COUNT = 3;
 /** The most severe `findings` of listUntrackedHazards. Renders nothing without any. */
 export function UntrackedHazards({ findings, today }) {
   const { t } = useTranslation();
-  const openActionPlan = useOpenActionPlan();
   if (findings.length === 0) {
     return null;
   }
@@ -17,12 +15,7 @@ export function UntrackedHazards({ findings, today }) {
     <>
       <SectionHeading title={t('earlier.untrackedHeading', { findingCount: findings.length })} />
       {findings.slice(0, MAX_CARD_COUNT).map((finding) => (
-        <FindingCard
-          key={finding.id}
-          finding={finding}
-          today={today}
-          onPress={() => openActionPlan(finding.id)}
-        />
+        <FindingCard key={finding.id} finding={finding} today={today} />
       ))}
     </>
   );

@@ -1,14 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/textSize.js';
 import { layout } from '../../styles/layout.js';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
+import { sizes, spacing } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { LiveMessage } from '../ui/LiveMessage.js';
 
 /** Puts a `label` above a control, and its `errorMessage` and `counterText` below it. */
 export function Field({ label, errorMessage, counterText, children }) {
   // Beside the counter, large text would leave the error one word a line.
-  const isStacked = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const isStacked = useIsLargeText();
   return (
     <View style={styles.field}>
       <AppText variant="label" aria-hidden>

@@ -15,7 +15,7 @@ export function FilterToggle({ label, value, onChange, ...touchableProps }) {
       aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      style={[layout.control, layout.row, styles.toggle, value && styles.checked]}
+      style={[layout.control, layout.row, layout.growInRow, value && styles.checked]}
       {...touchableProps}
     >
       <Icon name={value ? 'checkbox' : 'square-outline'} tone={tone} />
@@ -27,6 +27,5 @@ export function FilterToggle({ label, value, onChange, ...touchableProps }) {
 }
 
 const styles = StyleSheet.create({
-  toggle: { flexGrow: 1, maxWidth: '100%' },
   checked: { backgroundColor: tones.primary.tint, borderColor: tones.primary.border },
 });

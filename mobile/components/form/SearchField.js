@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/textSize.js';
 import { layout } from '../../styles/layout.js';
-import {
-  colors,
-  MAX_BAR_FONT_SCALE,
-  MAX_FONT_SCALE,
-  sizes,
-  typography,
-} from '../../styles/theme.js';
+import { colors, MAX_FONT_SCALE, sizes, typography } from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
 import { IconButton } from '../ui/IconButton.js';
 
@@ -16,14 +11,14 @@ export const MAX_ENTRIES_WITHOUT_SEARCH = 8;
 
 export function SearchField({ label, value, onChangeText, autoFocus }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   return (
     <View style={[layout.control, layout.row, styles.container]}>
       <Icon name="search" tone="neutral" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={fontScale > MAX_BAR_FONT_SCALE ? t('common.search') : label}
+        placeholder={isLargeText ? t('common.search') : label}
         placeholderTextColor={colors.placeholderText}
         value={value}
         onChangeText={onChangeText}

@@ -8,7 +8,7 @@ import { Field } from './Field.js';
 
 /**
  * `errorKey` is a schema's translation key, which may use `minLength` and `maxLength`; without one,
- * `errorMessage` is shown. Longer text is never cut: TextInput's own `maxLength` counts UTF-16
+ * `errorMessage` is shown. Longer text is never truncated: TextInput's own `maxLength` counts UTF-16
  * units and would drop the end of pasted text. A `multiline` field that `isCompact` starts at one
  * line and grows with its text.
  */

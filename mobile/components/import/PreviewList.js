@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, FlatList } from 'react-native';
 
 import { layout } from '../../styles/layout.js';
+import { RENDER_WINDOW_SIZE } from '../../styles/theme.js';
 import { ChoiceGroup } from '../form/ChoiceGroup.js';
-import { RENDER_WINDOW_SIZE } from '../template/OutlineList.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { PreviewRow } from './PreviewRow.js';
 import { PreviewSummary, TooLongRowsNotice } from './PreviewSummary.js';

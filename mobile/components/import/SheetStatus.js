@@ -8,7 +8,7 @@ import { EmptyState } from '../ui/EmptyState.js';
 import { ErrorState } from '../ui/ErrorState.js';
 import { LoadingState } from '../ui/LoadingState.js';
 
-/** Stands where the preview will be while the `query` of useImportSheets has no data. */
+/** The preview's placeholder while the `query` of useImportSheets has no data. */
 export function SheetStatus({ source, query }) {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();

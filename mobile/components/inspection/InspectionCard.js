@@ -1,4 +1,5 @@
 import { canDeleteDraft } from '@rondalog/domain/permissions.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -102,13 +103,13 @@ function CompletedCard({ inspection, today }) {
 }
 
 /** `inspection` is a row of listInspections. */
-export function InspectionCard({ inspection, today }) {
+export const InspectionCard = memo(function InspectionCard({ inspection, today }) {
   return inspection.status === 'draft' ? (
     <DraftCard inspection={inspection} today={today} />
   ) : (
     <CompletedCard inspection={inspection} today={today} />
   );
-}
+});
 
 const styles = StyleSheet.create({
   description: { flexGrow: 1, flexShrink: 1, flexBasis: '70%', gap: spacing.xs },

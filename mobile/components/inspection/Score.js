@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatScore } from '../../format/scores.js';
 import { AppText } from '../ui/AppText.js';
 import { Chip } from '../ui/Chip.js';
-import { VoidChip } from './VoidCard.js';
+import { VoidChip } from './VoidChip.js';
 
 const MIN_SUCCESS_SCORE = 90;
 const MIN_WARNING_SCORE = 70;

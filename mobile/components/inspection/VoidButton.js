@@ -40,7 +40,7 @@ export function VoidButton({ inspection }) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [isModalOpen, setIsModalOpen] = useState(false);
-  // The modal outlives the button, so a void that a sync brings does not remove the typed reason.
+  // The modal stays mounted without the button, so a pulled void does not remove the typed reason.
   return (
     <>
       {user && isSupervisor(user) && !inspection.isVoided && (

@@ -3,13 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
-import { Chip } from '../ui/Chip.js';
 import { LabeledValue } from '../ui/LabeledValue.js';
-
-export function VoidChip() {
-  const { t } = useTranslation();
-  return <Chip label={t('voids.status')} icon="ban" tone="danger" isSolid />;
-}
 
 /** `voidRecord` is the result of getVoid. */
 export function VoidCard({ voidRecord: { reason, voiderName, voidedAt } }) {

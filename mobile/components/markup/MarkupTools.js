@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     height: sizes.largeTouchTarget,
     borderRadius: radii.pill,
   },
-  selected: { borderWidth: 4, borderColor: colors.surface },
+  selected: { borderWidth: sizes.selectionBorder, borderColor: colors.surface },
 });

@@ -18,13 +18,13 @@ import { ModalCard } from './ModalCard.js';
 function TextPromptForm({
   title,
   message,
-  initialName = '',
+  initialText = '',
   schema = nameSchema,
   submitLabel,
   submitTone,
   storedText,
   mutation,
-  toInput = (name) => name,
+  toInput = (text) => text,
   onSaved,
   onClose,
   children,
@@ -32,8 +32,8 @@ function TextPromptForm({
 }) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
-    resolver: createFormResolver(z.object({ name: schema })),
-    defaultValues: { name: storedText.text ?? initialName },
+    resolver: createFormResolver(z.object({ text: schema })),
+    defaultValues: { text: storedText.text ?? initialText },
   });
 
   function discardAndClose() {
@@ -51,8 +51,8 @@ function TextPromptForm({
     storedText.saveText(text);
   }
 
-  const submitText = handleSubmit(({ name }) =>
-    mutation.mutate(toInput(name), { onSuccess: finishSaving }),
+  const submitText = handleSubmit(({ text }) =>
+    mutation.mutate(toInput(text), { onSuccess: finishSaving }),
   );
 
   return (
@@ -65,7 +65,7 @@ function TextPromptForm({
         {message && <AppText>{message}</AppText>}
         <FormTextField
           control={control}
-          name="name"
+          name="text"
           maxLength={MAX_NAME_LENGTH}
           errorMessage={mutation.error && formatError(t, mutation.error)}
           onChangeText={changeText}
@@ -91,7 +91,7 @@ function TextPromptForm({
 }
 
 /**
- * Asks for a name, runs `mutation` with it or with `toInput(name)`, and passes the result to the
+ * Asks for a text, runs `mutation` with it or with `toInput(text)`, and passes the result to the
  * optional `onSaved`. Typed text is kept under `storageKey` until it is saved or cancelled.
  * `message` goes above the field and `children` below it. The field takes any other props, such as
  * `label`. `schema` replaces the rules for a name.

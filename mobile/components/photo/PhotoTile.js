@@ -17,7 +17,7 @@ function UploadBadge({ uploadState }) {
   );
 }
 
-function Placeholder({ isMissing }) {
+function PhotoPlaceholder({ isMissing }) {
   return (
     <View style={styles.placeholder}>
       {isMissing ? (
@@ -46,7 +46,7 @@ export function PhotoTile({ photo, uploadState, label, style, onPress }) {
       {uri ? (
         <Image source={{ uri }} contentFit="cover" cachePolicy="memory" style={layout.fill} />
       ) : (
-        <Placeholder isMissing={isMissing} />
+        <PhotoPlaceholder isMissing={isMissing} />
       )}
       {hasBadge && <UploadBadge uploadState={uploadState} />}
     </Touchable>

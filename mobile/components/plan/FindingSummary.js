@@ -9,7 +9,6 @@ import { useToday } from '../../hooks/clock.js';
 import { useOpenFindingEditor } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
 import { colors, spacing } from '../../styles/theme.js';
-import { OverdueChip } from '../finding/DueLabel.js';
 import { LastSeenOpenLabel } from '../finding/LastSeenOpenLabel.js';
 import { SeverityChip } from '../finding/SeverityChip.js';
 import { PhotoGrid } from '../photo/PhotoGrid.js';
@@ -17,6 +16,7 @@ import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { IconButton } from '../ui/IconButton.js';
 import { LabeledValue } from '../ui/LabeledValue.js';
+import { OverdueChip } from '../ui/OverdueChip.js';
 import { RepeatLink } from './RepeatLink.js';
 import { StatusSteps } from './StatusSteps.js';
 

@@ -3,9 +3,10 @@ import { MAX_LONG_TEXT_LENGTH } from '@rondalog/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { layout } from '../../styles/layout.js';
 import { sizes, spacing } from '../../styles/theme.js';
 import { BoundTextField } from '../form/AutosavedTextField.js';
-import { PhotoFields } from '../photo/PhotoEditor.js';
+import { PhotoFields } from '../photo/PhotoFields.js';
 import { Card } from '../ui/Card.js';
 import { SectionHeading } from '../ui/SectionHeading.js';
 import { DueDateField } from './DueDateField.js';
@@ -32,7 +33,7 @@ function PlanTextField({ form, fieldName }) {
 export function PlanFields({ form, findingWithPlan: { plan, assignee, closurePhotos } }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const halfWidth = [styles.cell, { flexBasis: sizes.halfFieldWidth * fontScale }];
+  const halfWidth = [layout.growInRow, { flexBasis: sizes.halfFieldWidth * fontScale }];
   const hasLongName = plan.responsible?.length > MAX_HALF_WIDTH_NAME_LENGTH;
 
   return (
@@ -67,6 +68,5 @@ export function PlanFields({ form, findingWithPlan: { plan, assignee, closurePho
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  cell: { flexGrow: 1, maxWidth: '100%' },
   fullWidth: { flexBasis: '100%' },
 });

@@ -1,3 +1,4 @@
+import { NEXT_TRANSITIONS } from '@rondalog/domain/actionPlans.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -9,8 +10,6 @@ import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
 import { DisabledReason } from '../ui/DisabledReason.js';
 import { ReopenModal } from './ReopenModal.js';
-
-const NEXT_TRANSITIONS = { open: 'start', in_progress: 'markDone', done: 'close' };
 
 /** Returns why any of `transitions` is unavailable, with each reason once, or null. */
 function formatReasons(t, form, transitions) {

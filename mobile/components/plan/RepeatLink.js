@@ -1,11 +1,10 @@
 import { getLocalDate } from '@rondalog/domain/time.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatFullDate } from '../../format/dates.js';
 import { useOpenActionPlan } from '../../hooks/navigation.js';
 import { layout } from '../../styles/layout.js';
-import { sizes } from '../../styles/theme.js';
 import { Icon } from '../ui/Icon.js';
 import { IconLabel } from '../ui/IconLabel.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -16,7 +15,7 @@ export function RepeatLink({ repeatOf }) {
   const openActionPlan = useOpenActionPlan();
   const date = formatFullDate(t, getLocalDate(repeatOf.closedAt));
   return (
-    <Touchable onPress={() => openActionPlan(repeatOf.id)} style={[layout.row, styles.link]}>
+    <Touchable onPress={() => openActionPlan(repeatOf.id)} style={[layout.row, layout.touchTarget]}>
       <View style={layout.fill}>
         <IconLabel icon="repeat" tone="warning" label={t('earlier.repeatOf', { date })} />
       </View>
@@ -24,7 +23,3 @@ export function RepeatLink({ repeatOf }) {
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  link: { minHeight: sizes.touchTarget },
-});

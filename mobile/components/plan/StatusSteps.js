@@ -1,9 +1,10 @@
 import { FINDING_STATUSES } from '@rondalog/domain/findings.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/textSize.js';
 import { layout } from '../../styles/layout.js';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '../../styles/theme.js';
+import { sizes, spacing } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Icon } from '../ui/Icon.js';
 
@@ -19,7 +20,7 @@ function getIconProps(step, status) {
 /** The four statuses of a finding, ticked up to `status`. With large text they form a column. */
 export function StatusSteps({ status }) {
   const { t } = useTranslation();
-  const isColumn = useWindowDimensions().fontScale > MAX_BAR_FONT_SCALE;
+  const isColumn = useIsLargeText();
   const label = t('common.labeledValue', {
     label: t('inspections.status'),
     value: t(`terms.findingStatus.${status}`),

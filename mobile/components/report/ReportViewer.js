@@ -13,7 +13,7 @@ import { Notice } from '../ui/Notice.js';
 import { Screen } from '../ui/Screen.js';
 import { ReportProgress } from './ReportStatus.js';
 
-function Preview({ uri }) {
+function PreviewPane({ uri }) {
   const { t } = useTranslation();
   const { ReportPreview } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
@@ -68,7 +68,7 @@ export function ReportViewer({ build, failure, shareTitle, ...screenProps }) {
         <Card style={styles.page}>
           {isBuilding && <ReportProgress progress={progress} />}
           {error && failure}
-          {isPdfReady && !error && <Preview uri={report.previewUri} />}
+          {isPdfReady && !error && <PreviewPane uri={report.previewUri} />}
         </Card>
         {isPdfReady && (
           <Button

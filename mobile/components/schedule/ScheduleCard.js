@@ -10,13 +10,13 @@ import { useStartRound } from '../../hooks/schedules.js';
 import { layout } from '../../styles/layout.js';
 import { sizes, spacing } from '../../styles/theme.js';
 import { AnswerProgress } from '../checklist/AnswerProgress.js';
-import { OverdueChip } from '../finding/DueLabel.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
 import { Chip } from '../ui/Chip.js';
 import { IconButton } from '../ui/IconButton.js';
 import { IconLabel } from '../ui/IconLabel.js';
+import { OverdueChip } from '../ui/OverdueChip.js';
 
 function StateChip({ schedule: { state, dueDate }, today }) {
   const { t } = useTranslation();

@@ -12,13 +12,13 @@ import { SigningArea } from './SigningArea.js';
 export function RepresentativePanel({ content, declaration, onSigned }) {
   const { t } = useTranslation();
   const signature = useSignatureStrokes(content);
-  const signing = useSignAsRepresentative();
+  const signMutation = useSignAsRepresentative();
   const hasSignature = isSignatureDrawn(signature.strokes);
-  const drawPrompt = signature.isOutdated ? t('review.signAgain') : t('representative.drawPrompt');
+  const promptText = signature.isOutdated ? t('review.signAgain') : t('representative.drawPrompt');
 
   useDrawingGuard({
     hasDrawing: hasSignature,
-    mutation: signing,
+    mutation: signMutation,
     successActionType: 'POP_TO',
     title: t('representative.discardTitle'),
     message: t('representative.discardMessage'),
@@ -26,16 +26,20 @@ export function RepresentativePanel({ content, declaration, onSigned }) {
 
   function saveSignature() {
     const input = { ...declaration, reviewedContent: content, strokes: signature.getStrokes() };
-    signing.mutate(input, { onSuccess: onSigned });
+    signMutation.mutate(input, { onSuccess: onSigned });
   }
 
   return (
-    <SigningArea signature={signature} gestureId="representativePad" disabled={signing.isPending}>
-      <DisabledReason reason={hasSignature ? t('representative.returnPrompt') : drawPrompt} />
+    <SigningArea
+      signature={signature}
+      gestureId="representativePad"
+      disabled={signMutation.isPending}
+    >
+      <DisabledReason reason={hasSignature ? t('representative.returnPrompt') : promptText} />
       <Button
         label={t('representative.save')}
         disabled={!hasSignature}
-        isBusy={signing.isPending || signing.isSuccess}
+        isBusy={signMutation.isPending || signMutation.isSuccess}
         onPress={saveSignature}
       />
     </SigningArea>

@@ -17,7 +17,7 @@ export function LocationNameModal({ target, onSaved, onClose }) {
       title={t(`locations.${entityType}.${id ? 'rename' : 'add'}`)}
       label={t(`locations.${entityType}.name`)}
       placeholder={t(`locations.${entityType}.namePlaceholder`)}
-      initialName={target.name}
+      initialText={target.name}
       mutation={saveName}
       toInput={(name) => ({ ...target, name })}
       onSaved={onSaved}

@@ -36,7 +36,7 @@ const PROBLEM_CHIPS = {
 
 const SUBJECT_DRAWER_ROUTES = { sites: 'Sites', zones: 'Sites', schedules: 'Schedules' };
 
-// Any other failed file is intact evidence, which must not be given up.
+// Any other failed file is intact evidence, which must not be discarded.
 const LOST_FILE_ERROR_CODES = ['file_missing', 'invalid_file'];
 
 function ActionButton(buttonProps) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -10,7 +11,7 @@ import { AppText } from '../ui/AppText.js';
 import { LinkCard } from '../ui/Card.js';
 import { Chip } from '../ui/Chip.js';
 
-export function MemberCard({ member }) {
+export const MemberCard = memo(function MemberCard({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId } = useSession();
@@ -35,4 +36,4 @@ export function MemberCard({ member }) {
       </View>
     </LinkCard>
   );
-}
+});

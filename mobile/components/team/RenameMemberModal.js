@@ -12,7 +12,7 @@ export function RenameMemberModal({ member, onClose }) {
       storageKey={`users/${member.id}`}
       title={t('team.renameTitle')}
       label={t('team.name')}
-      initialName={member.displayName}
+      initialText={member.displayName}
       autoCorrect={false}
       mutation={renameMember}
       onClose={onClose}

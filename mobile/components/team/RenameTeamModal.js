@@ -11,7 +11,7 @@ export function RenameTeamModal({ team, onClose }) {
       storageKey={`teams/${team.id}`}
       title={t('branding.renameTitle')}
       label={t('branding.name')}
-      initialName={team.name}
+      initialText={team.name}
       autoCorrect={false}
       mutation={renameTeam}
       onClose={onClose}

@@ -2,7 +2,11 @@ import { getItemProblemCode } from '@rondalog/domain/templateDraftProblems.js';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatItemText, formatTemplateProblem } from '../../format/templates.js';
+import {
+  formatItemRequirements,
+  formatItemText,
+  formatTemplateProblem,
+} from '../../format/templates.js';
 import { joinParts } from '../../format/text.js';
 import { layout } from '../../styles/layout.js';
 import { AppText } from '../ui/AppText.js';
@@ -26,11 +30,7 @@ export function ItemSummary({ item, detail }) {
         </AppText>
       )}
       <AppText variant="label" tone="neutral">
-        {joinParts(
-          detail,
-          item.required ? t('checklist.required') : t('checklist.optional'),
-          item.photoRequired && t('checklist.photoRequired'),
-        )}
+        {joinParts(detail, formatItemRequirements(t, item))}
       </AppText>
       {problemCode && (
         <AppText variant="secondary" tone="danger">

@@ -10,7 +10,7 @@ import { Touchable } from '../ui/Touchable.js';
 
 /**
  * The card of a section or an item. A tap calls `onOpen` or, without one, expands the card. While it
- * `isExpanded`, it is tinted, so that the eye can follow it as it moves, and shows
+ * `isExpanded`, it is tinted, which identifies it after a move, and shows
  * `ActionsComponent` with the remaining props, which include the `record`.
  */
 export function OutlineCard({

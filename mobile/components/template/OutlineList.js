@@ -2,10 +2,8 @@ import { useState } from 'react';
 import { FlatList } from 'react-native';
 
 import { layout } from '../../styles/layout.js';
+import { RENDER_WINDOW_SIZE } from '../../styles/theme.js';
 import { FormScrollView } from '../form/FormScrollView.js';
-
-// The height that stays rendered, in viewports.
-export const RENDER_WINDOW_SIZE = 7;
 
 /**
  * Lists a draft's sections or items below a `header` with form fields. Each of `records` is drawn by

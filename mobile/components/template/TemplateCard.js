@@ -1,5 +1,6 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { joinParts } from '../../format/text.js';
 import {
@@ -10,7 +11,6 @@ import {
   useToggleTemplateActive,
 } from '../../hooks/templates.js';
 import { layout } from '../../styles/layout.js';
-import { sizes } from '../../styles/theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Card } from '../ui/Card.js';
 import { CardAction, CardActions } from '../ui/CardActions.js';
@@ -61,7 +61,7 @@ function SavedTemplateActions({ template }) {
 }
 
 /** `template` is a row of listTemplates. */
-export function TemplateCard({ template }) {
+export const TemplateCard = memo(function TemplateCard({ template }) {
   const { t } = useTranslation();
   const editTemplate = useEditTemplate();
   const discardDraft = useDiscardTemplateDraft();
@@ -71,7 +71,7 @@ export function TemplateCard({ template }) {
 
   return (
     <Card role="group" aria-label={name}>
-      <Touchable onPress={openEditor} style={[layout.row, styles.summary]}>
+      <Touchable onPress={openEditor} style={[layout.row, layout.touchTarget]}>
         <View style={layout.textColumn}>
           <TemplateChips template={template} />
           <AppText variant="heading">{name}</AppText>
@@ -98,8 +98,4 @@ export function TemplateCard({ template }) {
       </CardActions>
     </Card>
   );
-}
-
-const styles = StyleSheet.create({
-  summary: { minHeight: sizes.touchTarget },
 });

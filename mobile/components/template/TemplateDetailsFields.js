@@ -1,13 +1,11 @@
 import { MAX_NAME_LENGTH } from '@rondalog/domain/limits.js';
-import { INSPECTION_TYPES } from '@rondalog/domain/templates.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAutosavedTemplateDetails } from '../../hooks/templateEditor.js';
 import { layout } from '../../styles/layout.js';
-import { ChoiceGroup } from '../form/ChoiceGroup.js';
-import { Field } from '../form/Field.js';
 import { FormTextField } from '../form/FormTextField.js';
+import { InspectionTypeField } from '../inspection/InspectionTypeField.js';
 import { Card } from '../ui/Card.js';
 
 /** The name and type in the editor's `form`. It saves them itself, so a keystroke renders no list. */
@@ -33,17 +31,7 @@ export function TemplateDetailsFields({ templateId, form }) {
         onChangeText={saveChanges}
         enterKeyHint="done"
       />
-      <Field label={t('terms.type')}>
-        <ChoiceGroup
-          label={t('terms.type')}
-          options={INSPECTION_TYPES.map((type) => ({
-            value: type,
-            label: t(`terms.inspectionType.${type}`),
-          }))}
-          value={typeField.value}
-          onChange={changeType}
-        />
-      </Field>
+      <InspectionTypeField value={typeField.value} onChange={changeType} />
     </Card>
   );
 }

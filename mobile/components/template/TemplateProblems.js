@@ -17,7 +17,7 @@ import { NumberBadge } from '../ui/NumberBadge.js';
 // The cards are not virtualized. The next problem appears as one is fixed.
 const MAX_VISIBLE_PROBLEM_COUNT = 5;
 
-function ProblemCard({ templateId, problem: { code, section, item } }) {
+function TemplateProblemCard({ templateId, problem: { code, section, item } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -60,7 +60,7 @@ export function TemplateProblems({ templateId, problems }) {
         message={t('templates.problemCount', { count: problems.length })}
       />
       {problems.slice(0, MAX_VISIBLE_PROBLEM_COUNT).map((problem, index) => (
-        <ProblemCard key={index} templateId={templateId} problem={problem} />
+        <TemplateProblemCard key={index} templateId={templateId} problem={problem} />
       ))}
     </>
   );

@@ -19,9 +19,9 @@ export function TouchableCard({ tone, style, ...touchableProps }) {
 }
 
 /** A card that opens another screen. Its children are laid out in a row, before a chevron. */
-export function LinkCard({ style, children, ...cardProps }) {
+export function LinkCard({ children, ...cardProps }) {
   return (
-    <TouchableCard style={[layout.row, style]} {...cardProps}>
+    <TouchableCard style={layout.row} {...cardProps}>
       {children}
       <Icon name="chevron-forward" />
     </TouchableCard>

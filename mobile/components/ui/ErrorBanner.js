@@ -7,7 +7,7 @@ import { Button } from './Button.js';
 import { Notice } from './Notice.js';
 
 /**
- * Floats over the top of every screen until it is dismissed. Its second button is Retry if it has
+ * Overlays the top of every screen until it is dismissed. Its second button is Retry if it has
  * `onRetry`, or else the optional `link`: `{ label, onPress }`.
  */
 export function ErrorBanner({ message, link, onRetry, onDismiss }) {

@@ -15,7 +15,7 @@ export function PagedList({ query, emptyState, footer, ...listProps }) {
       data={query.data}
       keyExtractor={(row) => row.id}
       onEndReached={requestNextPage}
-      ListEmptyComponent={query.isSuccess ? emptyState : null}
+      ListEmptyComponent={query.isSuccess && !query.isPlaceholderData ? emptyState : null}
       ListFooterComponent={query.isSuccess ? footer : <QueryState query={query} />}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState } from './ErrorState.js';
 import { LoadingState } from './LoadingState.js';
 
-/** Stands where a `query`'s data will be: an error with Retry if it failed, otherwise a spinner. */
+/** The placeholder for a `query`'s data: an error with Retry if it failed, otherwise a spinner. */
 export function QueryState({ query }) {
   const { t } = useTranslation();
   if (query.isError) {

@@ -1,6 +1,7 @@
-import { preferencesSchema } from '@rondalog/domain/preferences.js';
 import { screen } from '@testing-library/react-native';
 
+import { fetchPreferences } from '../../../mobile/api/preferences.js';
+import { failWithNetworkError } from '../../fakes/httpAdapter.js';
 import { getBodyText } from '../../report/html.js';
 import { addFinding, signDraft } from '../../scenarios.js';
 import { drawSignature, openDrawerScreen, pickOption, pressButton } from '../support/actions.js';
@@ -46,13 +47,7 @@ describe('on an English phone', () => {
   let phone;
 
   async function fetchServerLanguage() {
-    return (
-      await phone.context.api.send({
-        method: 'GET',
-        url: '/me/preferences',
-        responseSchema: preferencesSchema,
-      })
-    ).language;
+    return (await fetchPreferences(phone.context)).language;
   }
 
   beforeEach(async () => {
@@ -118,9 +113,7 @@ describe('on an English phone', () => {
   });
 
   test('the next sync sends the language again after a failed request', async () => {
-    const spy = interceptRequests(phone, '/me/preferences', () =>
-      Promise.reject(new Error('Network Error')),
-    );
+    const spy = interceptRequests(phone, '/me/preferences', failWithNetworkError);
     await chooseSpanish();
     spy.mockRestore();
     expect(await fetchServerLanguage()).toBe('en');

@@ -9,7 +9,7 @@ import {
   startDraft,
 } from '../../scenarios.js';
 import { enterText, openDrawerScreen, pickOption, pressButton } from '../support/actions.js';
-import { createSignedInPhone, launchApp } from '../support/phone.js';
+import { createSignedInPhone, launchApp, suspendDatabase } from '../support/phone.js';
 import { getButton, listTexts } from '../support/queries.js';
 import { getList, scrollToRow } from '../support/scroll.js';
 
@@ -71,6 +71,15 @@ describe('Inspections', () => {
     await pressButton('Clear filters');
 
     expect(listTitles()).toEqual([TODAYS_DRAFT, YESTERDAYS_INSPECTION, DECEMBERS_INSPECTION]);
+  });
+
+  test('does not say that there are no inspections while cleared filters load', async () => {
+    await enterText('Search inspections', 'turbine');
+    suspendDatabase();
+
+    await pressButton('Clear filters');
+
+    expect(listTexts(/^No inspection/)).toEqual([]);
   });
 
   test('keeps its list and its search after a visit to an inspection', async () => {

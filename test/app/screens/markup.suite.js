@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { PixelRatio } from 'react-native';
 
-import { addPhotos, getAnswerOwner, markPhoto } from '../../scenarios.js';
+import { addFinding, addPhotos, answerItems, getAnswerOwner, markPhoto } from '../../scenarios.js';
+import { launchActionPlan } from '../support/actionPlans.js';
 import {
   chooseOption,
   goBackWithSystemControl,
@@ -20,6 +21,7 @@ import {
   listAncestors,
   listThumbnailUris,
 } from '../support/queries.js';
+import { syncPhones } from '../support/sync.js';
 
 const PHOTO_LABEL = 'Photo 1 of 1';
 const STROKE = [
@@ -52,9 +54,13 @@ function getViewedUri() {
   return getImageUri(screen.getByLabelText(PHOTO_LABEL));
 }
 
-async function openEditor() {
+async function launchEditor() {
   await launchRunner(phone);
   await pressButton(PHOTO_LABEL);
+  await openEditor();
+}
+
+async function openEditor() {
   await pressButton('Mark up');
   const ancestors = listAncestors(screen.getByLabelText('Photo to draw on'));
   const canvas = ancestors.find(({ props }) => props.onLayout);
@@ -72,16 +78,36 @@ function drawMark(stroke = STROKE) {
 }
 
 test('cannot save until the image to capture is displayed', async () => {
-  await openEditor();
+  await launchEditor();
 
   await drawMark();
 
   expect(getButton('Save')).toBeDisabled();
 });
 
+test('returns to its own photo when an earlier screen is a viewer too', async () => {
+  await addFinding(phone.context, phone.draft, { photoCount: 1 });
+  await syncPhones(phone);
+  await answerItems(phone.context, phone.draft);
+  phone.server.switches.refusing = true;
+  await launchActionPlan(phone);
+  await pressButton(PHOTO_LABEL);
+  await pressButton('Review');
+  await pressButton('Open');
+  await pressButton(PHOTO_LABEL);
+  const unmarkedUris = listPhotoFileUris(phone);
+  await openEditor();
+  await displayCapturedImage();
+  await drawMark();
+
+  await pressButton('Save');
+
+  expect(unmarkedUris).not.toContain(getViewedUri());
+});
+
 describe('the editor', () => {
   beforeEach(async () => {
-    await openEditor();
+    await launchEditor();
     await displayCapturedImage();
   });
 

@@ -1,6 +1,3 @@
-import fs from 'node:fs';
-import { fileURLToPath } from 'node:url';
-
 import { screen } from '@testing-library/react-native';
 
 import { listRows } from '../../storedState.js';
@@ -11,6 +8,7 @@ import {
   pressButton,
   pressButtonRepeatedly,
 } from '../support/actions.js';
+import { readFile } from '../support/files.js';
 import { setConnected } from '../support/phone.js';
 import { getAlert, getTextInput, getTitle } from '../support/queries.js';
 import {
@@ -100,7 +98,7 @@ test('importing an exported template gives the same template', async () => {
   await pressButton('Export');
   const [{ uri }] = phone.services.sharing.sharedFiles;
 
-  await importFile({ name: 'Copy.xlsx', content: fs.readFileSync(fileURLToPath(uri)) });
+  await importFile({ name: 'Copy.xlsx', content: readFile(uri) });
   await pressButton('Open in editor');
   await pressButton('Save');
 

@@ -23,7 +23,7 @@ beforeEach(async () => {
   supervisorPhone = await addColleaguePhone(phone, { role: 'supervisor' });
 });
 
-async function pullEdit(applyEdit) {
+async function pullSupervisorEdit(applyEdit) {
   await applyEdit(supervisorPhone.context, phone.target);
   await syncPhones(supervisorPhone);
   await resumeApp();
@@ -33,7 +33,9 @@ test('a pull fills the untouched fields, and keeps the one being typed', async (
   await enterText('Root cause', 'No bay');
   const fields = { rootCause: 'Night deliveries', correctiveAction: 'Paint a bay' };
 
-  await pullEdit((context, target) => saveActionPlanFields(context, { ...target, fields }));
+  await pullSupervisorEdit((context, target) =>
+    saveActionPlanFields(context, { ...target, fields }),
+  );
 
   expect(getTextInput('Root cause')).toHaveDisplayValue('No bay');
   expect(getTextInput('Corrective action')).toHaveDisplayValue('Paint a bay');
@@ -55,7 +57,7 @@ test.each([
 ])('text typed into a finding that is %s elsewhere is kept', async (_name, applyEdit, notice) => {
   await enterText('Root cause', 'No bay');
 
-  await pullEdit(applyEdit);
+  await pullSupervisorEdit(applyEdit);
 
   expect(getAlert(notice)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Root cause')).not.toBeOnTheScreen();
@@ -89,7 +91,9 @@ describe('after a refused edit', () => {
 });
 
 test('a refused close is not announced as final', async () => {
-  await pullEdit((context, target) => advanceFinding(context, target, ['start', 'markDone']));
+  await pullSupervisorEdit((context, target) =>
+    advanceFinding(context, target, ['start', 'markDone']),
+  );
   await killApp();
   await launchActionPlan(supervisorPhone);
   phone.server.switches.refusing = true;

@@ -10,6 +10,8 @@ import { startPreviewServer } from '../../../dev/browser/previewServer.js';
 import { DEV_DIRECTORY } from '../../../dev/stack/directories.js';
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
+// Playwright's default of 30 s leaves little margin for a first load or a PDF on a busy machine.
+const ACTION_TIMEOUT_MS = 90_000;
 const PHONE_PROFILE = {
   viewport: { width: 390, height: 844 },
   locale: 'en-GB',
@@ -40,6 +42,7 @@ export async function startWebApp(apiUrl) {
   return {
     async openPhone(options) {
       const page = await browser.newPage({ ...PHONE_PROFILE, ...options });
+      page.setDefaultTimeout(ACTION_TIMEOUT_MS);
       // The first listener turns interception on asynchronously, which a click could overtake.
       page.on('filechooser', () => {});
       await page.goto(previewServer.url);

@@ -6,7 +6,6 @@ import { layout } from '../../styles/layout.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { ButtonRow } from '../ui/ButtonRow.js';
-import { Card } from '../ui/Card.js';
 import { PhotoGrid } from './PhotoGrid.js';
 import { PhotoPickerStatus } from './PhotoPickerStatus.js';
 
@@ -43,15 +42,5 @@ export function PhotoFields({ title, owner, photos, picker, isCompact }) {
         )}
       </ButtonRow>
     </>
-  );
-}
-
-/** PhotoFields in a card of their own. */
-export function PhotoEditor(fieldProps) {
-  const { t } = useTranslation();
-  return (
-    <Card>
-      <PhotoFields title={t('photos.title')} {...fieldProps} />
-    </Card>
   );
 }
