@@ -3,7 +3,6 @@ import sharp from 'sharp';
 
 // Decoding a progressive JPEG takes up to 8 bytes of memory per pixel.
 const MAX_PIXEL_COUNT = 4096 * 4096;
-const JPEG_BLOCK_SIZE = 8;
 // PDF readers look for the end marker in this many bytes at the end of the file.
 const PDF_TRAILER_BYTES = 1024;
 
@@ -52,17 +51,17 @@ async function decodeImage(filePath, formatName) {
     throw createInvalidFileException(`is a truncated or corrupt ${formatName}`);
   }
   const image = sharp(filePath, { limitInputPixels: false, ignoreIcc: true });
-  const { format, width, height, autoOrient } = await image.metadata().catch(throwUndecodable);
+  const { width, height, autoOrient } = await image.metadata().catch(throwUndecodable);
   if (width * height > MAX_PIXEL_COUNT) {
     throw createInvalidFileException(`exceeds ${MAX_PIXEL_COUNT} pixels`);
   }
-  // metadata() reads only the header. Either pixel makes sharp decode the whole file. resize() is faster,
-  // but skips an incomplete last row of JPEG blocks, and so would accept a file that is cut there.
-  const pixel =
-    format === 'jpeg' && height % JPEG_BLOCK_SIZE === 0
-      ? image.resize(1, 1, { fit: 'fill' })
-      : image.extract({ left: 0, top: height - 1, width: 1, height: 1 });
-  await pixel.raw().toBuffer().catch(throwUndecodable);
+  // metadata() reads only the header. To reach the last row sharp decodes every row. resize() is
+  // faster, but accepts a JPEG that is truncated or corrupt in its last 64 rows.
+  await image
+    .extract({ left: 0, top: height - 1, width: 1, height: 1 })
+    .raw()
+    .toBuffer()
+    .catch(throwUndecodable);
   return { width: autoOrient.width, height: autoOrient.height };
 }
 

@@ -26,7 +26,6 @@ beforeAll(async () => {
   server = await startTestServer();
   client = await server.createTeamClient();
   ({ draft, finding } = await pushDraft(client));
-  // At this height, a decode at reduced size would not read the last rows.
   jpeg = await createJpeg({ width: 1600, height: 900 });
   return server.close;
 });
@@ -80,13 +79,6 @@ describe('file formats', () => {
     ['a PNG as a photo', 'photo', createPng, 'must be a JPEG'],
     ['a JPEG cut in its header', 'photo', () => jpeg.subarray(0, 20), CORRUPT_JPEG],
     ['half of a JPEG', 'photo', () => jpeg.subarray(0, jpeg.length / 2), CORRUPT_JPEG],
-    ['a JPEG without its last 10 bytes', 'photo', () => jpeg.subarray(0, -10), CORRUPT_JPEG],
-    [
-      'a cut JPEG with an end marker',
-      'photo',
-      () => Buffer.concat([jpeg.subarray(0, -100), JPEG_END_MARKER]),
-      CORRUPT_JPEG,
-    ],
     ['4097 × 4096 pixels', 'photo', () => createBlankJpeg(4097, 4096), 'exceeds 16777216 pixels'],
     ['a JPEG as a signature', 'signature', createJpeg, 'must be a PNG'],
     [
@@ -107,14 +99,16 @@ describe('file formats', () => {
     });
   });
 
-  test.each([8, 65, 199, 900, 1200, 1600, 1601])(
-    'refuses a JPEG of %i rows without its last 10 bytes',
-    async (height) => {
-      const bytes = (await createJpeg({ height })).subarray(0, -10);
+  describe.each([16, 65, 199, 900, 1200, 1600, 1601])('a JPEG of %i rows', (height) => {
+    test.each([
+      ['no end marker', Buffer.alloc(0)],
+      ['an end marker', JPEG_END_MARKER],
+    ])('is refused without its last 10 bytes and with %s', async (description, suffix) => {
+      const bytes = Buffer.concat([(await createJpeg({ height })).subarray(0, -10), suffix]);
 
       expect((await uploadFile('photo', bytes)).body.message).toBe(`file: ${CORRUPT_JPEG}`);
-    },
-  );
+    });
+  });
 
   test('accepts 4096 × 4096 pixels', async () => {
     const response = await uploadFile('photo', await createBlankJpeg(4096, 4096));
