@@ -20,27 +20,27 @@ export const PUSH_READ_ORDER = [
 ];
 
 function listReferencedIds(entityType, records, stored) {
-  const listKnown = (knownType) => [...records[knownType], ...stored[knownType].values()];
-  const listSigned = (fieldName) =>
+  const listRecords = (knownType) => [...records[knownType], ...stored[knownType].values()];
+  const listSignedIds = (fieldName) =>
     listFieldValues([...records.inspections, ...records.auditEvents], fieldName);
   switch (entityType) {
     case 'photos':
       return [
-        ...listSigned('signedPhotoIds'),
+        ...listSignedIds('signedPhotoIds'),
         ...listFieldValues(records.actionPlans, 'markedCopyIds'),
       ];
     case 'answers':
       return records.photos.filter((photo) => !photo.inspectionId).map((photo) => photo.ownerId);
     case 'findings':
       return [
-        ...listSigned('signedFindingIds'),
+        ...listSignedIds('signedFindingIds'),
         ...listFieldValues(records.actionPlans, 'findingId'),
-        ...listFieldValues(listKnown('photos'), 'ownerId'),
+        ...listFieldValues(listRecords('photos'), 'ownerId'),
       ];
     case 'inspections':
       return [
-        ...listFieldValues([...listKnown('answers'), ...listKnown('photos')], 'inspectionId'),
-        ...listFieldValues(listKnown('voids'), 'id'),
+        ...listFieldValues([...listRecords('answers'), ...listRecords('photos')], 'inspectionId'),
+        ...listFieldValues(listRecords('voids'), 'id'),
         ...records.auditEvents.flatMap((auditEvent) => getAuditInspectionId(auditEvent) ?? []),
       ];
     case 'users':
@@ -50,7 +50,7 @@ function listReferencedIds(entityType, records, stored) {
       );
     case 'zones':
       return listFieldValues(
-        [...records.schedules, ...listKnown('inspections'), ...listKnown('findings')],
+        [...records.schedules, ...listRecords('inspections'), ...listRecords('findings')],
         'zoneId',
       );
     case 'sites':
@@ -58,8 +58,8 @@ function listReferencedIds(entityType, records, stored) {
         [
           ...records.zones,
           ...records.schedules,
-          ...listKnown('inspections'),
-          ...listKnown('findings'),
+          ...listRecords('inspections'),
+          ...listRecords('findings'),
         ],
         'siteId',
       );

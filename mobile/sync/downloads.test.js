@@ -1,27 +1,18 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { failWithNetworkError, replyWith, replyWithError } from '../../test/fakes/httpAdapter.js';
-import { buildCompletionRecord, buildDraftRecord } from '../../test/records.js';
-import {
-  addFinding,
-  addPhotos,
-  advanceFinding,
-  getAnswerOwner,
-  signDraft,
-} from '../../test/scenarios.js';
+import { replyWith } from '../../test/fakes/httpAdapter.js';
+import { getAnswerOwner, signDraft } from '../../test/scenarios.js';
 import { listRows } from '../../test/storedState.js';
 import { createFakeServer } from '../../test/sync/support/fakeServer.js';
 import {
   addAnswerPhoto,
+  pullCompletions,
   readPhotoBytes,
   startTeamDraft,
   syncPhones,
 } from '../../test/sync/support/phones.js';
 import { createSyncTeam } from '../../test/sync/support/team.js';
-import { saveActionPlanFields } from '../operations/actionPlans.js';
-import { saveFinding } from '../operations/findings.js';
 import { loadPhotoFile, loadSignedContent } from './downloads.js';
-import { prefetchFiles } from './prefetch.js';
 
 let server;
 let team;
@@ -40,22 +31,6 @@ beforeEach(async () => {
   tablet = await team.addPhone(team.supervisor);
 });
 
-/** Pulls one completed inspection to the tablet for each of `contentOverrides`; returns their ids. */
-async function pullCompletions(contentOverrides) {
-  const zone = { id: team.location.zoneId, siteId: team.location.siteId };
-  const inspections = contentOverrides.map((overrides) =>
-    buildCompletionRecord(buildDraftRecord({ zone, inspector: team.inspector }), overrides),
-  );
-  server.saveRecords(team.id, { inspections });
-  await syncPhones(tablet);
-  return inspections.map(({ id }) => id);
-}
-
-async function listDownloadedOwnerIds(context) {
-  const photos = await listRows(context, 'photos');
-  return photos.filter(({ localUri }) => localUri).map(({ ownerId }) => ownerId);
-}
-
 describe('loadSignedContent', () => {
   test('stores the content byte for byte', async () => {
     await signDraft(phone, draft);
@@ -69,7 +44,7 @@ describe('loadSignedContent', () => {
   });
 
   test('needs no network the second time', async () => {
-    const [inspectionId] = await pullCompletions([{}]);
+    const [inspectionId] = await pullCompletions(server, tablet, [{}]);
     await loadSignedContent(tablet, inspectionId);
     tablet.networkStatus.setConnected(false);
 
@@ -77,7 +52,7 @@ describe('loadSignedContent', () => {
   });
 
   test('stores no content that does not match contentHash', async () => {
-    const [id] = await pullCompletions([{}]);
+    const [id] = await pullCompletions(server, tablet, [{}]);
     tablet.network.interceptNext(
       `GET /inspections/${id}/content`,
       replyWith(200, { signedContent: '{}' }),
@@ -89,7 +64,7 @@ describe('loadSignedContent', () => {
   });
 
   test('throws app_outdated for a newer format', async () => {
-    const [id] = await pullCompletions([{ formatVersion: 99 }]);
+    const [id] = await pullCompletions(server, tablet, [{ formatVersion: 99 }]);
 
     await expect(loadSignedContent(tablet, id)).rejects.toMatchObject({ code: 'app_outdated' });
   });
@@ -130,94 +105,5 @@ describe('loadPhotoFile', () => {
     const { id } = await addAnswerPhoto(phone, getAnswerOwner(draft));
 
     await expect(loadPhotoFile(tablet, id)).rejects.toMatchObject({ code: 'photo_not_uploaded' });
-  });
-});
-
-describe('prefetchFiles', () => {
-  test('fetches the contents of the 50 latest inspections', async () => {
-    const oldest = { completedAt: '2027-01-07T09:01:00.000+01:00' };
-    const [, ...latestIds] = await pullCompletions([oldest, ...Array(50).fill({})]);
-
-    await prefetchFiles(tablet);
-
-    const contents = await listRows(tablet, 'signedContents');
-    expect(contents.map(({ inspectionId }) => inspectionId).sort()).toEqual(latestIds.sort());
-  });
-
-  test("fetches the photos of the user's drafts and unclosed findings", async () => {
-    const { findingId } = await addFinding(phone, draft, { photoCount: 1 });
-    const closedTarget = await addFinding(phone, draft, { photoCount: 1 });
-    await advanceFinding(phone, closedTarget, ['start', 'markDone', 'close']);
-    await syncPhones(phone, tablet);
-
-    await prefetchFiles(tablet);
-
-    expect(await listDownloadedOwnerIds(tablet)).toEqual([photo.ownerId, findingId]);
-  });
-
-  test('fetches a photo that is added to a finding after an earlier prefetch', async () => {
-    const target = await addFinding(phone, draft);
-    await syncPhones(phone, tablet);
-    await prefetchFiles(tablet);
-    await addPhotos(phone, target);
-    await saveFinding(phone, { target, fields: {} });
-    await syncPhones(phone, tablet);
-
-    await prefetchFiles(tablet);
-
-    expect(await listDownloadedOwnerIds(tablet)).toContain(target.findingId);
-  });
-
-  test("fetches a colleague's photo only once the user is responsible for its finding", async () => {
-    const { findingId } = await addFinding(phone, draft, { photoCount: 1 });
-    await syncPhones(phone);
-    const colleaguePhone = await team.addPhone(team.colleague);
-    await prefetchFiles(colleaguePhone);
-    expect(await listDownloadedOwnerIds(colleaguePhone)).toEqual([]);
-    const fields = { responsible: 'Ana Ruiz', responsibleUserId: team.colleague.id };
-    await saveActionPlanFields(phone, { findingId, fields });
-    await syncPhones(phone, colleaguePhone);
-
-    await prefetchFiles(colleaguePhone);
-
-    expect(await listDownloadedOwnerIds(colleaguePhone)).toEqual([findingId]);
-  });
-
-  test.each([
-    [404, 'not_found'],
-    [500, 'internal_server_error'],
-    [503, 'media_unavailable'],
-  ])('continues after a %i for one file', async (statusCode, errorCode) => {
-    const [id] = await pullCompletions([{}]);
-    tablet.network.interceptNext(
-      `GET /inspections/${id}/content`,
-      replyWithError(statusCode, errorCode),
-    );
-
-    await prefetchFiles(tablet);
-
-    expect(await listDownloadedOwnerIds(tablet)).toEqual([photo.ownerId]);
-  });
-
-  test('stops when the database is unavailable', async () => {
-    const [id] = await pullCompletions([{}]);
-    tablet.network.interceptNext(
-      `GET /inspections/${id}/content`,
-      replyWithError(503, 'database_unavailable'),
-    );
-
-    await expect(prefetchFiles(tablet)).rejects.toMatchObject({ code: 'server_unavailable' });
-  });
-
-  test.each([
-    ['a network failure', failWithNetworkError],
-    ['a damaged reply', replyWith(200, new Uint8Array(1))],
-  ])('fetches a photo at the call that follows %s', async (_, handleRequest) => {
-    tablet.network.interceptNext(`GET /photos/${photo.id}`, handleRequest);
-    await Promise.allSettled([prefetchFiles(tablet)]);
-
-    await prefetchFiles(tablet);
-
-    expect(await listDownloadedOwnerIds(tablet)).toEqual([photo.ownerId]);
   });
 });

@@ -11,7 +11,7 @@ export async function queueLogoResends(database) {
 }
 
 /** Returns false if a later attempt may succeed. No evidence depends on it, so errors are logged. */
-async function tryResend(context, logoId) {
+async function tryResendLogo(context, logoId) {
   const { fileStorage, userId, logger } = context;
   const path = getLogoPath(userId, logoId);
   try {
@@ -34,7 +34,7 @@ export async function resendQueuedLogos(context) {
   const logoIds = (await getSetting(context.database, QUEUED_IDS_SETTING)) ?? [];
   const remainingIds = new Set(logoIds);
   for (const logoId of logoIds) {
-    if (await tryResend(context, logoId)) {
+    if (await tryResendLogo(context, logoId)) {
       remainingIds.delete(logoId);
       await setSetting(context.database, QUEUED_IDS_SETTING, [...remainingIds]);
     }

@@ -68,7 +68,7 @@ export function isRequestRejected({ code, details }) {
 }
 
 /** Bisects rejected batches, and adds to `rejections` the error of each group that it leaves queued. */
-async function sendAroundRejections(context, groups, rejections) {
+async function sendWithBisection(context, groups, rejections) {
   try {
     await sendEntries(
       context,
@@ -87,7 +87,7 @@ async function sendAroundRejections(context, groups, rejections) {
       return;
     }
     for (const half of splitIntoChunks(groups, Math.ceil(groups.length / 2))) {
-      await sendAroundRejections(context, half, rejections);
+      await sendWithBisection(context, half, rejections);
     }
   }
 }
@@ -97,7 +97,7 @@ async function sendBatch(context, groups, rejections) {
   const entries = groups.flatMap((group) => group.entries);
   try {
     await (rejections
-      ? sendAroundRejections(context, groups, rejections)
+      ? sendWithBisection(context, groups, rejections)
       : sendEntries(context, entries));
     return true;
   } catch (error) {

@@ -38,7 +38,7 @@ async function tryPush(context, options) {
 }
 
 /** Sends all but the records whose content a proxy or the server rejects, then throws their error. */
-async function pushAroundRejections(context, options) {
+async function pushWithBisection(context, options) {
   const rejections = [];
   await pushChanges(context, { ...options, rejections });
   if (rejections.length > 0) {
@@ -71,7 +71,7 @@ async function runRound(context, options) {
   await pullChanges(context, options);
   // The pull has shown that the server works, so the cause is in the batch.
   if (!isPushed) {
-    await pushAroundRejections(context, options);
+    await pushWithBisection(context, options);
   }
   const hasRequeuedRecords = (await countRefusals(context.database)) < refusalCount;
   const conflictEventIds = await listQueuedConflictEventIds(context.database);

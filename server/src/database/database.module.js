@@ -6,12 +6,12 @@ import { Client } from 'pg';
 import { getDataSourceOptions, openDataSource, POOL_WAIT_TIMEOUT_MS } from './dataSource.js';
 
 // Just below the phone's 20 s timeout, so that a database that does not answer gives a 503.
-const CONNECT_TIMEOUT_MS = 15_000;
+const SERVER_CONNECTION_TIMEOUT_MS = 15_000;
 
 /** pg's pool would otherwise apply POOL_WAIT_TIMEOUT_MS to connecting too. */
 class ClientWithConnectTimeout extends Client {
   constructor(options) {
-    super({ ...options, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+    super({ ...options, connectionTimeoutMillis: SERVER_CONNECTION_TIMEOUT_MS });
   }
 }
 

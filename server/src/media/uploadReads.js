@@ -16,7 +16,7 @@ export async function readUploadData(scope, uploads) {
   const inspectionFiles = await findInspectionFiles(scope, listFieldValues(fileUploads, 'id'));
 
   function listIds(entityType, { photos, answers }) {
-    const known = [
+    const records = [
       ...uploads,
       ...inspectionFiles.values(),
       ...photos.values(),
@@ -25,13 +25,13 @@ export async function readUploadData(scope, uploads) {
     if (entityType === 'photos') {
       return photoIds;
     }
-    return listFieldValues(known, entityType === 'inspections' ? 'inspectionId' : 'ownerId');
+    return listFieldValues(records, entityType === 'inspections' ? 'inspectionId' : 'ownerId');
   }
 
-  const [records, signedIds, checkpoints] = await waitForStatements([
+  const [recordsByType, signedIds, checkpoints] = await waitForStatements([
     findRelatedRecords(scope, ENTITY_TYPES, listIds),
     findSignedIds(scope, photoIds),
     findCheckpoints(scope, listFieldValues(uploads, 'checkpointId')),
   ]);
-  return { ...records, inspectionFiles, signedIds, checkpoints };
+  return { ...recordsByType, inspectionFiles, signedIds, checkpoints };
 }

@@ -3,6 +3,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { createScratchDatabase } from '../../../dev/stack/database.js';
 import {
   buildCompletionRecord,
+  buildPhotoUpload,
   buildScheduleRecord,
   buildSiteRecord,
   buildTombstone,
@@ -13,6 +14,7 @@ import { buildDraftPush } from '../../../test/server/pushBodies.js';
 import { countReadRows, countStatements } from '../../../test/server/statements.js';
 import { findAuditEvents } from '../audit/auditEvents.js';
 import { getDataSourceOptions, openDataSource } from '../database/dataSource.js';
+import { readUploadData } from '../media/uploadReads.js';
 import { Team } from '../team/team.entities.js';
 import { createTeam } from '../team/teams.js';
 import { readPage } from './pull.js';
@@ -114,6 +116,18 @@ describe.each([
     const sites = [buildTombstone(buildSiteRecord())];
 
     expect(await countPushRows({ sites })).toBeLessThan(TABLE_ROW_COUNT);
+  });
+
+  test('an upload scans no large table', async () => {
+    const body = buildBody(1);
+    await applyPush(manager, user, body);
+    const upload = buildPhotoUpload(body.answers[0], { fileType: 'photo' });
+
+    const rowCount = await countReadRows(manager, (transaction) =>
+      readUploadData({ manager: transaction, teamId: user.teamId }, [upload]),
+    );
+
+    expect(rowCount).toBeLessThan(TABLE_ROW_COUNT);
   });
 
   test.each(['supervisor', 'inspector'])(

@@ -10,5 +10,5 @@ export function resetClock() {
 }
 
 export function advanceClockRandomly(random) {
-  vi.setSystemTime(Date.now() + random.pickValue(DURATIONS_MS));
+  vi.setSystemTime(Date.now() + random.pickElement(DURATIONS_MS));
 }

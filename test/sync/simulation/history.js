@@ -28,7 +28,7 @@ const faults = fc.array(
   fc.record({
     name: createWeightedChoice({
       none: 6,
-      loseRequest: 1,
+      dropRequest: 1,
       dropReply: 2,
       repeat: 2,
       delay: 1,

@@ -1,3 +1,4 @@
+import { createRandom } from '../../../dev/seed/random.js';
 import { discardRefusedRecord } from '../../../mobile/sync/refusals.js';
 import { retryUploads } from '../../../mobile/sync/uploads.js';
 import { buildItems, buildTeam, buildTemplate, buildUser } from '../../builders.js';
@@ -5,10 +6,9 @@ import { resetClock } from './clock.js';
 import { INITIAL_ROLES, PHONE_USER_INDEXES } from './history.js';
 import { createLedger, recordCompletions } from './ledger.js';
 import { SimulatedPhone } from './phone.js';
-import { createSeededRandom } from './random.js';
 import { STEPS } from './steps.js';
 
-const MAX_QUIET_ROUND_COUNT = 6;
+const MAX_ROUND_COUNT = 6;
 
 // Every phone starts with the same draft, photo and finding, so that they contend from the start.
 const INITIAL_EDITS = ['addSite', 'startInspection', 'addAnswerPhoto', 'addFinding'].map(
@@ -47,9 +47,9 @@ async function createSimulation(server, random) {
 }
 
 /** Syncs every phone, as after a reconnection, until a whole round writes nothing. */
-async function syncUntilQuiet({ server, team, phones }) {
+async function syncUntilConverged({ server, team, phones }) {
   const countWrites = async () => (await server.listRows(team, 'checkpoints')).length;
-  for (let roundIndex = 0; roundIndex < MAX_QUIET_ROUND_COUNT; roundIndex += 1) {
+  for (let roundIndex = 0; roundIndex < MAX_ROUND_COUNT; roundIndex += 1) {
     const writeCount = await countWrites();
     for (const phone of phones) {
       await retryUploads(phone.session);
@@ -79,7 +79,7 @@ async function discardRefusals({ phones }) {
  */
 export async function runHistory(server, history, seed) {
   resetClock();
-  const simulation = await createSimulation(server, createSeededRandom(seed));
+  const simulation = await createSimulation(server, createRandom(seed));
   for (const step of history) {
     await STEPS[step.type](simulation, { ...step, phone: simulation.phones[step.phoneIndex] });
     await recordCompletions(simulation);
@@ -93,10 +93,10 @@ export async function runHistory(server, history, seed) {
       await STEPS.setActive(simulation, { userIndex, active: true });
     }
   }
-  await syncUntilQuiet(simulation);
+  await syncUntilConverged(simulation);
   const refusals = await discardRefusals(simulation);
   if (refusals.length > 0) {
-    await syncUntilQuiet(simulation);
+    await syncUntilConverged(simulation);
   }
   return { ...simulation, refusals };
 }

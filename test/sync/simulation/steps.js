@@ -26,7 +26,7 @@ function createInterceptor(simulation, phone, { name, edit }) {
     if (name === 'delay') {
       simulation.delayedRequests.push(deliverRequest);
     }
-    if (name === 'loseRequest' || name === 'delay') {
+    if (name === 'dropRequest' || name === 'delay') {
       throw new Error('Network Error');
     }
     const responses = [await deliverRequest()];
@@ -39,7 +39,7 @@ function createInterceptor(simulation, phone, { name, edit }) {
     if (name === 'edit') {
       await applyEdit(simulation, phone, edit);
     }
-    return simulation.random.pickValue(responses);
+    return simulation.random.pickElement(responses);
   };
 }
 

@@ -3,6 +3,7 @@ import { getSyncProblem } from '../../../mobile/database/syncProblems.js';
 import { createSessionManager } from '../../../mobile/operations/sessions.js';
 import { loadPhotoFile } from '../../../mobile/sync/downloads.js';
 import { runSync } from '../../../mobile/sync/runSync.js';
+import { buildCompletionRecord, buildDraftRecord } from '../../records.js';
 import { addFinding, addPhotos, startDraft } from '../../scenarios.js';
 import { listRows } from '../../storedState.js';
 
@@ -60,4 +61,16 @@ export async function readPhotoBytes(phone, { id }) {
 export function invalidateRow({ database }, entityType, id) {
   const columnName = TEXT_COLUMNS[entityType];
   return database.run(`UPDATE ${entityType} SET ${columnName} = char(3) WHERE id = ?`, [id]);
+}
+
+/** Pulls a completion from the fake `server` for each of `contentOverrides`, and returns their ids. */
+export async function pullCompletions(server, phone, contentOverrides) {
+  const { id: teamId, location, inspector } = phone.team;
+  const zone = { id: location.zoneId, siteId: location.siteId };
+  const inspections = contentOverrides.map((overrides) =>
+    buildCompletionRecord(buildDraftRecord({ zone, inspector }), overrides),
+  );
+  server.saveRecords(teamId, { inspections });
+  await runSync(phone);
+  return inspections.map(({ id }) => id);
 }
