@@ -61,26 +61,26 @@ test.each([
 });
 
 describe.each(ARRIVAL_ORDERS)('two edits that arrive %s', (description, orderPushes) => {
-  function pushBoth(earlierFields, laterFields) {
+  function pushBothEdits(earlierFields, laterFields) {
     orderPushes([buildPlanEdit(earlierFields, 1), buildPlanEdit(laterFields, 2)]).forEach(pushPlan);
   }
 
   test('keep the fields that only one of them filled in', () => {
     const assignment = { responsible: 'Ana', responsibleUserId: team.colleague.id };
 
-    pushBoth(assignment, { rootCause: 'No storage' });
+    pushBothEdits(assignment, { rootCause: 'No storage' });
 
     expect(getStoredPlan()).toMatchObject({ ...assignment, rootCause: 'No storage' });
   });
 
   test('let the later one empty a field', () => {
-    pushBoth({ rootCause: 'No storage' }, { rootCause: '' });
+    pushBothEdits({ rootCause: 'No storage' }, { rootCause: '' });
 
     expect(getStoredPlan().rootCause).toBe('');
   });
 
   test('take responsible and responsibleUserId from the same edit', () => {
-    pushBoth(
+    pushBothEdits(
       { responsible: 'Ana', responsibleUserId: team.colleague.id },
       { responsible: 'Contractor' },
     );

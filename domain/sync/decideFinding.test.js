@@ -61,12 +61,12 @@ test('reports no conflict for a status that the finding has passed', () => {
 });
 
 describe.each(ARRIVAL_ORDERS)('two edits that arrive %s', (description, orderPushes) => {
-  function pushBoth(...records) {
+  function pushBothEdits(...records) {
     orderPushes(records).forEach((record) => pushFinding(record, team.supervisor));
   }
 
   test('give the later text and the higher status', () => {
-    pushBoth(
+    pushBothEdits(
       editRecord(finding, { status: 'done' }, 1),
       editRecord(finding, { severity: 'low' }, 2),
     );
@@ -75,7 +75,7 @@ describe.each(ARRIVAL_ORDERS)('two edits that arrive %s', (description, orderPus
   });
 
   test('rank a reopen above a later done that did not know of it', () => {
-    pushBoth(
+    pushBothEdits(
       editRecord(finding, { status: 'in_progress', reopenCount: 1 }, 1),
       editRecord(finding, { status: 'done' }, 2),
     );
@@ -84,7 +84,7 @@ describe.each(ARRIVAL_ORDERS)('two edits that arrive %s', (description, orderPus
   });
 
   test('keep a started finding that was deleted later', () => {
-    pushBoth(editRecord(finding, { status: 'in_progress' }, 1), buildTombstone(finding, 2));
+    pushBothEdits(editRecord(finding, { status: 'in_progress' }, 1), buildTombstone(finding, 2));
 
     expect(getStoredFinding()).toMatchObject({ status: 'in_progress', deletedAt: null });
   });

@@ -53,19 +53,22 @@ test('two deletions do not conflict', () => {
   expect(pushSchedule(buildTombstone(schedule, 1))).toEqual(['applied']);
 });
 
-test.each(ARRIVAL_ORDERS)('keeps a pause and a later edit that arrive %s', (_order, arrange) => {
-  const records = [
-    editRecord(schedule, { pauses: [PAUSE] }, 1),
-    editRecord(schedule, { inspectorId: team.colleague.id }, 2),
-  ];
+test.each(ARRIVAL_ORDERS)(
+  'keeps a pause and a later edit that arrive %s',
+  (description, orderPushes) => {
+    const records = [
+      editRecord(schedule, { pauses: [PAUSE] }, 1),
+      editRecord(schedule, { inspectorId: team.colleague.id }, 2),
+    ];
 
-  arrange(records).forEach((record) => pushSchedule(record));
+    orderPushes(records).forEach((record) => pushSchedule(record));
 
-  expect(team.store.schedules[schedule.id]).toMatchObject({
-    pauses: [PAUSE],
-    inspectorId: team.colleague.id,
-  });
-});
+    expect(team.store.schedules[schedule.id]).toMatchObject({
+      pauses: [PAUSE],
+      inspectorId: team.colleague.id,
+    });
+  },
+);
 
 test('a stale copy of an open pause does not reopen it', () => {
   pushSchedule(editRecord(schedule, { pauses: [PAUSE] }, 1));

@@ -1,20 +1,11 @@
-import { mapEntityTypes, PULLED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 import { afterEach, expect, test, vi } from 'vitest';
 
 import { buildSiteRecord } from '../../test/records.js';
+import { buildPage } from '../../test/sync/support/pages.js';
 import { fetchPage } from './pullPages.js';
 
 function fetchSites(sites) {
-  const body = {
-    serverChanges: { ...mapEntityTypes(PULLED_ENTITY_TYPES, () => []), sites },
-    nextCursor: '2027-01-07T08:00:00.001Z',
-    hasMore: false,
-    role: 'inspector',
-    publicUrl: 'https://rondalog.example.com',
-    checkpointId: '3f1c2b7e-5d4a-4c8b-9e6f-0a1b2c3d4e5f',
-    serverTime: '2027-01-07T09:00:00.000Z',
-  };
-  const api = { send: async ({ responseSchema }) => responseSchema.parse(body) };
+  const api = { send: async ({ responseSchema }) => responseSchema.parse(buildPage({ sites })) };
   return fetchPage(api, { since: null, checkpointId: null });
 }
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { mapEntityTypes, PULLED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 import axios from 'axios';
 import { describe, expect, test } from 'vitest';
 
@@ -15,25 +14,16 @@ import { createTestServices } from '../../test/fakes/services.js';
 import { buildVoidRecord } from '../../test/records.js';
 import { createTestContext, restartSession } from '../../test/scenarios.js';
 import { listRows, preventDatabaseGrowth, readStoredState } from '../../test/storedState.js';
+import { buildPage, CHECKPOINT_ID, CURSOR } from '../../test/sync/support/pages.js';
 import { getTeam } from '../database/teams.js';
 import { getTemplate } from '../database/templates.js';
 import { getUser } from '../database/users.js';
 import { pullChanges } from './pull.js';
 
-const CURSOR = '2027-01-07T08:00:00.001Z';
-const CHECKPOINT_ID = '3f1c2b7e-5d4a-4c8b-9e6f-0a1b2c3d4e5f';
 const team = buildTeam();
 
-function replyWithPage({ hasMore = false, ...records } = {}) {
-  return replyWith(200, {
-    serverChanges: { ...mapEntityTypes(PULLED_ENTITY_TYPES, () => []), ...records },
-    nextCursor: CURSOR,
-    hasMore,
-    role: 'inspector',
-    publicUrl: 'https://rondalog.example.com',
-    checkpointId: CHECKPOINT_ID,
-    serverTime: '2027-01-07T09:00:00.000Z',
-  });
+function replyWithPage(fields) {
+  return replyWith(200, buildPage(fields));
 }
 
 async function createSession(handlers) {

@@ -95,7 +95,9 @@ test('by default, 200 users at one address sign in at once', async () => {
   onTestFinished(server.close);
   const { teamId } = await server.createSupervisor();
   const users = Array.from({ length: 200 }, () => buildUser({ teamId }));
-  await runTeamWrite(server.manager, { teamId }, (write) => saveRecords(write, 'users', users));
+  await runTeamWrite(server.manager, { teamId }, (teamWrite) =>
+    saveRecords(teamWrite, 'users', users),
+  );
 
   await Promise.all(users.map(({ email }) => server.postCode(email).expect(204)));
   // One at a time, so that the sink's timeout applies to each mail and not to all 200.

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@rondalog/domain/units.js';
 import { expect, test } from 'vitest';
 
 import { getSyncOverview } from '../../../mobile/database/syncOverview.js';
@@ -8,7 +9,7 @@ import { advanceFinding, applyTransitions, PLAN_FIELDS } from '../../scenarios.j
 import { listRows } from '../../storedState.js';
 import { addTeamFinding, listProblems, syncPhones } from '../support/phones.js';
 
-const YEAR_MS = 365 * 86_400_000;
+const YEAR_MS = 365 * DAY_MS;
 
 /** Returns the reporter's `phone` and a `supervisorPhone` that both hold the finding `target`. */
 async function shareFinding(team) {

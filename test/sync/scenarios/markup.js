@@ -13,19 +13,19 @@ import { addTeamFinding, listProblems, readPhotoBytes, syncPhones } from '../sup
 const DISCARDED_MARKUP = { problemType: 'conflict', errorCode: 'markup_discarded' };
 
 export function describeMarkup() {
-  let inspector;
-  let supervisor;
+  let inspectorPhone;
+  let supervisorPhone;
   let target;
   let original;
 
   beforeEach(async ({ team }) => {
-    inspector = await team.addPhone(team.inspector);
-    target = await addTeamFinding(inspector);
-    await addPhotos(inspector, target);
-    await saveChanges(inspector);
-    await syncPhones(inspector);
-    supervisor = await team.addPhone(team.supervisor);
-    [original] = await listPhotos(inspector);
+    inspectorPhone = await team.addPhone(team.inspector);
+    target = await addTeamFinding(inspectorPhone);
+    await addPhotos(inspectorPhone, target);
+    await saveChanges(inspectorPhone);
+    await syncPhones(inspectorPhone);
+    supervisorPhone = await team.addPhone(team.supervisor);
+    [original] = await listPhotos(inspectorPhone);
   });
 
   function listPhotos(phone) {
@@ -48,25 +48,27 @@ export function describeMarkup() {
   }
 
   function closeFinding() {
-    return advanceFinding(supervisor, target, ['start', 'markDone', 'close']);
+    return advanceFinding(supervisorPhone, target, ['start', 'markDone', 'close']);
   }
 
   async function expectBothPhonesToShow(expectedPhotos) {
-    await syncPhones(inspector, supervisor);
-    for (const phone of [inspector, supervisor]) {
+    await syncPhones(inspectorPhone, supervisorPhone);
+    for (const phone of [inspectorPhone, supervisorPhone]) {
       expect(await listPhotos(phone)).toMatchObject(expectedPhotos.map(({ id }) => ({ id })));
     }
   }
 
   test('gives another phone the marked copy and its original', async () => {
-    const copy = await markFindingPhoto(inspector);
+    const copy = await markFindingPhoto(inspectorPhone);
 
-    await syncPhones(inspector, supervisor);
+    await syncPhones(inspectorPhone, supervisorPhone);
 
-    const [photo] = await listPhotos(supervisor);
-    expect(await readPhotoBytes(supervisor, photo)).toEqual(await readPhotoBytes(inspector, copy));
-    expect(await readPhotoBytes(supervisor, photo.original)).toEqual(
-      await readPhotoBytes(inspector, original),
+    const [photo] = await listPhotos(supervisorPhone);
+    expect(await readPhotoBytes(supervisorPhone, photo)).toEqual(
+      await readPhotoBytes(inspectorPhone, copy),
+    );
+    expect(await readPhotoBytes(supervisorPhone, photo.original)).toEqual(
+      await readPhotoBytes(inspectorPhone, original),
     );
   });
 
@@ -74,9 +76,9 @@ export function describeMarkup() {
     let laterCopy;
 
     beforeEach(async () => {
-      laterCopy = await markFindingPhoto(supervisor);
-      await markFindingPhoto(inspector);
-      await syncPhones(inspector, supervisor);
+      laterCopy = await markFindingPhoto(supervisorPhone);
+      await markFindingPhoto(inspectorPhone);
+      await syncPhones(inspectorPhone, supervisorPhone);
     });
 
     test('shows the copy that arrived last', async () => {
@@ -84,135 +86,141 @@ export function describeMarkup() {
     });
 
     test('removes both copies with the marks', async () => {
-      await removeMarkup(supervisor, { owner: target, photo: laterCopy });
-      await saveChanges(supervisor);
+      await removeMarkup(supervisorPhone, { owner: target, photo: laterCopy });
+      await saveChanges(supervisorPhone);
 
-      await syncPhones(supervisor);
+      await syncPhones(supervisorPhone);
 
       await expectBothPhonesToShow([original]);
     });
   });
 
   test('deletes a copy that the deleting phone did not know of', async () => {
-    await markFindingPhoto(supervisor);
-    await removeFindingPhoto(inspector);
+    await markFindingPhoto(supervisorPhone);
+    await removeFindingPhoto(inspectorPhone);
 
-    await syncPhones(supervisor, inspector);
+    await syncPhones(supervisorPhone, inspectorPhone);
 
     await expectBothPhonesToShow([]);
   });
 
   test('discards marks that arrive after the deletion, and tells their author', async () => {
-    await markFindingPhoto(supervisor);
-    await removeFindingPhoto(inspector);
+    await markFindingPhoto(supervisorPhone);
+    await removeFindingPhoto(inspectorPhone);
 
     await expectBothPhonesToShow([]);
-    expect(await listProblems(supervisor)).toMatchObject([DISCARDED_MARKUP]);
+    expect(await listProblems(supervisorPhone)).toMatchObject([DISCARDED_MARKUP]);
   });
 
   test('discards marks that arrive after the signature, and tells their author', async () => {
-    await markFindingPhoto(supervisor);
-    await signDraft(inspector, target);
+    await markFindingPhoto(supervisorPhone);
+    await signDraft(inspectorPhone, target);
 
     await expectBothPhonesToShow([original]);
-    expect(await listProblems(supervisor)).toMatchObject([DISCARDED_MARKUP]);
+    expect(await listProblems(supervisorPhone)).toMatchObject([DISCARDED_MARKUP]);
   });
 
   describe('on a phone without the signed content', () => {
     async function signInspection() {
-      await signDraft(inspector, target);
-      await syncPhones(inspector, supervisor);
+      await signDraft(inspectorPhone, target);
+      await syncPhones(inspectorPhone, supervisorPhone);
     }
 
     test('refuses marks on a photo that was uploaded before its signature', async () => {
       await signInspection();
 
-      await expect(markPhoto(supervisor, target)).rejects.toMatchObject({ code: 'photo_signed' });
+      await expect(markPhoto(supervisorPhone, target)).rejects.toMatchObject({
+        code: 'photo_signed',
+      });
     });
 
     test('refuses to remove a photo that was uploaded after its signature', async () => {
-      await addPhotos(inspector, target);
-      await saveChanges(inspector);
-      const [, laterPhoto] = await listPhotos(inspector);
+      await addPhotos(inspectorPhone, target);
+      await saveChanges(inspectorPhone);
+      const [, laterPhoto] = await listPhotos(inspectorPhone);
       await signInspection();
 
-      const removal = removePhoto(supervisor, { owner: target, photoId: laterPhoto.id });
+      const removal = removePhoto(supervisorPhone, { owner: target, photoId: laterPhoto.id });
 
       await expect(removal).rejects.toMatchObject({ code: 'photo_signed' });
     });
 
     test('offers to change only the photo that was added after the signature', async ({ team }) => {
       await signInspection();
-      await addPhotos(inspector, target);
-      await saveChanges(inspector);
-      await syncPhones(inspector);
+      await addPhotos(inspectorPhone, target);
+      await saveChanges(inspectorPhone);
+      await syncPhones(inspectorPhone);
 
-      const colleague = await team.addPhone(team.colleague);
+      const colleaguePhone = await team.addPhone(team.colleague);
 
-      const { photos } = await loadFindingForm(colleague.database, colleague.userId, target);
+      const { photos } = await loadFindingForm(
+        colleaguePhone.database,
+        colleaguePhone.userId,
+        target,
+      );
       expect(photos).toMatchObject([{ id: original.id, isSigned: true }, { isSigned: false }]);
     });
   });
 
   test('discards marks that arrive after the close, and tells their author', async () => {
-    await markFindingPhoto(inspector);
+    await markFindingPhoto(inspectorPhone);
     await closeFinding();
 
-    await syncPhones(supervisor);
+    await syncPhones(supervisorPhone);
 
     await expectBothPhonesToShow([original]);
-    expect(await listProblems(inspector)).toMatchObject([DISCARDED_MARKUP]);
+    expect(await listProblems(inspectorPhone)).toMatchObject([DISCARDED_MARKUP]);
   });
 
   test("tells the author of discarded marks even if the upload's reply is lost", async () => {
-    await markFindingPhoto(supervisor);
-    await signDraft(inspector, target);
-    supervisor.network.interceptNext('POST /photos', dropReply);
+    await markFindingPhoto(supervisorPhone);
+    await signDraft(inspectorPhone, target);
+    supervisorPhone.network.interceptNext('POST /photos', dropReply);
 
-    await syncPhones(inspector, supervisor);
+    await syncPhones(inspectorPhone, supervisorPhone);
 
-    expect(await listProblems(supervisor)).toMatchObject([DISCARDED_MARKUP]);
+    expect(await listProblems(supervisorPhone)).toMatchObject([DISCARDED_MARKUP]);
   });
 
   test('keeps marks on the finding if they arrive before a signature that lacks them', async () => {
-    const copy = await markFindingPhoto(supervisor);
-    await signDraft(inspector, target);
+    const copy = await markFindingPhoto(supervisorPhone);
+    await signDraft(inspectorPhone, target);
 
-    await syncPhones(supervisor);
+    await syncPhones(supervisorPhone);
 
     await expectBothPhonesToShow([copy]);
   });
 
   test('keeps signed marks, which are uploaded after their completion', async () => {
-    const copy = await markFindingPhoto(inspector);
-    await signDraft(inspector, target);
+    const copy = await markFindingPhoto(inspectorPhone);
+    await signDraft(inspectorPhone, target);
 
     await expectBothPhonesToShow([copy]);
   });
 
   test("keeps the closer's marks, which are uploaded after the close", async () => {
-    const copy = await markFindingPhoto(supervisor);
+    const copy = await markFindingPhoto(supervisorPhone);
     await closeFinding();
 
-    await syncPhones(supervisor);
+    await syncPhones(supervisorPhone);
 
     await expectBothPhonesToShow([copy]);
   });
 
   test.each([
-    ['before', () => syncPhones(supervisor, inspector, supervisor)],
-    ['after', () => syncPhones(inspector, supervisor)],
+    ['before', () => syncPhones(supervisorPhone, inspectorPhone, supervisorPhone)],
+    ['after', () => syncPhones(inspectorPhone, supervisorPhone)],
   ])(
     'keeps the original of signed marks if its deletion arrives %s them',
     async (order, syncInOrder) => {
-      await markFindingPhoto(inspector);
-      await signDraft(inspector, target);
-      await removeFindingPhoto(supervisor);
+      await markFindingPhoto(inspectorPhone);
+      await signDraft(inspectorPhone, target);
+      await removeFindingPhoto(supervisorPhone);
 
       await syncInOrder();
 
-      expect(await readPhotoBytes(supervisor, original)).toEqual(
-        await readPhotoBytes(inspector, original),
+      expect(await readPhotoBytes(supervisorPhone, original)).toEqual(
+        await readPhotoBytes(inspectorPhone, original),
       );
     },
   );
@@ -223,28 +231,30 @@ export function describeMarkup() {
 
     beforeEach(async () => {
       owner = { ...target, ownerType: 'closure' };
-      await addPhotos(inspector, owner);
-      copy = await markPhoto(inspector, owner);
-      await deleteUploads(inspector.database, [copy.original.id]);
-      await syncPhones(inspector, supervisor);
+      await addPhotos(inspectorPhone, owner);
+      copy = await markPhoto(inspectorPhone, owner);
+      await deleteUploads(inspectorPhone.database, [copy.original.id]);
+      await syncPhones(inspectorPhone, supervisorPhone);
     });
 
     test('shows the copy', async () => {
-      expect(await listCurrentPhotos(supervisor.database, owner)).toMatchObject([{ id: copy.id }]);
+      expect(await listCurrentPhotos(supervisorPhone.database, owner)).toMatchObject([
+        { id: copy.id },
+      ]);
     });
 
     test('does not remove the marks, which would leave no photo', async () => {
-      await expect(removeMarkup(supervisor, { owner, photo: copy })).rejects.toMatchObject({
+      await expect(removeMarkup(supervisorPhone, { owner, photo: copy })).rejects.toMatchObject({
         code: 'original_missing',
       });
     });
 
     test('still shows one photo once the original arrives', async () => {
-      await queuePhotoUploads(inspector.database, [copy.original.id]);
+      await queuePhotoUploads(inspectorPhone.database, [copy.original.id]);
 
-      await syncPhones(inspector, supervisor);
+      await syncPhones(inspectorPhone, supervisorPhone);
 
-      expect(await listCurrentPhotos(supervisor.database, owner)).toMatchObject([
+      expect(await listCurrentPhotos(supervisorPhone.database, owner)).toMatchObject([
         { id: copy.id, original: { sha256: copy.original.sha256 } },
       ]);
     });

@@ -1,9 +1,8 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { saveActionPlanFields } from '../../../mobile/operations/actionPlans.js';
+import { CRITICAL_FIELDS } from '../../server/alerts.js';
 import { addTeamFinding, syncPhones } from '../support/phones.js';
-
-const CRITICAL_FIELDS = { severity: 'critical', immediateAction: 'Closed the aisle' };
 
 export function describeNotifications() {
   describe('after a restore of a backup that lacks a critical finding and its assignment', () => {

@@ -1,5 +1,5 @@
 // A history is a list of steps. Its numbers choose among whatever exists when the step runs.
-import { MINUTE_MS } from '@rondalog/domain/units.js';
+import { DAY_MS, MINUTE_MS } from '@rondalog/domain/units.js';
 import * as fc from 'fast-check';
 
 import { EDIT_WEIGHTS } from './edits.js';
@@ -7,7 +7,7 @@ import { EDIT_WEIGHTS } from './edits.js';
 export const PHONE_USER_INDEXES = [0, 0, 1, 2];
 export const INITIAL_ROLES = ['inspector', 'inspector', 'supervisor'];
 
-const YEAR_MS = 365 * 24 * 60 * MINUTE_MS;
+const YEAR_MS = 365 * DAY_MS;
 
 function createWeightedChoice(weightsByValue) {
   const entries = Object.entries(weightsByValue);
