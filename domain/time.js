@@ -27,6 +27,12 @@ export function getUtcOffset(localTimestamp) {
   return localTimestamp.slice(-6);
 }
 
+/** Returns the UTC offset of `localTimestamp` in minutes, positive east of UTC. */
+export function getUtcOffsetMinutes(localTimestamp) {
+  const wallClockMs = Date.parse(`${localTimestamp.slice(0, -6)}Z`);
+  return (wallClockMs - Date.parse(localTimestamp)) / MINUTE_MS;
+}
+
 /** Returns `localTimestamp` as YYYY-MM-DD HH:mm. */
 export function formatTimestamp(localTimestamp) {
   return `${getLocalDate(localTimestamp)} ${getLocalTime(localTimestamp)}`;

@@ -8,16 +8,11 @@ import { writeRecords } from './teamStore.js';
 
 const RELATED_ID_FIELDS = ['id', 'siteId', 'zoneId', 'templateId', 'inspectorId'];
 
-/** An inspection that is dated after its receipt counts at the time of receipt. */
-function getCountedAt({ completedAt, cursorMs }) {
-  return Date.parse(completedAt) <= cursorMs ? completedAt : toLocalTimestamp(cursorMs, 0);
-}
-
 function findLastCompletedAt(store, schedule) {
   const [latestTimestamp = null] = Object.values(store.inspections)
     .filter((inspection) => inspection.status === 'completed' && !store.voids[inspection.id])
     .filter((inspection) => hasSameSubject(schedule, inspection))
-    .map(getCountedAt)
+    .map((inspection) => inspection.correctedCompletedAt ?? inspection.completedAt)
     .sort((first, second) => Date.parse(second) - Date.parse(first));
   return latestTimestamp;
 }

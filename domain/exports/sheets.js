@@ -78,6 +78,7 @@ const COLUMNS_BY_SHEET = {
     remarks: SENTENCE,
     startedAt: TIMESTAMP,
     signerName: NAME,
+    signedAt: TIMESTAMP,
     voidedAt: TIMESTAMP,
     voidedBy: NAME,
     voidReason: SENTENCE,

@@ -112,7 +112,8 @@ function isPlanRetained(plan, next) {
 }
 
 function mergeUnclosedPlan(stored, plan) {
-  return mergeRecords('actionPlans', stored, { ...plan, closedBy: null, closedAt: null });
+  const unclosedPlan = { ...plan, closedBy: null, closedAt: null, correctedClosedAt: null };
+  return mergeRecords('actionPlans', stored, unclosedPlan);
 }
 
 /** Findings are decided first, so the plan follows what has happened to the other half. */

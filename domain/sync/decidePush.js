@@ -11,17 +11,20 @@ import {
 import { checkAuditEvent, listAuditEvents } from './pushEvents.js';
 import { buildPushReply } from './pushReply.js';
 import { EDITABLE_ENTITY_TYPES, isSameRecord, mapEntityTypes } from './records.js';
+import { applyTimeCorrection } from './timeCorrections.js';
 
 function isFinished(inspection) {
   return inspection.status === 'completed' || inspection.deletedAt !== null;
 }
 
 /** Applies each record to `state.current`, and returns `[{ entityType, record, decision }]`. */
-function decideRecords(state) {
+function decideRecords(state, receivedAt) {
   const results = [];
   for (const entityType of EDITABLE_ENTITY_TYPES) {
     for (const record of state.records[entityType]) {
-      const { next, ...decision } = decideRecord(entityType, record, state);
+      const stored = state.current[entityType].get(record.id);
+      const correctedRecord = applyTimeCorrection(entityType, record, { stored, receivedAt });
+      const { next, ...decision } = decideRecord(entityType, correctedRecord, state);
       if (next) {
         state.current[entityType].set(record.id, next);
       }
@@ -97,7 +100,7 @@ export function decidePush({ user, push, stored, receivedAt }) {
   };
   const { records } = push;
   const state = { user, records, closures: indexClosures(records), initial: stored, current };
-  const results = decideRecords(state);
+  const results = decideRecords(state, receivedAt);
   protectSecondCompletions(state);
   archiveReferencedLocations(stored, current);
   dropFinishedAnswers(current);

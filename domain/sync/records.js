@@ -41,6 +41,8 @@ const MAX_FIELD_CHANGES = 100;
 const EDITABLE_FIELDS = { id: idField, updatedAt: utcTimestampField };
 const DELETABLE_FIELDS = { ...EDITABLE_FIELDS, deletedAt: allowNull(utcTimestampField) };
 
+// The server sets it, in timeCorrections.js.
+const correctedTimeField = allowNull(localTimestampField);
 const longTextField = allowNull(createTextField(MAX_LONG_TEXT_LENGTH));
 
 export const itemSchema = z.object({
@@ -126,6 +128,7 @@ export const RECORD_SCHEMAS = {
     items: allowNull(createItemsField(itemSchema)),
     // Only once it is completed:
     completedAt: allowNull(localTimestampField),
+    correctedCompletedAt: correctedTimeField,
     signerName: allowNull(nameField),
     contentHash: allowNull(sha256Field),
     compliantCount: allowNull(countField),
@@ -166,6 +169,7 @@ export const RECORD_SCHEMAS = {
     status: z.enum(FINDING_STATUSES),
     reopenCount: countField.default(0),
     createdAt: localTimestampField,
+    correctedCreatedAt: correctedTimeField,
     // The time of the latest signed answer that reports it as still open.
     lastSeenOpenAt: allowNull(localTimestampField),
   }),
@@ -181,6 +185,7 @@ export const RECORD_SCHEMAS = {
     closureNotes: longTextField,
     closedBy: allowNull(idField),
     closedAt: allowNull(localTimestampField),
+    correctedClosedAt: correctedTimeField,
   }),
   // The tombstone of a photo that was never uploaded has null in the file's fields.
   photos: z.object({

@@ -1,6 +1,8 @@
 // Queries that relate findings of the same zone and checklist item.
 import { REPEAT_PERIOD_DAYS } from '@rondalog/domain/findings.js';
 
+import { COUNTED_CREATED_AT } from './countedTimes.js';
+
 /**
  * An expression on a row of `findings`: the id of the finding that it repeats, or NULL. It is not
  * stored, because a colleague's close can reach the phone after the new finding was recorded. The
@@ -10,10 +12,10 @@ const REPEATED_FINDING_ID = `(
   SELECT earlier.id FROM findings AS earlier
   WHERE earlier.zoneId = findings.zoneId AND earlier.itemId = findings.itemId
     AND earlier.status = 'closed' AND earlier.deletedAt IS NULL AND earlier.id != findings.id
-    AND earlier.planClosedAt >= date(substr(findings.createdAt, 1, 10), '-${REPEAT_PERIOD_DAYS} days')
+    AND earlier.planClosedAt >= date(substr(${COUNTED_CREATED_AT}, 1, 10), '-${REPEAT_PERIOD_DAYS} days')
     -- Ends the index range at a date that no UTC offset can exceed.
-    AND earlier.planClosedAt < date(findings.createdAt, '+2 days')
-    AND julianday(earlier.planClosedAt) <= julianday(findings.createdAt)
+    AND earlier.planClosedAt < date(${COUNTED_CREATED_AT}, '+2 days')
+    AND julianday(earlier.planClosedAt) <= julianday(${COUNTED_CREATED_AT})
   ORDER BY julianday(earlier.planClosedAt) DESC, earlier.id LIMIT 1
 )`;
 

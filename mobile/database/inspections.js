@@ -6,7 +6,7 @@ import { IN_JSON_ARRAY, joinConditions, upsertRows } from './rows.js';
 import { INSPECTION_SYNC_STATUS } from './syncOverview.js';
 
 // Must equal the expression in the table's indexes.
-const LIST_TIME = 'coalesce(completedAt, startedAt)';
+export const LIST_TIME = 'coalesce(correctedCompletedAt, completedAt, startedAt)';
 
 const LIST_COLUMNS = `inspections.id, type, status, templateName, inspectorId, startedAt, completedAt,
   equipmentId, itemCount, compliantCount, noncompliantCount, contentHash,

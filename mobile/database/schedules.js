@@ -1,27 +1,28 @@
 import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
 
+import { COUNTED_COMPLETED_AT } from './countedTimes.js';
 import { upsertRows } from './rows.js';
 import { IS_NOT_VOIDED } from './voids.js';
 
 // These conditions and COMPLETION_TIME must match the index inspectionsByZone.
 const HAS_SCHEDULE_SUBJECT = `inspections.zoneId = schedules.zoneId
   AND inspections.templateId = schedules.templateId AND inspections.deletedAt IS NULL`;
-export const COMPLETION_TIME = 'unixepoch(inspections.completedAt)';
+export const COMPLETION_TIME = `unixepoch(${COUNTED_COMPLETED_AT})`;
 
 // True if a row of `inspections` counts for a row of `schedules`. Its parameter is the current
-// timestamp: an inspection from a phone whose clock was ahead must not complete a future round.
+// timestamp: an unsent inspection has no correction yet, and must not complete a future round.
 export const COUNTS_FOR_SCHEDULE = `${HAS_SCHEDULE_SUBJECT} AND ${COMPLETION_TIME} <= unixepoch(?)
   AND ${IS_NOT_VOIDED}`;
 
 // Until a void has synced, the server's value can be the time of the voided inspection.
 const SERVER_COMPLETED_AT = `iif((zoneId, templateId, lastCompletedAt) IN (
-  SELECT zoneId, templateId, completedAt FROM voids CROSS JOIN inspections USING (id)
+  SELECT zoneId, templateId, ${COUNTED_COMPLETED_AT} FROM voids CROSS JOIN inspections USING (id)
 ), NULL, lastCompletedAt)`;
 
 // Colleagues' inspections count through the server's value if there is one, as on an inspector's
 // phone. The parameters are the current timestamp and the user's id.
 const SELECT_LOCAL_COMPLETED_AT = `
-  SELECT completedAt FROM inspections
+  SELECT ${COUNTED_COMPLETED_AT} FROM inspections
   WHERE ${COUNTS_FOR_SCHEDULE} AND ${COMPLETION_TIME} > coalesce(unixepoch(serverCompletedAt), 0)
     AND (serverCompletedAt IS NULL OR inspections.inspectorId = ?)
   ORDER BY ${COMPLETION_TIME} DESC LIMIT 1`;

@@ -1,5 +1,7 @@
 import { listSignedFindingIds, listSignedPhotoIds } from '@rondalog/domain/signedContent.js';
 
+import { LIST_TIME } from './inspections.js';
+
 /** Returns the JSON string, or null if the phone has none for `inspectionId`. */
 export async function getSignedContentText(database, inspectionId) {
   const row = await database.queryOne(
@@ -27,7 +29,7 @@ export async function listLatestIdsWithoutContent(database, inspectionCount) {
   const rows = await database.queryAll(
     `SELECT id FROM (
        SELECT id FROM inspections WHERE status = 'completed' AND deletedAt IS NULL
-       ORDER BY coalesce(completedAt, startedAt) DESC LIMIT ?
+       ORDER BY ${LIST_TIME} DESC LIMIT ?
      ) WHERE id NOT IN (SELECT inspectionId FROM signedContents)`,
     [inspectionCount],
   );

@@ -133,7 +133,7 @@ async function listLeadingRowIds(database, selection, limit) {
 /** Returns the list rows of the findings with `rowIds`, in that order. */
 export async function listFindingsByRowId(database, rowIds) {
   const rows = await database.queryAll(
-    `SELECT findings.*, plans.closedAt,
+    `SELECT findings.*, planClosedAt AS closedAt,
             coalesce(assignees.displayName, plans.responsible) AS responsible,
             sites.name AS siteName, zones.name AS zoneName,
             findings.id IN (SELECT id FROM findingDrafts UNION SELECT findingId FROM planTextDrafts)

@@ -9,7 +9,8 @@ const HAS_UNTRACKED_HAZARD = `julianday(lastSeenOpenAt) > julianday(planClosedAt
     WHERE later.zoneId = findings.zoneId AND later.itemId = findings.itemId
       -- The index has the status before the item, so it is constrained even though all match.
       AND later.status IN ('open', 'in_progress', 'done', 'closed') AND later.deletedAt IS NULL
-      AND julianday(later.createdAt) > julianday(findings.planClosedAt)
+      AND julianday(coalesce(later.correctedCreatedAt, later.createdAt))
+        > julianday(findings.planClosedAt)
       AND (later.status != 'closed'
            OR julianday(later.planClosedAt) >= julianday(findings.lastSeenOpenAt))
   )`;

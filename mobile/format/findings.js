@@ -62,9 +62,9 @@ export function formatFindingItem(item) {
   return item && joinParts(item.order !== null && getItemNumber(item), item.text);
 }
 
-/** Returns "12 days old" on the date `today`. A colleague's clock can put `createdAt` after it. */
-export function formatFindingAge(t, { createdAt }, today) {
-  const count = countDaysBetween(getLocalDate(createdAt), today);
+/** Returns "12 days old" on the date `today`. A wrong clock can put `createdAt` after it. */
+export function formatFindingAge(t, { createdAt, correctedCreatedAt }, today) {
+  const count = countDaysBetween(getLocalDate(correctedCreatedAt ?? createdAt), today);
   return count > 0 ? t('earlier.age', { count }) : t('earlier.ageToday');
 }
 

@@ -25,7 +25,7 @@ async function loadRoundOptions(database, schedules, scope) {
   const datesByScheduleId = await listCompletionDates(database, scheduleIds, scope);
   return schedules.map((schedule) => {
     const dates = datesByScheduleId.get(schedule.id);
-    // If its signer's clock was ahead, only the server has the date of the last inspection.
+    // As on Home, the last inspection counts even if this phone's clock has not reached its time.
     if (schedule.lastCompletedDate) {
       dates.push(schedule.lastCompletedDate);
     }

@@ -19,6 +19,7 @@ import { describeSchedules } from './schedules.js';
 import { addMember } from './support.js';
 import { describeTeam } from './team.js';
 import { describeTemplates } from './templates.js';
+import { describeTimeCorrections } from './timeCorrections.js';
 import { describeUsers } from './users.js';
 import { describeVoids } from './voids.js';
 
@@ -71,6 +72,7 @@ describe.each([
   describePull(api);
   describeSchedules(api);
   describeVoids(api);
+  describeTimeCorrections(api);
   describeCheckpoints(api);
   describePhotos(api);
   describeMarkedCopies(api);

@@ -3,7 +3,6 @@
 import { computeScore } from '@rondalog/domain/answers.js';
 import { toLocalTimestamp } from '@rondalog/domain/time.js';
 import { beforeAll, describe, expect, test } from 'vitest';
-import { z } from 'zod';
 
 import { toServerBackend } from '../../dev/apiClient.js';
 import { seedDatabase } from '../../dev/seed/seedDatabase.js';
@@ -17,10 +16,10 @@ import { saveRecords } from '../../server/src/sync/syncedTables.js';
 import { runTeamWrite } from '../../server/src/sync/teamWrite.js';
 import { Team } from '../../server/src/team/team.entities.js';
 import { readDashboard, readDashboardList } from '../dashboard.js';
-import { readExportSheets } from '../exports.js';
 import { createTestServices } from '../fakes/services.js';
 import { startBackend } from '../server/backend.js';
 import * as exportCounts from './support/exportCounts.js';
+import { downloadSheets } from './support/downloadSheets.js';
 import { sendRequestOverHttp } from './support/realServer.js';
 import { signIn } from './support/team.js';
 
@@ -59,22 +58,6 @@ async function createDemoPhone(backend) {
   await voidInspection(phone, { inspectionId: id, reason: 'Recorded against the wrong zone' });
   await runSync(phone);
   return phone;
-}
-
-async function downloadSheets({ api }, { fromDate, toDate, siteId }) {
-  const query = new URLSearchParams({
-    fromDate,
-    toDate,
-    language: 'en',
-    ...(siteId && { siteId }),
-  });
-  const request = {
-    method: 'GET',
-    url: `/exports/workbook?${query}`,
-    responseType: 'arraybuffer',
-    responseSchema: z.instanceof(Uint8Array),
-  };
-  return readExportSheets(await api.send(request));
 }
 
 /** Returns `[filter, count]` for each figure that opens a list. */

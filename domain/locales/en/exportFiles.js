@@ -58,6 +58,7 @@ export default {
     remarks: 'General remarks',
     startedAt: 'Started',
     signerName: 'Signed by',
+    signedAt: 'Signing time in the report',
     voidedAt: 'Voided on',
     voidedBy: 'Voided by',
     voidReason: 'Reason for voiding',

@@ -58,6 +58,7 @@ export default {
     remarks: 'Observaciones generales',
     startedAt: 'Iniciada',
     signerName: 'Firmada por',
+    signedAt: 'Hora de firma en el informe',
     voidedAt: 'Fecha de anulación',
     voidedBy: 'Anulada por',
     voidReason: 'Motivo de la anulación',

@@ -12,7 +12,8 @@ export function AgedFindingCard({ finding, today }) {
   const timeZone = useTeamTimeZone();
   const isClosed = finding.status === 'closed';
   const endDate = isClosed ? getDateInZone(finding.closedAt, timeZone) : today;
-  const count = Math.max(0, countDaysBetween(getDateInZone(finding.createdAt, timeZone), endDate));
+  const startDate = getDateInZone(finding.correctedCreatedAt ?? finding.createdAt, timeZone);
+  const count = Math.max(0, countDaysBetween(startDate, endDate));
 
   return (
     <FindingCard finding={finding} today={today}>

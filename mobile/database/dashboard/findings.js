@@ -4,11 +4,12 @@ import { getAgeBandDates } from '@rondalog/domain/dashboard/dateRanges.js';
 import { SEVERITIES } from '@rondalog/domain/findings.js';
 import { addDays } from '@rondalog/domain/time.js';
 
+import { COUNTED_CREATED_AT } from '../countedTimes.js';
 import { IN_JSON_ARRAY } from '../rows.js';
 import { buildDayNumberSql, listDateConditions } from '../zonedDates.js';
 import { buildSource } from './sources.js';
 
-const REPORT_TIME = 'unixepoch(createdAt)';
+const REPORT_TIME = `unixepoch(${COUNTED_CREATED_AT})`;
 const CLOSE_TIME = 'unixepoch(planClosedAt)';
 // How long before a period clock changes are followed, to date the findings that were closed in it.
 const OFFSET_LOOKBACK_DAYS = 5 * 366;

@@ -7,11 +7,11 @@
 export const TEAM_FILTER = '("teamId" = $1) IS TRUE';
 
 /**
- * Returns an expression for the timestamptz of a local timestamp in `columnName`. A cast would fail
+ * Returns an expression for the timestamptz of the local timestamp `timestampSql`. A cast would fail
  * on a UTC offset above 15:59, which a valid record can have.
  */
-export function buildInstantSql(columnName) {
-  return `((left("${columnName}", -6)::timestamp - right("${columnName}", 6)::interval) AT TIME ZONE 'UTC')`;
+export function buildInstantSql(timestampSql) {
+  return `((left(${timestampSql}, -6)::timestamp - right(${timestampSql}, 6)::interval) AT TIME ZONE 'UTC')`;
 }
 
 function quoteNames(names) {

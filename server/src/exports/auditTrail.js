@@ -25,7 +25,7 @@ const SELECT_EVENTS = `
   WHERE ("entityId" = ANY ($2) OR "parentId" = ANY ($2)) AND "entityType" = ANY ($3) AND ${TEAM_FILTER}
     AND ("entityType" <> 'photos' OR 'inspections' = ANY ($3)
       OR (SELECT id FROM inspections WHERE "teamId" = $1 AND id = "parentId") IS NULL)
-  ORDER BY ${buildInstantSql('at')}, "receivedAt", id`;
+  ORDER BY ${buildInstantSql('"at"')}, "receivedAt", id`;
 
 /** Returns a Map from the id of each of `owners` to its events of `entityTypes`, oldest first. */
 export async function readEventsByOwnerId({ manager, teamId }, owners, entityTypes) {

@@ -8,6 +8,11 @@ import { addDays } from '@rondalog/domain/time.js';
 import { getDateInZone } from '@rondalog/domain/timeZones.js';
 import { getDayStartMs } from '@rondalog/domain/utcOffsets.js';
 
+import {
+  COUNTED_CLOSED_AT,
+  COUNTED_COMPLETED_AT,
+  COUNTED_CREATED_AT,
+} from '../database/countedTimes.js';
 import { buildInstantSql } from '../database/sql.js';
 
 const SELECT_TEAM = 'SELECT name, "timeZone" FROM teams WHERE id = $1';
@@ -22,7 +27,7 @@ const REFERENCE_COLUMNS = {
 // $2 is a site and $3 an inspector, or null for all. The period runs from $4 to just before $5.
 const SELECT_INSPECTION_KEYS = `
   SELECT id, "itemCount", octet_length("signedContent") AS "byteCount"
-  FROM inspections, LATERAL (SELECT ${buildInstantSql('completedAt')} AS completed) AS times
+  FROM inspections, LATERAL (SELECT ${buildInstantSql(COUNTED_COMPLETED_AT)} AS completed) AS times
   WHERE "teamId" = $1 AND status = 'completed' AND completed >= $4 AND completed < $5
     AND "siteId" = coalesce($2, "siteId") AND "inspectorId" = coalesce($3, "inspectorId")
   ORDER BY completed, id LIMIT $6`;
@@ -31,10 +36,11 @@ const SELECT_INSPECTION_KEYS = `
 const SELECT_FINDING_IDS = `
   SELECT id, (created >= $4 AND created < $5) OR (status = 'closed' AND closed < $5) AS "hasActivity"
   FROM findings LEFT JOIN LATERAL (
-    SELECT "closedAt", "responsibleUserId" FROM action_plans
+    SELECT "closedAt", "correctedClosedAt", "responsibleUserId" FROM action_plans
     WHERE "teamId" = $1 AND id = findings.id LIMIT 1
   ) AS plan ON true, LATERAL (
-    SELECT ${buildInstantSql('createdAt')} AS created, ${buildInstantSql('closedAt')} AS closed
+    SELECT ${buildInstantSql(COUNTED_CREATED_AT)} AS created,
+      ${buildInstantSql(COUNTED_CLOSED_AT)} AS closed
   ) AS times
   WHERE "teamId" = $1 AND "deletedAt" IS NULL AND "siteId" = coalesce($2, "siteId")
     AND coalesce($3, "reporterId") IN ("reporterId", "responsibleUserId")

@@ -3,6 +3,7 @@ import { findRepeatedId } from '@rondalog/domain/exports/rows.js';
 import { REPEAT_PERIOD_DAYS } from '@rondalog/domain/findings.js';
 import { getLocalDate } from '@rondalog/domain/time.js';
 
+import { COUNTED_CLOSED_AT, COUNTED_CREATED_AT } from '../database/countedTimes.js';
 import { TEAM_FILTER } from '../database/sql.js';
 import { findVisibleKeys, readContentBatches } from './readInspections.js';
 
@@ -11,9 +12,10 @@ const BATCH_SIZE = 100;
 const SELECT_FINDINGS = `
   SELECT found.* FROM unnest($2::uuid[]) WITH ORDINALITY AS requested (id, position), LATERAL (
     SELECT id, "inspectionId", "itemId", "siteId", "zoneId", "reporterId", description, severity,
-      "immediateAction", status, "createdAt", "lastSeenOpenAt", "rootCause", "correctiveAction",
+      "immediateAction", status, "lastSeenOpenAt", "rootCause", "correctiveAction",
       responsible, "responsibleUserId", to_char("dueDate"::timestamp, 'YYYY-MM-DD') AS "dueDate",
-      "closureNotes", "closedBy", "closedAt"
+      "closureNotes", "closedBy",
+      ${COUNTED_CREATED_AT} AS "createdAt", ${COUNTED_CLOSED_AT} AS "closedAt"
     FROM findings LEFT JOIN action_plans USING ("teamId", id)
     WHERE "teamId" = $1 AND id = requested.id LIMIT 1
   ) AS found ORDER BY position`;
@@ -25,7 +27,8 @@ const SELECT_REPEAT_CANDIDATES = `
   FROM unnest($2::uuid[], $3::uuid[], $4::uuid[], $5::date[]) AS requested (id, "zoneId", "itemId", date),
   LATERAL (
     SELECT id, "zoneId", "itemId", "closedAt" FROM findings, LATERAL (
-      SELECT "closedAt" FROM action_plans WHERE "teamId" = $1 AND id = findings.id LIMIT 1
+      SELECT ${COUNTED_CLOSED_AT} AS "closedAt" FROM action_plans
+      WHERE "teamId" = $1 AND id = findings.id LIMIT 1
     ) AS plan
     WHERE "zoneId" = requested."zoneId" AND "itemId" = requested."itemId"
       AND status = 'closed' AND "deletedAt" IS NULL AND ${TEAM_FILTER}

@@ -1,6 +1,8 @@
 import { splitIntoChunks } from '@rondalog/domain/collections.js';
 import { canSeeInspection } from '@rondalog/domain/permissions.js';
 
+import { COUNTED_COMPLETED_AT } from '../database/countedTimes.js';
+
 const SUMMARY_BATCH_SIZE = 500;
 const MAX_BATCH_BYTES = 200_000;
 
@@ -8,7 +10,8 @@ const MAX_BATCH_BYTES = 200_000;
 function buildSelectInspections(extraColumns) {
   return `
     SELECT found.* FROM unnest($2::uuid[]) WITH ORDINALITY AS requested (id, position), LATERAL (
-      SELECT id, "siteId", "zoneId", "templateName", "inspectorId", "startedAt", "completedAt",
+      SELECT id, "siteId", "zoneId", "templateName", "inspectorId", "startedAt",
+        ${COUNTED_COMPLETED_AT} AS "completedAt", "completedAt" AS "signedAt",
         "contentHash", "voidedAt", "voidedBy", reason AS "voidReason", ${extraColumns}
       FROM inspections LEFT JOIN voids USING ("teamId", id)
       WHERE "teamId" = $1 AND id = requested.id LIMIT 1

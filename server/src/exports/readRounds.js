@@ -8,6 +8,7 @@ import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 import { addDays } from '@rondalog/domain/time.js';
 import { getDateInZone } from '@rondalog/domain/timeZones.js';
 
+import { COUNTED_COMPLETED_AT } from '../database/countedTimes.js';
 import { buildInstantSql, buildSelectList, TEAM_FILTER } from '../database/sql.js';
 import { IS_NOT_VOIDED } from '../inspections/voids.js';
 import { Schedule } from '../schedules/schedule.entities.js';
@@ -23,9 +24,9 @@ const SELECT_SCHEDULES = `
 // For each zone in $2 and template in $3: the completions from its time in $4 until $5.
 const SELECT_COMPLETIONS = `
   SELECT ARRAY(
-    SELECT "completedAt" FROM inspections
+    SELECT ${COUNTED_COMPLETED_AT} FROM inspections
     WHERE "zoneId" = requested."zoneId" AND "templateId" = requested."templateId"
-      AND ${buildInstantSql('completedAt')} BETWEEN "earliestTime" AND $5
+      AND ${buildInstantSql(COUNTED_COMPLETED_AT)} BETWEEN "earliestTime" AND $5
       AND ${IS_NOT_VOIDED} AND ${TEAM_FILTER}
   ) AS timestamps
   FROM unnest($2::uuid[], $3::uuid[], $4::timestamptz[])
@@ -46,9 +47,7 @@ function readCompletions({ manager, teamId, fromDate, exportedAt }, schedules) {
 
 function buildScheduleRows(context, schedule, completionTimestamps) {
   const { fromDate, toDate, today } = context;
-  // As on the phone, lastCompletedAt dates an inspection whose signer's clock was ahead.
-  const completionDates = [schedule.lastCompletedAt, ...completionTimestamps]
-    .filter(Boolean)
+  const completionDates = completionTimestamps
     .map((timestamp) => getDateInZone(timestamp, context.team.timeZone))
     .sort();
   const pauseReason = getPauseReason({

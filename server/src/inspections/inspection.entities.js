@@ -33,6 +33,7 @@ export const Inspection = new EntitySchema({
     // When the server stored this version. A completed inspection has no later one.
     receivedAt: TIMESTAMP_COLUMN,
     completedAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
+    correctedCompletedAt: { ...LOCAL_TIMESTAMP_COLUMN, nullable: true },
     signerName: { type: 'text', nullable: true },
     contentHash: { type: 'text', nullable: true },
     // Text, because contentHash is the hash of exactly these bytes.

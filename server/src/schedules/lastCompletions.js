@@ -1,22 +1,18 @@
 import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 
+import { COUNTED_COMPLETED_AT } from '../database/countedTimes.js';
 import { buildInstantSql, buildSelectList, TEAM_FILTER } from '../database/sql.js';
 import { IS_NOT_VOIDED } from '../inspections/voids.js';
 import { saveRecords } from '../sync/syncedTables.js';
 import { Schedule } from './schedule.entities.js';
 
-const COMPLETION_TIME = buildInstantSql('completedAt');
-
 /**
  * A subquery for a row of `schedules` in the team $1: when each of its inspections counts, as the
- * timestamptz `countedTime` and the local timestamp `countedAt`. That is `completedAt`, or the time
- * of receipt if it is earlier, so a phone whose clock is ahead completes no future round.
+ * timestamptz `countedTime` and the local timestamp `countedAt`.
  */
 export const SELECT_COUNTED_COMPLETIONS = `
-  SELECT least(${COMPLETION_TIME}, "receivedAt") AS "countedTime",
-    CASE WHEN ${COMPLETION_TIME} <= "receivedAt" THEN "completedAt"
-      ELSE to_char("receivedAt" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"+00:00"')
-    END AS "countedAt"
+  SELECT ${buildInstantSql(COUNTED_COMPLETED_AT)} AS "countedTime",
+    ${COUNTED_COMPLETED_AT} AS "countedAt"
   FROM inspections
   WHERE "zoneId" = schedules."zoneId" AND "templateId" = schedules."templateId"
     AND status = 'completed' AND ${IS_NOT_VOIDED} AND ${TEAM_FILTER}`;

@@ -255,12 +255,22 @@ function expectVoidsStored({ ledger, refusals }, { voids }) {
   }
 }
 
+function expectCompletionsCountedByReceipt({ inspections }) {
+  for (const row of [...inspections.values()].filter(({ completedAt }) => completedAt)) {
+    const countedMs = Date.parse(row.correctedCompletedAt ?? row.completedAt);
+    // After a restore, receivedAt is later than the first receipt.
+    expect(countedMs, 'the counted time of a completion').toBeLessThanOrEqual(
+      Math.min(Date.parse(row.completedAt), Date.parse(row.receivedAt)),
+    );
+  }
+}
+
 function expectLastCompletionsPublished({ schedules, inspections, voids }) {
   for (const { zoneId, templateId, lastCompletedAt } of schedules.values()) {
     const completionTimes = [...inspections.values()]
       .filter((row) => row.completedAt && row.zoneId === zoneId && row.templateId === templateId)
       .filter((row) => !voids.has(row.id))
-      .map((row) => Math.min(Date.parse(row.completedAt), Date.parse(row.receivedAt)));
+      .map((row) => Date.parse(row.correctedCompletedAt ?? row.completedAt));
     expect(lastCompletedAt && Date.parse(lastCompletedAt), 'lastCompletedAt').toBe(
       completionTimes.length > 0 ? Math.max(...completionTimes) : null,
     );
@@ -305,6 +315,7 @@ export async function expectInvariants(simulation, history) {
   expectCopiesDeletedWithOriginals(simulation, serverRows);
   expectLatestEditsStored(simulation, serverRows);
   expectVoidsStored(simulation, serverRows);
+  expectCompletionsCountedByReceipt(serverRows);
   expectLastCompletionsPublished(serverRows);
   expectPausesMatchCauses(serverRows);
 }

@@ -25,6 +25,7 @@ export const FINDINGS_SCHEMA = `
     reopenCount INTEGER NOT NULL,
     lastSeenOpenAt TEXT,
     createdAt TEXT NOT NULL,
+    correctedCreatedAt TEXT,
     updatedAt TEXT NOT NULL,
     deletedAt TEXT,
     syncState TEXT NOT NULL,
@@ -53,12 +54,13 @@ export const FINDINGS_SCHEMA = `
     WHERE deletedAt IS NULL;
   CREATE INDEX findingsByZone ON findings (zoneId, status, itemId, planClosedAt)
     WHERE deletedAt IS NULL;
-  CREATE INDEX unclosedFindings ON findings (severityRank DESC, unixepoch(createdAt), siteId)
+  CREATE INDEX unclosedFindings ON findings
+    (severityRank DESC, unixepoch(coalesce(correctedCreatedAt, createdAt)), siteId)
     WHERE deletedAt IS NULL AND status != 'closed';
   CREATE INDEX unresolvedFindings ON findings (responsibleUserId, planResponsible, dueDate, siteId)
     WHERE deletedAt IS NULL AND status NOT IN ('done', 'closed') AND dueDate IS NOT NULL;
   CREATE INDEX closedFindings ON findings
-    (severityRank, unixepoch(planClosedAt), unixepoch(createdAt), siteId)
+    (severityRank, unixepoch(planClosedAt), unixepoch(coalesce(correctedCreatedAt, createdAt)), siteId)
     WHERE deletedAt IS NULL AND status = 'closed' AND planClosedAt IS NOT NULL;
   CREATE INDEX findingsSeenAfterClose ON findings (severityRank DESC, id)
     WHERE julianday(lastSeenOpenAt) > julianday(planClosedAt);
@@ -74,6 +76,7 @@ export const FINDINGS_SCHEMA = `
     closureNotes TEXT,
     closedBy TEXT,
     closedAt TEXT,
+    correctedClosedAt TEXT,
     updatedAt TEXT NOT NULL,
     syncState TEXT NOT NULL,
     searchText TEXT NOT NULL DEFAULT '',
@@ -93,15 +96,15 @@ export const FINDINGS_SCHEMA = `
 
   -- planClosedAt has its own triggers, so that other plan edits do not rewrite its indexes.
   CREATE TRIGGER copyCloseToNewFinding AFTER INSERT ON findings BEGIN
-    UPDATE findings SET planClosedAt = plans.closedAt
+    UPDATE findings SET planClosedAt = coalesce(plans.correctedClosedAt, plans.closedAt)
     FROM actionPlans AS plans WHERE findings.id = NEW.id AND plans.id = NEW.id;
   END;
   CREATE TRIGGER copyNewClose AFTER INSERT ON actionPlans WHEN NEW.closedAt IS NOT NULL BEGIN
-    UPDATE findings SET planClosedAt = NEW.closedAt WHERE id = NEW.id;
+    UPDATE findings SET planClosedAt = coalesce(NEW.correctedClosedAt, NEW.closedAt) WHERE id = NEW.id;
   END;
   CREATE TRIGGER copyUpdatedClose AFTER UPDATE ON actionPlans
-  WHEN NEW.closedAt IS NOT OLD.closedAt BEGIN
-    UPDATE findings SET planClosedAt = NEW.closedAt WHERE id = NEW.id;
+  WHEN NEW.closedAt IS NOT OLD.closedAt OR NEW.correctedClosedAt IS NOT OLD.correctedClosedAt BEGIN
+    UPDATE findings SET planClosedAt = coalesce(NEW.correctedClosedAt, NEW.closedAt) WHERE id = NEW.id;
   END;
   CREATE TRIGGER clearDeletedClose AFTER DELETE ON actionPlans BEGIN
     UPDATE findings SET planClosedAt = NULL WHERE id = OLD.id;

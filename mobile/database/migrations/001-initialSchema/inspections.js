@@ -11,6 +11,7 @@ export const INSPECTIONS_SCHEMA = `
     status TEXT NOT NULL CHECK (status IN ('draft', 'completed')),
     startedAt TEXT NOT NULL,
     completedAt TEXT,
+    correctedCompletedAt TEXT,
     equipmentId TEXT NOT NULL,
     remarks TEXT NOT NULL,
     signerName TEXT,
@@ -32,21 +33,25 @@ export const INSPECTIONS_SCHEMA = `
     deletedAt TEXT,
     syncState TEXT NOT NULL
   ) STRICT;
-  CREATE INDEX inspectionsByTime ON inspections (coalesce(completedAt, startedAt))
+  CREATE INDEX inspectionsByTime ON inspections
+    (coalesce(correctedCompletedAt, completedAt, startedAt))
     WHERE deletedAt IS NULL;
-  CREATE INDEX inspectionsByStatus ON inspections (status, coalesce(completedAt, startedAt))
+  CREATE INDEX inspectionsByStatus ON inspections
+    (status, coalesce(correctedCompletedAt, completedAt, startedAt))
     WHERE deletedAt IS NULL;
-  CREATE INDEX inspectionsBySite ON inspections (siteId, coalesce(completedAt, startedAt))
+  CREATE INDEX inspectionsBySite ON inspections
+    (siteId, coalesce(correctedCompletedAt, completedAt, startedAt))
     WHERE deletedAt IS NULL;
   CREATE INDEX unsentInspections ON inspections (syncState) WHERE syncState != 'synced';
   CREATE INDEX inspectionsByInspector ON inspections
-    (inspectorId, coalesce(completedAt, startedAt), status)
+    (inspectorId, coalesce(correctedCompletedAt, completedAt, startedAt), status)
     WHERE deletedAt IS NULL;
-  CREATE INDEX inspectionsByZone ON inspections (zoneId, templateId, unixepoch(completedAt))
+  CREATE INDEX inspectionsByZone ON inspections
+    (zoneId, templateId, unixepoch(coalesce(correctedCompletedAt, completedAt)))
     WHERE deletedAt IS NULL;
   CREATE INDEX completedInspections ON inspections
-    (unixepoch(completedAt), siteId, compliantCount, noncompliantCount, notApplicableCount,
-     itemCount, noncompliantItemIds)
+    (unixepoch(coalesce(correctedCompletedAt, completedAt)), siteId, compliantCount,
+     noncompliantCount, notApplicableCount, itemCount, noncompliantItemIds)
     WHERE deletedAt IS NULL AND completedAt IS NOT NULL;
 
   CREATE TABLE inspectionItems (

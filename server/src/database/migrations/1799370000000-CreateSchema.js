@@ -95,6 +95,7 @@ const CREATE_TABLES = `
     "itemCount" integer NOT NULL,
     "receivedAt" timestamptz(3) NOT NULL,
     "completedAt" text,
+    "correctedCompletedAt" text,
     "signerName" text,
     "contentHash" text,
     "signedContent" text,
@@ -161,6 +162,7 @@ const CREATE_TABLES = `
     "status" "finding_status" NOT NULL,
     "reopenCount" integer NOT NULL,
     "createdAt" text NOT NULL,
+    "correctedCreatedAt" text,
     "lastSeenOpenAt" text,
     CONSTRAINT "PK_75b0ed66d4b2a6dffe9d22706c1" PRIMARY KEY ("teamId", "id")
   );
@@ -180,6 +182,7 @@ const CREATE_TABLES = `
     "closureNotes" text,
     "closedBy" uuid,
     "closedAt" text,
+    "correctedClosedAt" text,
     CONSTRAINT "action_plans_id_check" CHECK (id = "findingId"),
     CONSTRAINT "PK_ddb82f77bc2bcac62565118875b" PRIMARY KEY ("teamId", "id")
   );
