@@ -25,8 +25,8 @@ export function usePhotoUploadStates(photos) {
 }
 
 /**
- * Attaches `{ owner, images }`. If some fail, the error banner offers to retry those. The mutation
- * is not exclusive, because one Retry can cover several picks.
+ * Attaches `{ pickId, owner, images }`. If some fail, the error banner offers to retry those. The
+ * mutation is not exclusive, because one Retry can cover several picks.
  */
 export function useAttachImages() {
   const session = useSession();
@@ -40,8 +40,8 @@ export function useAttachImages() {
   });
 
   function offerRetry(error, owner) {
-    const images = error.details?.failedImages;
-    showError(error, { onRetry: images && (() => mutate({ owner, images })) });
+    const { pickId, failedImages: images } = error.details ?? {};
+    showError(error, { onRetry: images && (() => mutate({ pickId, owner, images })) });
   }
 
   return { mutate, offerRetry };

@@ -1,5 +1,5 @@
 import { useFeedback } from '../context/FeedbackContext.js';
-import { takeInterruptedPick } from '../operations/pickPhotos.js';
+import { takeInterruptedPicks } from '../operations/pickPhotos.js';
 import { commitPlanTextDrafts } from '../operations/planTexts.js';
 import { commitTextDrafts } from '../operations/textFields.js';
 import { useOperation } from './mutations.js';
@@ -7,7 +7,7 @@ import { useAttachImages } from './photos.js';
 
 /**
  * Returns a function that finishes what a killed process left: it commits typed text, and attaches
- * the photo of a picker that was open. `onInterruptedPick` gets the result of takeInterruptedPick.
+ * the photos of pending picks. `onInterruptedPick` gets the latest result of takeInterruptedPicks.
  */
 export function useRecoverInterruptedWork(onInterruptedPick) {
   const { showError } = useFeedback();
@@ -16,9 +16,11 @@ export function useRecoverInterruptedWork(onInterruptedPick) {
   async function recoverWork(session) {
     await commitTextDrafts(session);
     await commitPlanTextDrafts(session);
-    const interruptedPick = await takeInterruptedPick(session);
-    if (interruptedPick) {
-      onInterruptedPick(interruptedPick);
+    const interruptedPicks = await takeInterruptedPicks(session);
+    if (interruptedPicks.length > 0) {
+      onInterruptedPick(interruptedPicks.at(-1));
+    }
+    for (const interruptedPick of interruptedPicks) {
       attachImages.mutate(interruptedPick);
     }
   }

@@ -16,7 +16,7 @@ import { readStoredState, setFindingStatus } from '../../test/storedState.js';
 import { deleteDraft } from './deleteDraft.js';
 import { loadFindingForm, saveFindingDraftFields } from './findingDrafts.js';
 import { loadDraft } from './loadDraft.js';
-import { attachPhotos, pickAndAttachPhotos, takeInterruptedPick } from './pickPhotos.js';
+import { attachPhotos, pickAndAttachPhotos, takeInterruptedPicks } from './pickPhotos.js';
 
 const EXIF_TIMESTAMP = '2026-12-08T16:45:00.000+01:00';
 
@@ -136,9 +136,9 @@ describe('pickAndAttachPhotos', () => {
   });
 
   test('keeps an image that found no space, so that a retry attaches it', async () => {
-    const error = await takePhotoWithoutSpace();
+    const { pickId, failedImages } = (await takePhotoWithoutSpace()).details;
 
-    await attachPhotos(context, { owner, images: error.details.failedImages });
+    await attachPhotos(context, { pickId, owner, images: failedImages });
 
     expect(await listItemPhotos()).toMatchObject([{ captureSource: 'camera' }]);
   });
@@ -157,9 +157,8 @@ describe('recovery after a killed process', () => {
     return killProcessAt(context.photoPicker, 'takePhoto', () => addPhotos(context, owner));
   }
 
-  async function recoverPick() {
-    const interruptedPick = await takeInterruptedPick(context);
-    if (interruptedPick) {
+  async function recoverPicks() {
+    for (const interruptedPick of await takeInterruptedPicks(context)) {
       await attachPhotos(context, interruptedPick);
     }
   }
@@ -169,12 +168,15 @@ describe('recovery after a killed process', () => {
     await killProcessInCamera();
     context.clock.setTime('2027-01-08T07:00:00.000+01:00');
 
-    expect(await takeInterruptedPick(context)).toEqual({
-      owner,
-      images: [{ uri: expect.any(String), captureSource: 'camera', takenAt: launchedAt }],
-      isDraft: true,
-      itemIndex: 1,
-    });
+    expect(await takeInterruptedPicks(context)).toEqual([
+      {
+        pickId: expect.any(String),
+        owner,
+        images: [{ uri: expect.any(String), captureSource: 'camera', takenAt: launchedAt }],
+        isDraft: true,
+        itemIndex: 1,
+      },
+    ]);
   });
 
   test('restores a half-typed finding with its photo', async () => {
@@ -183,7 +185,7 @@ describe('recovery after a killed process', () => {
     await saveFindingDraftFields(context, { target: owner, fields });
     await killProcessInCamera();
 
-    await recoverPick();
+    await recoverPicks();
 
     expect(await loadFindingForm(context.database, context.userId, owner)).toMatchObject({
       fields,
@@ -197,7 +199,7 @@ describe('recovery after a killed process', () => {
     await signDraft(context, draft);
     await killProcessInCamera();
 
-    expect(await takeInterruptedPick(context)).toMatchObject({ owner, isDraft: false });
+    expect(await takeInterruptedPicks(context)).toMatchObject([{ owner, isDraft: false }]);
   });
 
   test('loses no photo if the camera is tapped while gallery photos are being saved', async () => {
@@ -212,7 +214,7 @@ describe('recovery after a killed process', () => {
     await Promise.all([galleryPick, camera]);
     context = await restartSession(context);
 
-    await recoverPick();
+    await recoverPicks();
 
     expect(await listItemPhotos()).toHaveLength(3);
   });
@@ -228,7 +230,7 @@ describe('recovery after a killed process', () => {
     await openPicker('gallery');
     context = await restartSession(context);
 
-    await recoverPick();
+    await recoverPicks();
 
     expect(await listItemPhotos()).toMatchObject([{ captureSource: 'camera' }]);
   });
@@ -237,9 +239,51 @@ describe('recovery after a killed process', () => {
     await takePhotoWithoutSpace();
     context = await restartSession(context);
 
-    await recoverPick();
+    await recoverPicks();
 
     expect(await listItemPhotos()).toHaveLength(1);
+  });
+
+  test('attaches a photo that found no space before a later pick was cancelled', async () => {
+    await takePhotoWithoutSpace();
+    await openPicker('camera');
+    context = await restartSession(context);
+
+    await recoverPicks();
+
+    expect(await listItemPhotos()).toHaveLength(1);
+  });
+
+  test('attaches the photos of two picks that found no space', async () => {
+    await takePhotoWithoutSpace();
+    await takePhotoWithoutSpace();
+    context = await restartSession(context);
+
+    await recoverPicks();
+
+    expect(await listItemPhotos()).toHaveLength(2);
+  });
+
+  test('attaches a photo that found no space and that of the open camera, each once', async () => {
+    await takePhotoWithoutSpace();
+    await killProcessInCamera();
+
+    await recoverPicks();
+
+    expect(await listItemPhotos()).toHaveLength(2);
+  });
+
+  test('loses no photo if Retry is tapped while the camera opens', async () => {
+    const { pickId, failedImages } = (await takePhotoWithoutSpace()).details;
+    const camera = suspendNextCall(context.photoPicker, 'takePhoto');
+    addPhotos(context, owner);
+    await camera;
+    await attachPhotos(context, { pickId, owner, images: failedImages });
+    context = await restartSession(context);
+
+    await recoverPicks();
+
+    expect(await listItemPhotos()).toHaveLength(2);
   });
 
   test('attaches a photo that found no space at three restarts', async () => {
@@ -247,10 +291,10 @@ describe('recovery after a killed process', () => {
     for (let index = 0; index < 3; index += 1) {
       context = await restartSession(context);
       context.imageResizer.resizeToFile.mockRejectedValueOnce(new Error('ENOSPC'));
-      await expect(recoverPick()).rejects.toMatchObject({ code: 'photos_not_saved' });
+      await expect(recoverPicks()).rejects.toMatchObject({ code: 'photos_not_saved' });
     }
 
-    await recoverPick();
+    await recoverPicks();
 
     expect(await listItemPhotos()).toHaveLength(1);
   });
@@ -263,10 +307,10 @@ describe('recovery after a killed process', () => {
     async (killCount, expectedCount) => {
       await killProcessInCamera();
       for (let index = 0; index < killCount; index += 1) {
-        await killProcessAt(context.imageResizer, 'resizeToFile', recoverPick);
+        await killProcessAt(context.imageResizer, 'resizeToFile', recoverPicks);
       }
 
-      await recoverPick();
+      await recoverPicks();
 
       expect(await listItemPhotos()).toHaveLength(expectedCount);
     },
@@ -275,26 +319,26 @@ describe('recovery after a killed process', () => {
   test('finds nothing after a pick that finished', async () => {
     await addPhotos(context, owner);
 
-    expect(await takeInterruptedPick(context)).toBeNull();
+    expect(await takeInterruptedPicks(context)).toEqual([]);
   });
 
   test('finds nothing after a recovery that finished', async () => {
     await killProcessInCamera();
-    await recoverPick();
+    await recoverPicks();
 
-    expect(await takeInterruptedPick(context)).toBeNull();
+    expect(await takeInterruptedPicks(context)).toEqual([]);
   });
 
   test('finds nothing after a pick of an unreadable file', async () => {
     await expect(addPhotos(context, owner, { content: 'not an image' })).rejects.toThrow();
 
-    expect(await takeInterruptedPick(context)).toBeNull();
+    expect(await takeInterruptedPicks(context)).toEqual([]);
   });
 
   test('finds the pick of a draft that has been deleted since', async () => {
     await killProcessInCamera();
     await deleteDraft(context, draft);
 
-    expect(await takeInterruptedPick(context)).toMatchObject({ owner, isDraft: false });
+    expect(await takeInterruptedPicks(context)).toMatchObject([{ owner, isDraft: false }]);
   });
 });

@@ -3,11 +3,11 @@ import { Mutex } from 'async-mutex';
 import { verifySignInCode } from '../api/auth.js';
 import { createApiClient } from '../api/client.js';
 import { openUserDatabase } from '../database/connection.js';
+import { deletePicksWithoutImages } from '../database/pendingPicks.js';
 import { getUser, upsertUsers } from '../database/users.js';
 import { deleteExports } from './exportFiles.js';
 import { deleteUnusedFiles } from './mediaFiles.js';
 import { authenticateWithPasskey } from './passkeys.js';
-import { deletePickWithoutImages } from './pickPhotos.js';
 
 /** Returns the `database` of `userId`, and a mutex for each kind of work that must not overlap. */
 export async function openUserStorage(services, userId) {
@@ -63,7 +63,7 @@ export function createSessionManager(services) {
     const tokens = { userId: user.id, accessToken, refreshToken };
     const session = await openSession(tokens);
     await upsertUsers(session.database, [{ ...user, active: true }]);
-    await deletePickWithoutImages(session.database);
+    await session.database.transact(deletePicksWithoutImages);
     await services.tokenStorage.writeTokens(tokens);
     return session;
   }

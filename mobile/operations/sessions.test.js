@@ -8,7 +8,7 @@ import { readStoredState } from '../../test/storedState.js';
 import { exchangeRefreshToken, requestSignInCode } from '../api/auth.js';
 import { getUser } from '../database/users.js';
 import { pullChanges } from '../sync/pull.js';
-import { takeInterruptedPick } from './pickPhotos.js';
+import { takeInterruptedPicks } from './pickPhotos.js';
 import { createSessionManager } from './sessions.js';
 
 let server;
@@ -194,7 +194,7 @@ describe('when two users each leave a photo in the cache of a full disk', () => 
     const expectedImages = await leaveUnattachedPhoto(user);
     await leaveUnattachedPhoto(addTeamWithUser());
 
-    const { images } = await takeInterruptedPick(await signIn(user));
+    const [{ images }] = await takeInterruptedPicks(await signIn(user));
 
     expect(images).toEqual(expectedImages);
   });
@@ -203,6 +203,6 @@ describe('when two users each leave a photo in the cache of a full disk', () => 
     await leaveUnattachedPhoto(user, { isDatabaseFull: true });
     await leaveUnattachedPhoto(addTeamWithUser());
 
-    expect(await takeInterruptedPick(await signIn(user))).toBeNull();
+    expect(await takeInterruptedPicks(await signIn(user))).toEqual([]);
   });
 });

@@ -10,7 +10,7 @@ import { loadReview } from '../../mobile/operations/completeInspection.js';
 import { saveFinding } from '../../mobile/operations/findings.js';
 import { findStoredReport, generateReport } from '../../mobile/operations/generateReport.js';
 import { loadActionPlan } from '../../mobile/operations/loadActionPlan.js';
-import { takeInterruptedPick } from '../../mobile/operations/pickPhotos.js';
+import { takeInterruptedPicks } from '../../mobile/operations/pickPhotos.js';
 import { saveTemplateDraft } from '../../mobile/operations/templateDrafts.js';
 import { loadPastedText } from '../../mobile/operations/templateImport.js';
 import { commitTextDrafts } from '../../mobile/operations/textFields.js';
@@ -100,9 +100,11 @@ describe.each(listReleases())('the phones of release %s', (release) => {
     });
 
     test('returns to the photo that was being taken', async () => {
-      expect(await takeInterruptedPick(phone)).toMatchObject({
-        owner: { inspectionId: ids.typedDraft },
-      });
+      expect(await takeInterruptedPicks(phone)).toMatchObject([
+        {
+          owner: { inspectionId: ids.typedDraft },
+        },
+      ]);
     });
 
     test('saves a template draft as the next version', async () => {
