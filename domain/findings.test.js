@@ -1,7 +1,12 @@
 import { describe, expect, test } from 'vitest';
 
 import { buildFinding } from '../test/builders.js';
-import { findingFieldsSchema, isFindingOverdue, sortFindingsBySeverity } from './findings.js';
+import {
+  findingFieldsSchema,
+  isFindingOverdue,
+  isLastSeenOpen,
+  sortFindingsBySeverity,
+} from './findings.js';
 
 function getFieldErrors(fields) {
   const issues = findingFieldsSchema.safeParse(buildFinding(fields)).error?.issues ?? [];
@@ -119,3 +124,15 @@ describe('sortFindingsBySeverity', () => {
     expect(findings[0].severity).toBe('low');
   });
 });
+
+test.each([
+  [null, null, false],
+  ['2027-01-07T09:00:00.000+01:00', null, true],
+  ['2027-01-07T09:00:00.000+01:00', '2027-01-07T07:30:00.000+00:00', true],
+  ['2027-01-07T09:00:00.000+01:00', '2027-01-07T08:30:00.000+00:00', false],
+])(
+  'isLastSeenOpen for lastSeenOpenAt %s and closedAt %s is %s',
+  (lastSeenOpenAt, closedAt, expected) => {
+    expect(isLastSeenOpen({ lastSeenOpenAt, closedAt })).toBe(expected);
+  },
+);

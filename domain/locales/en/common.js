@@ -16,6 +16,7 @@ export default {
   loading: 'Loading',
   menu: 'Menu',
   no: 'No',
+  showMore: 'Show more',
   noMatches: 'Nothing matches. Try fewer or other words.',
   retry: 'Retry',
   save: 'Save',

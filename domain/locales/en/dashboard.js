@@ -3,7 +3,6 @@ export default {
   now: 'Now',
   anyPeriod: 'Not limited to the period',
   number: '{{value, number}}',
-  showMore: 'Show more',
   emptyList: 'There is nothing in this list.',
   dayCount_one: '{{count, number}} day',
   dayCount_other: '{{count, number}} days',

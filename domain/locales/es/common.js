@@ -16,6 +16,7 @@ export default {
   loading: 'Cargando',
   menu: 'Menú',
   no: 'No',
+  showMore: 'Mostrar más',
   noMatches: 'Sin resultados. Pruebe con menos palabras o con otras.',
   retry: 'Reintentar',
   save: 'Guardar',

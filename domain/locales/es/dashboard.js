@@ -3,7 +3,6 @@ export default {
   now: 'Ahora',
   anyPeriod: 'Sin importar el período',
   number: '{{value, number}}',
-  showMore: 'Mostrar más',
   emptyList: 'No hay nada en esta lista.',
   dayCount_one: '{{count, number}} día',
   dayCount_many: '{{count, number}} de días',

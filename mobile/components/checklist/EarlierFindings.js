@@ -10,6 +10,7 @@ import { StillOpenLabel } from '../finding/StillOpenLabel.js';
 import { AppText } from '../ui/AppText.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
+import { ExpandableRows } from '../ui/ExpandableRows.js';
 import { Icon } from '../ui/Icon.js';
 import { Notice } from '../ui/Notice.js';
 import { Touchable } from '../ui/Touchable.js';
@@ -80,15 +81,19 @@ export function EarlierFindings({ inspectionId, item }) {
           {t('earlier.heading', { count })}
         </AppText>
       )}
-      {item.earlierFindings.map((finding) => (
-        <EarlierFindingCard
-          key={finding.id}
-          finding={finding}
-          answer={item.answer}
-          onLink={linkFinding}
-          onUnlink={unlinkFinding}
-        />
-      ))}
+      <ExpandableRows
+        rows={item.earlierFindings}
+        isPinned={(finding) => finding.id === item.answer.stillOpenFindingId}
+        renderRow={(finding) => (
+          <EarlierFindingCard
+            key={finding.id}
+            finding={finding}
+            answer={item.answer}
+            onLink={linkFinding}
+            onUnlink={unlinkFinding}
+          />
+        )}
+      />
     </>
   );
 }

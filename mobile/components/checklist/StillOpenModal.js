@@ -6,6 +6,7 @@ import { layout } from '../../styles/layout.js';
 import { ModalCard } from '../modal/ModalCard.js';
 import { Button } from '../ui/Button.js';
 import { Card } from '../ui/Card.js';
+import { ExpandableRows } from '../ui/ExpandableRows.js';
 import { EarlierFindingSummary } from './EarlierFindingSummary.js';
 import { StillOpenButton } from './StillOpenButton.js';
 
@@ -31,12 +32,15 @@ export function StillOpenModal({ inspectionId, item, onClose }) {
       onClose={onClose}
     >
       <ScrollView style={layout.fitContent} contentContainerStyle={layout.column}>
-        {item.earlierFindings.map((finding) => (
-          <Card key={finding.id}>
-            <EarlierFindingSummary finding={finding} />
-            <StillOpenButton finding={finding} onPress={() => chooseStillOpen(finding)} />
-          </Card>
-        ))}
+        <ExpandableRows
+          rows={item.earlierFindings}
+          renderRow={(finding) => (
+            <Card key={finding.id}>
+              <EarlierFindingSummary finding={finding} />
+              <StillOpenButton finding={finding} onPress={() => chooseStillOpen(finding)} />
+            </Card>
+          )}
+        />
         {/* With large text, fixed buttons would be seen before any Still open button. */}
         <Button variant="outline" label={t('earlier.newFinding')} onPress={chooseNewFinding} />
         <Button variant="text" label={t('checklist.notNow')} onPress={onClose} />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSignedContent } from '../../hooks/downloads.js';
+import { ExpandableRows } from '../ui/ExpandableRows.js';
 import { BarRow } from './BarRow.js';
 import { ChartCard } from './ChartCard.js';
-import { RankedRows } from './RankedRows.js';
 
 function FailedItemRow({ item: { itemId, text, failureCount, latestFailure }, maxCount, onOpen }) {
   const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function FailedItemsCard({ dashboard: { scope, failedItems }, onOpen }) {
       isEmpty={failedItems.length === 0}
       emptyMessage={t('dashboard.failed.empty')}
     >
-      <RankedRows rows={failedItems} renderRow={renderRow} />
+      <ExpandableRows rows={failedItems} renderRow={renderRow} />
     </ChartCard>
   );
 }

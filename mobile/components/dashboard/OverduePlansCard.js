@@ -1,9 +1,9 @@
 import { countDaysBetween } from '@rondalog/domain/time.js';
 import { useTranslation } from 'react-i18next';
 
+import { ExpandableRows } from '../ui/ExpandableRows.js';
 import { BarRow } from './BarRow.js';
 import { ChartCard } from './ChartCard.js';
-import { RankedRows } from './RankedRows.js';
 
 function formatPerson(t, { name, isDeactivated }) {
   if (name === '') {
@@ -21,7 +21,7 @@ export function OverduePlansCard({ dashboard: { scope, overduePeople }, onOpen }
       isEmpty={overduePeople.length === 0}
       emptyMessage={t('dashboard.overdue.empty')}
     >
-      <RankedRows
+      <ExpandableRows
         rows={overduePeople}
         renderRow={(person) => (
           <BarRow

@@ -41,6 +41,31 @@ test('an item shows the severity, status and age of each earlier finding', async
   ]);
 });
 
+describe('an item with seven earlier findings', () => {
+  beforeEach(async () => {
+    const earlierDraft = await startNextDraft(context, draft);
+    for (const number of [3, 4, 5, 6, 7]) {
+      context.clock.advanceTime(1000);
+      await addFinding(context, earlierDraft, { description: `Hazard ${number}` });
+    }
+    await deleteDraft(context, earlierDraft);
+    await launchRunner(phone);
+  });
+
+  test('shows the first five', () => {
+    expect(listTexts(/^(Oil leak|Loose cable|Hazard \d)$/)).toHaveLength(5);
+  });
+
+  test('also shows the seventh once it is linked', async () => {
+    await answerItem(1, 'Non-compliant');
+    await pressButton('Show more');
+
+    await pressButton('Still open: Hazard 7');
+
+    expect(listTexts(/^Hazard [5-7]$/)).toEqual(['Hazard 5', 'Hazard 7']);
+  });
+});
+
 test('Review does not warn of a missing finding for a linked item', async () => {
   await launchRunner(phone);
   await answerItem(1, 'Non-compliant');
