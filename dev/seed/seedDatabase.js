@@ -1,7 +1,8 @@
 import { runWithDatabase } from '@rondalog/server/src/database/dataSource.js';
 import { Site } from '@rondalog/server/src/locations/location.entities.js';
 import { Team, User } from '@rondalog/server/src/team/team.entities.js';
-import { createTeam, createUser } from '@rondalog/server/src/team/teams.js';
+import { createTeam } from '@rondalog/server/src/team/teams.js';
+import { createUser } from '@rondalog/server/src/users/userRecords.js';
 
 import { DEMO_TEAM, SEED_TEAM_SETTINGS, SEED_TEAMS } from './teams.js';
 

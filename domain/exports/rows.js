@@ -4,10 +4,10 @@
 // - `sites`, `zones`, `templates` and `users`: Maps by id of the current records.
 import { computeScore } from '../answers.js';
 import { groupRecordsBy } from '../collections.js';
-import { isFindingOverdue, REPEAT_PERIOD_DAYS } from '../findings.js';
+import { isFindingOverdue } from '../findings.js';
 import { getReportNumber } from '../inspections.js';
 import { getItemNumber } from '../templates.js';
-import { countDaysBetween, getLocalDate } from '../time.js';
+import { countDaysBetween } from '../time.js';
 import { getDateInZone } from '../timeZones.js';
 
 function formatFlag({ getTerm }, value) {
@@ -64,26 +64,6 @@ export function buildAnswerRows(context, inspection) {
     itemId: item.id,
     ...inspectionCells,
   }));
-}
-
-/**
- * Returns the id of the one of `closedFindings` that `finding` repeats, or undefined. The phone has
- * this rule in SQL, and test/contract/repeatRule.test.js compares the two.
- */
-export function findRepeatedId(finding, closedFindings) {
-  const isRepeated = ({ id, zoneId, itemId, closedAt }) =>
-    zoneId === finding.zoneId &&
-    itemId === finding.itemId &&
-    id !== finding.id &&
-    Date.parse(closedAt) <= Date.parse(finding.createdAt) &&
-    countDaysBetween(getLocalDate(closedAt), getLocalDate(finding.createdAt)) <= REPEAT_PERIOD_DAYS;
-  return closedFindings
-    .filter(isRepeated)
-    .sort(
-      (first, second) =>
-        Date.parse(second.closedAt) - Date.parse(first.closedAt) ||
-        first.id.localeCompare(second.id),
-    )[0]?.id;
 }
 
 /**

@@ -6,7 +6,7 @@ import { launchChromium } from '../../dev/browser/chromium.js';
 import { fetchPasskeys } from '../../mobile/api/passkeys.js';
 import { addPasskey, removePasskey } from '../../mobile/operations/passkeys.js';
 import { createSessionManager } from '../../mobile/operations/sessions.js';
-import { createUser } from '../../server/src/team/teams.js';
+import { createUser } from '../../server/src/users/userRecords.js';
 import { createTestServices } from '../fakes/services.js';
 import { buildUser } from '../server/builders.js';
 import { startTestServer } from '../server/testServer.js';

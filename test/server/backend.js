@@ -1,6 +1,7 @@
 import { startApiServer } from '../../dev/stack/apiServer.js';
 import { runWithDatabase } from '../../server/src/database/dataSource.js';
-import { createTeam, createUser } from '../../server/src/team/teams.js';
+import { createTeam } from '../../server/src/team/teams.js';
+import { createUser } from '../../server/src/users/userRecords.js';
 import { buildTeamFields, buildUser } from './builders.js';
 import { createServerResources } from './serverResources.js';
 

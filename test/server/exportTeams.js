@@ -1,4 +1,4 @@
-import { createUser } from '../../server/src/team/teams.js';
+import { createUser } from '../../server/src/users/userRecords.js';
 import { createSiteFixture, pushRecords } from '../exports.js';
 import { buildClosure, buildFindingRecord, buildPlanRecord } from '../records.js';
 import { buildUser } from './builders.js';

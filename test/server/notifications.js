@@ -4,7 +4,7 @@ import { expect, onTestFinished, vi } from 'vitest';
 import { MailService } from '../../server/src/mail/mail.service.js';
 // eslint-disable-next-line import/namespace -- As above.
 import { SyncService } from '../../server/src/sync/sync.service.js';
-import { createUser } from '../../server/src/team/teams.js';
+import { createUser } from '../../server/src/users/userRecords.js';
 import { buildDraftRecord, buildSiteRecord, buildZoneRecord } from '../records.js';
 import { buildUser } from './builders.js';
 

@@ -75,6 +75,15 @@ describe('the period', () => {
   });
 });
 
+test('an inspection that is dated after its receipt is in the audit pack of its receipt', async () => {
+  await pushCompletion(siteFixture, { completedAt: '2027-02-13T12:00:00.000+01:00' });
+
+  const period = { fromDate: '2027-02-10', toDate: '2027-02-10' };
+  const { body } = await requestExportSummary(client, 'auditPack', period).expect(200);
+
+  expect(body.inspectionCount).toBe(1);
+});
+
 describe('scope', () => {
   test('a siteId omits the other sites', async () => {
     const otherSiteFixture = await createInspectorSiteFixture(server, siteFixture);

@@ -18,6 +18,8 @@ import { generateWorkbook } from './workbook.js';
 // All exports together leave the rest of the pool to sync.
 const MAX_CONNECTIONS = 2;
 
+const DISCONNECT_ERROR_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE'];
+
 const GENERATORS = { workbook: generateWorkbook, auditPack: generateAuditPack };
 
 function setFileHeaders(response, context) {
@@ -55,10 +57,7 @@ export class ExportsService {
       setFileHeaders(response, context);
       const chunks = GENERATORS[context.exportType](context, this.storage);
       await pipeline(Readable.from(chunks, { objectMode: false }), response).catch((error) => {
-        if (
-          error.code !== 'ERR_STREAM_PREMATURE_CLOSE' &&
-          error.code !== 'ERR_STREAM_UNABLE_TO_PIPE'
-        ) {
+        if (!DISCONNECT_ERROR_CODES.includes(error.code)) {
           throw error;
         }
       });

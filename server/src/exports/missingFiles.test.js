@@ -42,16 +42,23 @@ beforeEach(async () => {
 });
 
 describe('files that have not been uploaded', () => {
-  test('are listed, and counted at the end of the archive', async () => {
+  test('are listed', async () => {
     await pushSignedPhoto(siteFixture);
 
-    const { missingPaths, bytes } = await fetchPack(client);
+    const { missingPaths } = await fetchPack(client);
 
     expect(missingPaths).toEqual(
       ['Report.pdf', 'Signature.png', 'Item-1_Photo-1.jpg'].map(
         (name) => `${DRAFT_DIRECTORY}/${name}`,
       ),
     );
+  });
+
+  test('are counted at the end of the archive', async () => {
+    await pushSignedPhoto(siteFixture);
+
+    const { bytes } = await fetchPack(client);
+
     expect(parseArchiveEnd('auditPack', bytes.subarray(-ARCHIVE_TAIL_BYTES))).toEqual({
       missingFileCount: 3,
     });

@@ -12,7 +12,7 @@ import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 
 import { buildSelectByIds, buildSelectList, TEAM_FILTER } from '../database/sql.js';
 import { Photo } from '../media/media.entities.js';
-import { readEventsByOwnerId } from './auditTrail.js';
+import { readEventsByOwnerId } from './readEvents.js';
 import { readFindingBatches } from './readFindings.js';
 import { readContentBatches } from './readInspections.js';
 

@@ -1,5 +1,5 @@
 import { groupRecordsBy, splitIntoChunks } from '@rondalog/domain/collections.js';
-import { findRepeatedId } from '@rondalog/domain/exports/rows.js';
+import { findRepeatedId } from '@rondalog/domain/exports/repeats.js';
 import { REPEAT_PERIOD_DAYS } from '@rondalog/domain/findings.js';
 import { getLocalDate } from '@rondalog/domain/time.js';
 

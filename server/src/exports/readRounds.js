@@ -8,9 +8,8 @@ import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 import { addDays } from '@rondalog/domain/time.js';
 import { getDateInZone } from '@rondalog/domain/timeZones.js';
 
-import { COUNTED_COMPLETED_AT } from '../database/countedTimes.js';
-import { buildInstantSql, buildSelectList, TEAM_FILTER } from '../database/sql.js';
-import { IS_NOT_VOIDED } from '../inspections/voids.js';
+import { buildSelectList } from '../database/sql.js';
+import { SELECT_COUNTED_COMPLETIONS } from '../schedules/lastCompletions.js';
 import { Schedule } from '../schedules/schedule.entities.js';
 
 // Other requests run between two batches.
@@ -24,13 +23,11 @@ const SELECT_SCHEDULES = `
 // For each zone in $2 and template in $3: the completions from its time in $4 until $5.
 const SELECT_COMPLETIONS = `
   SELECT ARRAY(
-    SELECT ${COUNTED_COMPLETED_AT} FROM inspections
-    WHERE "zoneId" = requested."zoneId" AND "templateId" = requested."templateId"
-      AND ${buildInstantSql(COUNTED_COMPLETED_AT)} BETWEEN "earliestTime" AND $5
-      AND ${IS_NOT_VOIDED} AND ${TEAM_FILTER}
+    SELECT "countedAt" FROM (${SELECT_COUNTED_COMPLETIONS}) AS completions
+    WHERE "countedTime" BETWEEN "earliestTime" AND $5
   ) AS timestamps
   FROM unnest($2::uuid[], $3::uuid[], $4::timestamptz[])
-    WITH ORDINALITY AS requested ("zoneId", "templateId", "earliestTime", position)
+    WITH ORDINALITY AS schedules ("zoneId", "templateId", "earliestTime", position)
   ORDER BY position`;
 
 /** Returns `{ timestamps }` for each of `schedules`, in their order. */

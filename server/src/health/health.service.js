@@ -51,6 +51,9 @@ export class HealthService {
             .withTimeout(CHECK_TIMEOUT_MS),
       ]);
     } catch (error) {
+      if (!(error instanceof ServiceUnavailableException)) {
+        throw error;
+      }
       const checkNames = Object.keys(error.getResponse().error);
       throw new ServiceUnavailableException(`Failed health checks: ${checkNames.join(', ')}`);
     }

@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { groupRecordsBy } from '@rondalog/domain/collections.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
+import { DAY_MS } from '@rondalog/domain/units.js';
 import { EntityManager } from 'typeorm';
 
 import { JobsService } from '../jobs/jobs.service.js';
@@ -14,7 +15,7 @@ import { findRecipient } from './recipients.js';
 const ALERT_QUEUE = { name: 'alert', options: MAIL_QUEUE_OPTIONS };
 // Each running job holds a database connection while it sends.
 const ALERT_CONCURRENCY = 2;
-const MIN_REPEAT_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const MIN_REPEAT_INTERVAL_MS = DAY_MS;
 
 // `isCurrent` is checked when the mail is sent, because a later push may have undone its cause.
 const ALERT_TYPES = {

@@ -37,7 +37,7 @@ describe('a critical finding', () => {
     expect(await server.takeMessages(team.secondSupervisor)).toMatchObject(expected);
   });
 
-  test('is described, with how to switch the mail off', async () => {
+  test('is described in its mail', async () => {
     await team.pushFinding();
 
     const [{ text }] = await server.takeMessages(team.supervisor);
@@ -49,6 +49,13 @@ describe('a critical finding', () => {
   Recorded by: Luis Vega
   Recorded: Jan 7, 2027, 09:00
   Status: Open\n\n`);
+  });
+
+  test('has a mail that says how to switch it off', async () => {
+    await team.pushFinding();
+
+    const [{ text }] = await server.takeMessages(team.supervisor);
+
     expect(text).toContain('open Account in Rondalog and switch off “Critical findings”');
   });
 

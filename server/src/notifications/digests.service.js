@@ -1,6 +1,7 @@
 import { Dependencies, Injectable } from '@nestjs/common';
 import { getLocalDate, getLocalTime } from '@rondalog/domain/time.js';
 import { getTimestampInZone } from '@rondalog/domain/timeZones.js';
+import { DAY_MS } from '@rondalog/domain/units.js';
 import { EntityManager } from 'typeorm';
 
 import { JobsService } from '../jobs/jobs.service.js';
@@ -13,7 +14,7 @@ import { findRecipient } from './recipients.js';
 
 // In the team's time zone.
 const DIGEST_TIME = '07:00';
-const DIGEST_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const DIGEST_RETENTION_MS = 30 * DAY_MS;
 
 const DIGEST_QUEUE = { name: 'digest', options: MAIL_QUEUE_OPTIONS };
 // It needs no retry, because the next run does the same work.

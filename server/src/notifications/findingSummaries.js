@@ -1,5 +1,6 @@
 // A summary is an unclosed finding with its plan and the names that a mail shows. Lists of them
 // start with the most severe, and within a severity with the earliest due date.
+import { COUNTED_CREATED_AT } from '../database/countedTimes.js';
 import { MAX_ENTRIES_PER_SECTION } from './layout.js';
 
 /** LIMIT keeps the join one lookup in the primary key, whatever the statistics say. */
@@ -19,7 +20,8 @@ function buildSelect(condition, limit) {
       coalesce(assignee."displayName", responsible) AS "responsibleName"
     FROM (
       SELECT finding.id, "siteId", "zoneId", "reporterId", description, severity, "immediateAction",
-        status, "createdAt", "correctiveAction", responsible, "responsibleUserId",
+        status, "correctiveAction", responsible, "responsibleUserId",
+        ${COUNTED_CREATED_AT} AS "createdAt",
         to_char("dueDate"::timestamp, 'YYYY-MM-DD') AS "dueDate",
         count(*) OVER ()::integer AS "totalCount"
       FROM findings AS finding ${buildJoin('action_plans', 'plan', 'finding.id')}

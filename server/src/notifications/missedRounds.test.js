@@ -68,6 +68,14 @@ describe('rounds', () => {
     expect(await team.fetchSubjects(MORNING)).toEqual([]);
   });
 
+  test('an inspection that is dated after its receipt completes the round of its receipt', async () => {
+    await addSchedule();
+    vi.setSystemTime('2027-03-09T09:00+01:00');
+    await addCompletion('2027-03-12T09:00:00.000+01:00');
+
+    expect(await team.fetchSubjects(MORNING)).toEqual([]);
+  });
+
   test('a yearly round that was done early, a year ago, is not missed', async () => {
     await addSchedule({ interval: 'yearly', firstDueDate: '2026-04-09' });
     await addCompletion('2026-03-10T09:00:00.000+01:00');

@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@rondalog/domain/units.js';
 import { IsNull, MoreThan } from 'typeorm';
 
 import { PasskeyChallenge } from './passkey.entities.js';
 import { InvalidChallengeException } from './passkey.exceptions.js';
 
-export const CHALLENGE_LIFETIME_MS = 5 * 60_000;
+export const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 
 /** `sessionId` is the session that is registering a passkey, or null for a sign-in. */
 export async function storeChallenge(manager, { challenge, sessionId }) {

@@ -224,10 +224,15 @@ describe('a file whose row a restore has lost', () => {
     expect(await countFiles()).toBe(1);
   });
 
-  test('is removed after 30 days, with its PurgeCandidate', async () => {
+  test('is removed after 30 days', async () => {
     await purgeOnDays(0, 30);
 
     expect(await countFiles()).toBe(0);
+  });
+
+  test('leaves no PurgeCandidate once it is removed', async () => {
+    await purgeOnDays(0, 30);
+
     expect(await server.manager.countBy(PurgeCandidate, { teamId: client.user.teamId })).toBe(0);
   });
 

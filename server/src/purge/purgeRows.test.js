@@ -17,7 +17,11 @@ beforeAll(async () => {
   return server.close;
 });
 
-test('the daily job removes an expired code', async () => {
+test('the job runs daily', () => {
+  expect(server.getCronExpression('purge')).toBe('17 3 * * *');
+});
+
+test('the job removes an expired code', async () => {
   const email = buildEmail();
   await server.postCode(email).expect(204);
   const boss = server.application.get(PgBoss);
@@ -26,7 +30,6 @@ test('the daily job removes an expired code', async () => {
   await boss.send('purge');
 
   await waitForJobs(server.manager);
-  expect(server.getCronExpression('purge')).toBe('17 3 * * *');
   expect(await server.manager.countBy(SignInCode, { email })).toBe(0);
 });
 

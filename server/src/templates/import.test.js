@@ -11,7 +11,8 @@ import {
   FIRST_SHEET_PATH,
   toOutline,
 } from '../../../test/workbooks.js';
-import { MAX_RETAINED_BYTES, MAX_UNPACKED_BYTES, readWorkbook } from './readWorkbook.js';
+import { readWorkbook } from './readWorkbook.js';
+import { MAX_RETAINED_BYTES, MAX_UNPACKED_BYTES } from './workbookParts.js';
 
 const SHORT_TABLE = [['Question', 'OK'], ['Gate shuts']];
 const COMPOUND_FILE_BYTES = Buffer.from('d0cf11e0a1b11ae1', 'hex');

@@ -15,7 +15,7 @@ import { receiveMultipart } from '../media/multipart.js';
 
 const SIZE_REMEDY = "Remove its pictures, or copy the checklist's cells to a new workbook.";
 
-// Imports are rare, so the thread starts with one and soon returns its memory.
+// Imports are rare, so the thread starts on demand, and ends when idle to release its memory.
 const IMPORT_POOL_OPTIONS = {
   filename: new URL('importWorker.js', import.meta.url).href,
   minThreads: 0,

@@ -1,9 +1,10 @@
 import { Dependencies, Injectable, Logger } from '@nestjs/common';
+import { MINUTE_MS } from '@rondalog/domain/units.js';
 import { EntityManager } from 'typeorm';
 
 import { LastSync } from './lastSync.entities.js';
 
-const MIN_WRITE_INTERVAL_MS = 60_000;
+const MIN_WRITE_INTERVAL_MS = MINUTE_MS;
 
 @Injectable()
 @Dependencies(EntityManager)

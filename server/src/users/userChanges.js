@@ -5,7 +5,7 @@ import { recordUserEvent } from '../audit/auditEvents.js';
 import { revokeCredentials } from '../auth/revocation.js';
 import { updatePauses } from '../schedules/pauses.js';
 import { User } from '../team/team.entities.js';
-import { saveUser } from '../team/teams.js';
+import { saveUser } from './userRecords.js';
 
 export const USER_CHANGE_LOG_CONTEXT = 'UserChanges';
 

@@ -6,9 +6,9 @@ import { MailService } from '../mail/mail.service.js';
 import { findRecord } from '../sync/syncedTables.js';
 import { runTeamWrite } from '../sync/teamWrite.js';
 import { Team } from '../team/team.entities.js';
-import { insertUser } from '../team/teams.js';
 import { LastSyncService } from './lastSync.service.js';
 import { assertSupervisorRemains, logUserChange, saveUserChange } from './userChanges.js';
+import { insertUser } from './userRecords.js';
 import { buildWelcomeMessage } from './welcomeMessage.js';
 
 /** Returns the user `id` of the team `scope.teamId`, or throws a 404. */

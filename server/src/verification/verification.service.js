@@ -4,8 +4,7 @@ import { Mutex } from 'async-mutex';
 import { EntityManager } from 'typeorm';
 
 // Several teams can have an inspection with one id, but not with one hash: the content names its
-// inspector, whose id the server chose. A completed row is never written again, so its cursor is
-// the time of receipt.
+// inspector, whose id the server chose.
 const SELECT_COMPLETION = `
   SELECT "signedContent", "receivedAt", "voidedAt"
   FROM inspections LEFT JOIN voids USING ("teamId", id)

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { findRepeatedId } from './rows.js';
+import { findRepeatedId } from './repeats.js';
 
 test('of two findings closed at one instant, a repeat names the lower id, as the phone does', () => {
   const finding = { id: 'c', createdAt: '2027-01-07T12:00:00.000+01:00' };
