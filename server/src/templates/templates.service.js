@@ -22,6 +22,8 @@ const IMPORT_POOL_OPTIONS = {
   maxThreads: 1,
   idleTimeout: 30_000,
 };
+// Includes the wait for the thread. If the thread crashes, Piscina leaves the queued imports waiting.
+const IMPORT_TIMEOUT_MS = 60_000;
 
 function addSizeRemedy(error) {
   throw error instanceof PayloadTooLargeException
@@ -47,7 +49,9 @@ export class TemplatesService {
   #importPool = new Piscina(IMPORT_POOL_OPTIONS);
 
   async importChecklist(request) {
-    const { checklist, refusal } = await this.#importPool.run(await receiveUpload(request));
+    const upload = await receiveUpload(request);
+    const signal = AbortSignal.timeout(IMPORT_TIMEOUT_MS);
+    const { checklist, refusal } = await this.#importPool.run(upload, { signal });
     if (refusal) {
       throw new UnprocessableEntityException(refusal.message, { errorCode: refusal.errorCode });
     }
