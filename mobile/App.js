@@ -8,7 +8,7 @@ import { ServicesContext } from './context/ServicesContext.js';
 import { SessionProvider } from './context/SessionContext.js';
 import { RootNavigator } from './navigation/RootNavigator.js';
 
-/** `services` is everything that the app needs from the phone (see docs/services.md). */
+/** `services` is everything that the app needs from the phone (see docs/architecture.md). */
 export function App({ services }) {
   return (
     <ServicesContext value={services}>

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const ServicesContext = createContext(null);
 
-/** Returns the services that the entry point passed to App (see docs/services.md). */
+/** Returns the services that the entry point passed to App (see docs/architecture.md). */
 export function useServices() {
   return useContext(ServicesContext);
 }

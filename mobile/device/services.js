@@ -24,7 +24,7 @@ import { createSplashScreen } from './splashScreen.js';
 import { tokenStorage } from './tokenStorage.js';
 import { uploader } from './uploader.js';
 
-/** Returns the phone's implementation of docs/services.md. Call it once, before the first render. */
+/** Returns the phone's services for App. Call it once, before the first render. */
 export function createDeviceServices() {
   return {
     apiUrl: Constants.expoConfig.extra?.apiUrl,

@@ -93,7 +93,7 @@ async function loadFailedItems(database, scope) {
   }));
 }
 
-/** Returns every figure of the dashboard; docs/dashboard.md defines them. */
+/** Returns every figure of the dashboard; docs/rules.md defines them. */
 export async function loadDashboard(database, selection) {
   const scope = await loadScope(database, selection);
   return {

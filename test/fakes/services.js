@@ -59,7 +59,7 @@ function createFakeLogger() {
 }
 
 /**
- * Returns the services of one simulated phone (see docs/services.md), plus its `disk`.
+ * Returns the services of one simulated phone (see docs/architecture.md), plus its `disk`.
  * `httpAdapter` answers its requests while `networkStatus.isConnected` is true.
  */
 export function createTestServices({ apiUrl = 'https://api.test', httpAdapter } = {}) {
