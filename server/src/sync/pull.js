@@ -1,10 +1,11 @@
 import { MAX_RECORDS_PER_PAGE } from '@rondalog/domain/limits.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
-import { PULLED_ENTITY_TYPES } from '@rondalog/domain/sync/records.js';
 
 import { assertCheckpointKnown, IS_CHECKPOINT_KNOWN } from './checkpoints.js';
 
 const MAX_PAGE_BYTES = 1_000_000;
+// Whole pages would be large objects, which are slow for both PostgreSQL and V8 to allocate and free.
+const CHUNK_BYTES = 100_000;
 
 const SELECT_TEAM_STATE = `
   SELECT "latestCursorTimestamp", "latestCheckpointId", ${IS_CHECKPOINT_KNOWN}
@@ -23,32 +24,26 @@ const SELECT_PAGE_RECORDS = `
 // $3 is the id of an inspector, or null for a supervisor.
 const IS_VISIBLE = '($3::uuid IS NULL OR "inspectorId" IS NULL OR "inspectorId" = $3)';
 
-const RECORD_LISTS = PULLED_ENTITY_TYPES.map(
-  (type) => `
-    string_agg("recordJson", ',') FILTER (WHERE "entityType" = '${type}' AND ${IS_VISIBLE}) AS "${type}"`,
-);
-
-// One statement, so the records and the checkpoint are read from one snapshot. Hidden records count
-// towards the page's limits, so its cost is bounded and the cursor passes them.
+// One statement, so the records and the checkpoint are read from one snapshot. Each row is a chunk of
+// one type's records. Hidden records count towards the page's limits, so its cost is bounded and the
+// cursor passes them.
 const SELECT_PAGE = `
-  SELECT page.*, "latestCursorTimestamp", "latestCheckpointId",
-    "lastCursor" < (SELECT max("cursorTimestamp") FROM synced_records WHERE "teamId" = $1) IS TRUE
-      AS "hasMore"
-  FROM teams, (
-    SELECT max("cursorTimestamp") AS "lastCursor", ${RECORD_LISTS.join(', ')}
+  SELECT "entityType", "recordsJson", "latestCheckpointId",
+    "latestCursorTimestamp", max("lastCursor") OVER () AS "pageEndCursor",
+    (SELECT max("cursorTimestamp") FROM synced_records WHERE "teamId" = $1) AS "lastRecordCursor"
+  FROM teams LEFT JOIN (
+    SELECT "entityType", max("cursorTimestamp") AS "lastCursor",
+      string_agg("recordJson", ',' ORDER BY "cursorTimestamp")
+        FILTER (WHERE ${IS_VISIBLE}) AS "recordsJson"
     FROM (${SELECT_PAGE_RECORDS}) AS records
-  ) AS page
-  WHERE teams.id = $1`;
-
-/** Returns the JSON text of `serverChanges` from `row`, which may lack any entity type. */
-function formatServerChanges(row) {
-  const members = PULLED_ENTITY_TYPES.map((type) => `"${type}":[${row[type] ?? ''}]`);
-  return `{${members.join(',')}}`;
-}
+    GROUP BY "totalByteCount" / ${CHUNK_BYTES}, "entityType"
+  ) AS chunks ON TRUE
+  WHERE teams.id = $1 ORDER BY "lastCursor"`;
 
 /**
- * Returns `{ serverChangesJson, nextCursor, hasMore, checkpointId }`: the first page of the records
- * that `user` may see and that were written after the Date `since`.
+ * Returns `{ chunks, nextCursor, hasMore, checkpointId }`: the first page of the records that `user` may
+ * see and that were written after the Date `since`. A chunk is `{ entityType, recordsJson }`, with
+ * commas between its records.
  */
 export async function readPage(manager, user, { since, checkpointId }) {
   const { teamId } = user;
@@ -56,18 +51,20 @@ export async function readPage(manager, user, { since, checkpointId }) {
   assertCheckpointKnown(state);
   if (since >= state.latestCursorTimestamp) {
     return {
-      serverChangesJson: formatServerChanges({}),
+      chunks: [],
       nextCursor: since,
       hasMore: false,
       checkpointId: state.latestCheckpointId,
     };
   }
   const inspectorId = isSupervisor(user) ? null : user.id;
-  const [page] = await manager.query(SELECT_PAGE, [teamId, since, inspectorId]);
+  const rows = await manager.query(SELECT_PAGE, [teamId, since, inspectorId]);
+  const [{ pageEndCursor, lastRecordCursor, latestCursorTimestamp, latestCheckpointId }] = rows;
+  const hasMore = pageEndCursor !== null && pageEndCursor < lastRecordCursor;
   return {
-    serverChangesJson: formatServerChanges(page),
-    nextCursor: page.hasMore ? page.lastCursor : page.latestCursorTimestamp,
-    hasMore: page.hasMore,
-    checkpointId: page.latestCheckpointId,
+    chunks: rows.filter(({ recordsJson }) => recordsJson !== null),
+    nextCursor: hasMore ? pageEndCursor : latestCursorTimestamp,
+    hasMore,
+    checkpointId: latestCheckpointId,
   };
 }

@@ -124,6 +124,13 @@ describe('paging', () => {
     expect(countPerPage(await pullPages(client, since), 'sites')).toEqual([1]);
   });
 
+  test('returns one empty page if the only later write changed no record', async () => {
+    advanceClock({ minutes: 1 });
+    await client.push({});
+
+    expect(await pullPages(client, since)).toMatchObject([{ serverChanges: NO_CHANGES }]);
+  });
+
   test('ends a page before it exceeds 1 MB', async () => {
     await client.push({ templates: [200, 200, 200].map(buildLargeTemplate) });
 

@@ -5,6 +5,7 @@ import { EntityManager } from 'typeorm';
 import { AlertsService } from '../notifications/alerts.service.js';
 import { LastSyncService } from '../users/lastSync.service.js';
 import { readPage } from './pull.js';
+import { encodePullReply } from './pullReply.js';
 import { applyPush } from './push.js';
 
 @Injectable()
@@ -23,15 +24,11 @@ export class SyncService {
     );
   }
 
-  /** Returns the reply as JSON text. */
+  /** Returns the reply's JSON, as a Buffer. */
   async pullChanges(user, { since, checkpointId }) {
-    const { serverChangesJson, ...page } = await readPage(this.manager, user, {
-      since: new Date(since ?? 0),
-      checkpointId,
-    });
+    const page = await readPage(this.manager, user, { since: new Date(since ?? 0), checkpointId });
     await this.lastSyncService.recordSync(user);
-    const fields = { ...page, role: user.role, publicUrl: this.publicUrl, serverTime: new Date() };
-    const otherMembers = JSON.stringify(fields).slice(1, -1);
-    return `{"serverChanges":${serverChangesJson},${otherMembers}}`;
+    const { publicUrl } = this;
+    return encodePullReply({ ...page, role: user.role, publicUrl, serverTime: new Date() });
   }
 }
