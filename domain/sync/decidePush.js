@@ -30,7 +30,7 @@ function decideRecords(state, receivedAt) {
       }
       if (record.signedContent && ['applied', 'conflicts'].includes(decision.outcome)) {
         protectSignedRecords(record, state.current);
-        applyStillOpenLinks(record, state.current);
+        applyStillOpenLinks(correctedRecord, state.current, receivedAt);
       }
       if (record.markedCopyIds && decision.outcome === 'applied') {
         protectAwaitedCopies(record, state);

@@ -1,5 +1,6 @@
 // What a completion or a close does to the records that it names. For `state`, see decideRecord.
 import { applySeenOpenAt } from '../findings.js';
+import { limitToReceipt } from './timeCorrections.js';
 
 /** Protects the logo, findings and photos that a completion names, and restores deleted ones. */
 export function protectSignedRecords(inspection, current) {
@@ -29,10 +30,11 @@ export function protectSignedRecords(inspection, current) {
 }
 
 /** A finding that is not stored yet gets its `lastSeenOpenAt` from the signer's push of it. */
-export function applyStillOpenLinks(inspection, { findings }) {
+export function applyStillOpenLinks(inspection, { findings }, receivedAt) {
   for (const { findingId, seenOpenAt } of inspection.stillOpenLinks) {
     if (findings.has(findingId)) {
-      findings.set(findingId, applySeenOpenAt(findings.get(findingId), seenOpenAt));
+      const countedAt = limitToReceipt(seenOpenAt, inspection.correctedCompletedAt ?? receivedAt);
+      findings.set(findingId, applySeenOpenAt(findings.get(findingId), countedAt));
     }
   }
 }

@@ -21,6 +21,17 @@ function computeCorrection(timestamp, pushedCorrection, receivedAt) {
   return timeMs > receivedMs ? toLocalTimestamp(receivedMs, getUtcOffsetMinutes(timestamp)) : null;
 }
 
+/** Returns the local `timestamp`, or the time `receivedAt` at its UTC offset if that is earlier. */
+export function limitToReceipt(timestamp, receivedAt) {
+  return computeCorrection(timestamp, null, receivedAt) ?? timestamp;
+}
+
+/** `lastSeenOpenAt` is derived, so a future one is replaced. Its completion has set the `stored` one. */
+function correctLastSeenOpenAt({ lastSeenOpenAt }, { stored, receivedAt }) {
+  const correction = computeCorrection(lastSeenOpenAt, null, receivedAt);
+  return correction ? (stored?.lastSeenOpenAt ?? correction) : lastSeenOpenAt;
+}
+
 /**
  * Returns the pushed `record` with the correction that the server stores for it: a local timestamp,
  * or null if it needs none. `stored` is undefined for a new record. A stored correction is final.
@@ -34,5 +45,9 @@ export function applyTimeCorrection(entityType, record, { stored, receivedAt }) 
     stored?.[timeField] === record[timeField]
       ? stored[correctionField]
       : computeCorrection(record[timeField], record[correctionField], receivedAt);
-  return { ...record, [correctionField]: correction };
+  const correctedRecord = { ...record, [correctionField]: correction };
+  if (entityType === 'findings') {
+    correctedRecord.lastSeenOpenAt = correctLastSeenOpenAt(record, { stored, receivedAt });
+  }
+  return correctedRecord;
 }

@@ -1,3 +1,5 @@
+import { toLocalTimestamp } from '@rondalog/domain/time.js';
+import { DAY_MS } from '@rondalog/domain/units.js';
 import { expect, test } from 'vitest';
 
 import { getSignedContent } from '../../../mobile/database/signedContents.js';
@@ -11,6 +13,7 @@ import { loadActionPlan } from '../../../mobile/operations/loadActionPlan.js';
 import { loadHomeSummary } from '../../../mobile/operations/loadHomeSummary.js';
 import { closeFinding, linkFinding } from '../../earlierFindings.js';
 import { addFinding, advanceFinding, signDraft } from '../../scenarios.js';
+import { freezeClock } from '../../server/clock.js';
 import { listRows } from '../../storedState.js';
 import { addTeamFinding, listProblems, startTeamDraft, syncPhones } from '../support/phones.js';
 
@@ -127,6 +130,22 @@ export function describeEarlierFindings() {
     await syncPhones(phone, reporterPhone);
 
     expect(await listHomeHazards(reporterPhone)).toEqual([]);
+  });
+
+  test('a link from a clock that is ahead counts at its receipt, on both phones', async ({
+    team,
+  }) => {
+    const { phone, reporterPhone, target, draft } = await startAfterColleague(team);
+    phone.clock.setTime(toLocalTimestamp(Date.now() + 30 * DAY_MS, 60));
+    await linkFinding(phone, draft, target);
+    await signDraft(phone, draft);
+    freezeClock();
+
+    await syncPhones(phone, reporterPhone);
+
+    const expectedRows = [{ lastSeenOpenAt: toLocalTimestamp(Date.now(), 60) }];
+    expect(await listRows(phone, 'findings')).toMatchObject(expectedRows);
+    expect(await listRows(reporterPhone, 'findings')).toMatchObject(expectedRows);
   });
 
   test('an edit that was made without the signed link keeps lastSeenOpenAt', async ({
