@@ -20,9 +20,7 @@ export function createSqliteOpener(disk, databaseDirectory) {
     if (!databasesByFileName.has(fileName)) {
       databasesByFileName.set(
         fileName,
-        databaseDirectory
-          ? openFile(path.join(databaseDirectory, fileName))
-          : createWasmDatabase(),
+        databaseDirectory ? openFile(path.join(databaseDirectory, fileName)) : createWasmDatabase(),
       );
     }
     const database = databasesByFileName.get(fileName);
