@@ -177,6 +177,8 @@ test('a finding that was seen open after its close is recorded again from Home, 
   await closeFinding(context, target);
   context.clock.advanceTime(60_000);
   const lastSeenOpenAt = context.clock.getTimestamp();
+  // The fake API would otherwise correct a time that is ahead of its own clock.
+  jest.setSystemTime(Date.parse(lastSeenOpenAt));
   await context.database.transact((transaction) =>
     setLastSeenOpenAt(transaction, { id: target.findingId, lastSeenOpenAt }),
   );
