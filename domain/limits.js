@@ -20,6 +20,7 @@ export const MAX_LOGO_EDGE_PIXELS = 600;
 
 export const MAX_RECORDS_PER_REQUEST = 500;
 export const MAX_RECORDS_PER_PAGE = 2000;
+export const MAX_PAGE_BYTES = 1_000_000;
 export const MAX_JSON_REQUEST_BYTES = 5_000_000;
 export const MAX_UPLOAD_BYTES = {
   photo: 10_000_000,

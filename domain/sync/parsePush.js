@@ -13,7 +13,7 @@ import {
   SIGNED_CONTENT_FORMAT_VERSION,
 } from '../signedContent.js';
 import { cleanStringField, createBoundedListField, idField } from './fields.js';
-import { mapEntityTypes, PUSHED_ENTITY_TYPES, RECORD_SCHEMAS } from './records.js';
+import { getCompiledSchema, mapEntityTypes, PUSHED_ENTITY_TYPES } from './records.js';
 import { signedContentSchema } from './signedContentSchema.js';
 
 const NO_COMPLETION_FIELDS = {
@@ -26,10 +26,7 @@ const NO_COMPLETION_FIELDS = {
   noncompliantItemIds: null,
 };
 
-const COMPILED_SCHEMAS = {
-  ...mapEntityTypes(PUSHED_ENTITY_TYPES, (entityType) => z.compile(RECORD_SCHEMAS[entityType])),
-  signedContent: z.compile(signedContentSchema),
-};
+const compiledContentSchema = z.compile(signedContentSchema);
 
 const markedCopyIdsField = createBoundedListField(idField, { maxLength: MAX_RECORDS_PER_REQUEST });
 
@@ -70,7 +67,7 @@ function parseSignedContent(signedContent) {
     );
   }
   // Phones read the stored string without a schema, so it may not rely on a schema's defaults.
-  const parsedContent = parseWithSchema(COMPILED_SCHEMAS.signedContent, content, ['signedContent']);
+  const parsedContent = parseWithSchema(compiledContentSchema, content, ['signedContent']);
   assertValid(
     dequal(parsedContent, content),
     'signedContent: has a missing or unknown field, or a value that is not in canonical form',
@@ -156,7 +153,7 @@ function copyResendFlag(record, { isResend }) {
 }
 
 function parseRecord(entityType, input) {
-  const record = parseWithSchema(COMPILED_SCHEMAS[entityType], input);
+  const record = parseWithSchema(getCompiledSchema(entityType), input);
   switch (entityType) {
     case 'inspections':
       return parseInspection(record, input);

@@ -214,6 +214,14 @@ export const RECORD_SCHEMAS = {
   }),
 };
 
+const compiledSchemas = {};
+
+/** Returns a faster form of a record's schema. It is compiled at its first use, not at start-up. */
+export function getCompiledSchema(entityType) {
+  compiledSchemas[entityType] ??= z.compile(RECORD_SCHEMAS[entityType]);
+  return compiledSchemas[entityType];
+}
+
 /** Parents come before their children. */
 export const EDITABLE_ENTITY_TYPES = [
   'sites',

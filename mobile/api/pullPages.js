@@ -2,9 +2,9 @@
 // records are validated in time slices.
 import { pullResponseSchema } from '@rondalog/domain/sync/messages.js';
 import {
+  getCompiledSchema,
   mapEntityTypes,
   PULLED_ENTITY_TYPES,
-  RECORD_SCHEMAS,
 } from '@rondalog/domain/sync/records.js';
 import { z } from 'zod';
 
@@ -16,12 +16,8 @@ const envelopeSchema = pullResponseSchema.extend({
   serverChanges: z.object(mapEntityTypes(PULLED_ENTITY_TYPES, () => z.custom(Array.isArray))),
 });
 
-// Each is compiled at its first use, so that the app's start does not wait for them.
-const compiledSchemas = {};
-
 function parseRecord(entityType, input) {
-  compiledSchemas[entityType] ??= z.compile(RECORD_SCHEMAS[entityType]);
-  const { success, data, error } = compiledSchemas[entityType].safeParse(input);
+  const { success, data, error } = getCompiledSchema(entityType).safeParse(input);
   if (!success) {
     throw new AppError(
       'unexpected_response',

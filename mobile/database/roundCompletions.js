@@ -8,8 +8,9 @@ import {
 import { addDays } from '@rondalog/domain/time.js';
 import { SECOND_MS } from '@rondalog/domain/units.js';
 
+import { COMPLETION_TIME } from './countedTimes.js';
 import { IN_JSON_ARRAY } from './rows.js';
-import { COMPLETION_TIME, COUNTS_FOR_SCHEDULE } from './schedules.js';
+import { COUNTS_FOR_SCHEDULE } from './schedules.js';
 import { buildDayNumberSql, getDayBounds } from './zonedDates.js';
 
 /** Returns an expression for the epoch seconds of `getUtcDate(interval)` in a row of `schedules`. */

@@ -1,13 +1,12 @@
 import { getPauseReason } from '@rondalog/domain/schedules/pauses.js';
 
-import { COUNTED_COMPLETED_AT } from './countedTimes.js';
+import { COMPLETION_TIME, COUNTED_COMPLETED_AT } from './countedTimes.js';
 import { upsertRows } from './rows.js';
 import { IS_NOT_VOIDED } from './voids.js';
 
-// These conditions and COMPLETION_TIME must match the index inspectionsByZone.
+// These conditions must match the index inspectionsByZone.
 const HAS_SCHEDULE_SUBJECT = `inspections.zoneId = schedules.zoneId
   AND inspections.templateId = schedules.templateId AND inspections.deletedAt IS NULL`;
-export const COMPLETION_TIME = `unixepoch(${COUNTED_COMPLETED_AT})`;
 
 // True if a row of `inspections` counts for a row of `schedules`. Its parameter is the current
 // timestamp: an unsent inspection has no correction yet, and must not complete a future round.

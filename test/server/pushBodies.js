@@ -2,6 +2,7 @@ import { buildItems } from '../builders.js';
 import {
   buildAnswerRecord,
   buildAuditEventRecord,
+  buildCompletionRecord,
   buildDraftRecord,
   buildFindingRecord,
   buildPlanRecord,
@@ -28,4 +29,9 @@ export function buildDraftPush({ zone, inspector, itemCount, findingCount }, ove
       buildAuditEventRecord('answers', answer, { parentId: draft.id, fieldChanges }),
     ),
   };
+}
+
+/** Returns a result of buildDraftPush with its draft signed, which embeds the answers. */
+export function toCompletionPush({ inspections: [draft], answers, ...body }) {
+  return { inspections: [buildCompletionRecord(draft, { findings: body.findings })], ...body };
 }

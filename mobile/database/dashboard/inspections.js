@@ -1,15 +1,13 @@
 // A `scope` is `{ siteId, fromDate, toDate, timeZone }`.
-import { COUNTED_COMPLETED_AT } from '../countedTimes.js';
+import { COMPLETION_TIME } from '../countedTimes.js';
 import { IS_NOT_VOIDED } from '../voids.js';
 import { listDateConditions } from '../zonedDates.js';
 import { buildSource } from './sources.js';
 
-// This and the source's first condition must match the index completedInspections.
-const COMPLETION_TIME = `unixepoch(${COUNTED_COMPLETED_AT})`;
-
 /**
  * Inspections that count in the period and are not voided, newest first. With `failedItemId`,
- * only those in which that item is non-compliant.
+ * only those in which that item is non-compliant. The first condition must match the index
+ * completedInspections.
  */
 export function selectInspections(scope, { failedItemId }) {
   return buildSource({

@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { buildUserEvent } from '@rondalog/domain/sync/auditEvents.js';
 import { FIELD_NAMES } from '@rondalog/domain/sync/records.js';
 
-import { buildSelectList, TEAM_FILTER } from '../database/sql.js';
+import { buildSelectList, quoteNames, TEAM_FILTER } from '../database/sql.js';
 import { AuditEvent } from './audit.entities.js';
 
-const PUSHED_COLUMNS = FIELD_NAMES.auditEvents.map((name) => `"${name}"`).join(', ');
+const PUSHED_COLUMNS = quoteNames(FIELD_NAMES.auditEvents).join(', ');
 
 // A user outside the team gives a null userId, which fails the statement.
 const INSERT_AUDIT_EVENTS = `
@@ -32,14 +32,16 @@ export async function insertAuditEvents({ manager, teamId }, auditEvents, { user
   }
 }
 
+/** Inserts an event that has its own `userId` and `receivedAt`. */
+export function insertAuditEvent(scope, { userId, receivedAt, ...auditEvent }) {
+  return insertAuditEvents(scope, [auditEvent], { userId, receivedAt });
+}
+
 /** `change` is `{ actor, action, user, previous? }`: see buildUserEvent. */
 export function recordUserEvent(manager, change) {
   const receivedAt = new Date().toISOString();
   const auditEvent = buildUserEvent({ ...change, id: randomUUID(), receivedAt });
-  return insertAuditEvents({ manager, teamId: change.actor.teamId }, [auditEvent], {
-    userId: change.actor.id,
-    receivedAt,
-  });
+  return insertAuditEvent({ manager, teamId: change.actor.teamId }, auditEvent);
 }
 
 /** Returns the team's events whose `entityId` or `parentId` is `entityId`, oldest first. */

@@ -14,7 +14,7 @@ export function buildInstantSql(timestampSql) {
   return `((left(${timestampSql}, -6)::timestamp - right(${timestampSql}, 6)::interval) AT TIME ZONE 'UTC')`;
 }
 
-function quoteNames(names) {
+export function quoteNames(names) {
   return names.map((name) => `"${name}"`);
 }
 

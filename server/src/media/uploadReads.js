@@ -16,15 +16,15 @@ export async function readUploadData(scope, uploads) {
   const inspectionFiles = await findInspectionFiles(scope, listFieldValues(fileUploads, 'id'));
 
   function listIds(entityType, { photos, answers }) {
+    if (entityType === 'photos') {
+      return photoIds;
+    }
     const records = [
       ...uploads,
       ...inspectionFiles.values(),
       ...photos.values(),
       ...answers.values(),
     ];
-    if (entityType === 'photos') {
-      return photoIds;
-    }
     return listFieldValues(records, entityType === 'inspections' ? 'inspectionId' : 'ownerId');
   }
 

@@ -1,9 +1,8 @@
-import { MAX_RECORDS_PER_PAGE } from '@rondalog/domain/limits.js';
+import { MAX_PAGE_BYTES, MAX_RECORDS_PER_PAGE } from '@rondalog/domain/limits.js';
 import { isSupervisor } from '@rondalog/domain/permissions.js';
 
 import { assertCheckpointKnown, IS_CHECKPOINT_KNOWN } from './checkpoints.js';
 
-const MAX_PAGE_BYTES = 1_000_000;
 // Whole pages would be large objects, which are slow for both PostgreSQL and V8 to allocate and free.
 const CHUNK_BYTES = 100_000;
 

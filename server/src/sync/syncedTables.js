@@ -13,10 +13,7 @@ import { Schedule } from '../schedules/schedule.entities.js';
 import { User } from '../team/team.entities.js';
 import { Template } from '../templates/template.entities.js';
 
-/**
- * The entity types that also have a table of their own, whose columns serve constraints and queries.
- * Parents come before their children.
- */
+/** The entity types that also have a table of their own, whose columns serve constraints and queries. */
 export const SYNCED_ENTITIES = {
   users: User,
   sites: Site,

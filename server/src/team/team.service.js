@@ -6,7 +6,7 @@ import { isSameRecord } from '@rondalog/domain/sync/records.js';
 import { applyTeamChanges } from '@rondalog/domain/team.js';
 import { EntityManager } from 'typeorm';
 
-import { insertAuditEvents } from '../audit/auditEvents.js';
+import { insertAuditEvent } from '../audit/auditEvents.js';
 import { findRecord, saveRecords } from '../sync/syncedTables.js';
 import { runTeamWrite } from '../sync/teamWrite.js';
 import { LogosService } from './logos.service.js';
@@ -18,7 +18,7 @@ async function saveTeamChange(teamWrite, { actor, previous, team }) {
   await manager.update(Team, { id }, { name, logoId, logoSha256 });
   await saveRecords(teamWrite, 'teams', [team]);
   const auditEvent = buildTeamEvent({ id: randomUUID(), actor, previous, team, receivedAt });
-  await insertAuditEvents(teamWrite, [auditEvent], { userId: actor.id, receivedAt });
+  await insertAuditEvent(teamWrite, auditEvent);
 }
 
 @Injectable()

@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
+import { sumField } from '@rondalog/domain/collections.js';
 import { assertWithinLimit, ImportError } from '@rondalog/domain/import/errors.js';
 import { MAX_IMPORT_SHEETS } from '@rondalog/domain/import/limits.js';
 import { fromBufferPromise } from 'yauzl';
@@ -37,7 +38,7 @@ export async function unpackParts(bytes) {
   const sheetCount = entries.filter((entry) => SHEET_PATH_PATTERN.test(entry.fileName)).length;
   assertWithinLimit(sheetCount, MAX_IMPORT_SHEETS, 'sheets');
   // yauzl ends a stream with an error as soon as it exceeds the size that its entry declares.
-  const unpackedByteCount = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
+  const unpackedByteCount = sumField(entries, 'uncompressedSize');
   assertWithinLimit(unpackedByteCount, MAX_UNPACKED_BYTES, 'bytes when unpacked');
 
   const parts = {};
